@@ -1,0 +1,59 @@
+import type { BlendMode } from "./blend-mode";
+import type { ElementList } from "./element-list";
+import type { AdjustmentParams, FilterParams } from "./layer-effect";
+
+/** Unique among the layers and masks of a drawing. */
+export type LayerId = number;
+
+/** Multiplies the alpha of its owner by the luminance of `elements` painted over `baseLuminance`. */
+export interface MaskLayer {
+  readonly kind: "mask";
+  readonly id: LayerId;
+  readonly enabled: boolean;
+  readonly inverted: boolean;
+  /** 0 to 1. */
+  readonly baseLuminance: number;
+  readonly elements: ElementList;
+}
+
+interface LayerBase {
+  readonly id: LayerId;
+  readonly name: string;
+  readonly visible: boolean;
+  readonly locked: boolean;
+  /** 0 to 1. */
+  readonly opacity: number;
+  readonly blendMode: BlendMode;
+  /** True if the layer shows only inside the nearest unclipped sibling below it. */
+  readonly clipped: boolean;
+  readonly mask: MaskLayer | null;
+}
+
+export interface PaintLayer extends LayerBase {
+  readonly kind: "paint";
+  readonly alphaLocked: boolean;
+  readonly elements: ElementList;
+}
+
+export interface GroupLayer extends LayerBase {
+  readonly kind: "group";
+  /** When true, the children blend with the layers below the group and `blendMode` is ignored. */
+  readonly passThrough: boolean;
+  /** Bottom first. */
+  readonly children: readonly Layer[];
+}
+
+export interface AdjustmentLayer extends LayerBase {
+  readonly kind: "adjustment";
+  readonly params: AdjustmentParams;
+}
+
+export interface FilterLayer extends LayerBase {
+  readonly kind: "filter";
+  readonly params: FilterParams;
+}
+
+export type Layer = PaintLayer | GroupLayer | AdjustmentLayer | FilterLayer;
+
+/** A target for painting. */
+export type ElementLayer = PaintLayer | MaskLayer;

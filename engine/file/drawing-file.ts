@@ -1,0 +1,8 @@
+/** The I/O that the engine receives for one drawing file. */
+export interface DrawingFile {
+  getByteCount(): Promise<number>;
+  readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+  /** Resolves when the bytes are durable. A failure may leave any prefix of `bytes` in the file. */
+  appendBytes(bytes: Uint8Array): Promise<void>;
+  truncate(byteCount: number): Promise<void>;
+}

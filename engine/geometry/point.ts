@@ -1,0 +1,22 @@
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+export function computeDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
+export function computeMidpoint(first: Point, second: Point): Point {
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}
+
+/** Returns the direction from `start` to `end`, clockwise from the positive x axis. */
+export function computeDirectionRad(start: Point, end: Point): number {
+  return Math.atan2(end.y - start.y, end.x - start.x);
+}

@@ -1,0 +1,35 @@
+import {
+  composeMatrices,
+  createRotation,
+  createScaling,
+  createTranslation,
+  type Matrix,
+} from "./matrix";
+import type { Point, Size } from "./point";
+
+/** Maps canvas coordinates (drawing pixels) to screen coordinates (points). */
+export interface Viewport {
+  readonly screenSize: Size;
+  /** Device pixels per screen point. */
+  readonly pixelRatio: number;
+  /** Device pixels per canvas pixel: 1 is 100%. */
+  readonly zoom: number;
+  readonly rotationRad: number;
+  readonly flipped: boolean;
+  /** The screen position of the canvas origin. */
+  readonly origin: Point;
+}
+
+/** Returns screen points per canvas pixel. */
+export function getScreenScale(viewport: Viewport): number {
+  return viewport.zoom / viewport.pixelRatio;
+}
+
+export function getCanvasToScreenMatrix(viewport: Viewport): Matrix {
+  const scale = getScreenScale(viewport);
+  return composeMatrices(
+    createScaling(viewport.flipped ? -scale : scale, scale),
+    createRotation(viewport.rotationRad),
+    createTranslation(viewport.origin.x, viewport.origin.y),
+  );
+}

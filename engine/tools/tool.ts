@@ -1,0 +1,42 @@
+import type { StrokeSample } from "@/engine/brush/stroke-data";
+import type { Drawing } from "@/engine/drawing/drawing";
+import type { StepLabel } from "@/engine/drawing/history-step";
+import type { ElementLayer, LayerId } from "@/engine/drawing/layer";
+import type { Operation } from "@/engine/drawing/operation";
+import type { Viewport } from "@/engine/geometry/viewport";
+import type { Scheduler } from "@/engine/jobs/scheduler";
+import type { LiveMark } from "@/engine/render/live-mark";
+import type { RenderContext } from "@/engine/render/render-context";
+
+export type PointerType = "pen" | "touch" | "mouse";
+
+/** The state of one pointer gesture. It receives exactly one call to `finish` or `cancel`. */
+export interface ToolGesture {
+  addSamples(samples: readonly StrokeSample[]): void;
+  finish(): void;
+  /** Discards the gesture and leaves the drawing unchanged. */
+  cancel(): void;
+}
+
+/** A tool receives samples in canvas coordinates, with `azimuthRad` relative to the canvas. */
+export interface Tool {
+  /** Returns null if the tool ignores this gesture. */
+  startGesture(sample: StrokeSample, pointerType: PointerType): ToolGesture | null;
+}
+
+/** The part of the editor that tools and panels use. */
+export interface ToolHost {
+  readonly renderContext: RenderContext;
+  readonly scheduler: Scheduler;
+  getDrawing(): Drawing;
+  getViewport(): Viewport;
+  /** The id of a layer or of a mask. */
+  getActiveLayerId(): LayerId;
+  /** Returns the active layer, or null after telling the user why it cannot be painted on. */
+  requestPaintTarget(): ElementLayer | null;
+  commitOperation(operation: Operation, label: StepLabel): void;
+  /** Shows `drawing` instead of the committed one until it is cleared or an operation commits. */
+  setPreviewDrawing(drawing: Drawing | null): void;
+  /** Call after each change to `liveMark`. Clear it after the commit, so that no frame lacks it. */
+  setLiveMark(liveMark: LiveMark | null): void;
+}

@@ -1,0 +1,6 @@
+import { loadNodeSkia } from "@/dev/node-skia";
+import { createRenderContext } from "@/engine/render/render-context";
+
+export async function createTestRenderContext() {
+  return createRenderContext(await loadNodeSkia());
+}
