@@ -1,6 +1,6 @@
-import type { Color, ColorProfile } from "@/engine/color/color";
+import { type Color, type ColorProfile, WHITE } from "@/engine/color/color";
 
-import type { Layer } from "./layer";
+import { createPaintLayer, type Layer } from "./layer";
 
 export interface CanvasSettings {
   readonly width: number;
@@ -15,4 +15,17 @@ export interface Drawing extends CanvasSettings {
   readonly backgroundVisible: boolean;
   /** Bottom first. */
   readonly layers: readonly Layer[];
+}
+
+/** Returns a drawing with a white background and one empty paint layer. */
+export function createDrawing({ width, height, dpi, colorProfile }: CanvasSettings): Drawing {
+  return {
+    width,
+    height,
+    dpi,
+    colorProfile,
+    backgroundColor: WHITE,
+    backgroundVisible: true,
+    layers: [createPaintLayer({ id: 1, name: "Layer 1" })],
+  };
 }

@@ -1,7 +1,128 @@
-import type { DrawingElement } from "./element";
+import type { DrawingElement, ElementId } from "./element";
 
 /** Holds 1 to 256 elements in ascending id order. */
 export type ElementChunk = readonly DrawingElement[];
 
 /** Elements in ascending id order. A change replaces only the chunks that it touches. */
 export type ElementList = readonly ElementChunk[];
+
+const MAX_CHUNK_LENGTH = 256;
+
+/** Returns the index of the last chunk that starts at or before `elementId`, or 0 if none does. */
+function findChunkIndex(list: ElementList, elementId: ElementId): number {
+  let lowIndex = 0;
+  let highIndex = list.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex + 1) >> 1;
+    if (list[middleIndex][0].id <= elementId) lowIndex = middleIndex;
+    else highIndex = middleIndex - 1;
+  }
+  return lowIndex;
+}
+
+/** Returns the index of the first element whose id is at least `elementId`. */
+function findLowerBound(chunk: ElementChunk, elementId: ElementId): number {
+  let lowIndex = 0;
+  let highIndex = chunk.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (chunk[middleIndex].id < elementId) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+function getElementIndex(chunk: ElementChunk, elementId: ElementId): number {
+  const index = findLowerBound(chunk, elementId);
+  if (chunk[index]?.id !== elementId) throw new RangeError(`elementId ${elementId} does not exist`);
+  return index;
+}
+
+function splitIntoChunks(elements: readonly DrawingElement[]): ElementChunk[] {
+  const chunks: ElementChunk[] = [];
+  for (let index = 0; index < elements.length; index += MAX_CHUNK_LENGTH) {
+    chunks.push(elements.slice(index, index + MAX_CHUNK_LENGTH));
+  }
+  return chunks;
+}
+
+/** Calls `editChunk` for each of `elementIds` with a mutable copy of the chunk that covers it. */
+function editChunks(
+  list: ElementList,
+  elementIds: readonly ElementId[],
+  editChunk: (chunk: DrawingElement[], idIndex: number) => void,
+): ElementList {
+  const editedChunks = new Map<number, DrawingElement[]>();
+  elementIds.forEach((elementId, idIndex) => {
+    const chunkIndex = findChunkIndex(list, elementId);
+    const chunk = editedChunks.get(chunkIndex) ?? list[chunkIndex]?.slice() ?? [];
+    editedChunks.set(chunkIndex, chunk);
+    editChunk(chunk, idIndex);
+  });
+
+  const chunks = list.slice();
+  // Descending order keeps the remaining indexes valid when a chunk splits or becomes empty.
+  for (const [chunkIndex, chunk] of [...editedChunks].sort(([first], [second]) => second - first)) {
+    chunks.splice(chunkIndex, 1, ...splitIntoChunks(chunk));
+  }
+  return chunks;
+}
+
+export function getElementIds(elements: readonly DrawingElement[]): ElementId[] {
+  return elements.map((element) => element.id);
+}
+
+/** `elements` may be in any order. */
+export function createElementList(elements: readonly DrawingElement[]): ElementList {
+  return addElements([], elements);
+}
+
+/** Returns the elements in paint order. */
+export function listElements(list: ElementList): DrawingElement[] {
+  return list.flat();
+}
+
+export function countElements(list: ElementList): number {
+  return list.reduce((elementCount, chunk) => elementCount + chunk.length, 0);
+}
+
+export function findElement(list: ElementList, elementId: ElementId): DrawingElement | null {
+  const chunk = list[findChunkIndex(list, elementId)] ?? [];
+  const element = chunk[findLowerBound(chunk, elementId)];
+  return element?.id === elementId ? element : null;
+}
+
+/** Throws a RangeError if `elementId` is not in `list`. */
+export function getElement(list: ElementList, elementId: ElementId): DrawingElement {
+  const chunk = list[findChunkIndex(list, elementId)] ?? [];
+  return chunk[getElementIndex(chunk, elementId)];
+}
+
+/** Throws a RangeError if an id is already in `list`. */
+export function addElements(list: ElementList, elements: readonly DrawingElement[]): ElementList {
+  return editChunks(list, getElementIds(elements), (chunk, idIndex) => {
+    const element = elements[idIndex];
+    const index = findLowerBound(chunk, element.id);
+    if (chunk[index]?.id === element.id) {
+      throw new RangeError(`elementId ${element.id} already exists`);
+    }
+    chunk.splice(index, 0, element);
+  });
+}
+
+/** Throws a RangeError if an id is not in `list`. */
+export function removeElements(list: ElementList, elementIds: readonly ElementId[]): ElementList {
+  return editChunks(list, elementIds, (chunk, idIndex) => {
+    chunk.splice(getElementIndex(chunk, elementIds[idIndex]), 1);
+  });
+}
+
+/** Each element replaces the one with the same id. Throws a RangeError if there is none. */
+export function replaceElements(
+  list: ElementList,
+  elements: readonly DrawingElement[],
+): ElementList {
+  return editChunks(list, getElementIds(elements), (chunk, idIndex) => {
+    chunk[getElementIndex(chunk, elements[idIndex].id)] = elements[idIndex];
+  });
+}

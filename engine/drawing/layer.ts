@@ -57,3 +57,52 @@ export type Layer = PaintLayer | GroupLayer | AdjustmentLayer | FilterLayer;
 
 /** A target for painting. */
 export type ElementLayer = PaintLayer | MaskLayer;
+
+/** The fields named by `RequiredKey`, and any others that differ from their defaults. */
+type LayerFields<Target, RequiredKey extends keyof Target> = Pick<Target, RequiredKey> &
+  Partial<Omit<Target, "kind">>;
+
+const LAYER_DEFAULTS: Omit<LayerBase, "id" | "name"> = {
+  visible: true,
+  locked: false,
+  opacity: 1,
+  blendMode: "normal",
+  clipped: false,
+  mask: null,
+};
+
+export function createPaintLayer(fields: LayerFields<PaintLayer, "id" | "name">): PaintLayer {
+  return { ...LAYER_DEFAULTS, alphaLocked: false, elements: [], ...fields, kind: "paint" };
+}
+
+export function createGroupLayer(fields: LayerFields<GroupLayer, "id" | "name">): GroupLayer {
+  return { ...LAYER_DEFAULTS, passThrough: true, children: [], ...fields, kind: "group" };
+}
+
+export function createAdjustmentLayer(
+  fields: LayerFields<AdjustmentLayer, "id" | "name" | "params">,
+): AdjustmentLayer {
+  return { ...LAYER_DEFAULTS, ...fields, kind: "adjustment" };
+}
+
+export function createFilterLayer(
+  fields: LayerFields<FilterLayer, "id" | "name" | "params">,
+): FilterLayer {
+  return { ...LAYER_DEFAULTS, ...fields, kind: "filter" };
+}
+
+/** By default the mask hides nothing. */
+export function createMaskLayer(fields: LayerFields<MaskLayer, "id">): MaskLayer {
+  return {
+    enabled: true,
+    inverted: false,
+    baseLuminance: 1,
+    elements: [],
+    ...fields,
+    kind: "mask",
+  };
+}
+
+export function isElementLayer(layer: Layer | MaskLayer): layer is ElementLayer {
+  return layer.kind === "paint" || layer.kind === "mask";
+}

@@ -39,4 +39,5 @@ export type Operation =
   | { readonly kind: "updateLayer"; readonly layerId: LayerId; readonly changes: LayerChanges }
   | { readonly kind: "setMask"; readonly layerId: LayerId; readonly mask: MaskLayer | null }
   | { readonly kind: "updateDrawing"; readonly changes: Partial<Omit<Drawing, "layers">> }
+  | { readonly kind: "replaceDrawing"; readonly drawing: Drawing }
   | { readonly kind: "batch"; readonly operations: readonly Operation[] };
