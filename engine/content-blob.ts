@@ -1,3 +1,5 @@
+import { getWords } from "./bytes";
+
 /** Immutable bytes that a drawing file stores once, however many records refer to them. */
 export interface ContentBlob {
   /** Equal for equal `bytes`. */
@@ -10,8 +12,7 @@ const BLOCK_BYTE_COUNT = 16;
 
 /** Mixes each 16-byte block of `bytes` into `state` with the block function of MurmurHash3_x86_128. */
 function mixBlocks(state: Int32Array, bytes: Uint8Array): void {
-  const alignedBytes = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
-  const words = new Int32Array(alignedBytes.buffer, alignedBytes.byteOffset, bytes.length / 4);
+  const words = getWords(bytes);
   const { imul } = Math;
   let [hash1, hash2, hash3, hash4] = state;
   // The rotations are written inline because a call costs more than a round without a JIT.
@@ -48,4 +49,8 @@ function computeContentHash(bytes: Uint8Array): string {
 export function createContentBlob(bytes: Uint8Array): ContentBlob {
   const spansBuffer = bytes.length === bytes.buffer.byteLength;
   return { hash: computeContentHash(bytes), bytes: spansBuffer ? bytes : new Uint8Array(bytes) };
+}
+
+export function isContentBlob(value: object): value is ContentBlob {
+  return "hash" in value && "bytes" in value && Object.keys(value).length === 2;
 }

@@ -17,13 +17,20 @@ export interface Drawing extends CanvasSettings {
   readonly layers: readonly Layer[];
 }
 
+/** Returns the canvas settings alone, without the other fields of the argument. */
+export function getCanvasSettings({
+  width,
+  height,
+  dpi,
+  colorProfile,
+}: CanvasSettings): CanvasSettings {
+  return { width, height, dpi, colorProfile };
+}
+
 /** Returns a drawing with a white background and one empty paint layer. */
-export function createDrawing({ width, height, dpi, colorProfile }: CanvasSettings): Drawing {
+export function createDrawing(canvasSettings: CanvasSettings): Drawing {
   return {
-    width,
-    height,
-    dpi,
-    colorProfile,
+    ...getCanvasSettings(canvasSettings),
     backgroundColor: WHITE,
     backgroundVisible: true,
     layers: [createPaintLayer({ id: 1, name: "Layer 1" })],

@@ -5,4 +5,12 @@ export interface DrawingFile {
   /** Resolves when the bytes are durable. A failure may leave any prefix of `bytes` in the file. */
   appendBytes(bytes: Uint8Array): Promise<void>;
   truncate(byteCount: number): Promise<void>;
+  /** Replaces the whole file atomically: a failure leaves the previous content. */
+  replaceBytes(bytes: Uint8Array): Promise<void>;
+}
+
+export type ReadableDrawingFile = Pick<DrawingFile, "getByteCount" | "readBytes">;
+
+export async function readAllBytes(file: ReadableDrawingFile): Promise<Uint8Array> {
+  return file.readBytes(0, await file.getByteCount());
 }

@@ -1,27 +1,45 @@
 import type { Drawing } from "@/engine/drawing/drawing";
-import type { StepLabel } from "@/engine/drawing/history-step";
+import type { HistoryStep, Snapshot, StepLabel } from "@/engine/drawing/history-step";
 import type { Operation } from "@/engine/drawing/operation";
+import type { Job } from "@/engine/jobs/job";
+
+export type SaveStatus = "saved" | "saving" | "failed";
 
 export interface SessionState {
   readonly drawing: Drawing;
   readonly stepCount: number;
   /** The count of applied steps, from 0 to `stepCount`. */
   readonly historyCursor: number;
+  /** In ascending `historyCursor` order. */
+  readonly snapshots: readonly Snapshot[];
   /** Stays "failed" until a retry succeeds. The unsaved steps remain in memory. */
-  readonly saveStatus: "saved" | "saving" | "failed";
+  readonly saveStatus: SaveStatus;
 }
 
 /** An open drawing file. Each change applies synchronously and is appended asynchronously. */
 export interface DrawingSession {
   getState(): SessionState;
   subscribe(listener: () => void): () => void;
+  /** Replaces the undone steps and their snapshots. An invalid `operation` throws and changes nothing. */
   commitOperation(operation: Operation, label: StepLabel): void;
   undo(): void;
   redo(): void;
+  /** Clamps `historyCursor` to the range 0 to `stepCount`. */
   jumpToStep(historyCursor: number): void;
+  /** Returns the step that moves the history cursor from `stepIndex` to `stepIndex + 1`. */
+  getStep(stepIndex: number): HistoryStep;
+  /** Returns the drawing after `historyCursor` steps, without moving the cursor. */
+  getDrawingAtStep(historyCursor: number): Drawing;
+  /** Adds `snapshot`, or replaces the one that has the same `historyCursor`. */
+  setSnapshot(snapshot: Snapshot): void;
+  removeSnapshot(historyCursor: number): void;
+  /** Rewrites the file without its oldest steps. On failure the file and the session are unchanged. */
+  compactHistory(): Job;
   /** True if the drawing changed after the stored thumbnail was rendered. */
   isThumbnailStale(): boolean;
   setThumbnail(pngBytes: Uint8Array): void;
   /** Writes all pending records now. Resolves with false if the write failed. */
   flush(): Promise<boolean>;
+  /** Flushes and stops retrying, so that another writer may use the file. */
+  close(): Promise<boolean>;
 }

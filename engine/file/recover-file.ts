@@ -1,0 +1,78 @@
+import { getWords } from "@/engine/bytes";
+import { applyOperation } from "@/engine/drawing/apply-operation";
+import type { Drawing } from "@/engine/drawing/drawing";
+import type { HistoryStep } from "@/engine/drawing/history-step";
+import type { Job } from "@/engine/jobs/job";
+
+import { ZERO_CHECKSUM } from "./checksum";
+import { encodeDrawingFile, type NewFileOptions } from "./create-file";
+import { DrawingFileError } from "./drawing-file-error";
+import { encodeHeader, HEADER_BYTE_COUNT } from "./file-header";
+import { type FileRecord, findNextRecord, RECORD_TYPES } from "./file-record";
+import { readCheckpoint } from "./history-log";
+import { createRecordLog, decodePayload, type RecordLog } from "./record-log";
+
+function* findIntactRecords(bytes: Uint8Array): Job<FileRecord[]> {
+  const words = getWords(bytes);
+  const records: FileRecord[] = [];
+  let record = findNextRecord(words, HEADER_BYTE_COUNT);
+  while (record) {
+    records.push(record);
+    record = findNextRecord(words, record.endOffset);
+    yield;
+  }
+  return records;
+}
+
+/** Returns the steps and checkpoints that are neither undone nor replaced by a later step. */
+function selectAppliedRecords(records: readonly FileRecord[]): FileRecord[] {
+  const appliedRecords: FileRecord[] = [];
+  let maxCursor = records.at(-1)?.historyCursor ?? 0;
+  for (const record of [...records].reverse()) {
+    const isStep = record.type === RECORD_TYPES.historyStep;
+    if (record.historyCursor > maxCursor) continue;
+    if (isStep || record.type === RECORD_TYPES.checkpoint) appliedRecords.push(record);
+    if (isStep) maxCursor = record.historyCursor - 1;
+  }
+  return appliedRecords.reverse();
+}
+
+/** Returns the drawing after `record`, or `drawing` itself if the record depends on lost data. */
+function tryApplyRecord(
+  log: RecordLog,
+  record: FileRecord,
+  drawing: Drawing | null,
+): Drawing | null {
+  try {
+    if (record.type === RECORD_TYPES.checkpoint) return readCheckpoint(log, record.offset);
+    const { operation } = decodePayload<HistoryStep>(log, record.offset);
+    return drawing && applyOperation(drawing, operation).drawing;
+  } catch {
+    return drawing;
+  }
+}
+
+/**
+ * Returns a new file, without history, with the result of every intact step of `damagedBytes`. A
+ * value inside a corrupt record is still used if it decodes, because all later strokes may share
+ * it. Throws a DrawingFileError if no drawing is readable.
+ */
+export function* recoverDrawingFile(
+  damagedBytes: Uint8Array,
+  options: NewFileOptions,
+): Job<Uint8Array> {
+  const bytes = new Uint8Array(Math.max(damagedBytes.length, HEADER_BYTE_COUNT));
+  bytes.set(damagedBytes);
+  bytes.set(encodeHeader({ id: options.id, generation: 0, parentChecksum: ZERO_CHECKSUM }));
+  const log = createRecordLog(bytes);
+
+  let drawing: Drawing | null = null;
+  for (const record of selectAppliedRecords(yield* findIntactRecords(bytes))) {
+    // A later checkpoint would bring back the elements of the corrupt records.
+    if (drawing && record.type === RECORD_TYPES.checkpoint) continue;
+    drawing = tryApplyRecord(log, record, drawing);
+    yield;
+  }
+  if (!drawing) throw new DrawingFileError("damaged", "damagedBytes has no readable checkpoint");
+  return yield* encodeDrawingFile(drawing, options);
+}
