@@ -138,6 +138,7 @@ export function appendRecord(
   value: unknown,
 ): void {
   const payloadOffset = log.lastRecord.endOffset + PAYLOAD_OFFSET;
+  log.values.valuesByOffset.set(payloadOffset, value);
   try {
     appendPayload(log, fields, encodeValue(value, log.values, payloadOffset));
   } catch (error) {
