@@ -1,0 +1,12 @@
+// All lengths are in points.
+
+export const SCREEN_MARGIN = 16;
+export const MIN_TOUCH_TARGET_SIZE = 44;
+/** A corner radius that rounds any control fully. */
+export const PILL_RADIUS = 999;
+/** Limits the width of lists and forms in a wide window. */
+export const MAX_CONTENT_WIDTH = 640;
+
+/** From this window width, a side panel replaces the bottom sheet. */
+export const WIDE_LAYOUT_MIN_WIDTH = 768;
+export const SIDE_PANEL_WIDTH = 340;
