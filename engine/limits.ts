@@ -8,3 +8,7 @@ export const MAX_EXPANDED_BYTE_COUNT = 2048 * BYTES_PER_MEGABYTE;
 export const MAX_IMPORTED_LAYER_COUNT = 2000;
 export const MAX_NESTING_DEPTH = 32;
 export const MAX_TRIANGLE_COUNT = 2_000_000;
+
+export class LimitExceededError extends Error {
+  override name = "LimitExceededError";
+}

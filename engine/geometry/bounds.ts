@@ -80,6 +80,15 @@ export function containsPoint(bounds: Bounds, { x, y }: Point): boolean {
   return x >= bounds.minX && x < bounds.maxX && y >= bounds.minY && y < bounds.maxY;
 }
 
+export function containsBounds(outer: Bounds, inner: Bounds): boolean {
+  return (
+    outer.minX <= inner.minX &&
+    outer.minY <= inner.minY &&
+    outer.maxX >= inner.maxX &&
+    outer.maxY >= inner.maxY
+  );
+}
+
 export function expandBounds(bounds: Bounds, margin: number): Bounds {
   return {
     minX: bounds.minX - margin,

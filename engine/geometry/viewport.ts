@@ -3,7 +3,9 @@ import {
   createRotation,
   createScaling,
   createTranslation,
+  invertMatrix,
   type Matrix,
+  transformPoint,
 } from "./matrix";
 import type { Point, Size } from "./point";
 
@@ -32,4 +34,12 @@ export function getCanvasToScreenMatrix(viewport: Viewport): Matrix {
     createRotation(viewport.rotationRad),
     createTranslation(viewport.origin.x, viewport.origin.y),
   );
+}
+
+export function convertScreenToCanvas(viewport: Viewport, screenPoint: Point): Point {
+  return transformPoint(invertMatrix(getCanvasToScreenMatrix(viewport)), screenPoint);
+}
+
+export function convertCanvasToScreen(viewport: Viewport, canvasPoint: Point): Point {
+  return transformPoint(getCanvasToScreenMatrix(viewport), canvasPoint);
 }

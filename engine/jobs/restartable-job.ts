@@ -1,0 +1,32 @@
+import type { Job } from "./job";
+import { JobCancelledError, type JobOptions, type Scheduler } from "./scheduler";
+
+/** Runs at most one job at a time. A cancelled job has finished its cleanup when the call returns. */
+export interface RestartableJob {
+  /** Cancels the running job and schedules `job`. */
+  start(job: Job, priority?: JobOptions["priority"]): void;
+  cancel(): void;
+}
+
+export function createRestartableJob(scheduler: Scheduler): RestartableJob {
+  let running: { job: Job; controller: AbortController } | null = null;
+
+  function cancel(): void {
+    running?.controller.abort();
+    running?.job.return();
+    running = null;
+  }
+
+  return {
+    cancel,
+    start(job, priority) {
+      cancel();
+      running = { job, controller: new AbortController() };
+      scheduler
+        .runJob(job, { priority, signal: running.controller.signal })
+        .catch((error: unknown) => {
+          if (!(error instanceof JobCancelledError)) throw error;
+        });
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import type { SkImage } from "@shopify/react-native-skia";
+
+import type { Point, Size } from "@/engine/geometry/point";
+
+import { AlphaType, ColorType, ImageFormat, type SkiaApi } from "./skia-api";
+
+export const CHANNEL_COUNT = 4;
+
+/** Unpremultiplied RGBA samples in row-major order, top row first. */
+export interface PixelImage<Samples extends Uint8Array | Uint16Array = Uint8Array> extends Size {
+  readonly pixels: Samples;
+}
+
+/** `pixels` must not be a subarray, because the native Skia binding ignores `byteOffset`. */
+export function createImageFromPixels(
+  skia: SkiaApi,
+  { width, height, pixels }: PixelImage,
+): SkImage {
+  const data = skia.Data.fromBytes(pixels);
+  const imageInfo = {
+    width,
+    height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  };
+  const image = skia.Image.MakeImage(imageInfo, data, width * CHANNEL_COUNT);
+  data.dispose();
+  if (!image) throw new Error(`MakeImage returned null for width ${width}, height ${height}`);
+  return image;
+}
+
+export function readImagePixels(image: SkImage): PixelImage {
+  const width = image.width();
+  const height = image.height();
+  const pixels = image.readPixels(0, 0, {
+    width,
+    height,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  if (!pixels) throw new Error(`readPixels returned null for width ${width}, height ${height}`);
+  return { width, height, pixels: pixels as Uint8Array };
+}
+
+export function encodePng(skia: SkiaApi, pixelImage: PixelImage): Uint8Array {
+  const image = createImageFromPixels(skia, pixelImage);
+  try {
+    return image.encodeToBytes(ImageFormat.PNG);
+  } finally {
+    image.dispose();
+  }
+}
+
+/** Copies all of `source` into `target`, with its top left corner at `position`. */
+export function copyPixels<Samples extends Uint8Array | Uint16Array>(
+  source: PixelImage<Samples>,
+  target: PixelImage<Samples>,
+  position: Point,
+): void {
+  const rowLength = source.width * CHANNEL_COUNT;
+  for (let row = 0; row < source.height; row++) {
+    target.pixels.set(
+      source.pixels.subarray(row * rowLength, (row + 1) * rowLength),
+      ((position.y + row) * target.width + position.x) * CHANNEL_COUNT,
+    );
+  }
+}

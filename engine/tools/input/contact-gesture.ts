@@ -1,0 +1,64 @@
+import type { StrokeSample } from "@/engine/brush/stroke-data";
+import { computeDistance, type Point } from "@/engine/geometry/point";
+import { normalizeAngle } from "@/engine/geometry/scalar";
+import { convertScreenToCanvas, type Viewport } from "@/engine/geometry/viewport";
+
+import type { PointerType, Tool, ToolGesture, ToolHost } from "../tool";
+
+const LONG_PRESS_DURATION_MS = 550;
+const LONG_PRESS_TOLERANCES: Record<PointerType, number> = { pen: 2, mouse: 2, touch: 8 };
+
+export interface ContactHandlers {
+  getTool(): Tool;
+  /** Returns the gesture that replaces the tool's, or null to let the tool continue. It gets screen coordinates. */
+  startLongPress(screenPoint: Point): ToolGesture | null;
+}
+
+function convertSampleToCanvas(viewport: Viewport, sample: StrokeSample): StrokeSample {
+  const azimuthRad = sample.azimuthRad - viewport.rotationRad;
+  return {
+    ...sample,
+    ...convertScreenToCanvas(viewport, sample),
+    azimuthRad: normalizeAngle(viewport.flipped ? Math.PI - azimuthRad : azimuthRad),
+    rollRad: viewport.flipped ? -sample.rollRad : sample.rollRad,
+  };
+}
+
+/** Starts the current tool for one pointer. The returned gesture takes screen coordinates. */
+export function startContactGesture(
+  host: ToolHost,
+  handlers: ContactHandlers,
+  firstSample: StrokeSample,
+  pointerType: PointerType,
+): ToolGesture {
+  const viewport = host.getViewport();
+  let convertSample = (sample: StrokeSample): StrokeSample =>
+    convertSampleToCanvas(viewport, sample);
+  let gesture = handlers.getTool().startGesture(convertSample(firstSample), pointerType);
+  const resumeBackgroundJobs = host.scheduler.suspendBackgroundJobs();
+
+  const longPressTimer = setTimeout(() => {
+    const longPressGesture = handlers.startLongPress(firstSample);
+    if (!longPressGesture) return;
+    gesture?.cancel();
+    gesture = longPressGesture;
+    convertSample = (sample) => sample;
+  }, LONG_PRESS_DURATION_MS);
+
+  function endGesture(method: "finish" | "cancel"): void {
+    clearTimeout(longPressTimer);
+    resumeBackgroundJobs();
+    gesture?.[method]();
+  }
+
+  return {
+    addSamples(samples) {
+      const tolerance = LONG_PRESS_TOLERANCES[pointerType];
+      if (samples.some((sample) => computeDistance(sample, firstSample) > tolerance))
+        clearTimeout(longPressTimer);
+      gesture?.addSamples(samples.map(convertSample));
+    },
+    finish: () => endGesture("finish"),
+    cancel: () => endGesture("cancel"),
+  };
+}
