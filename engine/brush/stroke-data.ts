@@ -14,6 +14,8 @@ export interface StrokeSample {
   /** The direction in which the pen leans, clockwise from the positive x axis. */
   readonly azimuthRad: number;
   readonly rollRad: number;
+  /** Multiplies the diameter. The default is 1. */
+  readonly widthScale?: number;
 }
 
 export interface StrokeStyle {

@@ -1,0 +1,83 @@
+import type { Brush } from "./brush";
+import type { CenterlineNode } from "./centerline-node";
+import { createDynamics } from "./dynamics";
+import { createEndKnot, INITIAL_KNOT_CURSOR, selectKnots } from "./knot-selector";
+import { decodePoints } from "./point-codec";
+import { getScreenPointPx, type QuantizedPoints } from "./quantized-points";
+import { extendSpline, finishSpline, INITIAL_SPLINE_CURSOR, type SplineResolution } from "./spline";
+import type { StrokeData, StrokeStyle } from "./stroke-data";
+import { applyTaper, computeTaperLengthPx } from "./taper";
+
+/** A round outline joins its nodes with curves, so it needs fewer of them than polygons do. */
+const MAX_CURVED_TURN_RAD = 0.9;
+const MAX_FACETED_TURN_RAD = 0.14;
+/** A wide mesh would fan out at each small wobble, so it ignores detail far below its width. */
+const KNOT_SPACING_DIAMETERS: Record<Brush["geometry"], number> = {
+  outline: 0.08,
+  mesh: 0.2,
+  stamps: 0.08,
+};
+const MIN_STEP_PT = 2;
+const NODES_PER_TAPER = 4;
+
+/** Converts a growing list of points to centerline nodes. It does not apply the taper. */
+export interface CenterlineTracer {
+  readonly taperLengthPx: number;
+  /** Consumes the points before `endIndex` and returns the new nodes, which are final. */
+  advance(endIndex: number): CenterlineNode[];
+  /** Returns the nodes that would follow if the stroke ended with the current points. */
+  traceRemainder(): CenterlineNode[];
+}
+
+function computeResolution(
+  { brushSnapshot }: StrokeStyle,
+  points: QuantizedPoints,
+  taperLengthPx: number,
+): SplineResolution {
+  const isRoundOutline = brushSnapshot.geometry === "outline" && brushSnapshot.roundness === 1;
+  const taperStepPx = taperLengthPx > 0 ? taperLengthPx / NODES_PER_TAPER : Infinity;
+  return {
+    maxTurnRad: isRoundOutline ? MAX_CURVED_TURN_RAD : MAX_FACETED_TURN_RAD,
+    maxStepPx: Math.max(MIN_STEP_PT * getScreenPointPx(points), taperStepPx),
+  };
+}
+
+export function createCenterlineTracer(
+  style: StrokeStyle,
+  points: QuantizedPoints,
+): CenterlineTracer {
+  const taperLengthPx = computeTaperLengthPx(style, points);
+  const resolution = computeResolution(style, points, taperLengthPx);
+  const knotSpacingPx = style.diameterPx * KNOT_SPACING_DIAMETERS[style.brushSnapshot.geometry];
+  const computeTipState = createDynamics(style, points);
+  let knotCursor = INITIAL_KNOT_CURSOR;
+  let splineCursor = INITIAL_SPLINE_CURSOR;
+
+  return {
+    taperLengthPx,
+
+    advance(endIndex) {
+      const { knots, cursor } = selectKnots(points, knotCursor, endIndex, knotSpacingPx);
+      const nodes: CenterlineNode[] = [];
+      knotCursor = cursor;
+      splineCursor = extendSpline(nodes, splineCursor, knots.map(computeTipState), resolution);
+      return nodes;
+    },
+
+    traceRemainder() {
+      const { knots, cursor } = selectKnots(points, knotCursor, points.x.length, knotSpacingPx);
+      knots.push(createEndKnot(points, cursor));
+      const nodes: CenterlineNode[] = [];
+      const endCursor = extendSpline(nodes, splineCursor, knots.map(computeTipState), resolution);
+      finishSpline(nodes, endCursor, resolution);
+      return nodes;
+    },
+  };
+}
+
+/** Returns the tapered centerline of a committed stroke. It has at least one node. */
+export function computeCenterline(stroke: StrokeData): readonly CenterlineNode[] {
+  const tracer = createCenterlineTracer(stroke, decodePoints(stroke));
+  const nodes = tracer.traceRemainder();
+  return applyTaper(nodes, stroke, tracer.taperLengthPx, nodes[nodes.length - 1].distancePx);
+}

@@ -1,0 +1,57 @@
+import type { Brush, Stabilization } from "./brush";
+
+export const NO_STABILIZATION: Stabilization = { lazyRadiusPx: 0, smoothing: 0, motionFilter: 0 };
+
+/** A solid round tip with no dynamics. Presets and importers override what differs. */
+export const NEUTRAL_BRUSH_SETTINGS: Omit<Brush, "id" | "name" | "category"> = {
+  custom: false,
+  geometry: "outline",
+  stabilization: { lazyRadiusPx: 0, smoothing: 0.1, motionFilter: 0.1 },
+  sizeMinPx: 1,
+  sizeMaxPx: 300,
+  sizeDefaultPx: 40,
+  opacity: 1,
+  flow: 1,
+  pressureCurve: [0, 0.5, 1],
+  pressureSize: 0,
+  pressureFlow: 0,
+  tiltCurve: [0, 0.08, 1],
+  tiltSize: 0,
+  tiltFlow: 0,
+  penTaper: 0,
+  fingerTaper: 0,
+  tipImage: null,
+  tipStretch: 8,
+  hardness: 0.9,
+  roundness: 1,
+  tipAngleRad: 0,
+  tipRotation: "fixed",
+  spacing: 0.1,
+  scatter: 0,
+  sizeJitter: 0,
+  angleJitter: 0,
+  grainImage: null,
+  grainScale: 1,
+  grainDepth: 0.8,
+  grainShifts: false,
+  contrast: 0,
+  relief: 0,
+  wetness: 0.5,
+  mixing: 0,
+  paintLoad: 1,
+  sampleBelow: false,
+};
+
+export const DEFAULT_INK_BRUSH: Brush = {
+  ...NEUTRAL_BRUSH_SETTINGS,
+  id: "studio-ink",
+  name: "Studio Ink",
+  category: "Ink",
+  stabilization: { lazyRadiusPx: 0, smoothing: 0.2, motionFilter: 0.2 },
+  sizeMaxPx: 200,
+  sizeDefaultPx: 14,
+  pressureCurve: [0, 0.6, 1],
+  pressureSize: 0.82,
+  tiltSize: 0.1,
+  fingerTaper: 0.6,
+};

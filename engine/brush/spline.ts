@@ -1,0 +1,194 @@
+import { normalizeAngle } from "@/engine/geometry/scalar";
+
+import type { CenterlineNode, TipState } from "./centerline-node";
+
+/** A turn of more than about 100° at one knot is a corner. */
+const CORNER_COSINE = -0.17;
+const MAX_NODES_PER_SPAN = 4096;
+
+export interface SplineResolution {
+  readonly maxStepPx: number;
+  readonly maxTurnRad: number;
+}
+
+/** The progress of `extendSpline`. The span to `pendingTip` waits for the knot after it. */
+export interface SplineCursor {
+  /** The first node is provisional, and not yet appended, until its span is complete. */
+  readonly lastNode: CenterlineNode | null;
+  readonly pendingTip: TipState | null;
+}
+
+export const INITIAL_SPLINE_CURSOR: SplineCursor = { lastNode: null, pendingTip: null };
+
+/** The tangent need not have unit length. */
+function createNode(
+  tip: TipState,
+  tangentX: number,
+  tangentY: number,
+  previous: CenterlineNode | null,
+): CenterlineNode {
+  const { x, y, radiusPx } = tip;
+  const tangentLength = Math.sqrt(tangentX * tangentX + tangentY * tangentY);
+  const stepPx = previous ? Math.hypot(x - previous.x, y - previous.y) : 0;
+  return {
+    x,
+    y,
+    radiusPx,
+    flow: tip.flow,
+    penAngleRad: tip.penAngleRad,
+    pointIndex: tip.pointIndex,
+    directionX: tangentX / tangentLength,
+    directionY: tangentY / tangentLength,
+    distancePx: previous ? previous.distancePx + stepPx : 0,
+    distanceDiameters: previous
+      ? previous.distanceDiameters + stepPx / (previous.radiusPx + radiusPx)
+      : 0,
+  };
+}
+
+/** Evaluates the cubic Hermite curve from `start` to `end`, whose speed is their distance. */
+function createInnerNode(
+  start: CenterlineNode,
+  end: CenterlineNode,
+  fraction: number,
+  previous: CenterlineNode,
+): CenterlineNode {
+  const chordX = end.x - start.x;
+  const chordY = end.y - start.y;
+  const chordPx = end.distancePx - start.distancePx;
+  const remainder = 1 - fraction;
+  const chordWeight = fraction * fraction * (3 - 2 * fraction);
+  const startWeight = chordPx * fraction * remainder * remainder;
+  const endWeight = -chordPx * fraction * fraction * remainder;
+  const chordRate = 6 * fraction * remainder;
+  const startRate = chordPx * remainder * (1 - 3 * fraction);
+  const endRate = chordPx * fraction * (3 * fraction - 2);
+  const tip: TipState = {
+    x: start.x + chordX * chordWeight + start.directionX * startWeight + end.directionX * endWeight,
+    y: start.y + chordY * chordWeight + start.directionY * startWeight + end.directionY * endWeight,
+    radiusPx: start.radiusPx * remainder + end.radiusPx * fraction,
+    flow: start.flow * remainder + end.flow * fraction,
+    penAngleRad: start.penAngleRad + normalizeAngle(end.penAngleRad - start.penAngleRad) * fraction,
+    pointIndex: start.pointIndex * remainder + end.pointIndex * fraction,
+  };
+  const tangentX = chordX * chordRate + start.directionX * startRate + end.directionX * endRate;
+  const tangentY = chordY * chordRate + start.directionY * startRate + end.directionY * endRate;
+  return createNode(tip, tangentX, tangentY, previous);
+}
+
+/** Appends the first node, directed so that the curve to `end` starts with zero curvature. */
+function appendFirstNode(
+  nodes: CenterlineNode[],
+  tip: TipState,
+  end: CenterlineNode,
+): CenterlineNode {
+  const tangentX = 3 * (end.x - tip.x) - end.directionX * end.distancePx;
+  const tangentY = 3 * (end.y - tip.y) - end.directionY * end.distancePx;
+  const node = createNode(tip, tangentX, tangentY, null);
+  nodes.push(node);
+  return node;
+}
+
+/** Appends the nodes after `lastNode` up to `end`, and returns the last one. */
+function appendSpan(
+  nodes: CenterlineNode[],
+  lastNode: CenterlineNode,
+  end: CenterlineNode,
+  { maxStepPx, maxTurnRad }: SplineResolution,
+): CenterlineNode {
+  const isFirstSpan = lastNode.distancePx === 0;
+  const start = isFirstSpan ? appendFirstNode(nodes, lastNode, end) : lastNode;
+  const chordX = end.x - start.x;
+  const chordY = end.y - start.y;
+  const chordPx = end.distancePx - start.distancePx;
+  const startOffsetPx = Math.abs(start.directionX * chordY - start.directionY * chordX);
+  const endOffsetPx = Math.abs(end.directionX * chordY - end.directionY * chordX);
+  const turnRad = (startOffsetPx + endOffsetPx) / chordPx;
+  // The first span always has an inner node, which keeps the width of a short tapered stroke.
+  const minStepCount = isFirstSpan ? 2 : 1;
+  const requiredStepCount = Math.max(minStepCount, turnRad / maxTurnRad, chordPx / maxStepPx);
+  if (requiredStepCount === 1) {
+    nodes.push(end);
+    return end;
+  }
+  const stepCount = Math.min(MAX_NODES_PER_SPAN, Math.ceil(requiredStepCount));
+  let node = start;
+  for (let step = 1; step < stepCount; step++) {
+    node = createInnerNode(start, end, step / stepCount, node);
+    nodes.push(node);
+  }
+  node = createNode(end, end.directionX, end.directionY, node);
+  nodes.push(node);
+  return node;
+}
+
+/** Appends a span that ends freely at `tip`, with zero curvature there. */
+function appendOpenSpan(
+  nodes: CenterlineNode[],
+  start: CenterlineNode,
+  tip: TipState,
+  resolution: SplineResolution,
+): CenterlineNode {
+  const chordPx = Math.hypot(tip.x - start.x, tip.y - start.y);
+  const tangentX = 3 * (tip.x - start.x) - start.directionX * chordPx;
+  const tangentY = 3 * (tip.y - start.y) - start.directionY * chordPx;
+  return appendSpan(nodes, start, createNode(tip, tangentX, tangentY, start), resolution);
+}
+
+/** Appends the span from `start` to `tip`, which arrives in the direction that suits `nextTip`. */
+function appendInnerSpan(
+  nodes: CenterlineNode[],
+  start: CenterlineNode,
+  tip: TipState,
+  nextTip: TipState,
+  resolution: SplineResolution,
+): CenterlineNode {
+  const inX = tip.x - start.x;
+  const inY = tip.y - start.y;
+  const outX = nextTip.x - tip.x;
+  const outY = nextTip.y - tip.y;
+  const squaredIn = inX * inX + inY * inY;
+  const squaredOut = outX * outX + outY * outY;
+  if (inX * outX + inY * outY < CORNER_COSINE * Math.sqrt(squaredIn * squaredOut)) {
+    const corner = createNode(tip, outX, outY, appendOpenSpan(nodes, start, tip, resolution));
+    nodes.push(corner);
+    return corner;
+  }
+  // The tangent of the circle through the three knots.
+  const tangentX = inX * squaredOut + outX * squaredIn;
+  const tangentY = inY * squaredOut + outY * squaredIn;
+  return appendSpan(nodes, start, createNode(tip, tangentX, tangentY, start), resolution);
+}
+
+/** Continues a smooth curve through `tips`, and appends to `nodes` the part that is now final. */
+export function extendSpline(
+  nodes: CenterlineNode[],
+  cursor: SplineCursor,
+  tips: readonly TipState[],
+  resolution: SplineResolution,
+): SplineCursor {
+  let { lastNode, pendingTip } = cursor;
+  for (const tip of tips) {
+    if (pendingTip) {
+      if (tip.x === pendingTip.x && tip.y === pendingTip.y) continue;
+      if (lastNode) {
+        lastNode = appendInnerSpan(nodes, lastNode, pendingTip, tip, resolution);
+      } else {
+        lastNode = createNode(pendingTip, tip.x - pendingTip.x, tip.y - pendingTip.y, null);
+      }
+    }
+    pendingTip = tip;
+  }
+  return { lastNode, pendingTip };
+}
+
+/** Appends the rest of the curve to `nodes`. A curve with one knot has one node. */
+export function finishSpline(
+  nodes: CenterlineNode[],
+  { lastNode, pendingTip }: SplineCursor,
+  resolution: SplineResolution,
+): void {
+  if (!pendingTip) return;
+  if (lastNode) appendOpenSpan(nodes, lastNode, pendingTip, resolution);
+  else nodes.push(createNode(pendingTip, 1, 0, null));
+}

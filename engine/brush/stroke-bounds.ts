@@ -1,0 +1,36 @@
+import { type Bounds, EMPTY_BOUNDS } from "@/engine/geometry/bounds";
+
+import type { Brush } from "./brush";
+import { computeCenterline } from "./centerline";
+import type { CenterlineNode } from "./centerline-node";
+import type { StrokeData } from "./stroke-data";
+
+/** Returns bounds that contain all paint that `brush` leaves along `nodes`. */
+export function computePaintBounds(brush: Brush, nodes: readonly CenterlineNode[]): Bounds {
+  const reachRadii = brush.geometry === "stamps" ? Math.SQRT2 + 2 * brush.scatter : 1;
+  let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
+  nodes.forEach((node, index) => {
+    const bulgePx = Math.max(
+      computeMaxBulgePx(node, nodes[index - 1] ?? node),
+      computeMaxBulgePx(node, nodes[index + 1] ?? node),
+    );
+    const reachPx = node.radiusPx * reachRadii + bulgePx;
+    minX = Math.min(minX, node.x - reachPx);
+    minY = Math.min(minY, node.y - reachPx);
+    maxX = Math.max(maxX, node.x + reachPx);
+    maxY = Math.max(maxY, node.y + reachPx);
+  });
+  return { minX, minY, maxX, maxY };
+}
+
+/** Returns an upper limit for the distance between the curve to `neighbor` and its chord. */
+function computeMaxBulgePx(node: CenterlineNode, neighbor: CenterlineNode): number {
+  const offsetPx =
+    node.directionX * (neighbor.y - node.y) - node.directionY * (neighbor.x - node.x);
+  return Math.abs(offsetPx) / 2;
+}
+
+/** Returns the `localBounds` that `stroke` needs after a change of its brush or diameter. */
+export function computeStrokeBounds(stroke: StrokeData): Bounds {
+  return computePaintBounds(stroke.brushSnapshot, computeCenterline(stroke));
+}

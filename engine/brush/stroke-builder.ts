@@ -1,0 +1,130 @@
+import type { Point } from "@/engine/geometry/point";
+
+import type { Stabilization } from "./brush";
+import { createCenterlineTracer } from "./centerline";
+import type { CenterlineNode } from "./centerline-node";
+import { NO_STABILIZATION } from "./default-brush";
+import { encodePoints } from "./point-codec";
+import { createQuantizedPoints, writeSample } from "./quantized-points";
+import { createSmoothingFilter, pullLazyString } from "./stabilizer";
+import { computePaintBounds } from "./stroke-bounds";
+import type { StrokeData, StrokeSample, StrokeStyle } from "./stroke-data";
+import type { StrokeSegment } from "./stroke-segment";
+import { applyTaper } from "./taper";
+
+const SPANS_PER_SEGMENT = 8;
+const FINGER_VALUES = { pressure: 0.75, tiltRad: 0, azimuthRad: 0, rollRad: 0 };
+
+export interface StrokeOptions {
+  /** Screen points per canvas pixel while drawing. The default is 1. */
+  readonly screenScale?: number;
+  /** True for input without pressure, which takes fixed values and the brush's `fingerTaper`. */
+  readonly isFinger?: boolean;
+  /** The default is none. */
+  readonly stabilization?: Stabilization;
+}
+
+export interface StrokeBuilder {
+  readonly style: StrokeStyle;
+  addSample(sample: StrokeSample): void;
+  /** Returns the end of the stroke, which a lazy string holds behind the pointer. */
+  getTipPoint(): Point;
+  /** The list only grows, and its entries never change. */
+  getFinishedSegments(): readonly StrokeSegment[];
+  /** Returns the rest of the stroke exactly as `finish` would commit it now. */
+  getTailSegment(): StrokeSegment;
+  finish(): StrokeData;
+}
+
+export function createStrokeBuilder(
+  style: StrokeStyle,
+  firstSample: StrokeSample,
+  { screenScale = 1, isFinger = false, stabilization = NO_STABILIZATION }: StrokeOptions = {},
+): StrokeBuilder {
+  const points = createQuantizedPoints(screenScale, isFinger);
+  const tracer = createCenterlineTracer(style, points);
+  const smoothSample = createSmoothingFilter(stabilization, screenScale);
+  const { taperLengthPx } = tracer;
+  const finishedSegments: StrokeSegment[] = [];
+  let openNodes: CenterlineNode[] = [];
+  let tipSample = normalizeSample(firstSample);
+  writeSample(points, 0, tipSample);
+
+  function normalizeSample(sample: StrokeSample): StrokeSample {
+    return {
+      ...sample,
+      ...(isFinger && FINGER_VALUES),
+      timeMs: sample.timeMs - firstSample.timeMs,
+    };
+  }
+
+  function createSegment(
+    nodes: CenterlineNode[],
+    lengthPx: number,
+    hasEndCap: boolean,
+  ): StrokeSegment {
+    return {
+      nodes: applyTaper(nodes, style, taperLengthPx, lengthPx),
+      hasStartCap: finishedSegments.length === 0,
+      hasEndCap,
+    };
+  }
+
+  /** Moves the nodes that neither taper can still change into finished segments. */
+  function finishSegments(): void {
+    while (openNodes.length > SPANS_PER_SEGMENT) {
+      const lengthPx = openNodes[openNodes.length - 1].distancePx;
+      const segmentEndPx = openNodes[SPANS_PER_SEGMENT].distancePx;
+      if (lengthPx < Math.max(segmentEndPx, taperLengthPx) + taperLengthPx) return;
+      finishedSegments.push(
+        createSegment(openNodes.slice(0, SPANS_PER_SEGMENT + 1), lengthPx, false),
+      );
+      openNodes = openNodes.slice(SPANS_PER_SEGMENT);
+    }
+  }
+
+  function getTailSegment(): StrokeSegment {
+    const nodes = openNodes.concat(tracer.traceRemainder());
+    return createSegment(nodes, nodes[nodes.length - 1].distancePx, true);
+  }
+
+  return {
+    style,
+    addSample(sample) {
+      const lazyRadiusPx = stabilization.lazyRadiusPx / screenScale;
+      const pulledSample = pullLazyString(tipSample, normalizeSample(sample), lazyRadiusPx);
+      if (!pulledSample) return;
+      // The last point stays unsmoothed until another follows, so the line never lags the pointer.
+      const tipIndex = points.x.length;
+      writeSample(points, tipIndex - 1, smoothSample(tipSample));
+      writeSample(points, tipIndex, pulledSample);
+      tipSample = pulledSample;
+      openNodes.push(...tracer.advance(tipIndex));
+      finishSegments();
+    },
+    getTipPoint: () => tipSample,
+    getFinishedSegments: () => finishedSegments,
+    getTailSegment,
+    finish() {
+      const nodes = [...finishedSegments, getTailSegment()].flatMap((segment) => segment.nodes);
+      return {
+        ...style,
+        points: encodePoints(points),
+        pointCount: points.x.length,
+        sampledColors: null,
+        localBounds: computePaintBounds(style.brushSnapshot, nodes),
+      };
+    },
+  };
+}
+
+export function buildStroke(
+  style: StrokeStyle,
+  samples: readonly StrokeSample[],
+  options: StrokeOptions = {},
+): StrokeData {
+  if (samples.length === 0) throw new RangeError("samples is empty; a stroke needs at least 1");
+  const builder = createStrokeBuilder(style, samples[0], options);
+  samples.slice(1).forEach(builder.addSample);
+  return builder.finish();
+}

@@ -1,0 +1,65 @@
+import type { SkCanvas, SkPaint } from "@shopify/react-native-skia";
+
+import type { Color } from "@/engine/color/color";
+import type { Bounds } from "@/engine/geometry/bounds";
+import { IDENTITY_MATRIX, type Matrix } from "@/engine/geometry/matrix";
+import type { RenderContext } from "@/engine/render/render-context";
+import type { SkiaBlendMode } from "@/engine/render/skia-api";
+
+/** A nominal size for the cache's budget. */
+export const PAINT_BYTE_COUNT = 1024;
+const SOLID_PAINT_KEY = Symbol("solidPaint");
+
+/** Returns a shared antialiased paint, which is valid until the next call. */
+export function getSolidPaint(
+  context: RenderContext,
+  color: Color,
+  blendMode: SkiaBlendMode,
+): SkPaint {
+  const paint = context.resources.getResource(
+    SOLID_PAINT_KEY,
+    () => context.skia.Paint(),
+    () => PAINT_BYTE_COUNT,
+  );
+  paint.setColor(Float32Array.from(color));
+  paint.setBlendMode(blendMode);
+  return paint;
+}
+
+export function drawWithMatrix(canvas: SkCanvas, matrix: Matrix, draw: () => void): void {
+  if (matrix === IDENTITY_MATRIX) return draw();
+  canvas.save();
+  canvas.concat([...matrix]);
+  draw();
+  canvas.restore();
+}
+
+/** Runs `draw` on a transparent layer, then composites that with `paint`. Null `bounds` is the clip. */
+export function drawInLayer(
+  context: RenderContext,
+  canvas: SkCanvas,
+  paint: SkPaint,
+  bounds: Bounds | null,
+  draw: () => void,
+): void {
+  const rect =
+    bounds &&
+    context.skia.XYWHRect(
+      bounds.minX,
+      bounds.minY,
+      bounds.maxX - bounds.minX,
+      bounds.maxY - bounds.minY,
+    );
+  canvas.saveLayer(paint, rect);
+  rect?.dispose();
+  draw();
+  canvas.restore();
+}
+
+/** Returns the mean count of target pixels per unit of the canvas's current coordinates. */
+export function getPixelScale(canvas: SkCanvas): number {
+  const matrix = canvas.getTotalMatrix();
+  const [scaleX, skewX, , skewY, scaleY] = matrix.get();
+  matrix.dispose();
+  return Math.sqrt(Math.abs(scaleX * scaleY - skewX * skewY));
+}

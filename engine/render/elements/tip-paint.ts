@@ -1,0 +1,73 @@
+import type { SkPaint, SkShader } from "@shopify/react-native-skia";
+
+import type { Brush } from "@/engine/brush/brush";
+import { WHITE } from "@/engine/color/color";
+import type { RenderContext } from "@/engine/render/render-context";
+import { FilterMode, MipmapMode, TileMode } from "@/engine/render/skia-api";
+
+import { getCacheKey } from "./cache-key";
+import { PAINT_BYTE_COUNT } from "./canvas-helpers";
+import { getDecodedImage } from "./decoded-image";
+
+/** Triangles are not antialiased, so the edge of a tip always keeps a short ramp. */
+const MAX_HARDNESS = 0.98;
+
+const UNIFORMS_SKSL = `
+uniform shader tip;
+uniform float2 tipSize;
+uniform float hardness;
+uniform float stretch;
+uniform float relief;
+uniform float squareness;
+`;
+
+const RIBBON_SKSL = `${UNIFORMS_SKSL}
+half4 main(float2 point) {
+  float2 texel = float2(point.x / stretch, 0.5 + 0.5 * point.y) * tipSize;
+  float height = tip.eval(texel).r;
+  float slope = tip.eval(texel + float2(0, 1)).r - height;
+  float light = 1 + relief * clamp(2 * slope, -0.5, 0.5);
+  float coverage = height * (1 - smoothstep(hardness, 1, abs(point.y)));
+  return half4(half3(light), 1) * coverage;
+}`;
+
+const STAMP_SKSL = `${UNIFORMS_SKSL}
+half4 main(float2 point) {
+  float reach = mix(length(point), max(abs(point.x), abs(point.y)), squareness);
+  return half4(tip.eval((0.5 + 0.5 * point) * tipSize).r * (1 - smoothstep(hardness, 1, reach)));
+}`;
+
+function createTipShader(context: RenderContext, brush: Brush): SkShader {
+  const isRibbon = brush.geometry === "mesh";
+  const image = brush.tipImage && getDecodedImage(context, brush.tipImage);
+  const tileModeX = isRibbon ? TileMode.Repeat : TileMode.Clamp;
+  const imageShader =
+    image?.makeShaderOptions(tileModeX, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear) ??
+    context.skia.Shader.MakeColor(Float32Array.from(WHITE));
+  const tipSize = image ? [image.width(), image.height()] : [1, 1];
+  const hardness = Math.min(brush.hardness, MAX_HARDNESS);
+  const squareness = image ? hardness : 0;
+  const shader = context
+    .getRuntimeEffect(isRibbon ? RIBBON_SKSL : STAMP_SKSL)
+    .makeShaderWithChildren(
+      [...tipSize, hardness, brush.tipStretch, brush.relief, squareness],
+      [imageShader],
+    );
+  imageShader.dispose();
+  return shader;
+}
+
+/** Returns the paint that shapes the triangles of a mesh or stamp brush into its tip. */
+export function getTipPaint(context: RenderContext, brush: Brush): SkPaint {
+  return context.resources.getResource(
+    getCacheKey(brush, ["tip"]),
+    () => {
+      const paint = context.skia.Paint();
+      const shader = createTipShader(context, brush);
+      paint.setShader(shader);
+      shader.dispose();
+      return paint;
+    },
+    () => PAINT_BYTE_COUNT,
+  );
+}

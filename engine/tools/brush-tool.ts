@@ -1,0 +1,53 @@
+import { createStrokeBuilder } from "@/engine/brush/stroke-builder";
+import type { StrokeData } from "@/engine/brush/stroke-data";
+import type { Stroke } from "@/engine/drawing/element";
+import { getNextElementId } from "@/engine/drawing/layer-tree";
+import { createStrokeMark } from "@/engine/render/elements/stroke-mark";
+import { SkiaBlendMode } from "@/engine/render/skia-api";
+
+import {
+  type BrushToolSettings,
+  createStrokeStyle,
+  getStrokeOptions,
+  getTargetName,
+  type LazyStringListener,
+  startStrokeGesture,
+} from "./stroke-gesture";
+import type { Tool, ToolHost } from "./tool";
+
+export type { BrushToolSettings };
+
+export function createBrushTool(
+  host: ToolHost,
+  getSettings: () => BrushToolSettings,
+  onLazyStringChange?: LazyStringListener,
+): Tool {
+  return {
+    startGesture(sample, pointerType) {
+      const layer = host.requestPaintTarget();
+      if (!layer) return null;
+      const layerId = layer.id;
+      const settings = getSettings();
+      const preservesAlpha = layer.kind === "paint" && layer.alphaLocked;
+      const options = getStrokeOptions(host, settings.brush, pointerType);
+      const builder = createStrokeBuilder(createStrokeStyle(settings), sample, options);
+      const blendMode = preservesAlpha ? SkiaBlendMode.SrcATop : SkiaBlendMode.SrcOver;
+      const liveMark = createStrokeMark(host.renderContext, builder, layerId, blendMode);
+
+      function commitStroke(strokeData: StrokeData): void {
+        const id = getNextElementId(host.getDrawing());
+        const stroke: Stroke = { ...strokeData, kind: "stroke", id, modifiers: [], preservesAlpha };
+        host.commitOperation(
+          { kind: "addElements", layerId, elements: [stroke] },
+          {
+            category: "paint",
+            title: `${settings.brush.name} stroke`,
+            detail: getTargetName(host, layerId),
+          },
+        );
+      }
+
+      return startStrokeGesture(host, { builder, liveMark, onLazyStringChange, commitStroke });
+    },
+  };
+}

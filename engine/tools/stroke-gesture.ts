@@ -1,0 +1,98 @@
+import type { Brush } from "@/engine/brush/brush";
+import { createRandomSeed } from "@/engine/brush/random";
+import type { StrokeBuilder, StrokeOptions } from "@/engine/brush/stroke-builder";
+import type { StrokeData, StrokeStyle } from "@/engine/brush/stroke-data";
+import type { Color } from "@/engine/color/color";
+import type { LayerId } from "@/engine/drawing/layer";
+import { getLayerPath } from "@/engine/drawing/layer-tree";
+import type { Point } from "@/engine/geometry/point";
+import { getScreenScale } from "@/engine/geometry/viewport";
+import type { LiveMark } from "@/engine/render/live-mark";
+
+import type { PointerType, ToolGesture, ToolHost } from "./tool";
+
+export interface BrushToolSettings {
+  readonly brush: Brush;
+  /** In the drawing's color profile. Alpha is the opacity of the stroke. */
+  readonly color: Color;
+  readonly diameterPx: number;
+  readonly toolBehaviorVersion: number;
+}
+
+/** The string between the pointer and the tip that it pulls, in canvas coordinates. */
+export interface LazyString {
+  readonly tip: Point;
+  readonly pointer: Point;
+  /** In screen points. */
+  readonly radiusPx: number;
+}
+
+/** Receives null when the gesture ends. */
+export type LazyStringListener = (lazyString: LazyString | null) => void;
+
+interface StrokeGestureParts {
+  readonly builder: StrokeBuilder;
+  readonly liveMark: LiveMark;
+  readonly onLazyStringChange?: LazyStringListener;
+  commitStroke(stroke: StrokeData): void;
+}
+
+export function createStrokeStyle(settings: BrushToolSettings): StrokeStyle {
+  const { brush, color, diameterPx, toolBehaviorVersion } = settings;
+  return {
+    brushSnapshot: brush,
+    color,
+    diameterPx,
+    toolBehaviorVersion,
+    randomSeed: createRandomSeed(),
+  };
+}
+
+export function getStrokeOptions(
+  host: ToolHost,
+  brush: Brush,
+  pointerType: PointerType,
+): StrokeOptions {
+  return {
+    screenScale: getScreenScale(host.getViewport()),
+    isFinger: pointerType !== "pen",
+    stabilization: brush.stabilization,
+  };
+}
+
+/** Returns the name of the layer, or of the layer that owns the mask, with `layerId`. */
+export function getTargetName(host: ToolHost, layerId: LayerId): string {
+  return getLayerPath(host.getDrawing(), layerId).at(-1)?.name ?? "";
+}
+
+/** Shows `liveMark` while samples extend `builder`, and commits the stroke when the pointer lifts. */
+export function startStrokeGesture(
+  host: ToolHost,
+  { builder, liveMark, onLazyStringChange, commitStroke }: StrokeGestureParts,
+): ToolGesture {
+  const radiusPx = builder.style.brushSnapshot.stabilization.lazyRadiusPx;
+  host.setLiveMark(liveMark);
+
+  function clearFeedback(): void {
+    host.setLiveMark(null);
+    onLazyStringChange?.(null);
+  }
+
+  return {
+    addSamples(samples) {
+      samples.forEach(builder.addSample);
+      host.setLiveMark(liveMark);
+      const pointer = samples.at(-1);
+      if (pointer && radiusPx > 0)
+        onLazyStringChange?.({ tip: builder.getTipPoint(), pointer, radiusPx });
+    },
+    finish() {
+      try {
+        commitStroke(builder.finish());
+      } finally {
+        clearFeedback();
+      }
+    },
+    cancel: clearFeedback,
+  };
+}
