@@ -1,3 +1,4 @@
+import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
@@ -6,6 +7,7 @@ import { StyleSheet, useColorScheme } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { SnackbarHost } from "@/components/snackbar";
 import { FONT_SOURCES } from "@/constants/fonts";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
 import { useSettings } from "@/store/settings-store";
@@ -35,7 +37,10 @@ function RootNavigator(): ReactElement {
   return (
     <GestureHandlerRootView style={[styles.root, backgroundStyle]}>
       <SystemBars style={theme.colorScheme === "dark" ? "light" : "dark"} />
-      <Stack screenOptions={{ headerShown: false, contentStyle: backgroundStyle }} />
+      <PortalProvider>
+        <Stack screenOptions={{ headerShown: false, contentStyle: backgroundStyle }} />
+      </PortalProvider>
+      <SnackbarHost />
     </GestureHandlerRootView>
   );
 }

@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+
+import { PILL_RADIUS, SCREEN_MARGIN } from "@/constants/layout";
+import { useTheme } from "@/context/theme-context";
+
+import { AppPressable, computeHitSlop } from "./app-pressable";
+import { AppText } from "./app-text";
+import { SelectionGradient } from "./gradient-fill";
+import type { SelectProps } from "./select-option";
+
+const CHIP_HEIGHT = 36;
+const CHIP_HIT_SLOP = computeHitSlop(CHIP_HEIGHT);
+
+interface ChipProps {
+  readonly label: string;
+  readonly isSelected: boolean;
+  readonly onPress: () => void;
+  readonly isDisabled?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({ label, isSelected, onPress, isDisabled, style }: ChipProps): ReactElement {
+  const theme = useTheme();
+  const restingColor = isDisabled ? "labelMuted" : "labelStrong";
+
+  return (
+    <AppPressable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      hitSlop={{ top: CHIP_HIT_SLOP, bottom: CHIP_HIT_SLOP }}
+      onPress={() => onPress()}
+      style={[styles.chip, { backgroundColor: theme.controlBackground }, style]}
+    >
+      {isSelected && <SelectionGradient radius={PILL_RADIUS} />}
+      <AppText
+        variant={isSelected ? "itemName" : "controlLabel"}
+        color={isSelected ? "labelOnSelection" : restingColor}
+        numberOfLines={1}
+      >
+        {label}
+      </AppText>
+    </AppPressable>
+  );
+}
+
+/** Scrolls edge to edge. Its parent must have a horizontal padding of `SCREEN_MARGIN`. */
+export function ChipRow<Value extends string | number>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SelectProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: CHIP_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 16,
+    borderRadius: PILL_RADIUS,
+  },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
+  rowContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: CHIP_HIT_SLOP },
+});

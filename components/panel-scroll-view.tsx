@@ -1,0 +1,48 @@
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { Keyboard, ScrollView, StyleSheet, TextInput, View } from "react-native";
+
+import { SCREEN_MARGIN } from "@/constants/layout";
+
+interface PanelScrollViewProps {
+  readonly children: ReactNode;
+}
+
+/** Scrolls the content of a panel, and keeps the focused text field above the keyboard. */
+export function PanelScrollView({ children }: PanelScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+
+  useEffect(() => {
+    function centerFocusedInput(): void {
+      if (!Keyboard.isVisible() || !contentRef.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, y - viewportHeight / 2) }),
+      );
+    }
+
+    // The viewport shrinks before "keyboardDidShow" on iOS, and after it on Android.
+    centerFocusedInput();
+    const subscription = Keyboard.addListener("keyboardDidShow", centerFocusedInput);
+    return () => subscription.remove();
+  }, [viewportHeight]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      style={styles.scrollView}
+    >
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+});

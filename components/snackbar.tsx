@@ -1,0 +1,108 @@
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SCREEN_MARGIN } from "@/constants/layout";
+import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import { useTheme } from "@/context/theme-context";
+import { useNotices, type Notice } from "@/store/notice-store";
+
+import { AppText } from "./app-text";
+import { Button } from "./button";
+import { Icon } from "./icon";
+import { IconButton } from "./icon-button";
+
+const NOTICE_TIMEOUT_MS = 4000;
+/** Clears the tab bar and the editor's two rows of controls. */
+const BOTTOM_CONTROLS_HEIGHT = 114;
+
+/** Shows the current notice of the notice store. The root layout renders it once. */
+export function SnackbarHost(): ReactElement {
+  const notice = useNotices((state) => state.notice);
+  const bottom = Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN) + BOTTOM_CONTROLS_HEIGHT;
+
+  return <View style={[styles.host, { bottom }]}>{notice && <Snackbar notice={notice} />}</View>;
+}
+
+interface SnackbarProps {
+  readonly notice: Notice;
+}
+
+function Snackbar({ notice }: SnackbarProps): ReactElement {
+  const { title, message, isError, action } = notice;
+  const theme = useTheme();
+  const dismissNotice = useNotices((state) => state.dismissNotice);
+  const colors = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(notice.title);
+    if (notice.isError) return;
+    const timeoutId = setTimeout(dismissNotice, NOTICE_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [notice, dismissNotice]);
+
+  return (
+    <Animated.View
+      role="alert"
+      entering={CONTROL_FADE_IN}
+      exiting={CONTROL_FADE_OUT}
+      style={[styles.card, colors]}
+    >
+      {isError && <Icon name="alert-circle" size={24} color="labelDestructive" />}
+      <View style={styles.texts}>
+        <AppText variant="itemName" numberOfLines={3}>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="detailLabel" color="labelMuted">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Button
+          label={action.label}
+          variant="secondary"
+          size="small"
+          onPress={() => {
+            dismissNotice();
+            action.onPress();
+          }}
+        />
+      )}
+      {isError && (
+        <IconButton
+          icon="close"
+          accessibilityLabel="Dismiss"
+          variant="plain"
+          color="labelMuted"
+          size={36}
+          onPress={dismissNotice}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: "absolute",
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  card: {
+    width: "100%",
+    maxWidth: 480,
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingLeft: 16,
+    paddingRight: 8,
+    borderRadius: 18,
+  },
+  texts: { flex: 1, paddingVertical: 12 },
+});

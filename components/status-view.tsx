@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { SCREEN_MARGIN } from "@/constants/layout";
+
+import { AppText } from "./app-text";
+import { Button, type ButtonProps } from "./button";
+import type { IconName } from "./icon";
+import { StatusIllustration } from "./status-illustration";
+
+interface StatusViewProps {
+  /** The icon of the front card. Without it, that card shows a brush stroke. */
+  readonly icon?: IconName;
+  /** Replaces the fanned cards. */
+  readonly illustration?: ReactElement;
+  readonly title: string;
+  readonly message: string;
+  readonly primaryAction?: ButtonProps;
+  readonly secondaryAction?: ButtonProps;
+}
+
+/** An empty, locked or failed state that fills its parent. */
+export function StatusView({
+  icon,
+  illustration = <StatusIllustration icon={icon} />,
+  title,
+  message,
+  primaryAction,
+  secondaryAction,
+}: StatusViewProps): ReactElement {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {illustration}
+      <AppText role="heading" variant="statusTitle" align="center" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="controlLabel" color="labelMuted" align="center" style={styles.message}>
+        {message}
+      </AppText>
+      <View style={styles.actions}>
+        {primaryAction && <Button {...primaryAction} />}
+        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: SCREEN_MARGIN },
+  title: { marginTop: 32 },
+  message: { maxWidth: 310, marginTop: 6 },
+  actions: { minWidth: 232, gap: 10, marginTop: 24 },
+});

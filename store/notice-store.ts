@@ -1,0 +1,30 @@
+import { createStore } from "zustand";
+
+import { defineAppStore } from "./define-store";
+
+export interface Notice {
+  readonly title: string;
+  readonly message?: string;
+  /** An error stays until it is closed. Other notices expire. */
+  readonly isError?: boolean;
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+interface NoticeState {
+  readonly notice: Notice | null;
+  /** Replaces the visible notice. */
+  readonly showNotice: (notice: Notice) => void;
+  readonly dismissNotice: () => void;
+}
+
+export const { getStore: getNoticeStore, useSelector: useNotices } = defineAppStore(() =>
+  createStore<NoticeState>((setState) => ({
+    notice: null,
+    showNotice: (notice) => setState({ notice }),
+    dismissNotice: () => setState({ notice: null }),
+  })),
+);
+
+export function useShowNotice(): (notice: Notice) => void {
+  return useNotices((state) => state.showNotice);
+}
