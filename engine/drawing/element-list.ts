@@ -38,10 +38,12 @@ function getElementIndex(chunk: ElementChunk, elementId: ElementId): number {
   return index;
 }
 
+/** Splits evenly, so that repeated insertions into a full chunk do not each add a chunk. */
 function splitIntoChunks(elements: readonly DrawingElement[]): ElementChunk[] {
+  const chunkLength = Math.ceil(elements.length / Math.ceil(elements.length / MAX_CHUNK_LENGTH));
   const chunks: ElementChunk[] = [];
-  for (let index = 0; index < elements.length; index += MAX_CHUNK_LENGTH) {
-    chunks.push(elements.slice(index, index + MAX_CHUNK_LENGTH));
+  for (let index = 0; index < elements.length; index += chunkLength) {
+    chunks.push(elements.slice(index, index + chunkLength));
   }
   return chunks;
 }

@@ -84,17 +84,23 @@ export function encodeRecord(
   };
 }
 
+/** Returns the byte count of the record at the byte `offset`, or null if its two copies differ. */
+export function readRecordByteCount(words: Int32Array, offset: number): number | null {
+  const byteCount = words[offset / WORD_BYTE_COUNT];
+  if (!(byteCount >= FRAME_BYTE_COUNT && byteCount % ALIGNMENT_BYTE_COUNT === 0)) return null;
+  const copyOffset = offset + byteCount - TRAILING_BYTE_COUNT_DISTANCE;
+  return words[copyOffset / WORD_BYTE_COUNT] === byteCount ? byteCount : null;
+}
+
 /**
  * Returns the record at the byte `offset` of `words`, or null if it is incomplete or corrupt.
  * `words` must include the checksum that precedes the record.
  */
 export function decodeRecord(words: Int32Array, offset: number): FileRecord | null {
+  const byteCount = readRecordByteCount(words, offset);
+  if (byteCount === null) return null;
   const startIndex = offset / WORD_BYTE_COUNT;
-  const byteCount = words[startIndex];
-  if (!(byteCount >= FRAME_BYTE_COUNT && byteCount % ALIGNMENT_BYTE_COUNT === 0)) return null;
   const trailerIndex = startIndex + byteCount / WORD_BYTE_COUNT - TRAILER_WORD_COUNT;
-  if (words[trailerIndex + TRAILER.byteCount] !== byteCount) return null;
-
   const checksumIndex = trailerIndex + TRAILER.checksum;
   const checksum = computeChecksum(words, startIndex - CHECKSUM_WORD_COUNT, checksumIndex);
   if (checksum[0] !== words[checksumIndex] || checksum[1] !== words[checksumIndex + 1]) return null;

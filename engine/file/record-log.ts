@@ -9,10 +9,12 @@ import {
   readHeaderChecksum,
 } from "./file-header";
 import {
+  decodeRecord,
   encodeRecord,
   type FileRecord,
   findNextRecord,
   PAYLOAD_OFFSET,
+  readRecordByteCount,
   RECORD_TYPES,
   type RecordFields,
 } from "./file-record";
@@ -102,18 +104,24 @@ export function createRecordLog(bytes: Uint8Array): RecordLog {
   };
 }
 
-/** Verifies and indexes every record. Bytes after the last intact record are a torn append. */
+/** Returns true if the unreadable record at `offset` is the last one, as after a torn append. */
+function isTornTail(words: Int32Array, offset: number): boolean {
+  const endOffset = offset + (readRecordByteCount(words, offset) ?? Infinity);
+  return endOffset >= words.byteLength && findNextRecord(words, offset) === null;
+}
+
+/** Verifies and indexes every record, ignoring a torn append. Throws a DrawingFileError. */
 export function readRecordLog(bytes: Uint8Array): RecordLog {
   const log = createRecordLog(bytes);
   const words = getWords(bytes);
-  for (;;) {
-    const offset = log.lastRecord.endOffset;
-    const record = findNextRecord(words, offset);
-    if (!record) break;
-    if (record.offset !== offset) {
-      throw new DrawingFileError("damaged", `record at offset ${offset} is corrupt`);
-    }
+  let record = decodeRecord(words, HEADER_BYTE_COUNT);
+  while (record) {
     indexRecord(log, record);
+    record = decodeRecord(words, record.endOffset);
+  }
+  const { endOffset } = log.lastRecord;
+  if (!isTornTail(words, endOffset)) {
+    throw new DrawingFileError("damaged", `record at offset ${endOffset} is corrupt`);
   }
   if (log.lastRecord.metadataOffset === 0) {
     throw new DrawingFileError("damaged", `file of ${bytes.length} bytes has no metadata record`);

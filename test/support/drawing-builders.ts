@@ -59,3 +59,8 @@ export function createRectangleFill(
 export function getLayerElements(drawing: Drawing, layerId: LayerId = 1): DrawingElement[] {
   return listElements(getElementLayer(drawing, layerId).elements);
 }
+
+/** Returns equal text for equal drawings, which may divide their elements into different chunks. */
+export function serializeWithoutChunks(drawing: Drawing): string {
+  return JSON.stringify(drawing, (key, value) => (key === "elements" ? value.flat() : value), 1);
+}

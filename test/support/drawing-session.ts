@@ -5,6 +5,7 @@ import type { DrawingFile } from "@/engine/file/drawing-file";
 import type { DrawingSession } from "@/engine/file/drawing-session";
 import { createMemoryDrawingFile } from "@/engine/file/memory-drawing-file";
 import { openDrawingSession } from "@/engine/file/open-session";
+import { createScheduler } from "@/engine/jobs/scheduler";
 
 import { createRectangleFill, createTestDrawing, TEST_LABEL } from "./drawing-builders";
 
@@ -34,4 +35,8 @@ export async function createSavedSession(stepCount: number) {
   commitFills(session, stepCount);
   await session.flush();
   return { file, session };
+}
+
+export function compactSession(session: DrawingSession): Promise<void> {
+  return createScheduler(setImmediate).runJob(session.compactHistory());
 }

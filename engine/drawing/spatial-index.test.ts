@@ -1,0 +1,28 @@
+import { createTranslation } from "@/engine/geometry/matrix";
+import { createRectangleFill } from "@/test/support/drawing-builders";
+
+import { createElementList, getElementIds } from "./element-list";
+import { appendModifier } from "./modifiers";
+import { getElementListBounds, queryElements } from "./spatial-index";
+
+const list = createElementList([
+  createRectangleFill(1),
+  appendModifier(createRectangleFill(2), { kind: "transform", matrix: createTranslation(100, 0) }),
+  createRectangleFill(3),
+]);
+
+test("a query returns the overlapping elements in paint order", () => {
+  expect(getElementIds(queryElements(list, { minX: 5, minY: 5, maxX: 6, maxY: 6 }))).toEqual([
+    1, 3,
+  ]);
+});
+
+test("a query finds a moved element at its new position", () => {
+  expect(getElementIds(queryElements(list, { minX: 105, minY: 5, maxX: 106, maxY: 6 }))).toEqual([
+    2,
+  ]);
+});
+
+test("the bounds of a list contain all its elements", () => {
+  expect(getElementListBounds(list)).toEqual({ minX: 0, minY: 0, maxX: 110, maxY: 10 });
+});

@@ -1,0 +1,49 @@
+import { getElementIds } from "@/engine/drawing/element-list";
+import { runJobSync } from "@/engine/jobs/job";
+import { getLayerElements } from "@/test/support/drawing-builders";
+import { commitFills, createSavedSession, TEST_FILE_OPTIONS } from "@/test/support/drawing-session";
+
+import { decodeDrawingFile } from "./decode-file";
+import { HEADER_BYTE_COUNT } from "./file-header";
+import { readRecordLog } from "./record-log";
+import { recoverDrawingFile } from "./recover-file";
+
+function recoverElementIds(bytes: Uint8Array): number[] {
+  const { drawing } = decodeDrawingFile(runJobSync(recoverDrawingFile(bytes, TEST_FILE_OPTIONS)));
+  return getElementIds(getLayerElements(drawing));
+}
+
+function corruptStep(bytes: Uint8Array, stepIndex: number): Uint8Array {
+  const offset = readRecordLog(bytes).stepOffsets[stepIndex];
+  return bytes.slice().fill(0, offset, offset + 5);
+}
+
+test("the steps before and after a corrupt one are recovered", async () => {
+  const { file } = await createSavedSession(5);
+
+  expect(recoverElementIds(corruptStep(file.getBytes(), 2))).toEqual([1, 2, 4, 5]);
+});
+
+test("undone and replaced steps stay out of the recovered drawing", async () => {
+  const { file, session } = await createSavedSession(6);
+  session.jumpToStep(3);
+  commitFills(session, 2);
+  session.undo();
+  await session.flush();
+
+  expect(recoverElementIds(corruptStep(file.getBytes(), 1))).toEqual([1, 3, 4]);
+});
+
+test("a file whose header is lost is recovered whole", async () => {
+  const { file } = await createSavedSession(2);
+
+  expect(recoverElementIds(file.getBytes().slice().fill(0, 0, 40))).toEqual([1, 2]);
+});
+
+test("a file with no intact record is refused", async () => {
+  const { file } = await createSavedSession(2);
+
+  expect(() => recoverElementIds(file.getBytes().slice(0, HEADER_BYTE_COUNT + 20))).toThrow(
+    expect.objectContaining({ reason: "damaged" }),
+  );
+});
