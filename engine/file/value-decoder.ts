@@ -68,7 +68,11 @@ export function createValueDecoder(bytes: Uint8Array, table: ValueTable): ValueD
       position += 8;
       return view.getFloat64(offset + 1, true);
     },
-    [VALUE_TAGS.reference]: () => decodeValue(readUint32()),
+    [VALUE_TAGS.reference]: (offset) => {
+      position += 4;
+      const targetOffset = view.getUint32(offset + 1, true);
+      return valuesByOffset.get(targetOffset) ?? decodeValue(targetOffset);
+    },
     [VALUE_TAGS.string]: (offset) => registerValue(offset, textDecoder.decode(readBytes())),
     [VALUE_TAGS.bytes]: (offset) => registerValue(offset, readBytes()),
     [VALUE_TAGS.blob]: (offset) => {
