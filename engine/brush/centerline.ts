@@ -1,4 +1,4 @@
-import type { Brush } from "./brush";
+import { type Brush, isWetBrush } from "./brush";
 import type { CenterlineNode } from "./centerline-node";
 import { createDynamics } from "./dynamics";
 import { createEndKnot, INITIAL_KNOT_CURSOR, selectKnots } from "./knot-selector";
@@ -7,6 +7,7 @@ import { getScreenPointPx, type QuantizedPoints } from "./quantized-points";
 import { extendSpline, finishSpline, INITIAL_SPLINE_CURSOR, type SplineResolution } from "./spline";
 import type { StrokeData, StrokeStyle } from "./stroke-data";
 import { applyTaper, computeTaperLengthPx } from "./taper";
+import { createWetState, mixLaneColors } from "./wet-mixing";
 
 /** A round outline joins its nodes with curves, so it needs fewer of them than polygons do. */
 const MAX_CURVED_TURN_RAD = 0.9;
@@ -17,8 +18,10 @@ const KNOT_SPACING_DIAMETERS: Record<Brush["geometry"], number> = {
   mesh: 0.2,
   stamps: 0.08,
 };
-const MIN_STEP_PT = 2;
+const NO_SAMPLED_COLORS = new Uint8Array(0);
+const MIN_STEP_PT = 3;
 const NODES_PER_TAPER = 4;
+const WET_STEP_DIAMETERS = 0.2;
 
 /** Converts a growing list of points to centerline nodes. It does not apply the taper. */
 export interface CenterlineTracer {
@@ -30,15 +33,16 @@ export interface CenterlineTracer {
 }
 
 function computeResolution(
-  { brushSnapshot }: StrokeStyle,
+  { brushSnapshot, diameterPx }: StrokeStyle,
   points: QuantizedPoints,
   taperLengthPx: number,
 ): SplineResolution {
   const isRoundOutline = brushSnapshot.geometry === "outline" && brushSnapshot.roundness === 1;
   const taperStepPx = taperLengthPx > 0 ? taperLengthPx / NODES_PER_TAPER : Infinity;
+  const wetStepPx = isWetBrush(brushSnapshot) ? diameterPx * WET_STEP_DIAMETERS : Infinity;
   return {
     maxTurnRad: isRoundOutline ? MAX_CURVED_TURN_RAD : MAX_FACETED_TURN_RAD,
-    maxStepPx: Math.max(MIN_STEP_PT * getScreenPointPx(points), taperStepPx),
+    maxStepPx: Math.max(MIN_STEP_PT * getScreenPointPx(points), Math.min(taperStepPx, wetStepPx)),
   };
 }
 
@@ -78,6 +82,10 @@ export function createCenterlineTracer(
 /** Returns the tapered centerline of a committed stroke. It has at least one node. */
 export function computeCenterline(stroke: StrokeData): readonly CenterlineNode[] {
   const tracer = createCenterlineTracer(stroke, decodePoints(stroke));
-  const nodes = tracer.traceRemainder();
+  const dryNodes = tracer.traceRemainder();
+  const sampledColors = stroke.sampledColors ?? NO_SAMPLED_COLORS;
+  const nodes = isWetBrush(stroke.brushSnapshot)
+    ? mixLaneColors(stroke, createWetState(stroke), dryNodes, sampledColors).nodes
+    : dryNodes;
   return applyTaper(nodes, stroke, tracer.taperLengthPx, nodes[nodes.length - 1].distancePx);
 }

@@ -53,3 +53,20 @@ export function computeTipAngleRad(brush: Brush, node: CenterlineNode): number {
       return brush.tipAngleRad + node.penAngleRad;
   }
 }
+
+/** The reach of an elliptical tip across and along the direction of travel. */
+export interface TipExtent {
+  readonly acrossPx: number;
+  readonly alongPx: number;
+}
+
+export function computeTipExtent(brush: Brush, node: CenterlineNode): TipExtent {
+  if (brush.roundness === 1) return { acrossPx: node.radiusPx, alongPx: node.radiusPx };
+  const angleRad = computeTipAngleRad(brush, node) - Math.atan2(node.directionY, node.directionX);
+  const cosine = Math.cos(angleRad);
+  const sine = Math.sin(angleRad);
+  return {
+    acrossPx: node.radiusPx * Math.hypot(sine, brush.roundness * cosine),
+    alongPx: node.radiusPx * Math.hypot(cosine, brush.roundness * sine),
+  };
+}

@@ -4,7 +4,7 @@
  */
 import type { Brush } from "./brush";
 import type { CenterlineNode } from "./centerline-node";
-import { computeTipAngleRad } from "./dynamics";
+import { computeTipExtent } from "./dynamics";
 import { hashToFraction } from "./random";
 import type { StrokeStyle } from "./stroke-data";
 import type { StrokeSegment } from "./stroke-segment";
@@ -30,23 +30,6 @@ const END_CAP_ROWS = Array.from({ length: CAP_ROW_COUNT }, (_, index): RowShape 
   return { advance: Math.sin(angleRad), widthScale: Math.cos(angleRad) };
 });
 const START_CAP_ROWS = END_CAP_ROWS.map((row) => ({ ...row, advance: -row.advance })).reverse();
-
-/** The reach of an elliptical tip across and along the direction of travel. */
-export interface TipExtent {
-  readonly acrossPx: number;
-  readonly alongPx: number;
-}
-
-export function computeTipExtent(brush: Brush, node: CenterlineNode): TipExtent {
-  if (brush.roundness === 1) return { acrossPx: node.radiusPx, alongPx: node.radiusPx };
-  const angleRad = computeTipAngleRad(brush, node) - Math.atan2(node.directionY, node.directionX);
-  const cosine = Math.cos(angleRad);
-  const sine = Math.sin(angleRad);
-  return {
-    acrossPx: node.radiusPx * Math.hypot(sine, brush.roundness * cosine),
-    alongPx: node.radiusPx * Math.hypot(cosine, brush.roundness * sine),
-  };
-}
 
 /** The shader fades the sides of a ribbon; this fades its caps by the same profile. */
 function computeCapCoverage({ hardness }: Brush, advance: number): number {

@@ -1,8 +1,9 @@
 import type { Point } from "@/engine/geometry/point";
 
-import type { Stabilization } from "./brush";
+import { isWetBrush, type Stabilization } from "./brush";
 import { createCenterlineTracer } from "./centerline";
 import type { CenterlineNode } from "./centerline-node";
+import type { ColorSampler } from "./color-sampling";
 import { NO_STABILIZATION } from "./default-brush";
 import { encodePoints } from "./point-codec";
 import { createQuantizedPoints, writeSample } from "./quantized-points";
@@ -11,6 +12,7 @@ import { computePaintBounds } from "./stroke-bounds";
 import type { StrokeData, StrokeSample, StrokeStyle } from "./stroke-data";
 import type { StrokeSegment } from "./stroke-segment";
 import { applyTaper } from "./taper";
+import { createWetTracer } from "./wet-tracer";
 
 const SPANS_PER_SEGMENT = 8;
 const FINGER_VALUES = { pressure: 0.75, tiltRad: 0, azimuthRad: 0, rollRad: 0 };
@@ -22,6 +24,8 @@ export interface StrokeOptions {
   readonly isFinger?: boolean;
   /** The default is none. */
   readonly stabilization?: Stabilization;
+  /** Supplies the color beneath a wet brush. The default is a transparent canvas. */
+  readonly sampleColor?: ColorSampler;
 }
 
 export interface StrokeBuilder {
@@ -39,10 +43,19 @@ export interface StrokeBuilder {
 export function createStrokeBuilder(
   style: StrokeStyle,
   firstSample: StrokeSample,
-  { screenScale = 1, isFinger = false, stabilization = NO_STABILIZATION }: StrokeOptions = {},
+  {
+    screenScale = 1,
+    isFinger = false,
+    stabilization = NO_STABILIZATION,
+    sampleColor = () => 0,
+  }: StrokeOptions = {},
 ): StrokeBuilder {
   const points = createQuantizedPoints(screenScale, isFinger);
-  const tracer = createCenterlineTracer(style, points);
+  const dryTracer = createCenterlineTracer(style, points);
+  const wetTracer = isWetBrush(style.brushSnapshot)
+    ? createWetTracer(style, dryTracer, sampleColor)
+    : null;
+  const tracer = wetTracer ?? dryTracer;
   const smoothSample = createSmoothingFilter(stabilization, screenScale);
   const { taperLengthPx } = tracer;
   const finishedSegments: StrokeSegment[] = [];
@@ -111,7 +124,7 @@ export function createStrokeBuilder(
         ...style,
         points: encodePoints(points),
         pointCount: points.x.length,
-        sampledColors: null,
+        sampledColors: wetTracer?.getSampledColors() ?? null,
         localBounds: computePaintBounds(style.brushSnapshot, nodes),
       };
     },

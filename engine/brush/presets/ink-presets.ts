@@ -1,0 +1,130 @@
+import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
+
+import type { Preset } from "./preset";
+
+const ITALIC_ANGLE_RAD = -Math.PI / 4;
+const LETTERING_STABILIZATION = { lazyRadiusPx: 0, smoothing: 0.45, motionFilter: 0.3 };
+
+export const INK_PRESETS: readonly Preset[] = [
+  DEFAULT_INK_BRUSH,
+  { id: "technical-pen", name: "Technical Pen", sizeDefaultPx: 6, sizeMaxPx: 80 },
+  {
+    id: "manga-nib",
+    name: "Manga Nib",
+    sizeDefaultPx: 9,
+    sizeMaxPx: 80,
+    pressureCurve: [0, 0.35, 1],
+    pressureSize: 0.95,
+    penTaper: 0.5,
+    fingerTaper: 1,
+  },
+  {
+    id: "rough-ink",
+    name: "Rough Ink",
+    geometry: "mesh",
+    sizeDefaultPx: 20,
+    sizeMaxPx: 200,
+    pressureSize: 0.75,
+    pressureFlow: 0.25,
+    fingerTaper: 0.5,
+    hardness: 0.15,
+    grain: "roughPaper",
+    grainDepth: 0.66,
+    contrast: 1,
+  },
+  { id: "solid-round", name: "Solid Round", sizeDefaultPx: 48, sizeMaxPx: 600 },
+];
+
+export const CALLIGRAPHY_PRESETS: readonly Preset[] = [
+  {
+    id: "broad-nib",
+    name: "Broad Nib",
+    sizeDefaultPx: 36,
+    roundness: 0.12,
+    tipAngleRad: ITALIC_ANGLE_RAD,
+    pressureSize: 0.25,
+    stabilization: LETTERING_STABILIZATION,
+  },
+  {
+    id: "turning-nib",
+    name: "Turning Nib",
+    sizeDefaultPx: 44,
+    roundness: 0.07,
+    tipAngleRad: Math.PI / 2,
+    tipRotation: "pen",
+    stabilization: LETTERING_STABILIZATION,
+  },
+  {
+    id: "brush-pen",
+    name: "Brush Pen",
+    sizeDefaultPx: 34,
+    pressureCurve: [0, 0.3, 1],
+    pressureSize: 0.92,
+    penTaper: 0.15,
+    fingerTaper: 0.9,
+    stabilization: LETTERING_STABILIZATION,
+  },
+  {
+    id: "sumi",
+    name: "Sumi",
+    geometry: "mesh",
+    sizeDefaultPx: 56,
+    pressureSize: 0.75,
+    pressureFlow: 0.5,
+    fingerTaper: 0.9,
+    tip: "loadedBristles",
+    tipStretch: 6,
+    hardness: 0.7,
+    grain: "smoothPaper",
+    grainDepth: 0.3,
+    grainScale: 1.5,
+    contrast: 0.95,
+  },
+];
+
+export const MARKER_PRESETS: readonly Preset[] = [
+  {
+    id: "round-marker",
+    name: "Round Marker",
+    sizeDefaultPx: 26,
+    opacity: 0.75,
+    pressureSize: 0.15,
+  },
+  {
+    id: "highlighter",
+    name: "Highlighter",
+    sizeDefaultPx: 48,
+    opacity: 0.4,
+    roundness: 0.25,
+    tipAngleRad: -1.3,
+  },
+  {
+    id: "felt-tip",
+    name: "Felt Tip",
+    geometry: "mesh",
+    sizeDefaultPx: 14,
+    sizeMaxPx: 120,
+    opacity: 0.95,
+    pressureSize: 0.3,
+    pressureFlow: 0.25,
+    hardness: 0.6,
+    grain: "smoothPaper",
+    grainDepth: 0.45,
+    contrast: 0.45,
+  },
+  {
+    id: "layout-marker",
+    name: "Layout Marker",
+    geometry: "mesh",
+    sizeDefaultPx: 52,
+    flow: 0.72,
+    pressureFlow: 0.3,
+    tip: "felt",
+    hardness: 0.95,
+    roundness: 0.4,
+    tipAngleRad: -1,
+    tipRotation: "pen",
+    grain: "smoothPaper",
+    grainDepth: 0.1,
+  },
+];
