@@ -1,0 +1,97 @@
+import type { SkCanvas, SkImage, SkRect, SkShader, SkSurface } from "@shopify/react-native-skia";
+
+import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
+import { createTranslation } from "@/engine/geometry/matrix";
+import type { Job } from "@/engine/jobs/job";
+
+import type { RenderContext } from "../render-context";
+import { ClipOp, FilterMode, MipmapMode, type SkiaApi, SkiaBlendMode, TileMode } from "../skia-api";
+
+/** Draws in output pixel coordinates. It may run more than once. */
+export type Painter = (canvas: SkCanvas) => Job;
+
+/** Captured pixels. They can be drawn only on the surface that they were captured from. */
+export interface Raster {
+  /** In output pixel coordinates. */
+  readonly bounds: Bounds;
+  /** The caller owns the shader, which is positioned at `bounds`. */
+  createShader(filterMode?: FilterMode): SkShader;
+  dispose(): void;
+}
+
+export interface ImageRaster extends Raster {
+  readonly image: SkImage;
+}
+
+export function createSkiaRect(skia: SkiaApi, bounds: Bounds): SkRect {
+  const { width, height } = getBoundsSize(bounds);
+  return skia.XYWHRect(bounds.minX, bounds.minY, width, height);
+}
+
+/** Fills `bounds` with `shader` and disposes of the shader. */
+export function fillWithShader(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  bounds: Bounds,
+  shader: SkShader,
+  blendMode: SkiaBlendMode = SkiaBlendMode.SrcOver,
+): void {
+  const paint = skia.Paint();
+  paint.setAntiAlias(false);
+  paint.setShader(shader);
+  paint.setBlendMode(blendMode);
+  canvas.drawRect(createSkiaRect(skia, bounds), paint);
+  paint.dispose();
+  shader.dispose();
+}
+
+export function createRasterPainter(skia: SkiaApi, rasters: readonly Raster[]): Painter {
+  return function* (canvas) {
+    for (const raster of rasters)
+      fillWithShader(skia, canvas, raster.bounds, raster.createShader());
+  };
+}
+
+/** Takes ownership of `image`. */
+export function createImageRaster(skia: SkiaApi, image: SkImage, bounds: Bounds): ImageRaster {
+  return {
+    bounds,
+    image,
+    createShader(filterMode = FilterMode.Nearest) {
+      const matrix = skia.Matrix(createTranslation(bounds.minX, bounds.minY));
+      const shader = image.makeShaderOptions(
+        TileMode.Clamp,
+        TileMode.Clamp,
+        filterMode,
+        MipmapMode.None,
+        matrix,
+      );
+      matrix.dispose();
+      return shader;
+    },
+    dispose: () => image.dispose(),
+  };
+}
+
+/** Captures what `painter` draws inside `bounds`, which must fit `surface`, at 8 bits a channel. */
+export function* captureRaster(
+  { skia }: RenderContext,
+  surface: SkSurface,
+  bounds: Bounds,
+  painter: Painter,
+): Job<ImageRaster> {
+  const canvas = surface.getCanvas();
+  const { width, height } = getBoundsSize(bounds);
+  const surfaceRect = skia.XYWHRect(0, 0, width, height);
+  const saveCount = canvas.save();
+  try {
+    canvas.clipRect(surfaceRect, ClipOp.Intersect, false);
+    canvas.clear(new Float32Array(4));
+    canvas.translate(-bounds.minX, -bounds.minY);
+    yield* painter(canvas);
+  } finally {
+    canvas.restoreToCount(saveCount);
+  }
+  surface.flush();
+  return createImageRaster(skia, surface.makeImageSnapshot(surfaceRect), bounds);
+}

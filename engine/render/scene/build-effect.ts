@@ -1,0 +1,49 @@
+import { WHITE } from "@/engine/color/color";
+import type { AdjustmentParams, FilterParams } from "@/engine/drawing/layer-effect";
+import type { Bounds } from "@/engine/geometry/bounds";
+
+import {
+  createNoiseProgram,
+  createSharpenProgram,
+  NORMALIZE_BLUR_PROGRAM,
+} from "../shaders/filter-programs";
+import { createHueSaturationProgram } from "../shaders/hue-saturation-program";
+import { getToneProgram } from "../shaders/tone-program";
+import { createClipNode, createColorNode, createShaderNode, type SceneNode } from "./scene-node";
+
+/** Averages only pixels inside `canvasBounds`, so that the edges of the canvas do not fade. */
+function buildBlur(input: SceneNode, sigmaPx: number, canvasBounds: Bounds): SceneNode {
+  const blurNode = (node: SceneNode): SceneNode => ({
+    kind: "blur",
+    sigmaPx,
+    children: [createClipNode(node, canvasBounds)],
+  });
+  return createShaderNode(NORMALIZE_BLUR_PROGRAM, [
+    blurNode(input),
+    blurNode(createColorNode(WHITE)),
+  ]);
+}
+
+/** Returns `input` after the adjustment or filter that `params` describes. */
+export function buildEffect(
+  input: SceneNode,
+  params: AdjustmentParams | FilterParams,
+  canvasBounds: Bounds,
+): SceneNode {
+  switch (params.kind) {
+    case "hueSaturation":
+      return createShaderNode(createHueSaturationProgram(params), [input]);
+    case "curves":
+    case "levels":
+      return createShaderNode(getToneProgram(params), [input]);
+    case "blur":
+      return buildBlur(input, params.radiusPx, canvasBounds);
+    case "sharpen":
+      return createShaderNode(createSharpenProgram(params.amount), [
+        buildBlur(input, params.radiusPx, canvasBounds),
+        input,
+      ]);
+    case "noise":
+      return createShaderNode(createNoiseProgram(params.amount, params.sizePx), [input]);
+  }
+}

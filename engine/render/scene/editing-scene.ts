@@ -1,0 +1,99 @@
+import type { Drawing } from "@/engine/drawing/drawing";
+import { isElementLayer, type LayerId } from "@/engine/drawing/layer";
+import { findLayer } from "@/engine/drawing/layer-tree";
+import { memoizeByIdentity } from "@/engine/memoize";
+
+import type { LiveMark } from "../live-mark";
+import { buildScene } from "./build-scene";
+import {
+  createCacheNode,
+  createElementsNode,
+  createIsolateNode,
+  createSegmentsNode,
+  createSequenceNode,
+  isSourceOver,
+  type SceneNode,
+} from "./scene-node";
+
+/** Bounds the memory of one tile. Nodes past this count are drawn again for each change. */
+const MAX_STATIC_CACHE_COUNT = 6;
+
+const ACTIVE_CONTENT_PLACEHOLDER = createSequenceNode([]);
+
+const containsPlaceholder = memoizeByIdentity(
+  (node: SceneNode): boolean =>
+    node === ACTIVE_CONTENT_PLACEHOLDER || node.children.some(containsPlaceholder),
+);
+
+/** Merges the nodes below the active one, and each run of source-over nodes above it. */
+function groupStaticNodes(nodes: readonly SceneNode[]): SceneNode[] {
+  const activeIndex = nodes.findIndex(containsPlaceholder);
+  const groups = [createSequenceNode(nodes.slice(0, activeIndex)), nodes[activeIndex]];
+  let runStartIndex = activeIndex + 1;
+  for (let index = runStartIndex; index < nodes.length; index++) {
+    if (isSourceOver(nodes[index])) continue;
+    groups.push(createSequenceNode(nodes.slice(runStartIndex, index)), nodes[index]);
+    runStartIndex = index + 1;
+  }
+  return [...groups, createSequenceNode(nodes.slice(runStartIndex))];
+}
+
+function isUniformColor(node: SceneNode): boolean {
+  return node.kind === "color" || (node.kind === "sequence" && node.children.every(isUniformColor));
+}
+
+/** Wraps the largest subgraphs that do not depend on the active layer in cache nodes. */
+function insertStaticCaches(scene: SceneNode): SceneNode {
+  let cacheCount = 0;
+  const visitNode = memoizeByIdentity((node: SceneNode): SceneNode => {
+    if (node === ACTIVE_CONTENT_PLACEHOLDER) return node;
+    if (containsPlaceholder(node) || !isSourceOver(node)) {
+      const children = node.kind === "sequence" ? groupStaticNodes(node.children) : node.children;
+      return { ...node, children: children.map(visitNode) };
+    }
+    if (isUniformColor(node) || cacheCount === MAX_STATIC_CACHE_COUNT) return node;
+    return createCacheNode(node, `static${cacheCount++}`);
+  });
+  return visitNode(scene);
+}
+
+function replacePlaceholder(scene: SceneNode, content: SceneNode): SceneNode {
+  const visitNode = memoizeByIdentity((node: SceneNode): SceneNode => {
+    if (node === ACTIVE_CONTENT_PLACEHOLDER) return content;
+    return containsPlaceholder(node) ? { ...node, children: node.children.map(visitNode) } : node;
+  });
+  return visitNode(scene);
+}
+
+function buildLiveMark(liveMark: LiveMark): SceneNode {
+  const tailSegment = liveMark.getTailSegment();
+  const buffer = createSequenceNode([
+    createCacheNode(createSegmentsNode(liveMark.getFinishedSegments()), "liveMark"),
+    createSegmentsNode(tailSegment ? [tailSegment] : []),
+  ]);
+  return { kind: "liveMark", liveMark, children: [buffer] };
+}
+
+/** Returns the scene with `liveMark` in the active layer. Its cost is independent of the layer count. */
+export type EditingSceneBuilder = (liveMark: LiveMark | null) => SceneNode;
+
+/** The scenes cache the active layer and, composited, the layers below and above it. */
+export function createEditingSceneBuilder(
+  drawing: Drawing,
+  activeLayerId: LayerId,
+): EditingSceneBuilder {
+  const activeLayer = findLayer(drawing, activeLayerId);
+  const template = buildScene(drawing, {
+    layerId: activeLayerId,
+    node: ACTIVE_CONTENT_PLACEHOLDER,
+  });
+  if (!containsPlaceholder(template)) return () => template;
+
+  const cachedTemplate = insertStaticCaches(template);
+  const elements = activeLayer && isElementLayer(activeLayer) ? activeLayer.elements : [];
+  const elementsNode = createCacheNode(createElementsNode(elements), "activeLayer");
+  return (liveMark) => {
+    const nodes = liveMark ? [elementsNode, buildLiveMark(liveMark)] : [elementsNode];
+    return replacePlaceholder(cachedTemplate, createIsolateNode(createSequenceNode(nodes)));
+  };
+}

@@ -1,0 +1,90 @@
+import type { Color } from "@/engine/color/color";
+import type { ElementList } from "@/engine/drawing/element-list";
+import type { Bounds } from "@/engine/geometry/bounds";
+
+import type { LiveMark, MarkSegment } from "../live-mark";
+import type { ShaderProgram } from "../shaders/shader-program";
+import { SkiaBlendMode } from "../skia-api";
+
+export interface IsolationOptions {
+  readonly blendMode: SkiaBlendMode;
+  readonly opacity: number;
+  /** A 4×5 matrix that is applied to unpremultiplied colors. */
+  readonly colorMatrix: readonly number[] | null;
+}
+
+type SceneOperation =
+  /** Covers the whole plane. */
+  | { readonly kind: "color"; readonly color: Color }
+  | { readonly kind: "elements"; readonly elements: ElementList }
+  /** Draws the first `segmentCount` entries of `segments`, a list that may still grow. */
+  | {
+      readonly kind: "segments";
+      readonly segments: readonly MarkSegment[];
+      readonly segmentCount: number;
+    }
+  /** Draws its children in order. Unless all are source-over, its target starts transparent. */
+  | { readonly kind: "sequence" }
+  /** Draws its child on a transparent target, then composites the result. */
+  | ({ readonly kind: "isolate" } & IsolationOptions)
+  /** Multiplies its first child by the alpha of its second. */
+  | { readonly kind: "mask" }
+  | { readonly kind: "clip"; readonly bounds: Bounds }
+  | { readonly kind: "blur"; readonly sigmaPx: number }
+  /** Evaluates `program` with its children as the inputs. */
+  | { readonly kind: "shader"; readonly program: ShaderProgram }
+  /** Composites its child as the buffer of `liveMark`. */
+  | { readonly kind: "liveMark"; readonly liveMark: LiveMark }
+  /** Has several parents, and is rasterized once for all of them. */
+  | { readonly kind: "shared" }
+  /** Keeps its child rasterized between renders, and updates only what changed. */
+  | { readonly kind: "cache"; readonly cacheKey: string };
+
+/**
+ * A node of the immutable graph that describes how to composite a drawing, in canvas coordinates.
+ * The graph has no Skia objects, so it can be built, compared and culled without rendering.
+ */
+export type SceneNode = SceneOperation & { readonly children: readonly SceneNode[] };
+
+export type SceneNodeOfKind<Kind extends SceneNode["kind"]> = Extract<SceneNode, { kind: Kind }>;
+
+export function createColorNode(color: Color): SceneNode {
+  return { kind: "color", color, children: [] };
+}
+
+export function createElementsNode(elements: ElementList): SceneNode {
+  return { kind: "elements", elements, children: [] };
+}
+
+export function createSegmentsNode(segments: readonly MarkSegment[]): SceneNode {
+  return { kind: "segments", segments, segmentCount: segments.length, children: [] };
+}
+
+export function createSequenceNode(children: readonly SceneNode[]): SceneNode {
+  return { kind: "sequence", children };
+}
+
+export function createIsolateNode(
+  child: SceneNode,
+  options: Partial<IsolationOptions> = {},
+): SceneNode {
+  const { blendMode = SkiaBlendMode.SrcOver, opacity = 1, colorMatrix = null } = options;
+  return { kind: "isolate", blendMode, opacity, colorMatrix, children: [child] };
+}
+
+export function createClipNode(child: SceneNode, bounds: Bounds): SceneNode {
+  return { kind: "clip", bounds, children: [child] };
+}
+
+export function createShaderNode(program: ShaderProgram, inputs: readonly SceneNode[]): SceneNode {
+  return { kind: "shader", program, children: inputs };
+}
+
+export function createCacheNode(child: SceneNode, cacheKey: string): SceneNode {
+  return { kind: "cache", cacheKey, children: [child] };
+}
+
+/** True if `node` can be merged with adjacent source-over nodes before it meets its backdrop. */
+export function isSourceOver(node: SceneNode): boolean {
+  return node.kind !== "isolate" || node.blendMode === SkiaBlendMode.SrcOver;
+}

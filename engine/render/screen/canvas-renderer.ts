@@ -1,0 +1,175 @@
+import type { SkPicture } from "@shopify/react-native-skia";
+import memoizeOne from "memoize-one";
+
+import type { ColorProfile } from "@/engine/color/color";
+import type { Drawing } from "@/engine/drawing/drawing";
+import type { Stroke } from "@/engine/drawing/element";
+import type { LayerId } from "@/engine/drawing/layer";
+import { createSizeBounds, EMPTY_BOUNDS } from "@/engine/geometry/bounds";
+import type { Viewport } from "@/engine/geometry/viewport";
+import type { Scheduler } from "@/engine/jobs/scheduler";
+
+import type { LiveMark } from "../live-mark";
+import type { RenderContext } from "../render-context";
+import { createEditingSceneBuilder } from "../scene/editing-scene";
+import type { SceneNode } from "../scene/scene-node";
+import { createFrameRecorder } from "./frame-recorder";
+import { isTopmostVectorLayer, partitionPasses, type PassPartition } from "./partition-passes";
+import { createTileCache, type TileRequest } from "./tile-cache";
+import { createTileRenderer } from "./tile-renderer";
+import { createVectorPass, type VectorOutput } from "./vector-pass";
+
+/** The viewport must rest this long before the drawing is rendered at its new scale. */
+const NAVIGATION_TIMEOUT_MS = 90;
+/** A longer live stroke moves to the raster pass, because SVG parses a changed path whole. */
+const MAX_VECTOR_SEGMENT_COUNT = 32;
+
+export interface CanvasInput {
+  readonly drawing: Drawing;
+  readonly activeLayerId: LayerId;
+  readonly viewport: Viewport;
+  readonly liveMark: LiveMark | null;
+}
+
+export interface CanvasOutput extends VectorOutput {
+  /** Takes ownership of `picture`, which is in screen coordinates. */
+  presentPicture(picture: SkPicture): void;
+  /** Reports whether both passes show the latest input at full sharpness. */
+  setSettled(isSettled: boolean): void;
+}
+
+export interface CanvasRendererOptions {
+  readonly context: RenderContext;
+  readonly scheduler: Scheduler;
+  readonly screenProfile: ColorProfile;
+  readonly output: CanvasOutput;
+  readonly requestFrame: (renderFrame: () => void) => void;
+}
+
+/** Shows a drawing on screen through the raster pass and the vector pass. */
+export interface CanvasRenderer {
+  /** Also call it after the live mark of `input` has changed in place. */
+  setInput(input: CanvasInput): void;
+  releaseMemory(): void;
+  dispose(): void;
+}
+
+export function createCanvasRenderer(
+  { context, scheduler, screenProfile, output, requestFrame }: CanvasRendererOptions,
+  initialInput: CanvasInput,
+): CanvasRenderer {
+  let input = initialInput;
+  let navigationTimer: ReturnType<typeof setTimeout> | undefined;
+  let frameState: "idle" | "requested" | "disposed" = "idle";
+  let tileRevision = 0;
+
+  const tileRenderer = createTileRenderer(context, {
+    drawingProfile: input.drawing.colorProfile,
+    screenProfile,
+  });
+  const vectorPass = createVectorPass(output, input.viewport, scheduleFrame);
+  const frameRecorder = createFrameRecorder(context);
+  const getPartition = memoizeOne(partitionPasses);
+  const getSceneBuilder = memoizeOne(createEditingSceneBuilder);
+  const isVectorLayer = memoizeOne(isTopmostVectorLayer);
+  let scene = buildRasterScene();
+  const tiles = createTileCache(tileRenderer, scheduler, createTileRequest(), () => {
+    tileRevision++;
+    scheduleFrame();
+  });
+
+  function getRasterMark(): LiveMark | null {
+    const { drawing, liveMark } = input;
+    const isVector =
+      liveMark?.vectorColor &&
+      liveMark.getFinishedSegments().length <= MAX_VECTOR_SEGMENT_COUNT &&
+      isVectorLayer(drawing, liveMark.layerId);
+    return isVector ? null : liveMark;
+  }
+
+  function getCurrentPartition(): PassPartition {
+    return getPartition(input.drawing, getRasterMark()?.layerId ?? null);
+  }
+
+  function buildRasterScene(): SceneNode {
+    const rasterMark = getRasterMark();
+    const { rasterDrawing } = getCurrentPartition();
+    const buildEditingScene = getSceneBuilder(
+      rasterDrawing,
+      rasterMark?.layerId ?? input.activeLayerId,
+    );
+    return tileRenderer.buildDisplayScene(buildEditingScene(rasterMark), rasterDrawing);
+  }
+
+  function createTileRequest(): TileRequest {
+    return {
+      scene,
+      canvasBounds: createSizeBounds(input.drawing),
+      viewport: input.viewport,
+      isNavigating: navigationTimer !== undefined,
+      priorityBounds: getRasterMark()?.getTailSegment()?.bounds ?? EMPTY_BOUNDS,
+    };
+  }
+
+  const presentIfChanged = memoizeOne(
+    (drawing: Drawing, viewport: Viewport, strokes: readonly Stroke[], _tileRevision: number) =>
+      output.presentPicture(frameRecorder.recordFrame(drawing, viewport, tiles, strokes)),
+  );
+
+  function renderFrame(): void {
+    if (frameState === "disposed") return;
+    frameState = "idle";
+    const { drawing, viewport } = input;
+    const { vectorStrokes } = getCurrentPartition();
+    // A stroke leaves the tiles only after the vector pass shows it.
+    const canUpdateTiles = vectorPass.hasPresented(vectorStrokes);
+    if (canUpdateTiles) scene = buildRasterScene();
+    const request = createTileRequest();
+    tiles.requestTiles(request);
+    const isRasterSettled = canUpdateTiles && tiles.isSettled();
+    vectorPass.requestStrokes({
+      drawing,
+      vectorStrokes,
+      viewport,
+      isNavigating: request.isNavigating,
+      isRasterSettled,
+    });
+    presentIfChanged(drawing, viewport, vectorPass.getFallbackStrokes(), tileRevision);
+    output.setSettled(isRasterSettled && vectorPass.isSettled());
+  }
+
+  function scheduleFrame(): void {
+    if (frameState !== "idle") return;
+    frameState = "requested";
+    requestFrame(renderFrame);
+  }
+
+  function endNavigation(): void {
+    clearTimeout(navigationTimer);
+    navigationTimer = undefined;
+    scheduleFrame();
+  }
+
+  scheduleFrame();
+
+  return {
+    setInput(nextInput) {
+      if (nextInput.viewport !== input.viewport) {
+        clearTimeout(navigationTimer);
+        navigationTimer = setTimeout(endNavigation, NAVIGATION_TIMEOUT_MS);
+      }
+      input = nextInput;
+      output.setSettled(false);
+      // The live path does not wait for the next frame, which would add latency to the pen.
+      vectorPass.setLiveMark(getRasterMark() ? null : input.liveMark);
+      scheduleFrame();
+    },
+    releaseMemory: tiles.releaseMemory,
+    dispose() {
+      frameState = "disposed";
+      clearTimeout(navigationTimer);
+      tiles.dispose();
+      frameRecorder.dispose();
+    },
+  };
+}

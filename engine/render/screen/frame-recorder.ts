@@ -1,0 +1,73 @@
+import type { SkCanvas, SkPicture } from "@shopify/react-native-skia";
+
+import { convertColorProfile } from "@/engine/color/color-conversion";
+import type { Drawing } from "@/engine/drawing/drawing";
+import type { Stroke } from "@/engine/drawing/element";
+import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
+import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
+
+import { drawElement } from "../elements/draw-element";
+import { clipToBounds } from "../raster/node-painters";
+import { createSkiaRect } from "../raster/raster";
+import type { RenderContext } from "../render-context";
+import { SkiaBlendMode } from "../skia-api";
+import type { TileCache } from "./tile-cache";
+
+/** Records what the on-screen Skia canvas shows, in screen coordinates. */
+export interface FrameRecorder {
+  /** The caller owns the picture. `strokes` are drawn over the tiles. */
+  recordFrame(
+    drawing: Drawing,
+    viewport: Viewport,
+    tiles: TileCache,
+    strokes: readonly Stroke[],
+  ): SkPicture;
+  dispose(): void;
+}
+
+export function createFrameRecorder(context: RenderContext): FrameRecorder {
+  const { skia } = context;
+  const recorder = skia.PictureRecorder();
+  let recordedStrokes: { strokes: readonly Stroke[]; picture: SkPicture } | null = null;
+
+  function recordPicture(bounds: Bounds, draw: (canvas: SkCanvas) => void): SkPicture {
+    draw(recorder.beginRecording(createSkiaRect(skia, bounds)));
+    return recorder.finishRecordingAsPicture();
+  }
+
+  /** The picture is reused, so a frame of a pinch costs the same for any number of strokes. */
+  function getStrokesPicture(strokes: readonly Stroke[], canvasBounds: Bounds): SkPicture {
+    if (recordedStrokes?.strokes !== strokes) {
+      recordedStrokes?.picture.dispose();
+      const picture = recordPicture(canvasBounds, (canvas) =>
+        strokes.forEach((stroke) => drawElement(context, canvas, stroke)),
+      );
+      recordedStrokes = { strokes, picture };
+    }
+    return recordedStrokes.picture;
+  }
+
+  return {
+    recordFrame(drawing, viewport, tiles, strokes) {
+      const canvasBounds = createSizeBounds(drawing);
+      const canvasToScreen = getCanvasToScreenMatrix(viewport);
+      const strokesPicture = strokes.length > 0 ? getStrokesPicture(strokes, canvasBounds) : null;
+      const backgroundColor = convertColorProfile(
+        drawing.backgroundColor,
+        drawing.colorProfile,
+        "srgb",
+      );
+      return recordPicture(createSizeBounds(viewport.screenSize), (canvas) => {
+        clipToBounds(skia, canvas, canvasBounds, canvasToScreen, true);
+        canvas.drawColor(Float32Array.from(backgroundColor), SkiaBlendMode.SrcOver);
+        tiles.drawTiles(canvas, canvasToScreen);
+        canvas.concat([...canvasToScreen]);
+        if (strokesPicture) canvas.drawPicture(strokesPicture);
+      });
+    },
+    dispose() {
+      recordedStrokes?.picture.dispose();
+      recorder.dispose();
+    },
+  };
+}

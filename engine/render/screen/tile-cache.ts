@@ -1,0 +1,161 @@
+import type { SkCanvas } from "@shopify/react-native-skia";
+import { dequal as isDeepEqual } from "dequal/lite";
+
+import { type Bounds, createSizeBounds, getBoundsSize, hasOverlap } from "@/engine/geometry/bounds";
+import {
+  composeMatrices,
+  createScaling,
+  createTranslation,
+  type Matrix,
+  transformBounds,
+} from "@/engine/geometry/matrix";
+import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
+import type { Job } from "@/engine/jobs/job";
+import { createRestartableJob } from "@/engine/jobs/restartable-job";
+import type { Scheduler } from "@/engine/jobs/scheduler";
+
+import type { SceneNode } from "../scene/scene-node";
+import { TILE_SIZE_PX } from "../surface-pool";
+import { createTileLevel, type TileLevel } from "./tile-level";
+import type { TileRenderer } from "./tile-renderer";
+
+export interface TileRequest {
+  readonly scene: SceneNode;
+  readonly canvasBounds: Bounds;
+  readonly viewport: Viewport;
+  /** While true, a changed zoom or rotation scales the existing tiles instead of rendering. */
+  readonly isNavigating: boolean;
+  /** Tiles that overlap these canvas bounds are rendered first. */
+  readonly priorityBounds: Bounds;
+}
+
+/** Keeps the tiles of the viewport up to date. A stale tile stays until it is replaced. */
+export interface TileCache {
+  requestTiles(request: TileRequest): void;
+  /** True if every visible tile shows the requested scene at the requested viewport. */
+  isSettled(): boolean;
+  drawTiles(canvas: SkCanvas, canvasToScreen: Matrix): void;
+  /** Frees everything that is not on screen. */
+  releaseMemory(): void;
+  dispose(): void;
+}
+
+function getLevelMatrix(viewport: Viewport): Matrix {
+  return getCanvasToScreenMatrix({ ...viewport, pixelRatio: 1, origin: { x: 0, y: 0 } });
+}
+
+function getVisiblePixelBounds({ origin, pixelRatio, screenSize }: Viewport): Bounds {
+  const screenToPixel = composeMatrices(
+    createTranslation(-origin.x, -origin.y),
+    createScaling(pixelRatio),
+  );
+  return transformBounds(screenToPixel, createSizeBounds(screenSize));
+}
+
+function getOverviewMatrix(canvasBounds: Bounds): Matrix {
+  const { width, height } = getBoundsSize(canvasBounds);
+  return createScaling(TILE_SIZE_PX / Math.max(width, height));
+}
+
+export function createTileCache(
+  renderer: TileRenderer,
+  scheduler: Scheduler,
+  initialRequest: TileRequest,
+  onTileRendered: () => void,
+): TileCache {
+  let request = initialRequest;
+  let currentLevel = createTileLevel(getLevelMatrix(request.viewport));
+  /** Shows through until `currentLevel` is complete. */
+  let previousLevel: TileLevel | null = null;
+  /** One tile of the whole canvas, which fills the areas that a pinch uncovers. */
+  let overviewLevel = createTileLevel(getOverviewMatrix(request.canvasBounds));
+  let renderingLevel: TileLevel | null = null;
+  const renderJob = createRestartableJob(scheduler);
+
+  const hasStaleTiles = (level: TileLevel): boolean =>
+    level.listStaleTiles(request.scene).length > 0;
+  const isLevelCurrent = (): boolean =>
+    isDeepEqual(currentLevel.canvasToPixel, getLevelMatrix(request.viewport));
+
+  function* renderLevel(level: TileLevel): Job {
+    for (;;) {
+      const { scene, priorityBounds } = request;
+      const staleTiles = level.listStaleTiles(scene);
+      const tile =
+        staleTiles.find(({ region }) => hasOverlap(region.canvasBounds, priorityBounds)) ??
+        staleTiles.at(0);
+      if (!tile) break;
+      level.setTileImage(tile, scene, yield* renderer.renderTile(scene, tile.region));
+      onTileRendered();
+    }
+    renderingLevel = null;
+  }
+
+  /** Only one level renders at a time, because all share the surface of `renderer`. */
+  function setRenderingLevel(level: TileLevel | null): void {
+    if (level === renderingLevel) return;
+    renderingLevel = level;
+    if (level)
+      renderJob.start(renderLevel(level), level === overviewLevel ? "background" : "interactive");
+    else renderJob.cancel();
+  }
+
+  function selectLevelToRender(): TileLevel | null {
+    if (!isLevelCurrent()) return null;
+    if (hasStaleTiles(currentLevel)) return currentLevel;
+    return !request.isNavigating && hasStaleTiles(overviewLevel) ? overviewLevel : null;
+  }
+
+  function replaceCurrentLevel(): void {
+    if (previousLevel) currentLevel.dispose();
+    else previousLevel = currentLevel;
+    currentLevel = createTileLevel(getLevelMatrix(request.viewport));
+  }
+
+  function updateOverviewCoverage(canvasBounds: Bounds): void {
+    const matrix = getOverviewMatrix(canvasBounds);
+    if (!isDeepEqual(matrix, overviewLevel.canvasToPixel)) {
+      overviewLevel.dispose();
+      overviewLevel = createTileLevel(matrix);
+    }
+    overviewLevel.setCoverage(
+      createSizeBounds({ width: TILE_SIZE_PX, height: TILE_SIZE_PX }),
+      canvasBounds,
+    );
+  }
+
+  return {
+    requestTiles(nextRequest) {
+      request = nextRequest;
+      if (!isLevelCurrent() && !request.isNavigating) replaceCurrentLevel();
+      if (isLevelCurrent())
+        currentLevel.setCoverage(getVisiblePixelBounds(request.viewport), request.canvasBounds);
+      if (currentLevel.isComplete()) {
+        previousLevel?.dispose();
+        previousLevel = null;
+      }
+      updateOverviewCoverage(request.canvasBounds);
+      setRenderingLevel(selectLevelToRender());
+    },
+
+    isSettled: () => isLevelCurrent() && !hasStaleTiles(currentLevel),
+
+    drawTiles(canvas, canvasToScreen) {
+      const coversScreen = isLevelCurrent() && currentLevel.isComplete();
+      const levels = coversScreen ? [currentLevel] : [overviewLevel, previousLevel, currentLevel];
+      for (const level of levels) level?.drawTiles(canvas, canvasToScreen);
+    },
+
+    releaseMemory() {
+      setRenderingLevel(null);
+      renderer.clearCache();
+      setRenderingLevel(selectLevelToRender());
+    },
+
+    dispose() {
+      setRenderingLevel(null);
+      for (const level of [overviewLevel, previousLevel, currentLevel]) level?.dispose();
+      renderer.dispose();
+    },
+  };
+}

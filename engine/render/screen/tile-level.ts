@@ -1,0 +1,102 @@
+import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
+
+import { type Bounds, getBoundsCenter, hasOverlap } from "@/engine/geometry/bounds";
+import {
+  composeMatrices,
+  createTranslation,
+  invertMatrix,
+  type Matrix,
+} from "@/engine/geometry/matrix";
+import { computeDistance } from "@/engine/geometry/point";
+
+import { createRegion, type Region } from "../raster/raster-pass";
+import { isStale } from "../raster/rasterize-scene";
+import { listGridTiles } from "../raster/tile-grid";
+import type { SceneNode } from "../scene/scene-node";
+import { FilterMode, MipmapMode } from "../skia-api";
+
+export interface Tile {
+  readonly region: Region;
+  /** Null until the tile is first rendered. */
+  content: { readonly scene: SceneNode; readonly image: SkImage } | null;
+}
+
+/** The tiles for one zoom, rotation and flip. Panning moves over the same grid. */
+export interface TileLevel {
+  readonly canvasToPixel: Matrix;
+  /** Keeps only the tiles that overlap both bounds, and adds the missing ones, central ones first. */
+  setCoverage(pixelBounds: Bounds, canvasBounds: Bounds): void;
+  /** Returns the tiles that do not show `scene`, least recently rendered first. */
+  listStaleTiles(scene: SceneNode): Tile[];
+  /** Takes ownership of `image`. */
+  setTileImage(tile: Tile, scene: SceneNode, image: SkImage): void;
+  isComplete(): boolean;
+  drawTiles(canvas: SkCanvas, canvasToScreen: Matrix): void;
+  dispose(): void;
+}
+
+export function createTileLevel(canvasToPixel: Matrix): TileLevel {
+  const pixelToCanvas = invertMatrix(canvasToPixel);
+  let tiles: Tile[] = [];
+
+  function replaceTiles(nextTiles: Tile[]): void {
+    for (const tile of tiles) {
+      if (!nextTiles.includes(tile)) tile.content?.image.dispose();
+    }
+    tiles = nextTiles;
+  }
+
+  return {
+    canvasToPixel,
+
+    setCoverage(pixelBounds, canvasBounds) {
+      const center = getBoundsCenter(pixelBounds);
+      const getCenterDistance = (bounds: Bounds): number =>
+        computeDistance(getBoundsCenter(bounds), center);
+      const missingTiles = listGridTiles(pixelBounds)
+        .filter((bounds) => !tiles.some(({ region }) => hasOverlap(region.pixelBounds, bounds)))
+        .sort((first, second) => getCenterDistance(first) - getCenterDistance(second))
+        .map((bounds): Tile => ({ region: createRegion(canvasToPixel, bounds), content: null }));
+      replaceTiles(
+        [...tiles, ...missingTiles].filter(
+          ({ region }) =>
+            hasOverlap(region.pixelBounds, pixelBounds) &&
+            hasOverlap(region.canvasBounds, canvasBounds),
+        ),
+      );
+    },
+
+    listStaleTiles(scene) {
+      for (const tile of tiles) {
+        // Adopting `scene` keeps the next comparison small, and releases the older drawing.
+        if (tile.content && !isStale(tile.content.scene, scene, tile.region))
+          tile.content = { ...tile.content, scene };
+      }
+      return tiles.filter((tile) => tile.content?.scene !== scene);
+    },
+
+    setTileImage(tile, scene, image) {
+      if (!tiles.includes(tile)) return image.dispose();
+      replaceTiles([
+        ...tiles.filter((other) => other !== tile),
+        { region: tile.region, content: { scene, image } },
+      ]);
+    },
+
+    isComplete: () => tiles.every((tile) => tile.content !== null),
+
+    drawTiles(canvas, canvasToScreen) {
+      for (const { region, content } of tiles) {
+        if (!content) continue;
+        // Composing in double precision keeps tiles on the pixel grid far from the origin.
+        const tileToPixel = createTranslation(region.pixelBounds.minX, region.pixelBounds.minY);
+        canvas.save();
+        canvas.concat([...composeMatrices(tileToPixel, pixelToCanvas, canvasToScreen)]);
+        canvas.drawImageOptions(content.image, 0, 0, FilterMode.Linear, MipmapMode.None);
+        canvas.restore();
+      }
+    },
+
+    dispose: () => replaceTiles([]),
+  };
+}

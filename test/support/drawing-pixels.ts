@@ -1,0 +1,19 @@
+import { runJobSync } from "@/engine/jobs/job";
+import { renderRegion } from "@/engine/render/render-region";
+
+export function renderDrawing(context, drawing, options = {}) {
+  return runJobSync(renderRegion(context, drawing, options));
+}
+
+/** Returns the unpremultiplied 8-bit RGBA values of one canvas pixel. */
+export function renderPixel(context, drawing, x = 5, y = 5) {
+  const bounds = { minX: x, minY: y, maxX: x + 1, maxY: y + 1 };
+  return [...renderDrawing(context, drawing, { bounds }).pixels];
+}
+
+export function computeMaxDifference(first, second) {
+  return first.reduce(
+    (maximum, value, index) => Math.max(maximum, Math.abs(value - second[index])),
+    0,
+  );
+}
