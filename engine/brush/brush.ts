@@ -76,6 +76,8 @@ export const brushSchema = z.object({
   /** Canvas pixels per pixel of `grainImage`. */
   grainScale: z.number().positive(),
   grainDepth: fractionSchema,
+  /** The strength of the finer grain that appears under magnification. 0 suits a pattern. */
+  grainDetail: fractionSchema,
   /** True if each stroke offsets the grain at random, so that repeated strokes fill it in. */
   grainShifts: z.boolean(),
   /** 0 keeps partial coverage translucent; 1 thresholds it into paint and bare paper. */

@@ -1,5 +1,5 @@
 import type { Color } from "@/engine/color/color";
-import { interpolateLinear, normalizeAngle } from "@/engine/geometry/scalar";
+import { normalizeAngle } from "@/engine/geometry/scalar";
 
 /** The state of the tip at one position of a stroke, in local canvas pixels. */
 export interface TipState {
@@ -19,7 +19,7 @@ export interface CenterlineNode extends TipState {
   /** The unit tangent. */
   readonly directionX: number;
   readonly directionY: number;
-  /** The arc length from the start of the stroke. */
+  /** The length from the start of the stroke, along the chords between its knots. */
   readonly distancePx: number;
   /** The same length with each part measured in the diameter that the tip had there. */
   readonly distanceDiameters: number;
@@ -27,25 +27,36 @@ export interface CenterlineNode extends TipState {
   readonly laneColors?: readonly Color[];
 }
 
+/** Evaluates the cubic Hermite curve from `start` to `end`, whose speed is their distance. */
 export function interpolateNodes(
   start: CenterlineNode,
   end: CenterlineNode,
   fraction: number,
 ): CenterlineNode {
-  const directionX = interpolateLinear(start.directionX, end.directionX, fraction);
-  const directionY = interpolateLinear(start.directionY, end.directionY, fraction);
-  const directionLength = Math.hypot(directionX, directionY) || 1;
+  const chordX = end.x - start.x;
+  const chordY = end.y - start.y;
+  const chordPx = end.distancePx - start.distancePx;
+  const remainder = 1 - fraction;
+  const chordWeight = fraction * fraction * (3 - 2 * fraction);
+  const startWeight = chordPx * fraction * remainder * remainder;
+  const endWeight = -chordPx * fraction * fraction * remainder;
+  const chordRate = 6 * fraction * remainder;
+  const startRate = chordPx * remainder * (1 - 3 * fraction);
+  const endRate = chordPx * fraction * (3 * fraction - 2);
+  const tangentX = chordX * chordRate + start.directionX * startRate + end.directionX * endRate;
+  const tangentY = chordY * chordRate + start.directionY * startRate + end.directionY * endRate;
+  const tangentLength = Math.sqrt(tangentX * tangentX + tangentY * tangentY);
   return {
-    x: interpolateLinear(start.x, end.x, fraction),
-    y: interpolateLinear(start.y, end.y, fraction),
-    radiusPx: interpolateLinear(start.radiusPx, end.radiusPx, fraction),
-    flow: interpolateLinear(start.flow, end.flow, fraction),
+    x: start.x + chordX * chordWeight + start.directionX * startWeight + end.directionX * endWeight,
+    y: start.y + chordY * chordWeight + start.directionY * startWeight + end.directionY * endWeight,
+    radiusPx: start.radiusPx * remainder + end.radiusPx * fraction,
+    flow: start.flow * remainder + end.flow * fraction,
     penAngleRad: start.penAngleRad + normalizeAngle(end.penAngleRad - start.penAngleRad) * fraction,
-    pointIndex: interpolateLinear(start.pointIndex, end.pointIndex, fraction),
-    directionX: directionX / directionLength,
-    directionY: directionY / directionLength,
-    distancePx: interpolateLinear(start.distancePx, end.distancePx, fraction),
-    distanceDiameters: interpolateLinear(start.distanceDiameters, end.distanceDiameters, fraction),
+    pointIndex: start.pointIndex * remainder + end.pointIndex * fraction,
+    directionX: tangentX / tangentLength,
+    directionY: tangentY / tangentLength,
+    distancePx: start.distancePx + chordPx * fraction,
+    distanceDiameters: start.distanceDiameters * remainder + end.distanceDiameters * fraction,
     laneColors: start.laneColors,
   };
 }

@@ -7,7 +7,6 @@ import { getScreenPointPx, type QuantizedPoints } from "./quantized-points";
 import { extendSpline, finishSpline, INITIAL_SPLINE_CURSOR, type SplineResolution } from "./spline";
 import type { StrokeData, StrokeStyle } from "./stroke-data";
 import { applyTaper, computeTaperLengthPx } from "./taper";
-import { createWetState, mixLaneColors } from "./wet-mixing";
 
 /** A round outline joins its nodes with curves, so it needs fewer of them than polygons do. */
 const MAX_CURVED_TURN_RAD = 0.9;
@@ -18,7 +17,6 @@ const KNOT_SPACING_DIAMETERS: Record<Brush["geometry"], number> = {
   mesh: 0.2,
   stamps: 0.08,
 };
-const NO_SAMPLED_COLORS = new Uint8Array(0);
 const MIN_STEP_PT = 3;
 const NODES_PER_TAPER = 4;
 const WET_STEP_DIAMETERS = 0.2;
@@ -82,10 +80,6 @@ export function createCenterlineTracer(
 /** Returns the tapered centerline of a committed stroke. It has at least one node. */
 export function computeCenterline(stroke: StrokeData): readonly CenterlineNode[] {
   const tracer = createCenterlineTracer(stroke, decodePoints(stroke));
-  const dryNodes = tracer.traceRemainder();
-  const sampledColors = stroke.sampledColors ?? NO_SAMPLED_COLORS;
-  const nodes = isWetBrush(stroke.brushSnapshot)
-    ? mixLaneColors(stroke, createWetState(stroke), dryNodes, sampledColors).nodes
-    : dryNodes;
+  const nodes = tracer.traceRemainder();
   return applyTaper(nodes, stroke, tracer.taperLengthPx, nodes[nodes.length - 1].distancePx);
 }

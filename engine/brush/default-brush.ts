@@ -33,6 +33,7 @@ export const NEUTRAL_BRUSH_SETTINGS: Omit<Brush, "id" | "name" | "category"> = {
   grainImage: null,
   grainScale: 1,
   grainDepth: 0.8,
+  grainDetail: 0.35,
   grainShifts: false,
   contrast: 0,
   relief: 0,

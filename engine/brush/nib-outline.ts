@@ -3,6 +3,7 @@
  * smooth rail, and clockwise polygons fill the area between the two rails.
  */
 import type { Point } from "@/engine/geometry/point";
+import { isClockwise } from "@/engine/geometry/segment";
 
 import type { Brush } from "./brush";
 import type { CenterlineNode } from "./centerline-node";
@@ -31,10 +32,6 @@ function computeRail(brush: Brush, nodes: readonly CenterlineNode[], side: 1 | -
       directionY: tangentY / tangentLength,
     };
   });
-}
-
-function isClockwise(first: Point, second: Point, third: Point): boolean {
-  return (second.x - first.x) * (third.y - first.y) > (second.y - first.y) * (third.x - first.x);
 }
 
 /** Writes the boundary of a triangle strip whose triangles all have the orientation of the first. */

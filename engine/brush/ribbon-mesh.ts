@@ -2,6 +2,8 @@
  * A ribbon has one row of vertices per centerline node. Texture x is the distance along the stroke
  * in nominal diameters, and texture y runs from −1 at the left edge to 1 at the right edge.
  */
+import { isClockwise } from "@/engine/geometry/segment";
+
 import type { Brush } from "./brush";
 import type { CenterlineNode } from "./centerline-node";
 import { computeTipExtent } from "./dynamics";
@@ -15,7 +17,7 @@ import {
   type TriangleMesh,
 } from "./triangle-mesh";
 
-const DRY_COLUMN_COUNT = 3;
+const DRY_COLUMN_COUNT = 5;
 const CAP_ROW_COUNT = 8;
 
 interface RowShape {
@@ -82,6 +84,22 @@ function appendRibbon(mesh: TriangleMesh, style: StrokeStyle, segment: StrokeSeg
   appendGridIndices(mesh.indices, firstVertexIndex, rowCount, columnCount);
 }
 
+/**
+ * Inside a turn that is tighter than its radius, a ribbon runs backward over an area that it
+ * already covers. Those triangles would show as a dark wedge in translucent paint.
+ */
+function removeFoldedTriangles({ positions, indices }: TriangleMesh): number[] {
+  const keptIndices: number[] = [];
+  for (let offset = 0; offset < indices.length; offset += 3) {
+    const first = indices[offset];
+    const second = indices[offset + 1];
+    const third = indices[offset + 2];
+    if (!isClockwise(positions[first], positions[second], positions[third]))
+      keptIndices.push(first, second, third);
+  }
+  return keptIndices;
+}
+
 /** A corner ends one ribbon and starts another, so that no triangle twists across it. */
 export function buildRibbonMesh(style: StrokeStyle, segment: StrokeSegment): TriangleMesh {
   const { nodes } = segment;
@@ -97,5 +115,5 @@ export function buildRibbonMesh(style: StrokeStyle, segment: StrokeSegment): Tri
     });
     startIndex = index;
   }
-  return mesh;
+  return { ...mesh, indices: removeFoldedTriangles(mesh) };
 }

@@ -1,6 +1,4 @@
-import { normalizeAngle } from "@/engine/geometry/scalar";
-
-import type { CenterlineNode, TipState } from "./centerline-node";
+import { type CenterlineNode, interpolateNodes, type TipState } from "./centerline-node";
 
 /** A turn of more than about 100° at one knot is a corner. */
 const CORNER_COSINE = -0.17;
@@ -46,36 +44,6 @@ function createNode(
   };
 }
 
-/** Evaluates the cubic Hermite curve from `start` to `end`, whose speed is their distance. */
-function createInnerNode(
-  start: CenterlineNode,
-  end: CenterlineNode,
-  fraction: number,
-  previous: CenterlineNode,
-): CenterlineNode {
-  const chordX = end.x - start.x;
-  const chordY = end.y - start.y;
-  const chordPx = end.distancePx - start.distancePx;
-  const remainder = 1 - fraction;
-  const chordWeight = fraction * fraction * (3 - 2 * fraction);
-  const startWeight = chordPx * fraction * remainder * remainder;
-  const endWeight = -chordPx * fraction * fraction * remainder;
-  const chordRate = 6 * fraction * remainder;
-  const startRate = chordPx * remainder * (1 - 3 * fraction);
-  const endRate = chordPx * fraction * (3 * fraction - 2);
-  const tip: TipState = {
-    x: start.x + chordX * chordWeight + start.directionX * startWeight + end.directionX * endWeight,
-    y: start.y + chordY * chordWeight + start.directionY * startWeight + end.directionY * endWeight,
-    radiusPx: start.radiusPx * remainder + end.radiusPx * fraction,
-    flow: start.flow * remainder + end.flow * fraction,
-    penAngleRad: start.penAngleRad + normalizeAngle(end.penAngleRad - start.penAngleRad) * fraction,
-    pointIndex: start.pointIndex * remainder + end.pointIndex * fraction,
-  };
-  const tangentX = chordX * chordRate + start.directionX * startRate + end.directionX * endRate;
-  const tangentY = chordY * chordRate + start.directionY * startRate + end.directionY * endRate;
-  return createNode(tip, tangentX, tangentY, previous);
-}
-
 /** Appends the first node, directed so that the curve to `end` starts with zero curvature. */
 function appendFirstNode(
   nodes: CenterlineNode[],
@@ -107,19 +75,11 @@ function appendSpan(
   // The first span always has an inner node, which keeps the width of a short tapered stroke.
   const minStepCount = isFirstSpan ? 2 : 1;
   const requiredStepCount = Math.max(minStepCount, turnRad / maxTurnRad, chordPx / maxStepPx);
-  if (requiredStepCount === 1) {
-    nodes.push(end);
-    return end;
-  }
   const stepCount = Math.min(MAX_NODES_PER_SPAN, Math.ceil(requiredStepCount));
-  let node = start;
-  for (let step = 1; step < stepCount; step++) {
-    node = createInnerNode(start, end, step / stepCount, node);
-    nodes.push(node);
-  }
-  node = createNode(end, end.directionX, end.directionY, node);
-  nodes.push(node);
-  return node;
+  for (let step = 1; step < stepCount; step++)
+    nodes.push(interpolateNodes(start, end, step / stepCount));
+  nodes.push(end);
+  return end;
 }
 
 /** Appends a span that ends freely at `tip`, with zero curvature there. */

@@ -1,5 +1,6 @@
 /** Each stamp is one quad whose texture coordinates run from −1 to 1. */
 import type { Point } from "@/engine/geometry/point";
+import { clamp } from "@/engine/geometry/scalar";
 
 import { type CenterlineNode, interpolateNodes } from "./centerline-node";
 import { computeTipAngleRad } from "./dynamics";
@@ -17,6 +18,9 @@ export const MIN_STAMP_SPACING = 0.02;
 /** Keeps the stamp count of a very small brush proportional to the length of its stroke. */
 const MIN_STAMP_SPACING_PX = 0.25;
 const MAX_STAMPS_PER_MESH = 64;
+/** Touching down deposits the stamps of this much travel, so that a tap is visible. */
+const INITIAL_DEPOSIT_DIAMETERS = 0.35;
+const MAX_INITIAL_STAMP_COUNT = 8;
 const RANDOM_VALUES_PER_STAMP = 4;
 /** Makes small stamps more common than large ones, as droplets are. */
 const SIZE_DISTRIBUTION_EXPONENT = 3;
@@ -78,7 +82,14 @@ export function buildStampMeshes(
     stampCount++;
   }
 
-  if (hasStartCap && nodes[0].distanceDiameters === 0) addStamp(nodes[0], 0);
+  if (hasStartCap && nodes[0].distanceDiameters === 0) {
+    const initialCount = clamp(
+      Math.floor(INITIAL_DEPOSIT_DIAMETERS / spacing),
+      1,
+      MAX_INITIAL_STAMP_COUNT,
+    );
+    for (let index = 0; index < initialCount; index++) addStamp(nodes[0], -index);
+  }
   for (let index = 1; index < nodes.length; index++) {
     const startPosition = nodes[index - 1].distanceDiameters / spacing;
     const endPosition = nodes[index].distanceDiameters / spacing;

@@ -5,9 +5,15 @@ import { computeCenterline } from "./centerline";
 import type { CenterlineNode } from "./centerline-node";
 import type { StrokeData } from "./stroke-data";
 
+/** Returns how far paint can lie from the centerline, in tip radii. */
+export function computeReachRadii({ geometry, tipImage, scatter }: Brush): number {
+  if (geometry !== "stamps") return 1;
+  return (tipImage ? Math.SQRT2 : 1) + 2 * scatter;
+}
+
 /** Returns bounds that contain all paint that `brush` leaves along `nodes`. */
 export function computePaintBounds(brush: Brush, nodes: readonly CenterlineNode[]): Bounds {
-  const reachRadii = brush.geometry === "stamps" ? Math.SQRT2 + 2 * brush.scatter : 1;
+  const reachRadii = computeReachRadii(brush);
   let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
   nodes.forEach((node, index) => {
     const bulgePx = Math.max(
@@ -24,7 +30,7 @@ export function computePaintBounds(brush: Brush, nodes: readonly CenterlineNode[
 }
 
 /** Returns an upper limit for the distance between the curve to `neighbor` and its chord. */
-function computeMaxBulgePx(node: CenterlineNode, neighbor: CenterlineNode): number {
+export function computeMaxBulgePx(node: CenterlineNode, neighbor: CenterlineNode): number {
   const offsetPx =
     node.directionX * (neighbor.y - node.y) - node.directionY * (neighbor.x - node.x);
   return Math.abs(offsetPx) / 2;

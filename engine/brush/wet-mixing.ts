@@ -7,10 +7,12 @@ import {
   type Pigment,
 } from "@/engine/color/pigment";
 
+import { isWetBrush } from "./brush";
+import { computeCenterline } from "./centerline";
 import type { CenterlineNode } from "./centerline-node";
 import { LANE_COUNT, readLaneColor } from "./color-sampling";
 import { hashToFraction } from "./random";
-import type { StrokeStyle } from "./stroke-data";
+import type { StrokeData, StrokeStyle } from "./stroke-data";
 
 /** The share of a reservoir that is exchanged per diameter of travel when `mixing` is 1. */
 const MAX_PICKUP_RATE = 3;
@@ -129,4 +131,12 @@ export function mixLaneColors(
   });
 
   return { nodes: mixedNodes, state: { ...state, reservoirs, distancePx } };
+}
+
+/** Returns the centerline of a committed stroke, with `laneColors` if its brush is wet. */
+export function computeColoredCenterline(stroke: StrokeData): readonly CenterlineNode[] {
+  const nodes = computeCenterline(stroke);
+  if (!isWetBrush(stroke.brushSnapshot)) return nodes;
+  const sampledColors = stroke.sampledColors ?? new Uint8Array(0);
+  return mixLaneColors(stroke, createWetState(stroke), nodes, sampledColors).nodes;
 }

@@ -19,6 +19,7 @@ export interface Placement {
 
 const IDENTITY_PLACEMENT: Placement = { deformations: [], matrix: IDENTITY_MATRIX };
 const MIN_LOCAL_SCALE = 1e-3;
+const PROPORTION_TOLERANCE = 1e-6;
 
 /** Returns the product of the transforms in `modifiers`, or `IDENTITY_MATRIX` itself for none. */
 export function composeTransforms(modifiers: readonly Modifier[]): Matrix {
@@ -55,4 +56,13 @@ export function computeLocalScale(modifiers: readonly Modifier[], { x, y }: Poin
   const area =
     (right.x - origin.x) * (below.y - origin.y) - (right.y - origin.y) * (below.x - origin.x);
   return Math.max(MIN_LOCAL_SCALE, Math.sqrt(Math.abs(area)));
+}
+
+/** True if `modifiers` only move, rotate, flip and uniformly scale, so that circles stay circles. */
+export function preservesProportions(modifiers: readonly Modifier[]): boolean {
+  const { deformations, matrix } = computePlacement(modifiers);
+  const [a, b, , c, d, , perspectiveX, perspectiveY] = matrix;
+  if (deformations.length > 0 || perspectiveX !== 0 || perspectiveY !== 0) return false;
+  const area = Math.abs(a * d - b * c);
+  return a * a + b * b + c * c + d * d <= 2 * area * (1 + PROPORTION_TOLERANCE);
 }

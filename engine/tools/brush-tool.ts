@@ -1,7 +1,9 @@
+import { isWetBrush } from "@/engine/brush/brush";
 import { createStrokeBuilder } from "@/engine/brush/stroke-builder";
 import type { StrokeData } from "@/engine/brush/stroke-data";
 import type { Stroke } from "@/engine/drawing/element";
 import { getNextElementId } from "@/engine/drawing/layer-tree";
+import { createColorSampler } from "@/engine/render/color-sampler";
 import { createStrokeMark } from "@/engine/render/elements/stroke-mark";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
@@ -17,6 +19,11 @@ import type { Tool, ToolHost } from "./tool";
 
 export type { BrushToolSettings };
 
+/** False for a blending stroke that met no color. */
+function hasPaint({ brushSnapshot, sampledColors }: StrokeData): boolean {
+  return brushSnapshot.paintLoad > 0 || !sampledColors || sampledColors.some((byte) => byte > 0);
+}
+
 export function createBrushTool(
   host: ToolHost,
   getSettings: () => BrushToolSettings,
@@ -29,12 +36,18 @@ export function createBrushTool(
       const layerId = layer.id;
       const settings = getSettings();
       const preservesAlpha = layer.kind === "paint" && layer.alphaLocked;
-      const options = getStrokeOptions(host, settings.brush, pointerType);
-      const builder = createStrokeBuilder(createStrokeStyle(settings), sample, options);
+      const style = createStrokeStyle(settings);
+      const builder = createStrokeBuilder(style, sample, {
+        ...getStrokeOptions(host, settings.brush, pointerType),
+        sampleColor: isWetBrush(settings.brush)
+          ? createColorSampler(host.renderContext, host.getDrawing(), layerId, style)
+          : undefined,
+      });
       const blendMode = preservesAlpha ? SkiaBlendMode.SrcATop : SkiaBlendMode.SrcOver;
       const liveMark = createStrokeMark(host.renderContext, builder, layerId, blendMode);
 
       function commitStroke(strokeData: StrokeData): void {
+        if (!hasPaint(strokeData)) return;
         const id = getNextElementId(host.getDrawing());
         const stroke: Stroke = { ...strokeData, kind: "stroke", id, modifiers: [], preservesAlpha };
         host.commitOperation(

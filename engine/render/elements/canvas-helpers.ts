@@ -1,4 +1,4 @@
-import type { SkCanvas, SkPaint } from "@shopify/react-native-skia";
+import type { SkCanvas, SkPaint, SkShader } from "@shopify/react-native-skia";
 
 import type { Color } from "@/engine/color/color";
 import type { Bounds } from "@/engine/geometry/bounds";
@@ -7,7 +7,7 @@ import type { RenderContext } from "@/engine/render/render-context";
 import type { SkiaBlendMode } from "@/engine/render/skia-api";
 
 /** A nominal size for the cache's budget. */
-export const PAINT_BYTE_COUNT = 1024;
+const PAINT_BYTE_COUNT = 1024;
 const SOLID_PAINT_KEY = Symbol("solidPaint");
 
 /** Returns a shared antialiased paint, which is valid until the next call. */
@@ -24,6 +24,24 @@ export function getSolidPaint(
   paint.setColor(Float32Array.from(color));
   paint.setBlendMode(blendMode);
   return paint;
+}
+
+export function getShaderPaint(
+  context: RenderContext,
+  cacheKey: object,
+  blendMode: SkiaBlendMode,
+  createShader: () => SkShader,
+): SkPaint {
+  function createPaint(): SkPaint {
+    const paint = context.skia.Paint();
+    const shader = createShader();
+    paint.setShader(shader);
+    paint.setBlendMode(blendMode);
+    shader.dispose();
+    return paint;
+  }
+
+  return context.resources.getResource(cacheKey, createPaint, () => PAINT_BYTE_COUNT);
 }
 
 export function drawWithMatrix(canvas: SkCanvas, matrix: Matrix, draw: () => void): void {

@@ -6,6 +6,7 @@ import { cutCenterline, type IndexRange } from "@/engine/brush/centerline-cuts";
 import type { StrokeData } from "@/engine/brush/stroke-data";
 import { writeOutline } from "@/engine/brush/stroke-outline";
 import { splitIntoSegments } from "@/engine/brush/stroke-segment";
+import { computeColoredCenterline } from "@/engine/brush/wet-mixing";
 import { replaceAlpha, WHITE } from "@/engine/color/color";
 import type { Modifier } from "@/engine/drawing/element";
 import { applyModifierToBounds } from "@/engine/drawing/element-bounds";
@@ -66,7 +67,7 @@ function getVertices(
   return context.resources.getResource(
     getCacheKey(stroke.points, [...shapeInputs, ...colorInputs, ...cuts, ...deformations]),
     () => {
-      const meshes = cutCenterline(computeCenterline(stroke), cuts)
+      const meshes = cutCenterline(computeColoredCenterline(stroke), cuts)
         .flatMap((nodes) => splitIntoSegments(nodes, SPANS_PER_MESH))
         .flatMap((segment) => buildSegmentMeshes(stroke, segment, minRadiusPx));
       return createStrokeVertices(context, brush, meshes, deformations);

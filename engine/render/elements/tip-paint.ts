@@ -3,10 +3,10 @@ import type { SkPaint, SkShader } from "@shopify/react-native-skia";
 import type { Brush } from "@/engine/brush/brush";
 import { WHITE } from "@/engine/color/color";
 import type { RenderContext } from "@/engine/render/render-context";
-import { FilterMode, MipmapMode, TileMode } from "@/engine/render/skia-api";
+import { FilterMode, MipmapMode, SkiaBlendMode, TileMode } from "@/engine/render/skia-api";
 
 import { getCacheKey } from "./cache-key";
-import { PAINT_BYTE_COUNT } from "./canvas-helpers";
+import { getShaderPaint } from "./canvas-helpers";
 import { getDecodedImage } from "./decoded-image";
 
 /** Triangles are not antialiased, so the edge of a tip always keeps a short ramp. */
@@ -25,8 +25,8 @@ const RIBBON_SKSL = `${UNIFORMS_SKSL}
 half4 main(float2 point) {
   float2 texel = float2(point.x / stretch, 0.5 + 0.5 * point.y) * tipSize;
   float height = tip.eval(texel).r;
-  float slope = tip.eval(texel + float2(0, 1)).r - height;
-  float light = 1 + relief * clamp(2 * slope, -0.5, 0.5);
+  float slope = tip.eval(texel + float2(0, 2.5)).r - height;
+  float light = 1 + relief * clamp(1.6 * slope, -0.45, 0.45);
   float coverage = height * (1 - smoothstep(hardness, 1, abs(point.y)));
   return half4(half3(light), 1) * coverage;
 }`;
@@ -59,15 +59,7 @@ function createTipShader(context: RenderContext, brush: Brush): SkShader {
 
 /** Returns the paint that shapes the triangles of a mesh or stamp brush into its tip. */
 export function getTipPaint(context: RenderContext, brush: Brush): SkPaint {
-  return context.resources.getResource(
-    getCacheKey(brush, ["tip"]),
-    () => {
-      const paint = context.skia.Paint();
-      const shader = createTipShader(context, brush);
-      paint.setShader(shader);
-      shader.dispose();
-      return paint;
-    },
-    () => PAINT_BYTE_COUNT,
+  return getShaderPaint(context, getCacheKey(brush, ["tip"]), SkiaBlendMode.SrcOver, () =>
+    createTipShader(context, brush),
   );
 }

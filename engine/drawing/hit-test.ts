@@ -1,0 +1,128 @@
+import { isPlainOutlineBrush } from "@/engine/brush/brush";
+import { type Bounds, computePointBounds, expandBounds } from "@/engine/geometry/bounds";
+import type { Point } from "@/engine/geometry/point";
+import { interpolateLinear } from "@/engine/geometry/scalar";
+import {
+  computeClosestApproach,
+  interpolatePoints,
+  isInsidePolygons,
+} from "@/engine/geometry/segment";
+import { memoizeByIdentity } from "@/engine/memoize";
+
+import type { DrawingElement } from "./element";
+import type { ElementList } from "./element-list";
+import {
+  computeStrokeShape,
+  getElementShape,
+  type Polyline,
+  type ShapePoint,
+} from "./element-shape";
+import { queryElements } from "./spatial-index";
+
+/** The area that a circle sweeps from `start` to `end`, in canvas coordinates. They are equal for a tap. */
+export interface Probe {
+  readonly start: Point;
+  readonly end: Point;
+  readonly radiusPx: number;
+}
+
+export interface Contact {
+  /** The painted point nearest to the axis of the probe. */
+  readonly point: Point;
+  /** From the axis of the probe to the centerline or boundary. It is 0 inside a fill or an image. */
+  readonly distancePx: number;
+  /** The position along the probe, from 0 to 1. */
+  readonly probeFraction: number;
+  /** The position along a stroke, as a fractional index of its stored points. */
+  readonly pointIndex: number;
+}
+
+export interface ElementHit extends Contact {
+  readonly element: DrawingElement;
+}
+
+export function getProbeBounds({ start, end, radiusPx }: Probe): Bounds {
+  return expandBounds(computePointBounds([start, end]), radiusPx);
+}
+
+function isSpanNear(start: ShapePoint, end: ShapePoint, bounds: Bounds): boolean {
+  const radiusPx = Math.max(start.radiusPx, end.radiusPx);
+  return (
+    Math.min(start.x, end.x) - radiusPx <= bounds.maxX &&
+    Math.max(start.x, end.x) + radiusPx >= bounds.minX &&
+    Math.min(start.y, end.y) - radiusPx <= bounds.maxY &&
+    Math.max(start.y, end.y) + radiusPx >= bounds.minY
+  );
+}
+
+function findSpanContact(start: ShapePoint, end: ShapePoint, probe: Probe): Contact | null {
+  const { firstFraction, secondFraction, distance } = computeClosestApproach(
+    start,
+    end,
+    probe.start,
+    probe.end,
+  );
+  const radiusPx = interpolateLinear(start.radiusPx, end.radiusPx, firstFraction);
+  if (distance > radiusPx + probe.radiusPx) return null;
+  const center = interpolatePoints(start, end, firstFraction);
+  const probePoint = interpolatePoints(probe.start, probe.end, secondFraction);
+  return {
+    point:
+      distance <= radiusPx
+        ? probePoint
+        : interpolatePoints(center, probePoint, radiusPx / distance),
+    distancePx: distance,
+    probeFraction: secondFraction,
+    pointIndex: interpolateLinear(start.pointIndex, end.pointIndex, firstFraction),
+  };
+}
+
+/** Returns one contact for each span of `shape` that `probe` touches. */
+export function findContacts(shape: readonly Polyline[], probe: Probe): Contact[] {
+  const bounds = getProbeBounds(probe);
+  const contacts: Contact[] = [];
+  for (const polyline of shape) {
+    for (let index = 1; index < polyline.length; index++) {
+      if (!isSpanNear(polyline[index - 1], polyline[index], bounds)) continue;
+      const contact = findSpanContact(polyline[index - 1], polyline[index], probe);
+      if (contact) contacts.push(contact);
+    }
+  }
+  return contacts;
+}
+
+/** Includes contacts with parts that are erased. */
+export function findElementContacts(element: DrawingElement, probe: Probe): Contact[] {
+  const shape = getElementShape(element);
+  const contacts = findContacts(shape, probe);
+  if (element.kind !== "stroke" && isInsidePolygons(shape, probe.end)) {
+    contacts.push({ point: probe.end, distancePx: 0, probeFraction: 1, pointIndex: 0 });
+  }
+  return contacts;
+}
+
+/** Soft, textured and translucent erasures leave paint, so only solid ones are included. */
+const getErasedShape = memoizeByIdentity(({ modifiers }: DrawingElement): Polyline[] =>
+  modifiers.flatMap((modifier, index) => {
+    if (modifier.kind !== "erasure") return [];
+    const { stroke } = modifier;
+    const isSolid = stroke.color[3] === 1 && isPlainOutlineBrush(stroke.brushSnapshot);
+    return isSolid ? computeStrokeShape(stroke, [], modifiers.slice(index + 1)) : [];
+  }),
+);
+
+export function isPointErased(element: DrawingElement, point: Point): boolean {
+  return (
+    findContacts(getErasedShape(element), { start: point, end: point, radiusPx: 0 }).length > 0
+  );
+}
+
+/** Returns the nearest contact of each element whose visible paint `probe` touches, bottom first. */
+export function hitTestElements(list: ElementList, probe: Probe): ElementHit[] {
+  return queryElements(list, getProbeBounds(probe)).flatMap((element) => {
+    const contact = findElementContacts(element, probe)
+      .sort((first, second) => first.distancePx - second.distancePx)
+      .find(({ point }) => !isPointErased(element, point));
+    return contact ? { ...contact, element } : [];
+  });
+}

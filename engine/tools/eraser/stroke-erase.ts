@@ -1,0 +1,91 @@
+import type { IndexRange } from "@/engine/brush/centerline-cuts";
+import { applyOperation } from "@/engine/drawing/apply-operation";
+import type { Stroke } from "@/engine/drawing/element";
+import { getElementShape } from "@/engine/drawing/element-shape";
+import { hitTestElements } from "@/engine/drawing/hit-test";
+import type { ElementLayer, LayerId } from "@/engine/drawing/layer";
+import { appendModifier } from "@/engine/drawing/modifiers";
+import type { Operation } from "@/engine/drawing/operation";
+import type { Point } from "@/engine/geometry/point";
+import { memoizeByIdentity } from "@/engine/memoize";
+import { getTargetName } from "@/engine/tools/stroke-gesture";
+import type { ToolGesture, ToolHost } from "@/engine/tools/tool";
+
+interface StrokeEraseOptions {
+  readonly radiusPx: number;
+  /** Returns the parts of `stroke` that are each erased as a unit. */
+  readonly splitStroke: (stroke: Stroke) => readonly IndexRange[];
+}
+
+/** Removes the strokes of which nothing remains, and replaces the others. */
+function createCutOperation(layerId: LayerId, cutStrokes: readonly Stroke[]): Operation {
+  const isVisible = (stroke: Stroke): boolean => getElementShape(stroke).length > 0;
+  const elementIds = cutStrokes.filter((stroke) => !isVisible(stroke)).map(({ id }) => id);
+  return {
+    kind: "batch",
+    operations: [
+      { kind: "removeElements", layerId, elementIds },
+      { kind: "replaceElements", layerId, elements: cutStrokes.filter(isVisible) },
+    ],
+  };
+}
+
+/** Cuts out each part of a stroke that the pointer touches. Fills and images are left alone. */
+export function startStrokeErase(
+  host: ToolHost,
+  layer: ElementLayer,
+  firstPoint: Point,
+  { radiusPx, splitStroke }: StrokeEraseOptions,
+): ToolGesture {
+  const getParts = memoizeByIdentity(splitStroke);
+  const erasedParts = new Set<IndexRange>();
+  const cutStrokes = new Map<Stroke, Stroke>();
+  const getOperation = (): Operation => createCutOperation(layer.id, [...cutStrokes.values()]);
+  let previousPoint = firstPoint;
+
+  function erasePart(stroke: Stroke, pointIndex: number): void {
+    const part = findPart(getParts(stroke), pointIndex);
+    if (erasedParts.has(part)) return;
+    erasedParts.add(part);
+    cutStrokes.set(
+      stroke,
+      appendModifier(cutStrokes.get(stroke) ?? stroke, { kind: "cut", ...part }),
+    );
+  }
+
+  function addSamples(points: readonly Point[]): void {
+    const previousPartCount = erasedParts.size;
+    for (const point of points) {
+      for (const hit of hitTestElements(layer.elements, {
+        start: previousPoint,
+        end: point,
+        radiusPx,
+      })) {
+        if (hit.element.kind === "stroke") erasePart(hit.element, hit.pointIndex);
+      }
+      previousPoint = point;
+    }
+    if (erasedParts.size === previousPartCount) return;
+    host.setPreviewDrawing(applyOperation(host.getDrawing(), getOperation()).drawing);
+  }
+
+  addSamples([firstPoint]);
+
+  return {
+    addSamples,
+    finish() {
+      if (cutStrokes.size === 0) return;
+      const title = cutStrokes.size === 1 ? "Erase 1 stroke" : `Erase ${cutStrokes.size} strokes`;
+      host.commitOperation(getOperation(), {
+        category: "erase",
+        title,
+        detail: getTargetName(host, layer.id),
+      });
+    },
+    cancel: () => host.setPreviewDrawing(null),
+  };
+}
+
+function findPart(parts: readonly IndexRange[], pointIndex: number): IndexRange {
+  return parts.find(({ endIndex }) => pointIndex <= endIndex) ?? parts[parts.length - 1];
+}

@@ -1,0 +1,57 @@
+import { type Color, replaceAlpha } from "@/engine/color/color";
+import { createBlendTool } from "@/engine/tools/blend-tool";
+import { createBrushTool } from "@/engine/tools/brush-tool";
+import { createEraserTool } from "@/engine/tools/eraser/eraser-tool";
+import type { BrushToolSettings, LazyString } from "@/engine/tools/stroke-gesture";
+import type { Tool, ToolHost } from "@/engine/tools/tool";
+import { getBrushLibraryStore } from "@/features/brushes/store/brush-library-store";
+import { getLazyStringStore } from "@/features/brushes/store/lazy-string-store";
+import {
+  getPaintToolStore,
+  type PaintToolId,
+  resolvePaintSettings,
+} from "@/features/brushes/store/paint-tool-store";
+import type { Services } from "@/services/services";
+import { getSettingsStore } from "@/store/settings-store";
+
+/** Returns a tool that reads the stores at each gesture. `getColor` is in the drawing's profile. */
+export function createPaintTool(
+  toolId: PaintToolId,
+  services: Services,
+  host: ToolHost,
+  getColor: () => Color,
+): Tool {
+  const getTools = getPaintToolStore(services).getState;
+  const getLibrary = getBrushLibraryStore(services).getState;
+
+  function getSettings(): BrushToolSettings {
+    const { brush, diameterPx, opacity } = resolvePaintSettings(
+      toolId,
+      getTools()[toolId],
+      getLibrary().brushes,
+    );
+    const toolBehaviorVersion = getSettingsStore(services).getState().acceptedToolVersion;
+    return { brush, diameterPx, color: replaceAlpha(getColor(), opacity), toolBehaviorVersion };
+  }
+
+  function showLazyString(lazyString: LazyString | null): void {
+    getLazyStringStore(services).setState({ lazyString });
+  }
+
+  switch (toolId) {
+    case "brush":
+      return createBrushTool(host, getSettings, showLazyString);
+    case "blend":
+      return createBlendTool(
+        host,
+        () => ({ ...getSettings(), sampleBelow: getTools().blendSamplesBelow }),
+        showLazyString,
+      );
+    case "eraser":
+      return createEraserTool(
+        host,
+        () => ({ ...getSettings(), mode: getTools().eraserMode }),
+        showLazyString,
+      );
+  }
+}
