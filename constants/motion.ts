@@ -5,7 +5,6 @@ export const DISABLED_OPACITY = 0.35;
 
 export const SELECTION_TIMING = { duration: 200, easing: Easing.bezier(0.25, 0.1, 0.25, 1) };
 export const SHEET_SPRING = { damping: 42, stiffness: 330, mass: 0.5 };
-export const FIT_SCREEN_SPRING = { damping: 24, stiffness: 220, mass: 1 };
 
 // Fades contain no movement, so they also run under Reduce Motion.
 export const CONTROL_FADE_IN = FadeIn.duration(160).reduceMotion(ReduceMotion.Never);

@@ -28,6 +28,16 @@ export interface ToolDefinition {
   readonly ModeControls?: ComponentType;
 }
 
+/** A command that the Quick Menu, a keyboard shortcut or a controller button can run. */
+export interface EditorAction {
+  /** Stored in the user's bindings, so it must never change. */
+  readonly id: string;
+  readonly label: string;
+  readonly icon: IconName;
+  readonly section: "Tools" | "Canvas" | "Editing" | "Studios";
+  run(scope: EditorScope): void;
+}
+
 export interface EditorUiState {
   readonly tool: ToolDefinition;
   /** The last selected tool that has no `ModeControls`. */
@@ -45,6 +55,7 @@ export interface EditorScope {
   readonly services: Services;
   readonly editor: Editor;
   readonly uiStore: StoreApi<EditorUiState>;
+  readonly actions: readonly EditorAction[];
   readonly drawingName: string;
 }
 

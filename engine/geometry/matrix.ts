@@ -87,3 +87,8 @@ export function transformBounds(matrix: Matrix, bounds: Bounds): Bounds {
     getBoundsCorners(bounds).map((corner) => transformPoint(matrix, corner)),
   );
 }
+
+/** Returns the value of an SVG `transform` attribute for an affine `matrix`. */
+export function formatSvgMatrix([a, b, c, d, e, f]: Matrix): string {
+  return `matrix(${a} ${d} ${b} ${e} ${c} ${f})`;
+}

@@ -1,5 +1,5 @@
 import type { Job } from "./job";
-import { JobCancelledError, type JobOptions, type Scheduler } from "./scheduler";
+import { ignoreCancellation, type JobOptions, type Scheduler } from "./scheduler";
 
 /** Runs at most one job at a time. A cancelled job has finished its cleanup when the call returns. */
 export interface RestartableJob {
@@ -24,9 +24,7 @@ export function createRestartableJob(scheduler: Scheduler): RestartableJob {
       running = { job, controller: new AbortController() };
       scheduler
         .runJob(job, { priority, signal: running.controller.signal })
-        .catch((error: unknown) => {
-          if (!(error instanceof JobCancelledError)) throw error;
-        });
+        .catch(ignoreCancellation);
     },
   };
 }

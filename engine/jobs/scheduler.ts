@@ -6,6 +6,11 @@ export class JobCancelledError extends Error {
   override name = "JobCancelledError";
 }
 
+/** A rejection handler that rethrows every `error` but a cancellation. */
+export function ignoreCancellation(error: unknown): void {
+  if (!(error instanceof JobCancelledError)) throw error;
+}
+
 export interface JobOptions {
   /** A "background" job, the default, runs only while no "interactive" job is runnable. */
   readonly priority?: "interactive" | "background";
@@ -44,6 +49,7 @@ export function createScheduler(requestSlice: (runSlice: () => void) => void): S
   /** Resolves with the deadline of the slice, or at once when `signal` aborts. */
   async function waitForSlice({ priority = "background", signal }: JobOptions): Promise<number> {
     await new Promise<void>((resolve) => {
+      if (signal?.aborted) return resolve();
       const startSlice = (): void => {
         signal?.removeEventListener("abort", startSlice);
         resolve();

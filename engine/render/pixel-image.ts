@@ -42,13 +42,29 @@ export function readImagePixels(image: SkImage): PixelImage {
   return { width, height, pixels: pixels as Uint8Array };
 }
 
-export function encodePng(skia: SkiaApi, pixelImage: PixelImage): Uint8Array {
+function encodePixels<Encoded>(
+  skia: SkiaApi,
+  pixelImage: PixelImage,
+  encodeImage: (image: SkImage) => Encoded,
+): Encoded {
   const image = createImageFromPixels(skia, pixelImage);
   try {
-    return image.encodeToBytes(ImageFormat.PNG);
+    return encodeImage(image);
   } finally {
     image.dispose();
   }
+}
+
+export function encodePng(skia: SkiaApi, pixelImage: PixelImage): Uint8Array {
+  return encodePixels(skia, pixelImage, (image) => image.encodeToBytes(ImageFormat.PNG));
+}
+
+export function encodePngDataUri(skia: SkiaApi, pixelImage: PixelImage): string {
+  return encodePixels(
+    skia,
+    pixelImage,
+    (image) => `data:image/png;base64,${image.encodeToBase64(ImageFormat.PNG)}`,
+  );
 }
 
 /** Copies all of `source` into `target`, with its top left corner at `position`. */

@@ -8,11 +8,23 @@ import type { Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 import { LimitExceededError, MAX_BITMAP_PIXEL_COUNT } from "@/engine/limits";
 
-import { CHANNEL_COUNT, copyPixels, type PixelImage, readImagePixels } from "./pixel-image";
+import {
+  CHANNEL_COUNT,
+  copyPixels,
+  createImageFromPixels,
+  type PixelImage,
+  readImagePixels,
+} from "./pixel-image";
 import { capturePreciseRaster, type PreciseRaster } from "./raster/precise-raster";
-import { captureRaster, type ImageRaster, type Painter, type Raster } from "./raster/raster";
+import {
+  captureRaster,
+  createImageRaster,
+  type ImageRaster,
+  type Painter,
+  type Raster,
+} from "./raster/raster";
 import { createRegion, type RasterTarget } from "./raster/raster-pass";
-import { rasterizeScene } from "./raster/rasterize-scene";
+import { rasterizeScene, type RenderedScene } from "./raster/rasterize-scene";
 import { splitIntoTiles } from "./raster/tile-grid";
 import type { RenderContext } from "./render-context";
 import { buildScene } from "./scene/build-scene";
@@ -26,6 +38,11 @@ export interface RegionOptions {
   readonly scale?: number;
   /** The default is the profile of the drawing. */
   readonly colorProfile?: ColorProfile;
+}
+
+export interface RenderedDrawing {
+  readonly drawing: Drawing;
+  readonly image: PixelImage;
 }
 
 /** The steps of rendering that depend on the bit depth. */
@@ -77,6 +94,7 @@ function renderTiles<Output extends Raster, Samples extends Uint8Array | Uint16A
     colorProfile = drawing.colorProfile,
   }: RegionOptions,
   format: SampleFormat<Output, Samples>,
+  previous: RenderedScene | null = null,
 ): Job<PixelImage<Samples>> {
   return context.surfaces.runWithSurface(function* (surface) {
     const canvasSize = getBoundsSize(bounds);
@@ -100,7 +118,12 @@ function renderTiles<Output extends Raster, Samples extends Uint8Array | Uint16A
     const output = { width, height, pixels: format.createSamples(width * height * CHANNEL_COUNT) };
     const tiles = splitIntoTiles(createSizeBounds(output));
     for (const [tileIndex, tile] of tiles.entries()) {
-      const raster = yield* rasterizeScene(target, scene, createRegion(canvasToPixel, tile));
+      const raster = yield* rasterizeScene(
+        target,
+        scene,
+        createRegion(canvasToPixel, tile),
+        previous,
+      );
       try {
         copyPixels(yield* format.readTile(raster), output, { x: tile.minX, y: tile.minY });
       } finally {
@@ -128,4 +151,31 @@ export function renderRegion16Bit(
   options: RegionOptions = {},
 ): Job<PixelImage<Uint16Array>> {
   return renderTiles(context, drawing, options, FORMAT_16_BIT);
+}
+
+/** Like `renderRegion`, drawing only what differs from `previous`, which used the same `options`. */
+export function* updateRegion(
+  context: RenderContext,
+  drawing: Drawing,
+  options: RegionOptions,
+  previous: RenderedDrawing | null,
+): Job<RenderedDrawing> {
+  if (previous?.drawing.width !== drawing.width || previous.drawing.height !== drawing.height) {
+    return { drawing, image: yield* renderRegion(context, drawing, options) };
+  }
+  const { skia } = context;
+  const scene = buildOutputScene(previous.drawing, options.colorProfile ?? drawing.colorProfile);
+  const raster = createImageRaster(
+    skia,
+    createImageFromPixels(skia, previous.image),
+    createSizeBounds(previous.image),
+  );
+  try {
+    return {
+      drawing,
+      image: yield* renderTiles(context, drawing, options, FORMAT_8_BIT, { scene, raster }),
+    };
+  } finally {
+    raster.dispose();
+  }
 }

@@ -3,17 +3,28 @@ import type { Job } from "@/engine/jobs/job";
 
 import { encodePng } from "./pixel-image";
 import type { RenderContext } from "./render-context";
-import { renderRegion } from "./render-region";
+import { type RenderedDrawing, updateRegion } from "./render-region";
 
-/** Returns an sRGB PNG of the whole drawing whose longer side is `sidePx`. */
-export function* renderThumbnail(
+/** The longer side of the thumbnail that a drawing file stores. */
+export const FILE_THUMBNAIL_SIDE_PX = 512;
+
+/** Renders the whole drawing in sRGB with a longer side of `sidePx`, reusing `previous`. */
+export function updateThumbnail(
   context: RenderContext,
   drawing: Drawing,
   sidePx: number,
-): Job<Uint8Array> {
+  previous: RenderedDrawing | null,
+): Job<RenderedDrawing> {
   const scale = sidePx / Math.max(drawing.width, drawing.height);
-  return encodePng(
-    context.skia,
-    yield* renderRegion(context, drawing, { scale, colorProfile: "srgb" }),
-  );
+  return updateRegion(context, drawing, { scale, colorProfile: "srgb" }, previous);
+}
+
+/** Returns the thumbnail as PNG bytes. */
+export function* renderThumbnail(
+  context: RenderContext,
+  drawing: Drawing,
+  sidePx: number = FILE_THUMBNAIL_SIDE_PX,
+): Job<Uint8Array> {
+  const { image } = yield* updateThumbnail(context, drawing, sidePx, null);
+  return encodePng(context.skia, image);
 }

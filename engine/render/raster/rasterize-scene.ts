@@ -44,7 +44,7 @@ import { listGridTiles, splitIntoTiles } from "./tile-grid";
 const MAX_BLUR_SIGMA_PX = 16;
 
 /** A raster and the scene that it shows. */
-interface RenderedScene {
+export interface RenderedScene {
   readonly scene: SceneNode;
   readonly raster: Raster;
 }
@@ -268,16 +268,20 @@ function* prepareNode(pass: RasterPass, node: SceneNode, region: Region): Job<Pa
   }
 }
 
-/** Rasterizes `scene` in a `region` that fits the surface. The caller owns the result. */
+/**
+ * Rasterizes `scene` in a `region` that fits the surface. The caller owns the result. With
+ * `previous`, which must cover `region`, only the difference is drawn.
+ */
 export function* rasterizeScene<Output extends Raster>(
   target: RasterTarget<Output>,
   scene: SceneNode,
   region: Region,
+  previous: RenderedScene | null = null,
 ): Job<Output> {
   const pass: RasterPass<Output> = { ...target, sharedCaptures: [], temporaryRasters: [] };
   try {
     return yield* capturePrepared(pass, region, (innerPass) =>
-      prepareNode(innerPass, scene, region),
+      prepareUpdate(innerPass, scene, region, previous),
     );
   } finally {
     pass.sharedCaptures.flatMap((capture) => capture.rasters).forEach((raster) => raster.dispose());

@@ -1,5 +1,6 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 import memoizeOne from "memoize-one";
+import { shallow as isShallowEqual } from "zustand/vanilla/shallow";
 
 import type { ColorProfile } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
@@ -135,7 +136,7 @@ export function createCanvasRenderer(
       isRasterSettled,
     });
     presentIfChanged(drawing, viewport, vectorPass.getFallbackStrokes(), tileRevision);
-    output.setSettled(isRasterSettled && vectorPass.isSettled());
+    output.setSettled(isRasterSettled && vectorPass.isSettled() && !input.liveMark);
   }
 
   function scheduleFrame(): void {
@@ -154,6 +155,7 @@ export function createCanvasRenderer(
 
   return {
     setInput(nextInput) {
+      if (!nextInput.liveMark && isShallowEqual(nextInput, input)) return;
       if (nextInput.viewport !== input.viewport) {
         clearTimeout(navigationTimer);
         navigationTimer = setTimeout(endNavigation, NAVIGATION_TIMEOUT_MS);
