@@ -1,13 +1,56 @@
-const ES_MODULE_PACKAGES = ["culori", "quickselect", "rbush"];
+/** Name prefixes of the packages that Babel must transform, because Node cannot load them as is. */
+const TRANSFORMED_PACKAGES = [
+  "@expo",
+  "@gorhom",
+  "@react-native",
+  "@shopify",
+  "culori",
+  "expo",
+  "quickselect",
+  "rbush",
+  "react-native",
+  "standard-navigation",
+];
+
+const sharedConfig = {
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // Metro also loads the source. In the CommonJS build, worklets capture all of react-native.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+function createScreenProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/*.test.tsx"],
+    testEnvironment: "<rootDir>/test/support/screen-environment.js",
+    resolver: "react-native-worklets/jest/resolver.js",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup.js",
+      "@shopify/react-native-skia/jestSetup.js",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/support/screen-setup.ts"],
+  };
+}
 
 module.exports = {
+  // The first screen test of a run transforms React Native and every route.
+  testTimeout: 180_000,
   projects: [
     {
+      ...sharedConfig,
       displayName: "engine",
       testEnvironment: "node",
       testMatch: ["<rootDir>/**/*.test.ts"],
-      moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")})/)`],
     },
+    createScreenProject("ios"),
+    createScreenProject("android"),
   ],
 };

@@ -1,7 +1,7 @@
-import { millisecondsInDay } from "date-fns/constants";
 import { Asset } from "expo-asset";
 
 import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
+import { createFakeClock } from "@/dev/fakes/fake-clock";
 import type { BackButton } from "@/services/back-button";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
@@ -12,7 +12,7 @@ import type { PreviewOptions } from "./preview-options";
 export function createBrowserServices(options: PreviewOptions): Services {
   return {
     ...createRuntimeServices(),
-    clock: { getTimeMs: () => Date.now() + options.clockOffsetDays * millisecondsInDay },
+    clock: createFakeClock(options.clockOffsetDays),
     assets: { readAssetBytes },
     haptics: { playFeedback: () => undefined },
     backButton: createEscapeKeyBackButton(),

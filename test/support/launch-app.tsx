@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+import { Skia } from "@shopify/react-native-skia";
+import type { PropsWithChildren } from "react";
+
+import { ServicesProvider } from "@/context/services-context";
+import { createFakeServices, type FakeServices } from "@/dev/fakes/fake-services";
+import { createRenderContext } from "@/engine/render/render-context";
+
+/** Returns the services of a device on which the app was never launched. */
+export function createTestServices(): FakeServices {
+  return createFakeServices(createRenderContext(Skia));
+}
+
+/** Renders every route on `services`, with Jest's fake timers. */
+export async function launchApp(services = createTestServices(), initialUrl = "/") {
+  function Wrapper({ children }: PropsWithChildren) {
+    return <ServicesProvider services={services}>{children}</ServicesProvider>;
+  }
+
+  renderRouter("./app", { initialUrl, wrapper: Wrapper });
+  await advanceTime(0);
+  return services;
+}
+
+/** Unmounts the app and launches it again. Only files and settings carry over. */
+export async function relaunchApp(services: FakeServices, initialUrl = "/") {
+  screen.unmount();
+  await advanceTime(0);
+  // App singletons are keyed by the identity of the services object.
+  return launchApp({ ...services }, initialUrl);
+}
+
+/** Runs the timers and promises that are due within `durationMs`. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Waits for a control with the accessible `name`, and presses the topmost one. */
+export async function pressControl(name: string | RegExp, role = "button") {
+  const controls = await screen.findAllByRole(role, { name });
+  fireEvent.press(controls[controls.length - 1]);
+  await advanceTime(0);
+}
