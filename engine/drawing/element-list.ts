@@ -7,6 +7,7 @@ export type ElementChunk = readonly DrawingElement[];
 export type ElementList = readonly ElementChunk[];
 
 const MAX_CHUNK_LENGTH = 256;
+const INSERTED_ID_STEP = 2 ** -12;
 
 /** Returns the index of the last chunk that starts at or before `elementId`, or 0 if none does. */
 function findChunkIndex(list: ElementList, elementId: ElementId): number {
@@ -98,6 +99,15 @@ export function findElement(list: ElementList, elementId: ElementId): DrawingEle
 export function getElement(list: ElementList, elementId: ElementId): DrawingElement {
   const chunk = list[findChunkIndex(list, elementId)] ?? [];
   return chunk[getElementIndex(chunk, elementId)];
+}
+
+/** Returns an unused id that paints directly above `elementId`, or null if no such number is left. */
+export function findIdAbove(list: ElementList, elementId: ElementId): ElementId | null {
+  const chunkIndex = findChunkIndex(list, elementId);
+  const elements = list.slice(chunkIndex, chunkIndex + 2).flat();
+  const nextId = elements.find(({ id }) => id > elementId)?.id ?? Infinity;
+  const insertedId = Math.min(elementId + INSERTED_ID_STEP, (elementId + nextId) / 2);
+  return insertedId > elementId && insertedId < nextId ? insertedId : null;
 }
 
 /** Throws a RangeError if an id is already in `list`. */

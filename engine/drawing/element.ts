@@ -5,7 +5,10 @@ import type { Bounds } from "@/engine/geometry/bounds";
 import type { Matrix } from "@/engine/geometry/matrix";
 import type { WarpMesh } from "@/engine/geometry/warp-mesh";
 
-/** Unique within a drawing. A layer paints its elements in ascending id order. */
+/**
+ * Unique within a layer, which paints its elements in ascending id order. An element that is
+ * inserted between two others has a fractional id.
+ */
 export type ElementId = number;
 
 /**

@@ -100,7 +100,7 @@ export function getNextElementId(drawing: Drawing): ElementId {
   const lastIds = flattenLayersAndMasks(drawing.layers)
     .filter(isElementLayer)
     .map((layer) => layer.elements.at(-1)?.at(-1)?.id ?? 0);
-  return lastIds.reduce((maxId, id) => Math.max(maxId, id), 0) + 1;
+  return Math.floor(lastIds.reduce((maxId, id) => Math.max(maxId, id), 0)) + 1;
 }
 
 /** Replaces the layer or mask that has the id of `replacement`, copying only its ancestors. */

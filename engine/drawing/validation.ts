@@ -39,7 +39,7 @@ export function validateCanvasSettings(settings: CanvasSettings): void {
 }
 
 export function validateElement({ id, localBounds, modifiers }: DrawingElement): void {
-  validateInteger("elementId", id);
+  validateRange("elementId", id, Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
   if (!Number.isFinite(localBounds.minX + localBounds.minY + localBounds.maxX + localBounds.maxY)) {
     throw new RangeError(`localBounds of elementId ${id} are not finite`);
   }

@@ -1,0 +1,126 @@
+import type { SkCanvas, SkPaint } from "@shopify/react-native-skia";
+
+import { appendGridIndices } from "@/engine/brush/triangle-mesh";
+import { applyOperation } from "@/engine/drawing/apply-operation";
+import type { Drawing } from "@/engine/drawing/drawing";
+import { createElementList } from "@/engine/drawing/element-list";
+import { createPaintLayer } from "@/engine/drawing/layer";
+import type { Selection } from "@/engine/drawing/selection";
+import { createRemoveOperation } from "@/engine/drawing/selection-operations";
+import { type Bounds, computePointBounds, getBoundsSize } from "@/engine/geometry/bounds";
+import {
+  type BoxTransform,
+  createGridFractions,
+  getWarpedPoint,
+} from "@/engine/geometry/box-transform";
+import { transformBounds } from "@/engine/geometry/matrix";
+import type { Job } from "@/engine/jobs/job";
+import { drawWithMatrix } from "@/engine/render/elements/canvas-helpers";
+import { BYTES_PER_VERTEX } from "@/engine/render/elements/stroke-vertices";
+import type { LiveMark, MarkSegment } from "@/engine/render/live-mark";
+import { createImageFromPixels, type PixelImage } from "@/engine/render/pixel-image";
+import type { RenderContext } from "@/engine/render/render-context";
+import { renderRegion } from "@/engine/render/render-region";
+import {
+  FilterMode,
+  MipmapMode,
+  SkiaBlendMode,
+  TileMode,
+  VertexMode,
+} from "@/engine/render/skia-api";
+import type { ToolHost } from "@/engine/tools/tool";
+
+const MAX_IMAGE_SIDE_PX = 1536;
+const WARPED_SIDE_VERTEX_COUNT = 13;
+const FLAT_SIDE_VERTEX_COUNT = 2;
+
+/** The selection rasterized once, so that the cost of a drag frame is independent of its size. */
+export interface FloatingSelection {
+  readonly drawingWithoutSelection: Drawing;
+  createMark(transform: BoxTransform): LiveMark;
+}
+
+/** The resource cache owns the paint, so a frame may still draw it after the drag has ended. */
+function getImagePaint({ skia, resources }: RenderContext, pixelImage: PixelImage): SkPaint {
+  function createPaint(): SkPaint {
+    const image = createImageFromPixels(skia, pixelImage);
+    const shader = image.makeShaderOptions(
+      TileMode.Clamp,
+      TileMode.Clamp,
+      FilterMode.Linear,
+      MipmapMode.None,
+    );
+    const paint = skia.Paint();
+    paint.setShader(shader);
+    shader.dispose();
+    image.dispose();
+    return paint;
+  }
+  return resources.getResource(pixelImage, createPaint, () => pixelImage.pixels.length);
+}
+
+function createImageSegment(
+  context: RenderContext,
+  pixelImage: PixelImage,
+  transform: BoxTransform,
+): MarkSegment {
+  const sideVertexCount = transform.mesh ? WARPED_SIDE_VERTEX_COUNT : FLAT_SIDE_VERTEX_COUNT;
+  const gridFractions = createGridFractions(sideVertexCount);
+  const positions = gridFractions.map((fractions) => getWarpedPoint(transform, fractions));
+  const texturePoints = gridFractions.map(({ x, y }) => ({
+    x: x * pixelImage.width,
+    y: y * pixelImage.height,
+  }));
+  const indices: number[] = [];
+  appendGridIndices(indices, 0, sideVertexCount, sideVertexCount);
+
+  function draw(canvas: SkCanvas): void {
+    const vertices = context.resources.getResource(
+      positions,
+      () =>
+        context.skia.MakeVertices(
+          VertexMode.Triangles,
+          positions,
+          texturePoints,
+          undefined,
+          indices,
+        ),
+      () => positions.length * BYTES_PER_VERTEX,
+    );
+    drawWithMatrix(canvas, transform.matrix, () =>
+      canvas.drawVertices(vertices, SkiaBlendMode.Src, getImagePaint(context, pixelImage)),
+    );
+  }
+
+  return { bounds: transformBounds(transform.matrix, computePointBounds(positions)), draw };
+}
+
+/** `selection` is in paint order. While it floats, all of it shows in its top layer. */
+export function* createFloatingSelection(
+  host: ToolHost,
+  selection: Selection,
+  bounds: Bounds,
+): Job<FloatingSelection> {
+  const drawing = host.getDrawing();
+  const layers = selection.map(({ layerId, elements }) =>
+    createPaintLayer({ id: layerId, name: "", elements: createElementList(elements) }),
+  );
+  const { width, height } = getBoundsSize(bounds);
+  const scale = Math.min(host.getViewport().zoom, MAX_IMAGE_SIDE_PX / Math.max(width, height));
+  const selectionDrawing = { ...drawing, layers, backgroundVisible: false };
+  const pixelImage = yield* renderRegion(host.renderContext, selectionDrawing, { bounds, scale });
+
+  return {
+    drawingWithoutSelection: applyOperation(drawing, createRemoveOperation(selection)).drawing,
+    createMark(transform) {
+      const segment = createImageSegment(host.renderContext, pixelImage, transform);
+      return {
+        layerId: selection[selection.length - 1].layerId,
+        vectorColor: null,
+        getFinishedSegments: () => [],
+        getTailSegment: () => segment,
+        composite: (_canvas, drawBuffer) => drawBuffer(),
+      };
+    },
+  };
+}
