@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { Circle, Path } from "react-native-svg";
 import { createStore, useStore } from "zustand";
 
 import { MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
@@ -10,9 +9,9 @@ import { insertControlPoint, moveControlPoint } from "@/engine/geometry/control-
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { clamp } from "@/engine/geometry/scalar";
 
-const PLOT_INSET = 8;
-const CURVE_SAMPLE_COUNT = 96;
-const GRID_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
+import { CurvePlot, PLOT_INSET } from "./curve-plot";
+
+const HANDLE_SIZE = 13;
 /** Dragging an inner point this far above or below the plot removes it, as a fraction of the height. */
 const REMOVAL_DISTANCE = 0.15;
 
@@ -37,14 +36,6 @@ interface Drag {
   readonly points: readonly Point[];
 }
 
-function formatPolyline(points: readonly Point[]): string {
-  return `M${points.map(({ x, y }) => `${x} ${y}`).join("L")}`;
-}
-
-function createEvenPoints(values: readonly number[]): Point[] {
-  return values.map((y, index) => ({ x: index / (values.length - 1), y: clamp(y, 0, 1) }));
-}
-
 export function CurveEditor(props: CurveEditorProps): ReactElement {
   const { createCurve, height, isPointCountFixed = false, histogram, onChange, onCommit } = props;
   const theme = useTheme();
@@ -58,8 +49,7 @@ export function CurveEditor(props: CurveEditorProps): ReactElement {
     x: PLOT_INSET + x * plotWidth,
     y: PLOT_INSET + (1 - y) * plotHeight,
   });
-  const formatPath = (curvePoints: readonly Point[]): string =>
-    formatPolyline(curvePoints.map(convertToView));
+  const handleColors = { backgroundColor: theme.surfaceBackground, borderColor: theme.labelStrong };
 
   function startDrag(touch: Point): void {
     const distances = points
@@ -109,19 +99,6 @@ export function CurveEditor(props: CurveEditorProps): ReactElement {
     .onBegin(startDrag)
     .onUpdate(({ translationX, translationY }) => updateDrag(translationX, translationY))
     .onFinalize(finishDrag);
-  const evaluateCurve = createCurve(points);
-  const curveValues = Array.from({ length: CURVE_SAMPLE_COUNT + 1 }, (_, index) =>
-    evaluateCurve(index / CURVE_SAMPLE_COUNT),
-  );
-  const areaPoints = [
-    { x: 0, y: 0 },
-    ...createEvenPoints(histogram ?? curveValues),
-    { x: 1, y: 0 },
-  ];
-  const gridLines = GRID_FRACTIONS.flatMap((fraction) => [
-    [0, 1].map((y) => ({ x: fraction, y })),
-    [0, 1].map((x) => ({ x, y: fraction })),
-  ]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -132,32 +109,23 @@ export function CurveEditor(props: CurveEditorProps): ReactElement {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ height }}
       >
-        <Svg width="100%" height={height}>
-          <Path
-            d={formatPath(areaPoints)}
-            fill={theme.labelStrong}
-            opacity={histogram ? 0.16 : 0.07}
-          />
-          <Path d={gridLines.map(formatPath).join("")} stroke={theme.dividerColor} />
-          <Path
-            d={formatPath(createEvenPoints(curveValues))}
-            fill="none"
-            stroke={theme.labelStrong}
-            strokeWidth={2}
-          />
-          {points.map(convertToView).map(({ x, y }, index) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={5.5}
-              fill={theme.surfaceBackground}
-              stroke={theme.labelStrong}
-              strokeWidth={2}
-            />
-          ))}
-        </Svg>
+        <CurvePlot height={height} histogram={histogram} evaluateCurve={createCurve(points)} />
+        {points.map(convertToView).map(({ x, y }, index) => (
+          <View key={index} style={[styles.handle, handleColors, { left: x, top: y }]} />
+        ))}
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  handle: {
+    position: "absolute",
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    margin: -HANDLE_SIZE / 2,
+    borderWidth: 2,
+    borderRadius: HANDLE_SIZE / 2,
+    pointerEvents: "none",
+  },
+});

@@ -4,6 +4,7 @@ import type { RenderContext } from "@/engine/render/render-context";
 import type { BackButton } from "./back-button";
 import type { FileSystem } from "./file-system";
 import type { Haptics } from "./haptics";
+import type { HardwareInput } from "./hardware-input";
 import type { SettingsStorage } from "./settings-storage";
 
 /** Everything that app code needs from the device. Each entry point supplies the implementations. */
@@ -14,6 +15,7 @@ export interface Services {
   readonly ids: IdGenerator;
   readonly assets: AssetReader;
   readonly haptics: Haptics;
+  readonly hardwareInput: HardwareInput;
   readonly backButton: BackButton;
   readonly settingsStorage: SettingsStorage;
   readonly fileSystem: FileSystem;

@@ -7,6 +7,7 @@ import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
 
 import { createBrowserFileSystem } from "./browser-file-system";
+import { BrowserInputView } from "./browser-input-view";
 import type { PreviewOptions } from "./preview-options";
 
 export function createBrowserServices(options: PreviewOptions): Services {
@@ -15,6 +16,7 @@ export function createBrowserServices(options: PreviewOptions): Services {
     clock: createFakeClock(options.clockOffsetDays),
     assets: { readAssetBytes },
     haptics: { playFeedback: () => undefined },
+    hardwareInput: { InputView: BrowserInputView },
     backButton: createEscapeKeyBackButton(),
     settingsStorage: localStorage,
     fileSystem: createBrowserFileSystem("filbert"),

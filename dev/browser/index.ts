@@ -4,12 +4,17 @@ import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import canvasKitModuleId from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { Asset } from "expo-asset";
 
-import { forceSrgbDrawingBuffers, simulatePhoneInsets } from "./page-overrides";
+import {
+  applyScrollLocksImmediately,
+  forceSrgbDrawingBuffers,
+  simulatePhoneInsets,
+} from "./page-overrides";
 import { parsePreviewOptions } from "./preview-options";
 
 async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
   forceSrgbDrawingBuffers();
+  applyScrollLocksImmediately();
   if (options.insets) simulatePhoneInsets();
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitModuleId).uri });
 

@@ -20,3 +20,22 @@ export function simulatePhoneInsets(): void {
   }`;
   document.head.append(style);
 }
+
+/**
+ * On a phone, `scrollEnabled={false}` applies to a touch that is already down. A browser reads
+ * `touch-action` only when the touch starts, so it would cancel a drag that began with a long press.
+ */
+export function applyScrollLocksImmediately(): void {
+  const isScrollLocked = (element: Element | null): boolean =>
+    element !== null &&
+    (getComputedStyle(element).touchAction === "none" || isScrollLocked(element.parentElement));
+  addEventListener(
+    "touchmove",
+    (event) => {
+      const scrollView = (event.target as Element).closest("[style*='touch-action: pan-y']");
+      if (scrollView && event.cancelable && isScrollLocked(event.target as Element))
+        event.preventDefault();
+    },
+    { passive: false },
+  );
+}

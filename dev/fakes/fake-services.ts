@@ -6,6 +6,7 @@ import type { Services } from "@/services/services";
 
 import { createFakeBackButton, type FakeBackButton } from "./fake-back-button";
 import { createFakeClock, type FakeClock } from "./fake-clock";
+import { FakeInputView } from "./fake-input-view";
 import { createMemoryFileSystem } from "./memory-file-system";
 import { createMemorySettingsStorage } from "./memory-settings-storage";
 
@@ -30,6 +31,7 @@ export function createFakeServices(renderContext: RenderContext): FakeServices {
         ),
     },
     haptics: { playFeedback: () => undefined },
+    hardwareInput: { InputView: FakeInputView },
     backButton: createFakeBackButton(),
     settingsStorage: createMemorySettingsStorage(),
     fileSystem: createMemoryFileSystem(),

@@ -53,3 +53,43 @@ export type FilterParams =
   | { readonly kind: "blur"; readonly radiusPx: number }
   | { readonly kind: "sharpen"; readonly radiusPx: number; readonly amount: number }
   | { readonly kind: "noise"; readonly sizePx: number; readonly amount: number };
+
+export type EffectParams = AdjustmentParams | FilterParams;
+
+function repeatForChannels<Value>(value: Value): ChannelSettings<Value> {
+  return { composite: value, red: value, green: value, blue: value };
+}
+
+/** The adjustments start neutral, and the filters at a visible strength. */
+export const DEFAULT_EFFECT_PARAMS: {
+  readonly [Params in EffectParams as Params["kind"]]: Params;
+} = {
+  hueSaturation: {
+    kind: "hueSaturation",
+    hueDeg: 0,
+    saturation: 0,
+    lightness: 0,
+    colorize: false,
+    ranges: [],
+  },
+  curves: {
+    kind: "curves",
+    channels: repeatForChannels([
+      { x: 0, y: 0 },
+      { x: 1, y: 1 },
+    ]),
+  },
+  levels: {
+    kind: "levels",
+    channels: repeatForChannels({
+      inputBlack: 0,
+      inputWhite: 1,
+      gamma: 1,
+      outputBlack: 0,
+      outputWhite: 1,
+    }),
+  },
+  blur: { kind: "blur", radiusPx: 8 },
+  sharpen: { kind: "sharpen", radiusPx: 2, amount: 1 },
+  noise: { kind: "noise", sizePx: 2, amount: 0.2 },
+};

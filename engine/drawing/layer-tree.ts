@@ -120,3 +120,16 @@ export function replaceChildLayers(
   if (parentId === null) return { ...drawing, layers: children };
   return replaceLayer(drawing, { ...getGroupLayer(drawing, parentId), children });
 }
+
+/** Returns `layers` up to the end of `path`, which `topLayer` replaces. */
+export function selectLayersUpTo(
+  layers: readonly Layer[],
+  [outermost, ...innerPath]: readonly Layer[],
+  topLayer: Layer,
+): Layer[] {
+  const top =
+    outermost.kind === "group" && innerPath.length > 0
+      ? { ...outermost, children: selectLayersUpTo(outermost.children, innerPath, topLayer) }
+      : topLayer;
+  return [...layers.slice(0, layers.indexOf(outermost)), top];
+}

@@ -106,3 +106,13 @@ export function createMaskLayer(fields: LayerFields<MaskLayer, "id">): MaskLayer
 export function isElementLayer(layer: Layer | MaskLayer): layer is ElementLayer {
   return layer.kind === "paint" || layer.kind === "mask";
 }
+
+/** True if `layer` does more than cover the pixels below it. */
+export function readsBackdrop(layer: Layer): boolean {
+  if (layer.kind === "group" && layer.passThrough) return layer.children.some(readsBackdrop);
+  return layer.blendMode !== "normal" || isEffectLayer(layer);
+}
+
+export function isEffectLayer(layer: Layer): layer is AdjustmentLayer | FilterLayer {
+  return layer.kind === "adjustment" || layer.kind === "filter";
+}

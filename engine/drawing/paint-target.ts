@@ -20,3 +20,8 @@ export function findPaintRefusal(drawing: Drawing, layerId: LayerId): PaintRefus
   if (!target || !isElementLayer(target)) return { reason: "notPaintable", layerName };
   return target.kind === "mask" && !target.enabled ? { reason: "maskDisabled", layerName } : null;
 }
+
+/** True if the layer or an enclosing group is locked. */
+export function isLayerLocked(drawing: Drawing, layerId: LayerId): boolean {
+  return getLayerPath(drawing, layerId).some((layer) => layer.locked);
+}

@@ -10,8 +10,8 @@ import { createDataView } from "@/engine/bytes";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { ElementId, Stroke } from "@/engine/drawing/element";
 import type { ElementList } from "@/engine/drawing/element-list";
-import { createPaintLayer, type Layer, type LayerId } from "@/engine/drawing/layer";
-import { getElementLayer, getLayerPath } from "@/engine/drawing/layer-tree";
+import { createPaintLayer, type LayerId } from "@/engine/drawing/layer";
+import { getElementLayer, getLayerPath, selectLayersUpTo } from "@/engine/drawing/layer-tree";
 import { applyModifiersToPoint, computeLocalScale } from "@/engine/drawing/placement";
 import { getBoundsCenter } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
@@ -77,19 +77,6 @@ function selectElementsBefore(list: ElementList, elementId: ElementId): ElementL
     .map((chunk) =>
       chunk[chunk.length - 1].id < elementId ? chunk : chunk.filter(({ id }) => id < elementId),
     );
-}
-
-/** Returns `layers` up to the end of `path`, which `topLayer` replaces. */
-function selectLayersUpTo(
-  layers: readonly Layer[],
-  [outermost, ...innerPath]: readonly Layer[],
-  topLayer: Layer,
-): Layer[] {
-  const top =
-    outermost.kind === "group"
-      ? { ...outermost, children: selectLayersUpTo(outermost.children, innerPath, topLayer) }
-      : topLayer;
-  return [...layers.slice(0, layers.indexOf(outermost)), top];
 }
 
 /** Returns the paint that the element `elementId` can pick up. The paper is not paint. */

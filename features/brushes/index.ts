@@ -1,4 +1,4 @@
 export { usePaintSettings } from "./hooks/use-paint-settings";
-export { createPaintTool } from "./services/create-paint-tool";
+export { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL } from "./services/paint-tools";
 export { getBrushLibraryStore, useBrushLibrary } from "./store/brush-library-store";
 export type { PaintToolId } from "./store/paint-tool-store";

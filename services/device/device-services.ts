@@ -7,6 +7,7 @@ import type { Services } from "@/services/services";
 import { createDeviceBackButton } from "./device-back-button";
 import { createDeviceFileSystem } from "./device-file-system";
 import { createDeviceHaptics } from "./device-haptics";
+import { createDeviceHardwareInput } from "./device-hardware-input";
 import { createDeviceSettingsStorage } from "./device-settings-storage";
 
 export function createDeviceServices(): Services {
@@ -14,6 +15,7 @@ export function createDeviceServices(): Services {
     ...createRuntimeServices(),
     assets: { readAssetBytes },
     haptics: createDeviceHaptics(),
+    hardwareInput: createDeviceHardwareInput(),
     backButton: createDeviceBackButton(),
     settingsStorage: createDeviceSettingsStorage(),
     fileSystem: createDeviceFileSystem(),

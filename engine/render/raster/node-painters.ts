@@ -4,11 +4,11 @@ import { queryElements } from "@/engine/drawing/spatial-index";
 import { type Bounds, getBoundsCorners, hasOverlap } from "@/engine/geometry/bounds";
 import { invertMatrix, type Matrix, transformPoint } from "@/engine/geometry/matrix";
 import { type Job, runJobSync } from "@/engine/jobs/job";
+import { drawElement } from "@/engine/render/elements/draw-element";
+import type { RenderContext } from "@/engine/render/render-context";
+import type { IsolationOptions, SceneNodeOfKind } from "@/engine/render/scene/scene-node";
+import { ClipOp, type SkiaApi, SkiaBlendMode, TileMode } from "@/engine/render/skia-api";
 
-import { drawElement } from "../elements/draw-element";
-import type { RenderContext } from "../render-context";
-import type { IsolationOptions, SceneNodeOfKind } from "../scene/scene-node";
-import { ClipOp, type SkiaApi, SkiaBlendMode, TileMode } from "../skia-api";
 import type { Painter } from "./raster";
 import type { Region } from "./raster-pass";
 

@@ -3,11 +3,11 @@ import type { SkSurface } from "@shopify/react-native-skia";
 import { BLACK, WHITE } from "@/engine/color/color";
 import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
+import { CHANNEL_COUNT, type PixelImage, readImagePixels } from "@/engine/render/pixel-image";
+import type { RenderContext } from "@/engine/render/render-context";
+import { createProgramShader, type ShaderProgram } from "@/engine/render/shaders/shader-program";
+import { SaveLayerFlag, type SkiaApi, SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { CHANNEL_COUNT, type PixelImage, readImagePixels } from "../pixel-image";
-import type { RenderContext } from "../render-context";
-import { createProgramShader, type ShaderProgram } from "../shaders/shader-program";
-import { SaveLayerFlag, type SkiaApi, SkiaBlendMode } from "../skia-api";
 import {
   captureRaster,
   fillWithShader,

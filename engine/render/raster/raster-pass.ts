@@ -1,10 +1,10 @@
 import { type Bounds, expandBounds } from "@/engine/geometry/bounds";
 import { invertMatrix, type Matrix, transformBounds } from "@/engine/geometry/matrix";
 import type { Job } from "@/engine/jobs/job";
+import type { RenderContext } from "@/engine/render/render-context";
+import type { ResourceCache } from "@/engine/render/resource-cache";
+import type { SceneNode } from "@/engine/render/scene/scene-node";
 
-import type { RenderContext } from "../render-context";
-import type { ResourceCache } from "../resource-cache";
-import type { SceneNode } from "../scene/scene-node";
 import type { Painter, Raster } from "./raster";
 
 /** Antialiasing reaches at most this far beyond the geometry. */

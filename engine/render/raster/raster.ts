@@ -3,9 +3,15 @@ import type { SkCanvas, SkImage, SkRect, SkShader, SkSurface } from "@shopify/re
 import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
 import { createTranslation } from "@/engine/geometry/matrix";
 import type { Job } from "@/engine/jobs/job";
-
-import type { RenderContext } from "../render-context";
-import { ClipOp, FilterMode, MipmapMode, type SkiaApi, SkiaBlendMode, TileMode } from "../skia-api";
+import type { RenderContext } from "@/engine/render/render-context";
+import {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  type SkiaApi,
+  SkiaBlendMode,
+  TileMode,
+} from "@/engine/render/skia-api";
 
 /** Draws in output pixel coordinates. It may run more than once. */
 export type Painter = (canvas: SkCanvas) => Job;

@@ -13,13 +13,13 @@ import {
   transformBounds,
 } from "@/engine/geometry/matrix";
 import type { Job } from "@/engine/jobs/job";
+import { BLUR_EXTENT_SIGMAS, getSceneBounds } from "@/engine/render/scene/scene-bounds";
+import { diffScenes } from "@/engine/render/scene/scene-diff";
+import type { SceneNode, SceneNodeOfKind } from "@/engine/render/scene/scene-node";
+import { createProgramShader } from "@/engine/render/shaders/shader-program";
+import { ClipOp, FilterMode } from "@/engine/render/skia-api";
+import { TILE_BYTE_COUNT } from "@/engine/render/surface-pool";
 
-import { BLUR_EXTENT_SIGMAS, getSceneBounds } from "../scene/scene-bounds";
-import { diffScenes } from "../scene/scene-diff";
-import type { SceneNode, SceneNodeOfKind } from "../scene/scene-node";
-import { createProgramShader } from "../shaders/shader-program";
-import { ClipOp, FilterMode } from "../skia-api";
-import { TILE_BYTE_COUNT } from "../surface-pool";
 import { createBlurredPainter, createNodePainter, createTransformedPainter } from "./node-painters";
 import {
   createRasterPainter,

@@ -1,7 +1,6 @@
 import { type Bounds, intersectBounds, isEmptyBounds } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
-
-import { TILE_SIZE_PX } from "../surface-pool";
+import { TILE_SIZE_PX } from "@/engine/render/surface-pool";
 
 function listTilesFrom(start: Point, bounds: Bounds): Bounds[] {
   if (isEmptyBounds(bounds)) return [];

@@ -1,14 +1,14 @@
 import { WHITE } from "@/engine/color/color";
 import type { AdjustmentParams, FilterParams } from "@/engine/drawing/layer-effect";
 import type { Bounds } from "@/engine/geometry/bounds";
-
 import {
   createNoiseProgram,
   createSharpenProgram,
   NORMALIZE_BLUR_PROGRAM,
-} from "../shaders/filter-programs";
-import { createHueSaturationProgram } from "../shaders/hue-saturation-program";
-import { getToneProgram } from "../shaders/tone-program";
+} from "@/engine/render/shaders/filter-programs";
+import { createHueSaturationProgram } from "@/engine/render/shaders/hue-saturation-program";
+import { getToneProgram } from "@/engine/render/shaders/tone-program";
+
 import { createClipNode, createColorNode, createShaderNode, type SceneNode } from "./scene-node";
 
 /** Averages only pixels inside `canvasBounds`, so that the edges of the canvas do not fade. */

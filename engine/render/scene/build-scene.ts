@@ -1,19 +1,25 @@
 import { replaceAlpha, WHITE } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { ElementChunk } from "@/engine/drawing/element-list";
-import type {
-  ElementLayer,
-  GroupLayer,
-  Layer,
-  LayerId,
-  MaskLayer,
-  PaintLayer,
+import {
+  type ElementLayer,
+  type GroupLayer,
+  isEffectLayer,
+  type Layer,
+  type LayerId,
+  type MaskLayer,
+  type PaintLayer,
+  readsBackdrop,
 } from "@/engine/drawing/layer";
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import { memoizeByIdentity } from "@/engine/memoize";
+import {
+  createBlendProgram,
+  createMixProgram,
+  SKIA_BLEND_MODES,
+} from "@/engine/render/shaders/blend-programs";
+import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { createBlendProgram, createMixProgram, SKIA_BLEND_MODES } from "../shaders/blend-programs";
-import { SkiaBlendMode } from "../skia-api";
 import { buildEffect } from "./build-effect";
 import {
   createColorNode,
@@ -128,19 +134,13 @@ function replaceBackdrop(
   return [createShaderNode(createMixProgram(mode, preservesAlpha), [result, input, coverage])];
 }
 
-/** True if the appearance of `layer` depends on the pixels below it. */
-function readsBackdrop(layer: Layer): boolean {
-  if (layer.kind === "group" && layer.passThrough) return layer.children.some(readsBackdrop);
-  return layer.blendMode !== "normal" || layer.kind === "adjustment" || layer.kind === "filter";
-}
-
 function compositeLayer(
   backdrop: Backdrop,
   layer: Layer,
   preservesAlpha: boolean,
   context: BuildContext,
 ): Backdrop {
-  if (layer.kind === "adjustment" || layer.kind === "filter") {
+  if (isEffectLayer(layer)) {
     const buildResult = (input: SceneNode): SceneNode =>
       buildEffect(input, layer.params, context.canvasBounds);
     return replaceBackdrop(backdrop, buildResult, layer, preservesAlpha, context);
@@ -163,7 +163,7 @@ function compositeClippingGroup(
 ): Backdrop {
   if (!base.visible) return backdrop;
   const visibleLayers = clippedLayers.filter((layer) => layer.visible);
-  if (visibleLayers.length === 0 || base.kind === "adjustment" || base.kind === "filter") {
+  if (visibleLayers.length === 0 || isEffectLayer(base)) {
     return [base, ...visibleLayers].reduce(
       (nodes, layer) => compositeLayer(nodes, layer, false, context),
       backdrop,

@@ -2,8 +2,8 @@ import type { Drawing } from "@/engine/drawing/drawing";
 import { isElementLayer, type LayerId } from "@/engine/drawing/layer";
 import { findLayer } from "@/engine/drawing/layer-tree";
 import { memoizeByIdentity } from "@/engine/memoize";
+import type { LiveMark } from "@/engine/render/live-mark";
 
-import type { LiveMark } from "../live-mark";
 import { buildScene } from "./build-scene";
 import {
   createCacheNode,

@@ -1,10 +1,9 @@
 import type { Color } from "@/engine/color/color";
 import type { ElementList } from "@/engine/drawing/element-list";
 import type { Bounds } from "@/engine/geometry/bounds";
-
-import type { LiveMark, MarkSegment } from "../live-mark";
-import type { ShaderProgram } from "../shaders/shader-program";
-import { SkiaBlendMode } from "../skia-api";
+import type { LiveMark, MarkSegment } from "@/engine/render/live-mark";
+import type { ShaderProgram } from "@/engine/render/shaders/shader-program";
+import { SkiaBlendMode } from "@/engine/render/skia-api";
 
 export interface IsolationOptions {
   readonly blendMode: SkiaBlendMode;

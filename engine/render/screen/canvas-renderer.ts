@@ -9,11 +9,11 @@ import type { LayerId } from "@/engine/drawing/layer";
 import { createSizeBounds, EMPTY_BOUNDS } from "@/engine/geometry/bounds";
 import type { Viewport } from "@/engine/geometry/viewport";
 import type { Scheduler } from "@/engine/jobs/scheduler";
+import type { LiveMark } from "@/engine/render/live-mark";
+import type { RenderContext } from "@/engine/render/render-context";
+import { createEditingSceneBuilder } from "@/engine/render/scene/editing-scene";
+import type { SceneNode } from "@/engine/render/scene/scene-node";
 
-import type { LiveMark } from "../live-mark";
-import type { RenderContext } from "../render-context";
-import { createEditingSceneBuilder } from "../scene/editing-scene";
-import type { SceneNode } from "../scene/scene-node";
 import { createFrameRecorder } from "./frame-recorder";
 import { isTopmostVectorLayer, partitionPasses, type PassPartition } from "./partition-passes";
 import { createTileCache, type TileRequest } from "./tile-cache";

@@ -5,12 +5,12 @@ import type { Drawing } from "@/engine/drawing/drawing";
 import type { Stroke } from "@/engine/drawing/element";
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
+import { drawElement } from "@/engine/render/elements/draw-element";
+import { clipToBounds } from "@/engine/render/raster/node-painters";
+import { createSkiaRect } from "@/engine/render/raster/raster";
+import type { RenderContext } from "@/engine/render/render-context";
+import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { drawElement } from "../elements/draw-element";
-import { clipToBounds } from "../raster/node-painters";
-import { createSkiaRect } from "../raster/raster";
-import type { RenderContext } from "../render-context";
-import { SkiaBlendMode } from "../skia-api";
 import type { TileCache } from "./tile-cache";
 
 /** Records what the on-screen Skia canvas shows, in screen coordinates. */

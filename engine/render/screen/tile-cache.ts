@@ -13,9 +13,9 @@ import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewpo
 import type { Job } from "@/engine/jobs/job";
 import { createRestartableJob } from "@/engine/jobs/restartable-job";
 import type { Scheduler } from "@/engine/jobs/scheduler";
+import type { SceneNode } from "@/engine/render/scene/scene-node";
+import { TILE_SIZE_PX } from "@/engine/render/surface-pool";
 
-import type { SceneNode } from "../scene/scene-node";
-import { TILE_SIZE_PX } from "../surface-pool";
 import { createTileLevel, type TileLevel } from "./tile-level";
 import type { TileRenderer } from "./tile-renderer";
 

@@ -8,12 +8,11 @@ import {
   type Matrix,
 } from "@/engine/geometry/matrix";
 import { computeDistance } from "@/engine/geometry/point";
-
-import { createRegion, type Region } from "../raster/raster-pass";
-import { isStale } from "../raster/rasterize-scene";
-import { listGridTiles } from "../raster/tile-grid";
-import type { SceneNode } from "../scene/scene-node";
-import { FilterMode, MipmapMode } from "../skia-api";
+import { createRegion, type Region } from "@/engine/render/raster/raster-pass";
+import { isStale } from "@/engine/render/raster/rasterize-scene";
+import { listGridTiles } from "@/engine/render/raster/tile-grid";
+import type { SceneNode } from "@/engine/render/scene/scene-node";
+import { FilterMode, MipmapMode } from "@/engine/render/skia-api";
 
 export interface Tile {
   readonly region: Region;

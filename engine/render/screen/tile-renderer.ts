@@ -3,27 +3,26 @@ import type { SkImage } from "@shopify/react-native-skia";
 import type { ColorProfile } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { Job } from "@/engine/jobs/job";
-
 import {
   captureRaster,
   createImageRaster,
   fillWithShader,
   type ImageRaster,
-} from "../raster/raster";
-import type { RasterTarget, Region } from "../raster/raster-pass";
-import { rasterizeScene } from "../raster/rasterize-scene";
-import type { RenderContext } from "../render-context";
-import { createResourceCache } from "../resource-cache";
+} from "@/engine/render/raster/raster";
+import type { RasterTarget, Region } from "@/engine/render/raster/raster-pass";
+import { rasterizeScene } from "@/engine/render/raster/rasterize-scene";
+import type { RenderContext } from "@/engine/render/render-context";
+import { createResourceCache } from "@/engine/render/resource-cache";
 import {
   createCacheNode,
   createColorNode,
   createSequenceNode,
   createShaderNode,
   type SceneNode,
-} from "../scene/scene-node";
-import { PROFILE_CONVERSION_PROGRAMS } from "../shaders/color-profile-program";
-import { createColorMapSource, createProgramShader } from "../shaders/shader-program";
-import { TILE_BYTE_COUNT } from "../surface-pool";
+} from "@/engine/render/scene/scene-node";
+import { PROFILE_CONVERSION_PROGRAMS } from "@/engine/render/shaders/color-profile-program";
+import { createColorMapSource, createProgramShader } from "@/engine/render/shaders/shader-program";
+import { TILE_BYTE_COUNT } from "@/engine/render/surface-pool";
 
 /** For the tiles of "cache" nodes. The tiles on screen are additional. */
 const CACHE_BUDGET_BYTE_COUNT = 104 * TILE_BYTE_COUNT;

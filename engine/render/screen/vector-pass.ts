@@ -4,8 +4,8 @@ import type { Stroke } from "@/engine/drawing/element";
 import { findElement } from "@/engine/drawing/element-list";
 import { findLayer, getLayerPath } from "@/engine/drawing/layer-tree";
 import type { Viewport } from "@/engine/geometry/viewport";
+import type { LiveMark } from "@/engine/render/live-mark";
 
-import type { LiveMark } from "../live-mark";
 import type { VectorStroke } from "./partition-passes";
 
 export interface VectorFrame {

@@ -1,6 +1,6 @@
 import type { BlendMode } from "@/engine/drawing/blend-mode";
+import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { SkiaBlendMode } from "../skia-api";
 import { type ShaderProgram, UNPREMULTIPLY_SKSL } from "./shader-program";
 
 /** The modes that Skia computes as Photoshop does. Its soft light and plus modes differ. */

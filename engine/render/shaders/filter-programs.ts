@@ -1,6 +1,6 @@
 import { hashToFraction } from "@/engine/brush/random";
+import type { PixelImage } from "@/engine/render/pixel-image";
 
-import type { PixelImage } from "../pixel-image";
 import { createColorMapSource, type ShaderProgram, UNPREMULTIPLY_SKSL } from "./shader-program";
 
 const NOISE_SIDE_PX = 256;

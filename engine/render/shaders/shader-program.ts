@@ -6,10 +6,9 @@ import {
   IDENTITY_MATRIX,
   type Matrix,
 } from "@/engine/geometry/matrix";
-
-import { createImageFromPixels, type PixelImage } from "../pixel-image";
-import type { RenderContext } from "../render-context";
-import { FilterMode, MipmapMode, TileMode } from "../skia-api";
+import { createImageFromPixels, type PixelImage } from "@/engine/render/pixel-image";
+import type { RenderContext } from "@/engine/render/render-context";
+import { FilterMode, MipmapMode, TileMode } from "@/engine/render/skia-api";
 
 export interface ShaderTexture {
   /** Its identity is the cache key of the uploaded image. */

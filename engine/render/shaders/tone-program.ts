@@ -1,8 +1,8 @@
 import type { CurvesParams, LevelsParams } from "@/engine/drawing/layer-effect";
 import { createToneFunction } from "@/engine/drawing/tone-function";
 import { memoizeByIdentity } from "@/engine/memoize";
+import type { PixelImage } from "@/engine/render/pixel-image";
 
-import type { PixelImage } from "../pixel-image";
 import { createColorMapSource, type ShaderProgram } from "./shader-program";
 
 const TABLE_ENTRY_COUNT = 256;

@@ -2,8 +2,7 @@ import type { StrokeSample } from "@/engine/brush/stroke-data";
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { normalizeAngle } from "@/engine/geometry/scalar";
 import { convertScreenToCanvas, type Viewport } from "@/engine/geometry/viewport";
-
-import type { PointerType, Tool, ToolGesture, ToolHost } from "../tool";
+import type { PointerType, Tool, ToolGesture, ToolHost } from "@/engine/tools/tool";
 
 const LONG_PRESS_DURATION_MS = 550;
 const LONG_PRESS_TOLERANCES: Record<PointerType, number> = { pen: 2, mouse: 2, touch: 8 };

@@ -1,8 +1,8 @@
 import type { StrokeSample } from "@/engine/brush/stroke-data";
 import { computeDistance, type Point } from "@/engine/geometry/point";
+import type { Editor } from "@/engine/tools/editor";
+import type { ToolGesture } from "@/engine/tools/tool";
 
-import type { Editor } from "../editor";
-import type { ToolGesture } from "../tool";
 import { type ContactHandlers, startContactGesture } from "./contact-gesture";
 import { startTouchNavigation, type TouchNavigation } from "./touch-navigation";
 

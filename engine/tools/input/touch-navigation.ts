@@ -1,7 +1,6 @@
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { panViewport, pinchViewport } from "@/engine/geometry/viewport-navigation";
-
-import type { Editor } from "../editor";
+import type { Editor } from "@/engine/tools/editor";
 
 const MAX_TAP_DURATION_MS = 350;
 /** The view does not move until a touch has traveled this far. */

@@ -1,0 +1,22 @@
+import type { IconName } from "@/components/icon";
+import { PaintControls } from "@/features/brushes/components/paint-controls";
+import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
+import { getPaintColor } from "@/store/color-store";
+import type { ToolDefinition } from "@/store/editor-store";
+
+import { createPaintTool } from "./create-paint-tool";
+
+function definePaintTool(toolId: PaintToolId, label: string, icon: IconName): ToolDefinition {
+  return {
+    label,
+    icon,
+    allowsQuickMenu: true,
+    createTool: (scope) =>
+      createPaintTool(toolId, scope.services, scope.editor, () => getPaintColor(scope)),
+    Controls: () => <PaintControls toolId={toolId} />,
+  };
+}
+
+export const BRUSH_TOOL = definePaintTool("brush", "Brush", "material:brush");
+export const BLEND_TOOL = definePaintTool("blend", "Blend", "material:water-opacity");
+export const ERASER_TOOL = definePaintTool("eraser", "Eraser", "material:eraser");

@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from "react";
+import { type LayoutChangeEvent, PixelRatio, StyleSheet, View } from "react-native";
+
+import { useTheme } from "@/context/theme-context";
+import { resizeViewport } from "@/engine/geometry/viewport-navigation";
+import {
+  type MenuOpener,
+  usePointerListeners,
+} from "@/features/canvas/hooks/use-pointer-listeners";
+import { useEditor } from "@/store/editor-store";
+
+import { DrawingSurface } from "./drawing-surface";
+import { PointerSurface } from "./pointer-surface";
+import { ViewIndicator } from "./view-indicator";
+
+interface CanvasViewProps {
+  /** Called for a long press or a secondary click. */
+  readonly openMenu: MenuOpener;
+}
+
+/** The full-screen drawing surface and its pointer input. */
+export const CanvasView = memo(function CanvasView({ openMenu }: CanvasViewProps): ReactElement {
+  const editor = useEditor();
+  const theme = useTheme();
+  const pointerListeners = usePointerListeners(openMenu);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    const viewport = editor.getViewport();
+    const isUnchanged =
+      width === viewport.screenSize.width && height === viewport.screenSize.height;
+    // A screen that another one covers reports an empty layout.
+    if (isUnchanged || width * height === 0) return;
+    editor.setViewport(resizeViewport(viewport, { width, height }, PixelRatio.get()));
+  }
+
+  return (
+    <View
+      onLayout={handleLayout}
+      style={[StyleSheet.absoluteFill, { backgroundColor: theme.workspaceBackground }]}
+    >
+      <DrawingSurface />
+      <PointerSurface accessibilityLabel="Canvas" {...pointerListeners} />
+      <ViewIndicator />
+    </View>
+  );
+});

@@ -1,0 +1,76 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated from "react-native-reanimated";
+
+import {
+  FLOATING_CONTROL_GAP,
+  FLOATING_HEADER_HEIGHT,
+  FloatingLabel,
+  useFloatingMargins,
+} from "@/components/floating-bars";
+import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import type { Viewport } from "@/engine/geometry/viewport";
+import { useEditorScope } from "@/store/editor-store";
+
+const VISIBLE_DURATION_MS = 1200;
+/** Limits React renders during a pinch. */
+const UPDATE_INTERVAL_MS = 120;
+
+function getRotationDeg({ rotationRad }: Viewport): number {
+  return Math.round((rotationRad * 180) / Math.PI);
+}
+
+function formatViewport(viewport: Viewport): string {
+  const parts = [`${Math.round(viewport.zoom * 100).toLocaleString("en-US")}%`];
+  if (getRotationDeg(viewport) !== 0) parts.push(`${getRotationDeg(viewport)}°`);
+  if (viewport.flipped) parts.push("Flipped");
+  return parts.join(" · ");
+}
+
+/** Briefly shows the zoom, rotation and flip after one of them changes. */
+export function ViewIndicator(): ReactElement | null {
+  const { editor, services } = useEditorScope();
+  const [text, setText] = useState<string | null>(null);
+  const top = useFloatingMargins().top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP;
+
+  useEffect(() => {
+    let isUpdatePending = false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function showViewport(): void {
+      isUpdatePending = false;
+      setText(formatViewport(editor.getViewport()));
+      timer = setTimeout(() => setText(null), VISIBLE_DURATION_MS);
+    }
+    const unsubscribe = editor.viewStore.subscribe(({ viewport }, { viewport: previous }) => {
+      const hasRotated = viewport.rotationRad !== previous.rotationRad;
+      if (hasRotated && getRotationDeg(viewport) % 90 === 0)
+        services.haptics.playFeedback("selection");
+      const hasChanged =
+        hasRotated || viewport.zoom !== previous.zoom || viewport.flipped !== previous.flipped;
+      if (!hasChanged || isUpdatePending) return;
+      isUpdatePending = true;
+      clearTimeout(timer);
+      timer = setTimeout(showViewport, UPDATE_INTERVAL_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [editor, services]);
+
+  if (text === null) return null;
+  return (
+    <Animated.View
+      entering={CONTROL_FADE_IN}
+      exiting={CONTROL_FADE_OUT}
+      style={[styles.indicator, { top }]}
+    >
+      <FloatingLabel text={text} style={styles.label} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { position: "absolute", alignSelf: "center", pointerEvents: "none" },
+  label: { height: 32 },
+});

@@ -1,0 +1,3 @@
+export { CanvasView } from "./components/canvas-view";
+export { PointerSurface } from "./components/pointer-surface";
+export { animateViewport } from "./services/animate-viewport";

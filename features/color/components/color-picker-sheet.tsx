@@ -1,0 +1,128 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/app-pressable";
+import { AppText } from "@/components/app-text";
+import { IconButton } from "@/components/icon-button";
+import { PanelSheet } from "@/components/panel-sheet";
+import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
+import { useTheme } from "@/context/theme-context";
+import type { Color } from "@/engine/color/color";
+import {
+  convertColorToHsb,
+  convertHsbToColor,
+  type HsbColor,
+} from "@/engine/color/color-conversion";
+import {
+  addRecentColor,
+  resolveColor,
+  useColorFormatter,
+  useColorState,
+} from "@/store/color-store";
+import { useDocument, useEditorScope } from "@/store/editor-store";
+
+import { HexField } from "./hex-field";
+import { HsbSliders } from "./hsb-sliders";
+import { HueWheel } from "./hue-wheel";
+import { SwatchRow } from "./swatch-row";
+
+/** Colors are in the profile of the open drawing. The callbacks receive opaque colors. */
+interface ColorPickerSheetProps {
+  readonly title?: string;
+  readonly initialColor: Color;
+  readonly onChange: (color: Color) => void;
+  readonly onConfirm: (color: Color) => void;
+  readonly onCancel: () => void;
+  /** If defined, the sheet offers the eyedropper. */
+  readonly onPickFromCanvas?: () => void;
+}
+
+export function ColorPickerSheet({
+  title = "Color",
+  initialColor,
+  onChange,
+  onConfirm,
+  onCancel,
+  onPickFromCanvas,
+}: ColorPickerSheetProps): ReactElement {
+  const scope = useEditorScope();
+  const theme = useTheme();
+  const formatColor = useColorFormatter();
+  const colorProfile = useDocument((state) => state.drawing.colorProfile);
+  const recentColors = useColorState((state) => state.recentColors);
+  // The state is HSB, because RGB loses the hue of a gray and the saturation of black.
+  const [hsbColor, setHsbColor] = useState(() => convertColorToHsb(initialColor));
+  const color = convertHsbToColor(hsbColor);
+
+  function changeComponents(changes: Partial<HsbColor>): void {
+    const nextHsbColor = { ...hsbColor, ...changes };
+    setHsbColor(nextHsbColor);
+    onChange(convertHsbToColor(nextHsbColor));
+  }
+
+  function selectColor(selectedColor: Color): void {
+    changeComponents(convertColorToHsb(selectedColor, hsbColor.hueDeg));
+  }
+
+  function confirmColor(): void {
+    addRecentColor(scope, color);
+    onConfirm(color);
+  }
+
+  return (
+    <PanelSheet
+      title={title}
+      onClose={onCancel}
+      headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: confirmColor }}
+    >
+      <HueWheel value={hsbColor} onChange={changeComponents} />
+      <View style={styles.valueRow}>
+        <View style={[styles.comparison, { borderColor: theme.dividerColor }]}>
+          <AppPressable
+            aria-label="Previous color"
+            onPress={() => selectColor(initialColor)}
+            style={[styles.comparisonHalf, { backgroundColor: formatColor(initialColor) }]}
+          />
+          <View style={[styles.comparisonHalf, { backgroundColor: formatColor(color) }]} />
+        </View>
+        <HexField color={color} onChange={selectColor} />
+        {onPickFromCanvas && (
+          <IconButton
+            icon="material:eyedropper-variant"
+            accessibilityLabel="Pick Color"
+            size={MIN_TOUCH_TARGET_SIZE}
+            onPress={onPickFromCanvas}
+          />
+        )}
+      </View>
+      <HsbSliders value={hsbColor} onChange={changeComponents} />
+      <AppText variant="itemName" role="heading" style={styles.heading}>
+        Recent
+      </AppText>
+      <SwatchRow
+        colors={recentColors.map((recent) => resolveColor(recent, colorProfile))}
+        selectedColor={color}
+        onSelect={selectColor}
+      />
+    </PanelSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueRow: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: 8,
+    marginTop: 16,
+    marginBottom: 6,
+  },
+  comparison: {
+    height: MIN_TOUCH_TARGET_SIZE,
+    flexDirection: "row",
+    borderWidth: 1,
+    borderRadius: PILL_RADIUS,
+    overflow: "hidden",
+  },
+  comparisonHalf: { width: MIN_TOUCH_TARGET_SIZE },
+  heading: { marginVertical: 6 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+
+import { LabeledSlider } from "@/components/labeled-slider";
+import { convertHsbToColor, type HsbColor } from "@/engine/color/color-conversion";
+import { useColorFormatter } from "@/store/color-store";
+
+const HUE_STOPS_DEG = [0, 60, 120, 180, 240, 300, 360];
+
+interface HsbSlidersProps {
+  readonly value: HsbColor;
+  readonly onChange: (changes: Partial<HsbColor>) => void;
+}
+
+export function HsbSliders({ value, onChange }: HsbSlidersProps): ReactElement {
+  const formatColor = useColorFormatter();
+  const formatVariant = (changes: Partial<HsbColor>): string =>
+    formatColor(convertHsbToColor({ ...value, ...changes }));
+  const formatPureHue = (hueDeg: number): string =>
+    formatVariant({ hueDeg, saturation: 1, brightness: 1 });
+
+  function renderFractionSlider(
+    label: string,
+    component: "saturation" | "brightness",
+  ): ReactElement {
+    return (
+      <LabeledSlider
+        label={label}
+        min={0}
+        max={1}
+        value={value[component]}
+        trackColors={[formatVariant({ [component]: 0 }), formatVariant({ [component]: 1 })]}
+        thumbColor={formatVariant({})}
+        onChange={(fraction) => onChange({ [component]: fraction })}
+      />
+    );
+  }
+
+  return (
+    <>
+      <LabeledSlider
+        label="Hue"
+        min={0}
+        max={360}
+        value={value.hueDeg}
+        formatValue={(hueDeg) => `${Math.round(hueDeg)}°`}
+        trackColors={HUE_STOPS_DEG.map(formatPureHue)}
+        thumbColor={formatPureHue(value.hueDeg)}
+        onChange={(hueDeg) => onChange({ hueDeg })}
+      />
+      {renderFractionSlider("Saturation", "saturation")}
+      {renderFractionSlider("Brightness", "brightness")}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export { ColorPanel } from "./components/color-panel";
+export { ColorPickerSheet } from "./components/color-picker-sheet";
+export { ColorSwatch } from "./components/color-swatch";
+export { EYEDROPPER_TOOL } from "./services/eyedropper-tool";

@@ -1,0 +1,86 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppPressable } from "@/components/app-pressable";
+import { AppText } from "@/components/app-text";
+import { Icon } from "@/components/icon";
+import { SwitchRow } from "@/components/list-row";
+import { ListSection } from "@/components/list-section";
+import { PanelSheet } from "@/components/panel-sheet";
+import { useTheme } from "@/context/theme-context";
+import { SHEET_ACTION_IDS } from "@/features/editor/services/editor-actions";
+import { type PanelProps, useDocument, useEditorScope } from "@/store/editor-store";
+import { canFingerDraw, useSettings, useSettingsStore } from "@/store/settings-store";
+
+const CELL_PADDING = 4;
+
+/** Offered once a pen has been used, or whenever fingers cannot draw. */
+function FingerDrawingSwitch(): ReactElement | null {
+  const settingsStore = useSettingsStore();
+  const isEnabled = useSettings(canFingerDraw);
+  const hasDetectedStylus = useSettings((settings) => settings.hasDetectedStylus);
+  if (isEnabled && !hasDetectedStylus) return null;
+
+  return (
+    <View style={styles.section}>
+      <ListSection variant="outlined">
+        <SwitchRow
+          label="Draw with a finger"
+          icon="hand-left-outline"
+          value={isEnabled}
+          onChange={(value) =>
+            settingsStore.setState({ fingerDrawing: value ? "always" : "never" })
+          }
+        />
+      </ListSection>
+    </View>
+  );
+}
+
+export function ActionsSheet({ onClose }: PanelProps): ReactElement {
+  const scope = useEditorScope();
+  const theme = useTheme();
+  const sizeText = useDocument(({ drawing }) => `${drawing.width} × ${drawing.height}`);
+  const actions = SHEET_ACTION_IDS.flatMap((actionId) =>
+    scope.actions.filter(({ id }) => id === actionId),
+  );
+
+  return (
+    <PanelSheet title="Actions" subtitle={`${scope.drawingName} · ${sizeText}`} onClose={onClose}>
+      <View style={styles.grid}>
+        {actions.map((action) => (
+          <View key={action.id} style={styles.cell}>
+            <AppPressable
+              aria-label={action.label}
+              onPress={() => {
+                onClose();
+                action.run(scope);
+              }}
+              style={[styles.button, { backgroundColor: theme.controlBackground }]}
+            >
+              <Icon name={action.icon} size={24} />
+              <AppText variant="valueLabel" align="center">
+                {action.label}
+              </AppText>
+            </AppPressable>
+          </View>
+        ))}
+      </View>
+      <FingerDrawingSwitch />
+    </PanelSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -CELL_PADDING },
+  cell: { flexBasis: "25%", flexGrow: 1, padding: CELL_PADDING },
+  button: {
+    flexGrow: 1,
+    minHeight: 80,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    borderRadius: 18,
+  },
+  section: { marginTop: 8 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { FloatingHeader, FloatingLabel } from "@/components/floating-bars";
+import { IconButton } from "@/components/icon-button";
+import { useIsWideLayout } from "@/components/use-wide-layout";
+import { LayersPanel } from "@/features/layers";
+import { useDocument, useEditorScope, useEditorUi } from "@/store/editor-store";
+
+import { ActionsSheet } from "./actions-sheet";
+
+interface EditorHeaderProps {
+  readonly onLeave: () => void;
+}
+
+export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
+  const { editor, drawingName } = useEditorScope();
+  const isWideLayout = useIsWideLayout();
+  const Panel = useEditorUi((state) => state.Panel);
+  const togglePanel = useEditorUi((state) => state.togglePanel);
+  const canUndo = useDocument((state) => state.historyCursor > 0);
+  const canRedo = useDocument((state) => state.historyCursor < state.stepCount);
+
+  return (
+    <FloatingHeader
+      leading={
+        <>
+          <IconButton
+            variant="floating"
+            icon="chevron-back"
+            accessibilityLabel="Back"
+            onPress={onLeave}
+          />
+          <IconButton
+            variant="floating"
+            icon="ellipsis-horizontal"
+            accessibilityLabel="Actions"
+            isSelected={Panel === ActionsSheet}
+            onPress={() => togglePanel(ActionsSheet)}
+          />
+          {isWideLayout && <FloatingLabel text={drawingName} style={styles.name} />}
+        </>
+      }
+      trailing={
+        <>
+          <IconButton
+            variant="floating"
+            icon="arrow-undo-outline"
+            accessibilityLabel="Undo"
+            isDisabled={!canUndo}
+            onPress={() => editor.session.undo()}
+          />
+          <IconButton
+            variant="floating"
+            icon="arrow-redo-outline"
+            accessibilityLabel="Redo"
+            isDisabled={!canRedo}
+            onPress={() => editor.session.redo()}
+          />
+          <IconButton
+            variant="floating"
+            icon="layers-outline"
+            accessibilityLabel="Layers"
+            isSelected={Panel === LayersPanel}
+            onPress={() => togglePanel(LayersPanel)}
+          />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { maxWidth: 220, borderRadius: 12 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import {
+  FLOATING_CONTROL_GAP,
+  FloatingFooter,
+  useFloatingMargins,
+} from "@/components/floating-bars";
+import { IconButton } from "@/components/icon-button";
+import { useIsWideLayout } from "@/components/use-wide-layout";
+import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { ColorPanel, ColorSwatch } from "@/features/color";
+import { TOOLBAR_TOOLS } from "@/features/editor/services/editor-actions";
+import { LayerStepper } from "@/features/layers";
+import { formatDisplayColor, useColorState } from "@/store/color-store";
+import { type ToolDefinition, useEditorUi } from "@/store/editor-store";
+
+const BUTTON_COUNT = 6;
+const MAX_ROW_WIDTH = 358;
+const TOOL_BUTTON_PROPS = { variant: "floating", iconSize: 26, radius: 18 } as const;
+
+function ToolButtons({ size }: { readonly size: number }): ReactElement {
+  const { tool: selectedTool, Panel, selectTool, togglePanel } = useEditorUi((state) => state);
+  const hexColor = useColorState((state) => formatDisplayColor(state.currentColor));
+
+  function handleToolPress(tool: ToolDefinition): void {
+    if (tool !== selectedTool) selectTool(tool);
+    else if (tool.SettingsPanel) togglePanel(tool.SettingsPanel);
+  }
+
+  return (
+    <View role="toolbar" style={styles.row}>
+      {TOOLBAR_TOOLS.map((tool) => (
+        <IconButton
+          key={tool.label}
+          {...TOOL_BUTTON_PROPS}
+          size={size}
+          icon={tool.icon}
+          accessibilityLabel={tool.label}
+          isSelected={tool === selectedTool}
+          onPress={() => handleToolPress(tool)}
+        />
+      ))}
+      <IconButton
+        {...TOOL_BUTTON_PROPS}
+        size={size}
+        icon={<ColorSwatch hexColor={hexColor} size={32} />}
+        accessibilityLabel="Color"
+        isSelected={Panel === ColorPanel}
+        onPress={() => togglePanel(ColorPanel)}
+      />
+    </View>
+  );
+}
+
+/** The tools and the controls of the selected one: two rows, or one where both fit side by side. */
+export function EditorToolbar(): ReactElement {
+  const tool = useEditorUi((state) => state.tool);
+  const hasPanel = useEditorUi((state) => state.Panel !== null);
+  const margins = useFloatingMargins();
+  const right =
+    margins.right + (useIsWideLayout() && hasPanel ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0);
+  const availableWidth = useWindowDimensions().width - margins.left - right;
+  const rowWidth = Math.min(MAX_ROW_WIDTH, availableWidth);
+  const isSingleRow = availableWidth >= 2 * MAX_ROW_WIDTH + FLOATING_CONTROL_GAP;
+
+  return (
+    <FloatingFooter style={[{ right }, isSingleRow && styles.singleRow]}>
+      <View style={[styles.row, { width: rowWidth }]}>
+        <LayerStepper />
+        {tool.Controls && <tool.Controls />}
+      </View>
+      <ToolButtons size={(rowWidth + FLOATING_CONTROL_GAP) / BUTTON_COUNT - FLOATING_CONTROL_GAP} />
+    </FloatingFooter>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: FLOATING_CONTROL_GAP, pointerEvents: "box-none" },
+  singleRow: { flexDirection: "row", alignItems: "stretch", justifyContent: "center" },
+});

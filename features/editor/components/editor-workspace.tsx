@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ConfirmDialog } from "@/components/confirm-dialog";
+import { navigateBack } from "@/components/navigate-back";
+import { useBackButton } from "@/components/use-back-button";
+import { CanvasView } from "@/features/canvas";
+import { openQuickMenu, QuickMenu, useQuickMenu } from "@/features/controls";
+import { useEditor, useEditorUi } from "@/store/editor-store";
+
+import { EditorHeader } from "./editor-header";
+import { EditorToolbar } from "./editor-toolbar";
+import { SaveFailureBanner } from "./save-failure-banner";
+
+/** The canvas of the open drawing and everything that floats over it. */
+export function EditorWorkspace(): ReactElement {
+  const { session } = useEditor();
+  const { tool, Panel, closePanel } = useEditorUi((state) => state);
+  const isQuickMenuOpen = useQuickMenu((state) => state.center !== null);
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+
+  async function saveAndLeave(): Promise<void> {
+    if (await session.flush()) navigateBack();
+    else setIsConfirmingLeave(true);
+  }
+  useBackButton(saveAndLeave);
+
+  return (
+    <View style={styles.workspace}>
+      <CanvasView openMenu={openQuickMenu} />
+      {tool.Overlay && <tool.Overlay />}
+      {tool.ModeControls ? (
+        <tool.ModeControls />
+      ) : (
+        <View style={[StyleSheet.absoluteFill, styles.controls, isQuickMenuOpen && styles.hidden]}>
+          <EditorHeader onLeave={saveAndLeave} />
+          <EditorToolbar />
+        </View>
+      )}
+      {Panel && <Panel onClose={closePanel} />}
+      <SaveFailureBanner />
+      <QuickMenu />
+      {isConfirmingLeave && (
+        <ConfirmDialog
+          title="Leave without saving?"
+          message="Your latest changes couldn’t be saved. If you leave now, they will be lost."
+          cancelLabel="Keep Drawing"
+          confirmLabel="Leave"
+          isDestructive
+          onCancel={() => setIsConfirmingLeave(false)}
+          onConfirm={navigateBack}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1 },
+  controls: { pointerEvents: "box-none" },
+  hidden: { display: "none" },
+});

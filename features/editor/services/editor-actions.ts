@@ -1,0 +1,111 @@
+import { createSizeBounds } from "@/engine/geometry/bounds";
+import { fitViewport, flipViewport, zoomViewport } from "@/engine/geometry/viewport-navigation";
+import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL } from "@/features/brushes";
+import { animateViewport } from "@/features/canvas";
+import { ColorPanel, EYEDROPPER_TOOL } from "@/features/color";
+import { addLayerAboveActive, LayersPanel } from "@/features/layers";
+import type { EditorAction, ToolDefinition } from "@/store/editor-store";
+
+const ZOOM_STEP_FACTOR = Math.SQRT2;
+
+function createToolAction(id: string, tool: ToolDefinition): EditorAction {
+  return {
+    id,
+    label: tool.label,
+    icon: tool.icon,
+    section: "Tools",
+    run: ({ uiStore }) => uiStore.getState().selectTool(tool),
+  };
+}
+
+/** In toolbar order. */
+export const TOOLBAR_TOOLS: readonly ToolDefinition[] = [BRUSH_TOOL, BLEND_TOOL, ERASER_TOOL];
+
+/** The ids of the actions in the grid of the Actions sheet, in order. */
+export const SHEET_ACTION_IDS: readonly string[] = ["fitScreen", "actualSize", "flipView"];
+
+export const EDITOR_ACTIONS: readonly EditorAction[] = [
+  createToolAction("brush", BRUSH_TOOL),
+  createToolAction("blend", BLEND_TOOL),
+  createToolAction("eraser", ERASER_TOOL),
+  createToolAction("pickColor", EYEDROPPER_TOOL),
+  {
+    id: "color",
+    label: "Color",
+    icon: "color-palette-outline",
+    section: "Tools",
+    run: ({ uiStore }) => uiStore.getState().togglePanel(ColorPanel),
+  },
+  {
+    id: "undo",
+    label: "Undo",
+    icon: "arrow-undo-outline",
+    section: "Canvas",
+    run: ({ editor }) => editor.session.undo(),
+  },
+  {
+    id: "redo",
+    label: "Redo",
+    icon: "arrow-redo-outline",
+    section: "Canvas",
+    run: ({ editor }) => editor.session.redo(),
+  },
+  {
+    id: "layers",
+    label: "Layers",
+    icon: "layers-outline",
+    section: "Canvas",
+    run: ({ uiStore }) => uiStore.getState().togglePanel(LayersPanel),
+  },
+  {
+    id: "newLayer",
+    label: "New Layer",
+    icon: "material:layers-plus",
+    section: "Canvas",
+    run: ({ editor }) => addLayerAboveActive(editor),
+  },
+  {
+    id: "fitScreen",
+    label: "Fit Screen",
+    icon: "scan-outline",
+    section: "Canvas",
+    run: ({ editor }) =>
+      void animateViewport(
+        editor,
+        fitViewport(editor.getViewport(), createSizeBounds(editor.getDrawing())),
+      ),
+  },
+  {
+    id: "actualSize",
+    label: "Actual Size",
+    icon: "material:magnify-scan",
+    section: "Canvas",
+    run: ({ editor }) =>
+      void animateViewport(
+        editor,
+        zoomViewport(editor.getViewport(), 1 / editor.getViewport().zoom),
+      ),
+  },
+  {
+    id: "flipView",
+    label: "Flip View",
+    icon: "material:flip-horizontal",
+    section: "Canvas",
+    run: ({ editor }) => editor.setViewport(flipViewport(editor.getViewport())),
+  },
+  {
+    id: "zoomIn",
+    label: "Zoom In",
+    icon: "material:magnify-plus-outline",
+    section: "Canvas",
+    run: ({ editor }) => editor.setViewport(zoomViewport(editor.getViewport(), ZOOM_STEP_FACTOR)),
+  },
+  {
+    id: "zoomOut",
+    label: "Zoom Out",
+    icon: "material:magnify-minus-outline",
+    section: "Canvas",
+    run: ({ editor }) =>
+      editor.setViewport(zoomViewport(editor.getViewport(), 1 / ZOOM_STEP_FACTOR)),
+  },
+];

@@ -1,0 +1,43 @@
+import type { IconName } from "@/components/icon";
+import type { BlendMode } from "@/engine/drawing/blend-mode";
+import { isEffectLayer, type Layer } from "@/engine/drawing/layer";
+import type { EffectParams } from "@/engine/drawing/layer-effect";
+
+export type BlendChoice = BlendMode | "passThrough";
+
+export const EFFECT_DESCRIPTIONS: Record<EffectParams["kind"], { label: string; icon: IconName }> =
+  {
+    hueSaturation: { label: "Hue and Saturation", icon: "color-filter-outline" },
+    curves: { label: "Curves", icon: "material:chart-bell-curve-cumulative" },
+    levels: { label: "Levels", icon: "material:chart-histogram" },
+    blur: { label: "Blur", icon: "material:blur" },
+    sharpen: { label: "Sharpen", icon: "material:triangle-outline" },
+    noise: { label: "Noise", icon: "material:grain" },
+  };
+
+export function getBlendChoice(layer: Layer): BlendChoice {
+  return layer.kind === "group" && layer.passThrough ? "passThrough" : layer.blendMode;
+}
+
+export function hasDefaultBlendChoice(layer: Layer): boolean {
+  return getBlendChoice(layer) === (layer.kind === "group" ? "passThrough" : "normal");
+}
+
+/** Formats "colorBurn" as "Color Burn". */
+export function formatBlendChoice(choice: BlendChoice): string {
+  return choice[0].toUpperCase() + choice.slice(1).replace(/[A-Z]/, " $&");
+}
+
+/** Returns the second line of the row of `layer`, or null if it has none. */
+export function describeLayer(layer: Layer, isMaskActive: boolean): string | null {
+  if (isMaskActive) return "Painting the mask";
+  if (isEffectLayer(layer)) {
+    const { label } = EFFECT_DESCRIPTIONS[layer.params.kind];
+    const kindLabel = layer.kind === "filter" ? "Filter" : "Adjustment";
+    return layer.name === label ? kindLabel : `${label} ${layer.kind}`;
+  }
+  if (layer.kind === "group")
+    return layer.children.length === 1 ? "1 layer" : `${layer.children.length} layers`;
+  if (!layer.mask) return null;
+  return layer.mask.enabled ? "Masked" : "Mask off";
+}
