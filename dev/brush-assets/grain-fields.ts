@@ -50,7 +50,7 @@ function createCanvasWeave(): HeightField {
 }
 
 function createHalftone(): HeightField {
-  const size = 32;
+  const size = 14;
   const getHeight = (x: number, y: number): number =>
     0.5 +
     (Math.cos((FULL_TURN_RAD * (x + y)) / size) + Math.cos((FULL_TURN_RAD * (x - y)) / size)) / 4;
@@ -75,7 +75,7 @@ export function createGrainFields(): Record<string, HeightField> {
       [0.35, 4],
     ]),
     coldPress: createPaper(256, 30, [
-      [0.5, 0.9],
+      [0.75, 0.8],
       [0.35, 3],
       [1, 14],
     ]),

@@ -46,18 +46,18 @@ function createCloud(): HeightField {
 
 /** A central drop that merges with rays of smaller drops. */
 function createSplat(): HeightField {
-  const rayCount = 11;
+  const rayCount = 9;
   const drops = Array.from({ length: rayCount }, (_, rayIndex) => {
-    const angleRad = (2 * Math.PI * (rayIndex + 0.7 * hashToFraction(220, rayIndex))) / rayCount;
-    const reach = 0.45 + 0.4 * hashToFraction(221, rayIndex);
-    const radius = 0.035 + 0.05 * hashToFraction(222, rayIndex);
-    return [0.6, 0.72, 0.84, 1].map((fraction) => ({
+    const angleRad = (2 * Math.PI * (rayIndex + 1.4 * hashToFraction(220, rayIndex))) / rayCount;
+    const reach = 0.3 + 0.6 * hashToFraction(221, rayIndex) ** 1.5;
+    const headRadius = 0.15 - 0.13 * reach;
+    return [0.3, 0.42, 0.53, 0.63, 0.72, 0.8, 1].map((fraction) => ({
       x: fraction * reach * Math.cos(angleRad),
       y: fraction * reach * Math.sin(angleRad),
-      radius: fraction === 1 ? radius : 0.5 * radius,
+      radius: fraction === 1 ? headRadius : 0.085 * (1 - fraction),
     }));
   }).flat();
-  drops.push({ x: 0, y: 0, radius: 0.38 });
+  drops.push({ x: 0.06, y: -0.03, radius: 0.22 }, { x: -0.14, y: 0.1, radius: 0.17 });
   return createStamp((x, y) => {
     const potential = drops.reduce(
       (sum, drop) => sum + (drop.radius / Math.hypot(x - drop.x, y - drop.y)) ** 4,

@@ -50,8 +50,8 @@ function createWash(): HeightField {
   const pools = createStripNoise(142, 7, 14);
   return createStrip((x, y, reach) => {
     const depth = 0.9 + 0.035 * shoreline(x, y) + 0.012 * ripples(x, y) - reach;
-    const rim = 0.3 * Math.exp(-depth / 0.045) + 0.2 * Math.exp(-depth / 0.3);
-    return computeSmoothStep(0, 0.02, depth) * (0.52 + 0.06 * pools(x, y) + rim);
+    const rim = 0.45 * Math.exp(-depth / 0.06) + 0.22 * Math.exp(-depth / 0.35);
+    return computeSmoothStep(0, 0.02, depth) * (0.46 + 0.06 * pools(x, y) + rim);
   });
 }
 

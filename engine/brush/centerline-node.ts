@@ -16,6 +16,8 @@ export interface TipState {
 
 /** A corner is two nodes at one position with different directions. */
 export interface CenterlineNode extends TipState {
+  /** False for a node that subdivides the curve between two knots. */
+  readonly isKnot: boolean;
   /** The unit tangent. */
   readonly directionX: number;
   readonly directionY: number;
@@ -53,6 +55,7 @@ export function interpolateNodes(
     flow: start.flow * remainder + end.flow * fraction,
     penAngleRad: start.penAngleRad + normalizeAngle(end.penAngleRad - start.penAngleRad) * fraction,
     pointIndex: start.pointIndex * remainder + end.pointIndex * fraction,
+    isKnot: false,
     directionX: tangentX / tangentLength,
     directionY: tangentY / tangentLength,
     distancePx: start.distancePx + chordPx * fraction,

@@ -5,7 +5,8 @@ const MAX_SPACING_QUANTA = 28 * QUANTA_PER_SCREEN_POINT;
 const MAX_DEVIATION_QUANTA = 0.7 * QUANTA_PER_SCREEN_POINT;
 /** The error of a digitizer that reports whole screen points. */
 const MAX_JITTER_QUANTA = 0.5 * QUANTA_PER_SCREEN_POINT;
-const MAX_PRESSURE_CHANGE_QUANTA = 24;
+const MAX_PRESSURE_CHANGE_QUANTA = 64;
+const MAX_PRESSURE_DEVIATION_QUANTA = 6;
 
 /** A point that the centerline passes through, in the units of `QuantizedPoints`. */
 export interface Knot {
@@ -34,7 +35,7 @@ export const INITIAL_KNOT_CURSOR: KnotCursor = {
   candidatePressure: 0,
 };
 
-/** True if the point at `index` continues the line from the last knot through the candidate. */
+/** True if the point at `index` continues both the direction and the pressure ramp. */
 function isCandidateRedundant(
   { x, y, pressure }: QuantizedPoints,
   knotIndex: number,
@@ -44,11 +45,15 @@ function isCandidateRedundant(
   const reachX = x[index] - x[knotIndex];
   const reachY = y[index] - y[knotIndex];
   if (reachX * reachX + reachY * reachY > MAX_SPACING_QUANTA * MAX_SPACING_QUANTA) return false;
-  if (Math.abs(pressure[index] - pressure[knotIndex]) > MAX_PRESSURE_CHANGE_QUANTA) return false;
+  const pressureChange = pressure[index] - pressure[knotIndex];
+  if (Math.abs(pressureChange) > MAX_PRESSURE_CHANGE_QUANTA) return false;
   const chordX = x[candidateIndex] - x[knotIndex];
   const chordY = y[candidateIndex] - y[knotIndex];
   const squaredChord = chordX * chordX + chordY * chordY;
-  if (chordX * reachX + chordY * reachY <= squaredChord) return false;
+  const extension = (chordX * reachX + chordY * reachY) / squaredChord;
+  if (extension <= 1) return false;
+  const predictedChange = (pressure[candidateIndex] - pressure[knotIndex]) * extension;
+  if (Math.abs(pressureChange - predictedChange) > MAX_PRESSURE_DEVIATION_QUANTA) return false;
   const relativeArea = (chordX * reachY - chordY * reachX) / MAX_DEVIATION_QUANTA;
   return relativeArea * relativeArea < squaredChord;
 }

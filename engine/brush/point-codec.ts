@@ -63,8 +63,7 @@ export function decodePoints({ points: bytes, pointCount }: PackedPoints): Quant
 
   function readVarint(): number {
     let byte = bytes[offset++];
-    if (byte < VARINT_BASE) return (byte >> 1) ^ -(byte & 1);
-    let zigzag = byte - VARINT_BASE;
+    let zigzag = byte % VARINT_BASE;
     for (let weight = VARINT_BASE; byte >= VARINT_BASE; weight *= VARINT_BASE) {
       byte = bytes[offset++];
       zigzag += (byte % VARINT_BASE) * weight;
@@ -83,7 +82,12 @@ export function decodePoints({ points: bytes, pointCount }: PackedPoints): Quant
     let delta = 0;
     values[0] = value;
     for (let index = 1; index < pointCount; index++) {
-      delta = order === 2 ? delta + readVarint() : readVarint();
+      // Nearly every residual is one byte, and a call would cost more than decoding it here.
+      const byte = bytes[offset];
+      const isSingleByte = byte < VARINT_BASE;
+      if (isSingleByte) offset++;
+      const residual = isSingleByte ? (byte >> 1) ^ -(byte & 1) : readVarint();
+      delta = order === 2 ? delta + residual : residual;
       value += delta;
       values[index] = value;
     }
@@ -115,4 +119,10 @@ export function decodePoints({ points: bytes, pointCount }: PackedPoints): Quant
     roll: readRuns(),
     widthScale: readRuns(),
   };
+}
+
+/** Returns the stored points of a stroke in local coordinates, with times relative to the first. */
+export function decodeSamples(stroke: PackedPoints): StrokeSample[] {
+  const points = decodePoints(stroke);
+  return points.x.map((_, index) => readSample(points, index));
 }

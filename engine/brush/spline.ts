@@ -35,6 +35,7 @@ function createNode(
     flow: tip.flow,
     penAngleRad: tip.penAngleRad,
     pointIndex: tip.pointIndex,
+    isKnot: true,
     directionX: tangentX / tangentLength,
     directionY: tangentY / tangentLength,
     distancePx: previous ? previous.distancePx + stepPx : 0,

@@ -1,6 +1,6 @@
 import type { Point } from "@/engine/geometry/point";
 
-import { isWetBrush, type Stabilization } from "./brush";
+import { type Brush, isWetBrush, type Stabilization } from "./brush";
 import { createCenterlineTracer } from "./centerline";
 import type { CenterlineNode } from "./centerline-node";
 import type { ColorSampler } from "./color-sampling";
@@ -12,9 +12,10 @@ import { computePaintBounds } from "./stroke-bounds";
 import type { StrokeData, StrokeSample, StrokeStyle } from "./stroke-data";
 import type { StrokeSegment } from "./stroke-segment";
 import { applyTaper } from "./taper";
-import { createWetTracer } from "./wet-tracer";
+import { createWetTracer } from "./wet-mixing";
 
-const SPANS_PER_SEGMENT = 8;
+/** The tail is rebuilt every frame, so it is shortest where a span costs the most. */
+const SPANS_PER_SEGMENT: Record<Brush["geometry"], number> = { outline: 8, mesh: 4, stamps: 2 };
 const FINGER_VALUES = { pressure: 0.75, tiltRad: 0, azimuthRad: 0, rollRad: 0 };
 
 export interface StrokeOptions {
@@ -85,14 +86,13 @@ export function createStrokeBuilder(
 
   /** Moves the nodes that neither taper can still change into finished segments. */
   function finishSegments(): void {
-    while (openNodes.length > SPANS_PER_SEGMENT) {
+    const spanCount = SPANS_PER_SEGMENT[style.brushSnapshot.geometry];
+    while (openNodes.length > spanCount) {
       const lengthPx = openNodes[openNodes.length - 1].distancePx;
-      const segmentEndPx = openNodes[SPANS_PER_SEGMENT].distancePx;
+      const segmentEndPx = openNodes[spanCount].distancePx;
       if (lengthPx < Math.max(segmentEndPx, taperLengthPx) + taperLengthPx) return;
-      finishedSegments.push(
-        createSegment(openNodes.slice(0, SPANS_PER_SEGMENT + 1), lengthPx, false),
-      );
-      openNodes = openNodes.slice(SPANS_PER_SEGMENT);
+      finishedSegments.push(createSegment(openNodes.slice(0, spanCount + 1), lengthPx, false));
+      openNodes = openNodes.slice(spanCount);
     }
   }
 

@@ -1,142 +1,138 @@
-import { createDataView } from "@/engine/bytes";
 import type { Color } from "@/engine/color/color";
-import {
-  convertColorToPigment,
-  convertPigmentToColor,
-  mixPigments,
-  type Pigment,
-} from "@/engine/color/pigment";
 
 import { isWetBrush } from "./brush";
-import { computeCenterline } from "./centerline";
+import { type CenterlineTracer, computeCenterline } from "./centerline";
 import type { CenterlineNode } from "./centerline-node";
-import { LANE_COUNT, readLaneColor } from "./color-sampling";
-import { hashToFraction } from "./random";
+import {
+  type ColorSampler,
+  computeLanePoints,
+  decodeSampledColors,
+  encodeSampledColors,
+  getLaneCount,
+  type PackedColor,
+  selectSampledNodes,
+} from "./color-sampling";
+import { createReservoirModel, type Reservoir, type ReservoirModel } from "./reservoirs";
 import type { StrokeData, StrokeStyle } from "./stroke-data";
 
-/** The share of a reservoir that is exchanged per diameter of travel when `mixing` is 1. */
-const MAX_PICKUP_RATE = 3;
-/** The travel over which a reservoir releases 63% of its paint, at `wetness` 0 and 1. */
-const MIN_CARRY_DIAMETERS = 0.25;
-const MAX_CARRY_DIAMETERS = 8;
-/** The travel after which the supply of the stroke's color has fallen to `paintLoad`. */
-const SUPPLY_DIAMETERS = 6;
-/** The largest ratio between the rates of two lanes of a textured tip. It draws streaks. */
-const LANE_RATE_SPREAD = 4;
-
-interface Reservoir {
-  readonly pigment: Pigment;
-  /** 0 to 1. It is the alpha of the deposited paint. */
-  readonly amount: number;
-}
-
-/** The paint in each lane after the last mixed node. */
-export interface WetState {
-  readonly ownPigment: Pigment;
+/** The paint in the brush at the last sampled node. */
+interface WetState {
+  readonly model: ReservoirModel;
   readonly reservoirs: readonly Reservoir[];
-  readonly laneRates: readonly number[];
+  readonly laneColors: readonly Color[];
   readonly distancePx: number;
 }
 
-export function createWetState({ brushSnapshot, color, randomSeed }: StrokeStyle): WetState {
-  const ownPigment = convertColorToPigment(color);
-  const reservoir = { pigment: ownPigment, amount: brushSnapshot.paintLoad > 0 ? 1 : 0 };
-  const reservoirs = new Array<Reservoir>(LANE_COUNT).fill(reservoir);
-  const spread = brushSnapshot.tipImage ? LANE_RATE_SPREAD : 1;
-  const laneRates = reservoirs.map(
-    (_, laneIndex) => spread ** (hashToFraction(randomSeed, laneIndex) - 0.5),
-  );
-  return { ownPigment, reservoirs, laneRates, distancePx: 0 };
+export interface WetTracer extends CenterlineTracer {
+  /** Returns the `sampledColors` of the stroke if it ended with the current points. */
+  getSampledColors(): Uint8Array;
 }
 
-/** Replaces `fraction` of the reservoir with `pigment` at a strength of `amount`. */
-function exchangePaint(
-  reservoir: Reservoir,
-  pigment: Pigment,
-  amount: number,
-  fraction: number,
-): Reservoir {
-  const addedAmount = amount * fraction;
-  const totalAmount = reservoir.amount * (1 - fraction) + addedAmount;
-  return {
-    pigment:
-      addedAmount > 0
-        ? mixPigments(reservoir.pigment, pigment, addedAmount / totalAmount)
-        : reservoir.pigment,
-    amount: Math.min(1, totalAmount),
-  };
+function createWetState(style: StrokeStyle): WetState {
+  const model = createReservoirModel(style);
+  return { model, reservoirs: model.initialReservoirs, laneColors: [], distancePx: 0 };
 }
 
-/** Picking up paint never empties a reservoir, and never fills it past the alpha of that paint. */
-function pickUpPaint(
-  reservoir: Reservoir,
-  pigment: Pigment,
-  alpha: number,
-  fraction: number,
-): Reservoir {
-  const exchanged = exchangePaint(reservoir, pigment, alpha, fraction);
-  return { pigment: exchanged.pigment, amount: Math.max(reservoir.amount, exchanged.amount) };
-}
-
-function unpackColor(rgba: number): Color {
-  return [
-    (rgba >>> 24) / 255,
-    ((rgba >>> 16) & 255) / 255,
-    ((rgba >>> 8) & 255) / 255,
-    (rgba & 255) / 255,
-  ];
-}
-
-/** Returns `nodes` with their `laneColors`. `sampledColors` starts at the first of `nodes`. */
-export function mixLaneColors(
-  { brushSnapshot: brush, color, diameterPx }: StrokeStyle,
+function advanceWetState(
   state: WetState,
-  nodes: readonly CenterlineNode[],
-  sampledColors: Uint8Array,
-): { nodes: CenterlineNode[]; state: WetState } {
-  const { ownPigment, laneRates } = state;
-  const samples = createDataView(sampledColors);
-  const carryDiameters =
-    MIN_CARRY_DIAMETERS * (MAX_CARRY_DIAMETERS / MIN_CARRY_DIAMETERS) ** brush.wetness;
-  const pickupRate = MAX_PICKUP_RATE * brush.mixing ** 2;
-  const sampledPigments = new Map<number, Pigment>();
-  let { reservoirs, distancePx } = state;
+  distancePx: number,
+  sampledColors: readonly PackedColor[],
+): WetState {
+  const { model } = state;
+  const reservoirs = model.advanceReservoirs(
+    state.reservoirs,
+    state.distancePx,
+    distancePx,
+    sampledColors,
+  );
+  return { model, reservoirs, laneColors: reservoirs.map(model.getDepositedColor), distancePx };
+}
 
-  function getSampledPigment(rgba: number): Pigment {
-    const pigment = sampledPigments.get(rgba) ?? convertColorToPigment(unpackColor(rgba));
-    sampledPigments.set(rgba, pigment);
-    return pigment;
+function interpolateLaneColors(
+  before: WetState,
+  after: WetState,
+  distancePx: number,
+): readonly Color[] {
+  if (distancePx === after.distancePx) return after.laneColors;
+  const fraction = (distancePx - before.distancePx) / (after.distancePx - before.distancePx);
+  return before.laneColors.map((start, laneIndex) => {
+    const end = after.laneColors[laneIndex];
+    const alpha = start[3] + (end[3] - start[3]) * fraction;
+    const endShare = alpha > 0 ? Math.min(1, (end[3] * fraction) / alpha) : 0;
+    return [
+      start[0] + (end[0] - start[0]) * endShare,
+      start[1] + (end[1] - start[1]) * endShare,
+      start[2] + (end[2] - start[2]) * endShare,
+      alpha,
+    ];
+  });
+}
+
+/** Returns `nodes`, which end at a knot, with `laneColors`. `sampledColors` starts with them. */
+function mixLaneColors(
+  style: StrokeStyle,
+  initialState: WetState,
+  nodes: readonly CenterlineNode[],
+  sampledColors: readonly PackedColor[],
+): { nodes: CenterlineNode[]; state: WetState } {
+  const laneCount = getLaneCount(style);
+  const mixedNodes: CenterlineNode[] = [];
+  let state = initialState;
+  selectSampledNodes(style, nodes, state.distancePx).forEach((sampledNode, sampleIndex) => {
+    const colors = sampledColors.slice(sampleIndex * laneCount, (sampleIndex + 1) * laneCount);
+    const nextState = advanceWetState(state, sampledNode.distancePx, colors);
+    const endIndex = nodes.indexOf(sampledNode, mixedNodes.length) + 1;
+    for (const node of nodes.slice(mixedNodes.length, endIndex)) {
+      mixedNodes.push({
+        ...node,
+        laneColors: interpolateLaneColors(state, nextState, node.distancePx),
+      });
+    }
+    state = nextState;
+  });
+  return { nodes: mixedNodes, state };
+}
+
+/** Wraps `tracer` so that its nodes have `laneColors`, mixed from the canvas as they are traced. */
+export function createWetTracer(
+  style: StrokeStyle,
+  tracer: CenterlineTracer,
+  sampleColor: ColorSampler,
+): WetTracer {
+  const finalColors: PackedColor[][] = [];
+  let state = createWetState(style);
+
+  function sampleColors(nodes: readonly CenterlineNode[]): PackedColor[] {
+    const sampledNodes = selectSampledNodes(style, nodes, state.distancePx);
+    return sampledNodes.flatMap((node) => computeLanePoints(style, node).map(sampleColor));
   }
 
-  const mixedNodes = nodes.map((node, nodeIndex) => {
-    const stepDiameters = (node.distancePx - distancePx) / diameterPx;
-    const supply = brush.paintLoad ** (node.distancePx / diameterPx / SUPPLY_DIAMETERS);
-    distancePx = node.distancePx;
-    reservoirs = reservoirs.map((reservoir, laneIndex) => {
-      const releaseFraction =
-        1 - Math.exp(-stepDiameters / (carryDiameters * laneRates[laneIndex]));
-      const refilled = exchangePaint(reservoir, ownPigment, supply, releaseFraction);
-      const rgba = readLaneColor(samples, nodeIndex, laneIndex);
-      const alpha = (rgba & 255) / 255;
-      if (alpha === 0) return refilled;
-      const pickupFraction = 1 - Math.exp(-stepDiameters * pickupRate * laneRates[laneIndex]);
-      return pickUpPaint(refilled, getSampledPigment(rgba), alpha, pickupFraction);
-    });
-    const laneColors = reservoirs.map(({ pigment, amount }): Color =>
-      pigment === ownPigment
-        ? [color[0], color[1], color[2], amount]
-        : convertPigmentToColor(pigment, amount),
-    );
-    return { ...node, laneColors };
-  });
+  return {
+    taperLengthPx: tracer.taperLengthPx,
 
-  return { nodes: mixedNodes, state: { ...state, reservoirs, distancePx } };
+    advance(endIndex) {
+      const nodes = tracer.advance(endIndex);
+      const colors = sampleColors(nodes);
+      const mixed = mixLaneColors(style, state, nodes, colors);
+      finalColors.push(colors);
+      state = mixed.state;
+      return mixed.nodes;
+    },
+
+    traceRemainder() {
+      const nodes = tracer.traceRemainder();
+      return mixLaneColors(style, state, nodes, sampleColors(nodes)).nodes;
+    },
+
+    getSampledColors: () =>
+      encodeSampledColors([...finalColors, sampleColors(tracer.traceRemainder())].flat()),
+  };
 }
 
 /** Returns the centerline of a committed stroke, with `laneColors` if its brush is wet. */
 export function computeColoredCenterline(stroke: StrokeData): readonly CenterlineNode[] {
   const nodes = computeCenterline(stroke);
   if (!isWetBrush(stroke.brushSnapshot)) return nodes;
-  const sampledColors = stroke.sampledColors ?? new Uint8Array(0);
+  const sampledColors = stroke.sampledColors ? decodeSampledColors(stroke.sampledColors) : [];
   return mixLaneColors(stroke, createWetState(stroke), nodes, sampledColors).nodes;
 }

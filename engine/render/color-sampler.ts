@@ -2,7 +2,9 @@ import { createCenterlineTracer } from "@/engine/brush/centerline";
 import {
   type ColorSampler,
   computeLanePoints,
-  packSampledColors,
+  encodeSampledColors,
+  type PackedColor,
+  selectSampledNodes,
 } from "@/engine/brush/color-sampling";
 import { decodePoints } from "@/engine/brush/point-codec";
 import type { StrokeStyle } from "@/engine/brush/stroke-data";
@@ -59,7 +61,7 @@ function createSampleTiles(
     return tile;
   }
 
-  function sampleColor({ x, y }: Point): number {
+  function sampleColor({ x, y }: Point): PackedColor {
     const minX = getTileStart(x);
     const minY = getTileStart(y);
     const tile = tiles.get(`${minX},${minY}`) ?? runJobSync(loadTile({ x, y }));
@@ -126,14 +128,15 @@ export function* resampleStrokeColors(
   const paint = selectPaintBeneath(drawing, layerId, stroke.id, brush.sampleBelow);
   const scale = computeLocalScale(modifiers, getBoundsCenter(stroke.localBounds));
   const tiles = createSampleTiles(context, paint, stroke.diameterPx * scale);
-  const colors: number[] = [];
-  for (const node of createCenterlineTracer(stroke, decodePoints(stroke)).traceRemainder()) {
-    for (const localPoint of computeLanePoints(brush, node)) {
+  const nodes = createCenterlineTracer(stroke, decodePoints(stroke)).traceRemainder();
+  const colors: PackedColor[] = [];
+  for (const node of selectSampledNodes(stroke, nodes, 0)) {
+    for (const localPoint of computeLanePoints(stroke, node)) {
       const point = applyModifiersToPoint(modifiers, localPoint);
       yield* tiles.loadTile(point);
       colors.push(tiles.sampleColor(point));
     }
     yield;
   }
-  return packSampledColors(colors);
+  return encodeSampledColors(colors);
 }

@@ -10,7 +10,7 @@ const PAINT = {
   pressureFlow: 0.35,
   fingerTaper: 0.4,
   tip: "loadedBristles",
-  hardness: 0.85,
+  hardness: 0.7,
   contrast: 0.9,
 } as const;
 
@@ -22,10 +22,10 @@ const WATERCOLOR = {
   pressureFlow: 0.3,
   fingerTaper: 0.4,
   grain: "coldPress",
-  grainScale: 1.5,
-  grainDepth: 0.3,
+  grainScale: 1.1,
+  grainDepth: 0.34,
   wetness: 0.5,
-  mixing: 0.4,
+  mixing: 0.5,
 } as const;
 
 const BLENDER = {
@@ -34,7 +34,7 @@ const BLENDER = {
   sizeMaxPx: 600,
   sizeDefaultPx: 70,
   pressureSize: 0.2,
-  pressureFlow: 0.5,
+  pressureFlow: 0.35,
   paintLoad: 0,
 } as const;
 
@@ -59,9 +59,9 @@ export const WET_PAINT_PRESETS: readonly Preset[] = [
     tip: "dryBristles",
     tipStretch: 12,
     pressureSize: 0.2,
-    pressureFlow: 0.25,
+    pressureFlow: 0.15,
     relief: 0.12,
-    contrast: 0.65,
+    contrast: 0.8,
     wetness: 0.4,
     mixing: 0.45,
   },
@@ -145,10 +145,11 @@ export const GOUACHE_PRESETS: readonly Preset[] = [
     relief: 0.3,
     grain: "roughPaper",
     grainScale: 0.8,
-    grainDepth: 0.5,
+    grainDepth: 0.42,
     wetness: 0.25,
     mixing: 0.25,
     paintLoad: 0.85,
+    hardness: 0.85,
   },
 ];
 
@@ -161,7 +162,7 @@ export const WATERCOLOR_PRESETS: readonly Preset[] = [
     tip: "wash",
     tipStretch: 5,
     hardness: 0.96,
-    opacity: 0.9,
+    opacity: 1,
   },
   {
     ...WATERCOLOR,
@@ -180,12 +181,12 @@ export const WATERCOLOR_PRESETS: readonly Preset[] = [
     id: "wet-on-wet",
     name: "Wet on Wet",
     sizeDefaultPx: 110,
-    flow: 0.7,
-    opacity: 0.7,
+    flow: 0.85,
+    opacity: 0.85,
     pressureSize: 0.3,
-    hardness: 0,
-    grainDepth: 0.55,
-    contrast: 0.5,
+    hardness: 0.1,
+    grainDepth: 0.5,
+    contrast: 0.3,
     wetness: 0.65,
     mixing: 0.55,
   },
@@ -196,7 +197,7 @@ export const BLENDER_PRESETS: readonly Preset[] = [
     ...BLENDER,
     id: "soft-blender",
     name: "Soft Blender",
-    hardness: 0.1,
+    hardness: 0.25,
     wetness: 0.45,
     mixing: 0.75,
   },

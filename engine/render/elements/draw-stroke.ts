@@ -3,6 +3,7 @@ import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 import { isWetBrush } from "@/engine/brush/brush";
 import { computeCenterline } from "@/engine/brush/centerline";
 import { cutCenterline, type IndexRange } from "@/engine/brush/centerline-cuts";
+import { buildSegmentMeshes, computeMinRadiusPx } from "@/engine/brush/segment-meshes";
 import type { StrokeData } from "@/engine/brush/stroke-data";
 import { writeOutline } from "@/engine/brush/stroke-outline";
 import { splitIntoSegments } from "@/engine/brush/stroke-segment";
@@ -19,13 +20,7 @@ import { getCacheKey } from "./cache-key";
 import { drawWithMatrix, getPixelScale, getSolidPaint } from "./canvas-helpers";
 import { compositeCoverage } from "./composite-coverage";
 import { createPath, getPathByteCount } from "./skia-path";
-import {
-  buildSegmentMeshes,
-  BYTES_PER_VERTEX,
-  computeMinRadiusPx,
-  createStrokeVertices,
-  type StrokeVertices,
-} from "./stroke-vertices";
+import { BYTES_PER_VERTEX, createStrokeVertices, type StrokeVertices } from "./stroke-vertices";
 
 /** The web build of `MakeVertices` is quadratic in its vertex count. */
 const SPANS_PER_MESH = 32;

@@ -1,6 +1,7 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
 import { isPlainOutlineBrush } from "@/engine/brush/brush";
+import { buildSegmentMeshes, computeMinRadiusPx } from "@/engine/brush/segment-meshes";
 import { computePaintBounds } from "@/engine/brush/stroke-bounds";
 import type { StrokeBuilder } from "@/engine/brush/stroke-builder";
 import type { StrokeStyle } from "@/engine/brush/stroke-data";
@@ -16,7 +17,7 @@ import { SkiaBlendMode } from "@/engine/render/skia-api";
 import { getPixelScale, getSolidPaint } from "./canvas-helpers";
 import { compositeCoverage } from "./composite-coverage";
 import { createPath } from "./skia-path";
-import { buildSegmentMeshes, computeMinRadiusPx, createStrokeVertices } from "./stroke-vertices";
+import { createStrokeVertices } from "./stroke-vertices";
 
 function drawSegmentCoverage(
   context: RenderContext,

@@ -26,7 +26,9 @@ half4 main(float2 point) {
   float2 texel = float2(point.x / stretch, 0.5 + 0.5 * point.y) * tipSize;
   float height = tip.eval(texel).r;
   float slope = tip.eval(texel + float2(0, 2.5)).r - height;
-  float light = 1 + relief * clamp(1.6 * slope, -0.45, 0.45);
+  float2 hairTexel = texel * float2(2, 5);
+  float hairSlope = tip.eval(hairTexel + float2(0, 1)).r - tip.eval(hairTexel).r;
+  float light = 1 + relief * clamp(1.2 * slope + 1.1 * hairSlope, -0.3, 0.4);
   float coverage = height * (1 - smoothstep(hardness, 1, abs(point.y)));
   return half4(half3(light), 1) * coverage;
 }`;
@@ -42,7 +44,7 @@ function createTipShader(context: RenderContext, brush: Brush): SkShader {
   const image = brush.tipImage && getDecodedImage(context, brush.tipImage);
   const tileModeX = isRibbon ? TileMode.Repeat : TileMode.Clamp;
   const imageShader =
-    image?.makeShaderOptions(tileModeX, TileMode.Clamp, FilterMode.Linear, MipmapMode.Linear) ??
+    image?.makeShaderOptions(tileModeX, TileMode.Mirror, FilterMode.Linear, MipmapMode.Linear) ??
     context.skia.Shader.MakeColor(Float32Array.from(WHITE));
   const tipSize = image ? [image.width(), image.height()] : [1, 1];
   const hardness = Math.min(brush.hardness, MAX_HARDNESS);
