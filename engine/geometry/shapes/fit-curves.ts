@@ -28,15 +28,17 @@ interface AreaMoments {
   readonly covariance: number;
 }
 
-/** Returns the circular arc through the first, middle and last of `points`. */
+/** Returns the circular arc between the ends of `points` that follows their middle half. */
 export function fitArc(points: readonly Point[]): Shape {
   const start = points[0];
-  const middle = points[Math.floor(points.length / 2)];
   const end = points[points.length - 1];
-  // By the inscribed angle theorem, the path turns at `middle` by half of the sweep.
-  const halfSweepRad = normalizeAngle(
-    computeDirectionRad(middle, end) - computeDirectionRad(start, middle),
-  );
+  // By the inscribed angle theorem, a path via any point of the arc turns by half of the sweep.
+  const turnsRad = points
+    .slice(points.length / 4, (3 * points.length) / 4)
+    .map((point) =>
+      normalizeAngle(computeDirectionRad(point, end) - computeDirectionRad(start, point)),
+    );
+  const halfSweepRad = turnsRad.reduce((total, turnRad) => total + turnRad) / turnsRad.length;
   const center = movePoint(
     computeMidpoint(start, end),
     computeDirectionRad(start, end) + Math.PI / 2,

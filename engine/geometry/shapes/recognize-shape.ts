@@ -15,7 +15,7 @@ const ERROR_SAMPLE_STRIDE = 3;
 /** The part of a stroke before which it cannot have returned to its start. */
 const MIN_LOOP_FRACTION = 0.7;
 /** Corners fit any curve closely, so they win only with an error this many times smaller. */
-const CORNER_ERROR_WEIGHT = 1.4;
+const CORNER_ERROR_WEIGHT = 1.8;
 
 // Distances, as fractions of the diagonal of the stroke's bounds.
 const MAX_CLOSING_GAP = 0.16;

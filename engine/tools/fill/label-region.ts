@@ -6,6 +6,7 @@ import {
   getCellIndex,
   getNeighborOffsets,
   getSideOffsets,
+  isSolidCell,
   LABELS,
   measureClearances,
   WALL_CLEARANCE,
@@ -14,8 +15,8 @@ import {
 
 /** An area beyond a gap is separate only if it is this much wider, and otherwise is a corner. */
 const SEPARATE_AREA_EXTRA_CLEARANCE = 3;
-/** How far the region reaches under a wall, unless it meets the other side first. */
-const UNDERLAP_PX = 3;
+/** The region reaches under a wall until it meets solid paint or the other side, or this limit. */
+const MAX_UNDERLAP_PX = 8;
 
 /** Follows rising clearance from `startCell`, away from the walls. */
 function findWidestCell(grid: WallGrid, startCell: number): number {
@@ -122,9 +123,10 @@ export function* labelRegion(grid: WallGrid, seedPixel: Point, gapPx: number): J
     closedClearance + SEPARATE_AREA_EXTRA_CLEARANCE - 1,
   );
   let wallCells = yield* spreadToWalls(grid, cellsByClearance);
-  for (let depthPx = 1; depthPx < UNDERLAP_PX; depthPx++) {
+  for (let depthPx = 1; depthPx < MAX_UNDERLAP_PX; depthPx++) {
     const deeperCells: number[] = [];
-    yield* spreadLabels(grid, wallCells, (cell) => deeperCells.push(cell));
+    const edgeCells = wallCells.filter((cell) => !isSolidCell(grid, cell));
+    yield* spreadLabels(grid, edgeCells, (cell) => deeperCells.push(cell));
     wallCells = deeperCells;
   }
 }

@@ -14,6 +14,8 @@ export const LABELS = { frame: 0, unassigned: 1, inside: 2, outside: 3 } as cons
 
 /** One cell for each pixel of an image, inside a one-cell frame that makes bounds checks unnecessary. */
 export interface WallGrid extends Size {
+  /** The pixels of the image, without the frame. */
+  readonly colors: Int32Array;
   /** The distance between two vertically adjacent cells. */
   readonly stride: number;
   /** The distance from each cell to the nearest wall, in pixels. */
@@ -34,6 +36,18 @@ export function getSideOffsets({ stride }: WallGrid): number[] {
 export function getNeighborOffsets(grid: WallGrid): number[] {
   const { stride } = grid;
   return [...getSideOffsets(grid), -stride - 1, -stride + 1, stride - 1, stride + 1];
+}
+
+/** Returns true if the pixel of `cell` has the same color as the four beside it. */
+export function isSolidCell({ colors, width, stride }: WallGrid, cell: number): boolean {
+  const index = (Math.floor(cell / stride) - 1) * width + (cell % stride) - 1;
+  const color = colors[index];
+  return (
+    color === colors[index - 1] &&
+    color === colors[index + 1] &&
+    color === colors[index - width] &&
+    color === colors[index + width]
+  );
 }
 
 /** Each word holds unpremultiplied RGBA with red in its lowest byte. */
@@ -57,8 +71,8 @@ export function* createWallGrid(
   const stride = width + 2;
   const clearances = new Uint8Array(stride * (height + 2));
   const labels = new Uint8Array(clearances.length);
-  const grid = { width, height, stride, clearances, labels };
   const colors = getWords(pixels);
+  const grid = { width, height, colors, stride, clearances, labels };
   const seedColor = colors[seedPixel.y * width + seedPixel.x];
 
   function classifyRow(y: number): void {
