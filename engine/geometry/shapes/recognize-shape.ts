@@ -12,10 +12,11 @@ import type { Shape } from "./shape";
 
 const SAMPLE_COUNT = 128;
 const ERROR_SAMPLE_STRIDE = 3;
+const MAX_EDGE_COUNT = 10;
 /** The part of a stroke before which it cannot have returned to its start. */
 const MIN_LOOP_FRACTION = 0.7;
 /** Corners fit any curve closely, so they win only with an error this many times smaller. */
-const CORNER_ERROR_WEIGHT = 1.8;
+const CORNER_ERROR_WEIGHTS = { open: 2.5, closed: 1.3 };
 
 // Distances, as fractions of the diagonal of the stroke's bounds.
 const MAX_CLOSING_GAP = 0.16;
@@ -55,8 +56,11 @@ export function recognizeShape(strokePoints: readonly Point[]): Shape | null {
   const cornered = (loop ? fitPolygon : fitPolyline)(points, diagonal * CORNER_TOLERANCE);
   if (cornered.kind === "line") return cornered;
   const curved = (loop ? fitEllipse : fitArc)(points);
-  const corneredError = computeMeanError(cornered, points) * CORNER_ERROR_WEIGHT;
+  const corneredError =
+    cornered.points.length > MAX_EDGE_COUNT + 1 ? Infinity : computeMeanError(cornered, points);
   const curvedError = computeMeanError(curved, points);
   if (Math.min(corneredError, curvedError) > diagonal * MAX_MEAN_ERROR) return null;
-  return corneredError < curvedError ? cornered : curved;
+  return corneredError * CORNER_ERROR_WEIGHTS[loop ? "closed" : "open"] < curvedError
+    ? cornered
+    : curved;
 }
