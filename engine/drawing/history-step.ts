@@ -24,6 +24,6 @@ export interface Snapshot {
   /** The count of steps that are applied in the snapshot. */
   readonly historyCursor: number;
   readonly name: string;
-  /** PNG bytes. */
-  readonly thumbnail: ContentBlob;
+  /** PNG bytes, or null until they are rendered. */
+  readonly thumbnail: ContentBlob | null;
 }

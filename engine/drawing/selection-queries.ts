@@ -9,7 +9,7 @@ import type { DrawingElement } from "./element";
 import { listElements } from "./element-list";
 import { getElementShape } from "./element-shape";
 import { type ElementHit, hitTestElements, isPointErased, type Probe } from "./hit-test";
-import type { ElementLayer, Layer, LayerId } from "./layer";
+import type { ElementLayer, Layer, LayerId, PaintLayer } from "./layer";
 import { getElementLayer } from "./layer-tree";
 import { findPaintRefusal } from "./paint-target";
 import {
@@ -28,7 +28,8 @@ const WIDE_PAINT_DISTANCE_FRACTION = 0.6;
 export type LayerScope = "active" | "all";
 export type SimilarityTrait = "color" | "brush";
 
-function listEditablePaintLayers(layers: readonly Layer[]): ElementLayer[] {
+/** Returns the visible, unlocked paint layers, bottom first. */
+export function listEditablePaintLayers(layers: readonly Layer[]): PaintLayer[] {
   return layers.flatMap((layer) => {
     if (!layer.visible || layer.locked) return [];
     if (layer.kind === "group") return listEditablePaintLayers(layer.children);

@@ -19,6 +19,8 @@ export type LassoMode = Exclude<CombineMode, "toggle">;
 export interface SelectionState {
   /** Always holds elements of the editor's current drawing. */
   readonly selection: Selection;
+  /** The selection as it was when the user made it, before any later edit. */
+  readonly initialSelection: Selection;
   readonly method: SelectionMethod;
   readonly lassoMode: LassoMode;
   readonly layerScope: LayerScope;
@@ -38,21 +40,23 @@ export interface SelectionModel extends Restyler {
 export function createSelectionModel(editor: Editor): SelectionModel {
   const store = createStore<SelectionState>(() => ({
     selection: EMPTY_SELECTION,
+    initialSelection: EMPTY_SELECTION,
     method: "lasso",
     lassoMode: "replace",
     layerScope: "active",
   }));
   const getSelection = (): Selection => store.getState().selection;
 
-  function setSelection(selection: Selection): void {
+  function updateSelection(selection: Selection, initialSelection: Selection): void {
     // With nothing selected, the "remove" mode would make the lasso seem broken.
-    store.setState(
-      selection.length > 0 ? { selection } : { selection: EMPTY_SELECTION, lassoMode: "replace" },
-    );
+    const lassoMode = selection.length > 0 ? store.getState().lassoMode : "replace";
+    store.setState({ selection, initialSelection, lassoMode });
   }
 
   editor.documentStore.subscribe(({ drawing }, previous) => {
-    if (drawing !== previous.drawing) setSelection(refreshSelection(drawing, getSelection()));
+    const { selection, initialSelection } = store.getState();
+    if (drawing === previous.drawing || selection.length === 0) return;
+    updateSelection(refreshSelection(drawing, selection), initialSelection);
   });
 
   return {
@@ -61,7 +65,7 @@ export function createSelectionModel(editor: Editor): SelectionModel {
     store,
     lassoStore: createStore<{ points: readonly Point[] }>(() => ({ points: [] })),
     getSelection,
-    setSelection,
+    setSelection: (selection) => updateSelection(selection, selection),
     listSelectableLayers: () =>
       listSelectableLayers(
         editor.getDrawing(),

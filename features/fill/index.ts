@@ -1,0 +1,1 @@
+export { FILL_TOOL } from "./services/fill-tool";

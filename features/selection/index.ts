@@ -1,0 +1,1 @@
+export { SELECT_TOOL, SELECTION_ACTIONS } from "./services/select-tool";
