@@ -1,14 +1,5 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
-import Animated from "react-native-reanimated";
-
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  FloatingLabel,
-  useFloatingMargins,
-} from "@/components/floating-bars";
-import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import { CanvasHint } from "@/components/canvas-hint";
 import type { Viewport } from "@/engine/geometry/viewport";
 import { useEditorScope } from "@/store/editor-store";
 
@@ -31,7 +22,6 @@ function formatViewport(viewport: Viewport): string {
 export function ViewIndicator(): ReactElement | null {
   const { editor, services } = useEditorScope();
   const [text, setText] = useState<string | null>(null);
-  const top = useFloatingMargins().top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP;
 
   useEffect(() => {
     let isUpdatePending = false;
@@ -58,19 +48,5 @@ export function ViewIndicator(): ReactElement | null {
     };
   }, [editor, services]);
 
-  if (text === null) return null;
-  return (
-    <Animated.View
-      entering={CONTROL_FADE_IN}
-      exiting={CONTROL_FADE_OUT}
-      style={[styles.indicator, { top }]}
-    >
-      <FloatingLabel text={text} style={styles.label} />
-    </Animated.View>
-  );
+  return text === null ? null : <CanvasHint text={text} />;
 }
-
-const styles = StyleSheet.create({
-  indicator: { position: "absolute", alignSelf: "center", pointerEvents: "none" },
-  label: { height: 32 },
-});

@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 
 import { FloatingHeader, FloatingLabel } from "@/components/floating-bars";
 import { IconButton } from "@/components/icon-button";
+import { UndoRedoButtons } from "@/components/undo-redo-buttons";
 import { useIsWideLayout } from "@/components/use-wide-layout";
 import { LayersPanel } from "@/features/layers";
-import { useDocument, useEditorScope, useEditorUi } from "@/store/editor-store";
+import { useEditorScope, useEditorUi } from "@/store/editor-store";
 
 import { ActionsSheet } from "./actions-sheet";
 
@@ -14,12 +15,10 @@ interface EditorHeaderProps {
 }
 
 export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
-  const { editor, drawingName } = useEditorScope();
+  const { drawingName } = useEditorScope();
   const isWideLayout = useIsWideLayout();
   const Panel = useEditorUi((state) => state.Panel);
   const togglePanel = useEditorUi((state) => state.togglePanel);
-  const canUndo = useDocument((state) => state.historyCursor > 0);
-  const canRedo = useDocument((state) => state.historyCursor < state.stepCount);
 
   return (
     <FloatingHeader
@@ -43,20 +42,7 @@ export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
       }
       trailing={
         <>
-          <IconButton
-            variant="floating"
-            icon="arrow-undo-outline"
-            accessibilityLabel="Undo"
-            isDisabled={!canUndo}
-            onPress={() => editor.session.undo()}
-          />
-          <IconButton
-            variant="floating"
-            icon="arrow-redo-outline"
-            accessibilityLabel="Redo"
-            isDisabled={!canRedo}
-            onPress={() => editor.session.redo()}
-          />
+          <UndoRedoButtons />
           <IconButton
             variant="floating"
             icon="layers-outline"

@@ -6,6 +6,7 @@ import { navigateBack } from "@/components/navigate-back";
 import { useBackButton } from "@/components/use-back-button";
 import { CanvasView } from "@/features/canvas";
 import { openQuickMenu, QuickMenu, useQuickMenu } from "@/features/controls";
+import { SnapshotLossDialog } from "@/features/history";
 import { useEditor, useEditorUi } from "@/store/editor-store";
 
 import { EditorHeader } from "./editor-header";
@@ -40,6 +41,7 @@ export function EditorWorkspace(): ReactElement {
       {Panel && <Panel onClose={closePanel} />}
       <SaveFailureBanner />
       <QuickMenu />
+      <SnapshotLossDialog />
       {isConfirmingLeave && (
         <ConfirmDialog
           title="Leave without saving?"

@@ -3,7 +3,10 @@ import { fitViewport, flipViewport, zoomViewport } from "@/engine/geometry/viewp
 import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL } from "@/features/brushes";
 import { animateViewport } from "@/features/canvas";
 import { ColorPanel, EYEDROPPER_TOOL } from "@/features/color";
+import { FILL_TOOL } from "@/features/fill";
+import { HistoryPanel } from "@/features/history";
 import { addLayerAboveActive, LayersPanel } from "@/features/layers";
+import { SELECT_TOOL, SELECTION_ACTIONS } from "@/features/selection";
 import type { EditorAction, ToolDefinition } from "@/store/editor-store";
 
 const ZOOM_STEP_FACTOR = Math.SQRT2;
@@ -19,15 +22,29 @@ function createToolAction(id: string, tool: ToolDefinition): EditorAction {
 }
 
 /** In toolbar order. */
-export const TOOLBAR_TOOLS: readonly ToolDefinition[] = [BRUSH_TOOL, BLEND_TOOL, ERASER_TOOL];
+export const TOOLBAR_TOOLS: readonly ToolDefinition[] = [
+  BRUSH_TOOL,
+  BLEND_TOOL,
+  ERASER_TOOL,
+  FILL_TOOL,
+  SELECT_TOOL,
+];
 
 /** The ids of the actions in the grid of the Actions sheet, in order. */
-export const SHEET_ACTION_IDS: readonly string[] = ["fitScreen", "actualSize", "flipView"];
+export const SHEET_ACTION_IDS: readonly string[] = [
+  "history",
+  "fitScreen",
+  "actualSize",
+  "flipView",
+];
 
 export const EDITOR_ACTIONS: readonly EditorAction[] = [
   createToolAction("brush", BRUSH_TOOL),
   createToolAction("blend", BLEND_TOOL),
   createToolAction("eraser", ERASER_TOOL),
+  createToolAction("fill", FILL_TOOL),
+  createToolAction("select", SELECT_TOOL),
+  ...SELECTION_ACTIONS,
   createToolAction("pickColor", EYEDROPPER_TOOL),
   {
     id: "color",
@@ -56,6 +73,13 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     icon: "layers-outline",
     section: "Canvas",
     run: ({ uiStore }) => uiStore.getState().togglePanel(LayersPanel),
+  },
+  {
+    id: "history",
+    label: "History",
+    icon: "material:history",
+    section: "Canvas",
+    run: ({ uiStore }) => uiStore.getState().togglePanel(HistoryPanel),
   },
   {
     id: "newLayer",

@@ -5,6 +5,7 @@ import type { DrawingSession } from "@/engine/file/drawing-session";
 import { createFittedViewport } from "@/engine/geometry/viewport-navigation";
 import { createEditor } from "@/engine/tools/editor";
 import { BRUSH_TOOL } from "@/features/brushes";
+import { addSnapshotLossPrompt } from "@/features/history";
 import type { Services } from "@/services/services";
 import { createEditorUiStore, type EditorScope } from "@/store/editor-store";
 import { getNoticeStore, type Notice } from "@/store/notice-store";
@@ -37,7 +38,7 @@ export function createEditorScope(
 ): EditorScope {
   const { width, height, scale } = Dimensions.get("window");
   const editor = createEditor({
-    session,
+    session: addSnapshotLossPrompt(services, session),
     renderContext: services.renderContext,
     scheduler: services.scheduler,
     viewport: createFittedViewport(session.getState().drawing, { width, height }, scale),

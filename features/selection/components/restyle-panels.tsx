@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 
+import { ListRow } from "@/components/list-row";
+import { PanelScrollView } from "@/components/panel-scroll-view";
 import { PanelSheet } from "@/components/panel-sheet";
 import { BLACK } from "@/engine/color/color";
-import { BrushList } from "@/features/brushes";
+import { useBrushLibrary } from "@/features/brushes";
 import { ColorPickerSheet } from "@/features/color";
 import { useStylePreview } from "@/features/selection/hooks/use-style-preview";
 import { getSelectedStyle } from "@/features/selection/services/selected-style";
@@ -25,6 +27,7 @@ export function RestyleColorPanel({ onClose }: PanelProps): ReactElement {
 
 export function RestyleBrushPanel({ onClose }: PanelProps): ReactElement {
   const { changes, setChanges, commitChanges } = useStylePreview(onClose);
+  const brushes = useBrushLibrary((library) => library.brushes);
   const currentBrush = useSelectionState((state) => getSelectedStyle(state.selection).brush);
   return (
     <PanelSheet
@@ -33,10 +36,16 @@ export function RestyleBrushPanel({ onClose }: PanelProps): ReactElement {
       onClose={onClose}
       headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: commitChanges }}
     >
-      <BrushList
-        selectedBrushId={(changes?.brush ?? currentBrush)?.id ?? null}
-        onSelect={(brush) => setChanges({ brush })}
-      />
+      <PanelScrollView>
+        {brushes.map((brush) => (
+          <ListRow
+            key={brush.id}
+            label={brush.name}
+            isSelected={brush.id === (changes?.brush ?? currentBrush)?.id}
+            onPress={() => setChanges({ brush })}
+          />
+        ))}
+      </PanelScrollView>
     </PanelSheet>
   );
 }
