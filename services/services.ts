@@ -5,6 +5,7 @@ import type { BackButton } from "./back-button";
 import type { FileSystem } from "./file-system";
 import type { Haptics } from "./haptics";
 import type { HardwareInput } from "./hardware-input";
+import type { ImagePicker } from "./image-picker";
 import type { SettingsStorage } from "./settings-storage";
 
 /** Everything that app code needs from the device. Each entry point supplies the implementations. */
@@ -19,6 +20,7 @@ export interface Services {
   readonly backButton: BackButton;
   readonly settingsStorage: SettingsStorage;
   readonly fileSystem: FileSystem;
+  readonly imagePicker: ImagePicker;
 }
 
 export interface Clock {

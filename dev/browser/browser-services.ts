@@ -3,6 +3,7 @@ import { Asset } from "expo-asset";
 import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
 import { createFakeClock } from "@/dev/fakes/fake-clock";
 import type { BackButton } from "@/services/back-button";
+import { createImagePicker } from "@/services/image-picker";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
 
@@ -14,7 +15,8 @@ export function createBrowserServices(options: PreviewOptions): Services {
   return {
     ...createRuntimeServices(),
     clock: createFakeClock(options.clockOffsetDays),
-    assets: { readAssetBytes },
+    assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
+    imagePicker: createImagePicker(fetchBytes),
     haptics: { playFeedback: () => undefined },
     hardwareInput: { InputView: BrowserInputView },
     backButton: createEscapeKeyBackButton(),
@@ -31,7 +33,7 @@ function createEscapeKeyBackButton(): BackButton {
   return backButton;
 }
 
-async function readAssetBytes(moduleId: number): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(moduleId).uri);
+async function fetchBytes(uri: string): Promise<Uint8Array> {
+  const response = await fetch(uri);
   return new Uint8Array(await response.arrayBuffer());
 }

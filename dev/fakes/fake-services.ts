@@ -6,12 +6,14 @@ import type { Services } from "@/services/services";
 
 import { createFakeBackButton, type FakeBackButton } from "./fake-back-button";
 import { createFakeClock, type FakeClock } from "./fake-clock";
+import { createFakeImagePicker, type FakeImagePicker } from "./fake-image-picker";
 import { FakeInputView } from "./fake-input-view";
 import { createMemoryFileSystem } from "./memory-file-system";
 import { createMemorySettingsStorage } from "./memory-settings-storage";
 
 export interface FakeServices extends Services {
   readonly clock: FakeClock;
+  readonly imagePicker: FakeImagePicker;
   readonly backButton: FakeBackButton;
 }
 
@@ -30,6 +32,7 @@ export function createFakeServices(renderContext: RenderContext): FakeServices {
           new Error(`moduleId ${moduleId} is unavailable: Node has no asset registry`),
         ),
     },
+    imagePicker: createFakeImagePicker(),
     haptics: { playFeedback: () => undefined },
     hardwareInput: { InputView: FakeInputView },
     backButton: createFakeBackButton(),

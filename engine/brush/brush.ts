@@ -108,3 +108,8 @@ export function isPlainOutlineBrush(brush: Brush): boolean {
 export function isWetBrush(brush: Brush): boolean {
   return brush.geometry === "mesh" && brush.mixing > 0;
 }
+
+/** Only a mesh can be wet. A stamp image makes a poor strip, so it is dropped. */
+export function convertToMeshBrush(brush: Brush): Brush {
+  return brush.geometry === "mesh" ? brush : { ...brush, geometry: "mesh", tipImage: null };
+}

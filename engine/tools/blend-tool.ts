@@ -1,4 +1,4 @@
-import { type Brush, isWetBrush } from "@/engine/brush/brush";
+import { type Brush, convertToMeshBrush, isWetBrush } from "@/engine/brush/brush";
 import { memoizeByIdentity } from "@/engine/memoize";
 
 import { createBrushTool } from "./brush-tool";
@@ -16,9 +16,7 @@ export interface BlendToolSettings extends BrushToolSettings {
 export const getBlendingBrush = memoizeByIdentity((brush: Brush): Brush => {
   if (isWetBrush(brush) && brush.paintLoad === 0) return brush;
   return {
-    ...brush,
-    geometry: "mesh",
-    tipImage: brush.geometry === "mesh" ? brush.tipImage : null,
+    ...convertToMeshBrush(brush),
     mixing: Math.max(brush.mixing, MIN_BLEND_MIXING),
     paintLoad: 0,
   };

@@ -1,6 +1,7 @@
 import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
 
+import { createImagePicker } from "@/services/image-picker";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
 
@@ -14,6 +15,7 @@ export function createDeviceServices(): Services {
   return {
     ...createRuntimeServices(),
     assets: { readAssetBytes },
+    imagePicker: createImagePicker((uri) => new File(uri).bytes()),
     haptics: createDeviceHaptics(),
     hardwareInput: createDeviceHardwareInput(),
     backButton: createDeviceBackButton(),

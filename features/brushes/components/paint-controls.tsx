@@ -7,6 +7,7 @@ import { useTheme } from "@/context/theme-context";
 import { clamp } from "@/engine/geometry/scalar";
 import { getScreenScale } from "@/engine/geometry/viewport";
 import { usePaintSettings } from "@/features/brushes/hooks/use-paint-settings";
+import { formatPixels } from "@/features/brushes/services/brush-settings";
 import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
 import { formatDisplayColor, useColorState } from "@/store/color-store";
 import { useEditor } from "@/store/editor-store";
@@ -50,7 +51,7 @@ export function PaintControls({ toolId }: PaintControlsProps): ReactElement {
         step={1}
         exponent={2.5}
         value={diameterPx}
-        formatValue={(value) => `${Math.round(value)} px`}
+        formatValue={formatPixels}
         onChange={setDiameter}
         {...sharedProps}
       />

@@ -2,10 +2,10 @@ import { type Color, replaceAlpha } from "@/engine/color/color";
 import { createBlendTool } from "@/engine/tools/blend-tool";
 import { createBrushTool } from "@/engine/tools/brush-tool";
 import { createEraserTool } from "@/engine/tools/eraser/eraser-tool";
-import type { BrushToolSettings, LazyString } from "@/engine/tools/stroke-gesture";
+import type { BrushToolSettings } from "@/engine/tools/stroke-gesture";
 import type { Tool, ToolHost } from "@/engine/tools/tool";
 import { getBrushLibraryStore } from "@/features/brushes/store/brush-library-store";
-import { getLazyStringStore } from "@/features/brushes/store/lazy-string-store";
+import { createLazyStringListener } from "@/features/brushes/store/lazy-string-store";
 import {
   getPaintToolStore,
   type PaintToolId,
@@ -34,9 +34,7 @@ export function createPaintTool(
     return { brush, diameterPx, color: replaceAlpha(getColor(), opacity), toolBehaviorVersion };
   }
 
-  function showLazyString(lazyString: LazyString | null): void {
-    getLazyStringStore(services).setState({ lazyString });
-  }
+  const showLazyString = createLazyStringListener(host);
 
   switch (toolId) {
     case "brush":

@@ -2,9 +2,16 @@ import type { IconName } from "@/components/icon";
 import { PaintControls } from "@/features/brushes/components/paint-controls";
 import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
 import { getPaintColor } from "@/store/color-store";
-import type { ToolDefinition } from "@/store/editor-store";
+import { LazyStringOverlay } from "@/features/brushes/components/lazy-string-overlay";
+import { PaintToolPanel } from "@/features/brushes/components/paint-tool-panel";
+import type { ReactElement } from "react";
+import { type ToolDefinition, useEditor } from "@/store/editor-store";
 
 import { createPaintTool } from "./create-paint-tool";
+
+function PaintOverlay(): ReactElement {
+  return <LazyStringOverlay editor={useEditor()} />;
+}
 
 function definePaintTool(toolId: PaintToolId, label: string, icon: IconName): ToolDefinition {
   return {
@@ -14,6 +21,8 @@ function definePaintTool(toolId: PaintToolId, label: string, icon: IconName): To
     createTool: (scope) =>
       createPaintTool(toolId, scope.services, scope.editor, () => getPaintColor(scope)),
     Controls: () => <PaintControls toolId={toolId} />,
+    SettingsPanel: ({ onClose }) => <PaintToolPanel toolId={toolId} onClose={onClose} />,
+    Overlay: PaintOverlay,
   };
 }
 

@@ -13,7 +13,7 @@ import type { Services } from "@/services/services";
 import { defineAppStore } from "@/store/define-store";
 import { getNoticeStore } from "@/store/notice-store";
 
-export const CUSTOM_CATEGORY = "My Brushes";
+const CUSTOM_CATEGORY = "My Brushes";
 
 export interface BrushLibrary {
   /** The presets, with the user's edits, followed by the user's own brushes. */
@@ -22,6 +22,10 @@ export interface BrushLibrary {
   readonly saveBrush: (brush: Brush) => Promise<void>;
   /** Deletes one of the user's brushes, or resets a preset. */
   readonly deleteBrush: (brushId: string) => Promise<void>;
+}
+
+export function createCustomBrush(template: Brush, id: string, name: string): Brush {
+  return { ...template, id, name, category: CUSTOM_CATEGORY, custom: true };
 }
 
 function mergeBrushes(savedBrushes: ReadonlyMap<string, SavedBrush>): Brush[] {

@@ -39,7 +39,7 @@ export const CanvasView = memo(function CanvasView({ openMenu }: CanvasViewProps
       onLayout={handleLayout}
       style={[StyleSheet.absoluteFill, { backgroundColor: theme.workspaceBackground }]}
     >
-      <DrawingSurface />
+      <DrawingSurface editor={editor} />
       <PointerSurface accessibilityLabel="Canvas" {...pointerListeners} />
       <ViewIndicator />
     </View>

@@ -8,7 +8,7 @@ import {
   type CanvasSurfaces,
   createCanvasSurfaces,
 } from "@/features/canvas/services/canvas-surfaces";
-import { useEditor } from "@/store/editor-store";
+import type { Editor } from "@/engine/tools/editor";
 
 import { VectorSurface } from "./vector-surface";
 
@@ -30,11 +30,17 @@ function RenderStatus({ surfaces, children }: RenderStatusProps): ReactElement {
   );
 }
 
-/** Shows the open drawing: the raster pass, and the vector pass over it. */
-export const DrawingSurface = memo(function DrawingSurface(): ReactElement {
-  const { skia } = useEditor().renderContext;
+interface DrawingSurfaceProps {
+  readonly editor: Editor;
+}
+
+/** Shows the drawing of `editor`: the raster pass, and the vector pass over it. */
+export const DrawingSurface = memo(function DrawingSurface({
+  editor,
+}: DrawingSurfaceProps): ReactElement {
+  const { skia } = editor.renderContext;
   const [surfaces] = useState(() => createCanvasSurfaces(skia));
-  useCanvasRenderer(surfaces);
+  useCanvasRenderer(editor, surfaces);
   useEffect(() => surfaces.disposePictures, [surfaces]);
 
   return (

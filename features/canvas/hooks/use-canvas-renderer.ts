@@ -7,7 +7,6 @@ import {
   createCanvasRenderer,
 } from "@/engine/render/screen/canvas-renderer";
 import type { Editor } from "@/engine/tools/editor";
-import { useEditor } from "@/store/editor-store";
 
 /** Skia's view on Android ignores the color space of what it draws. */
 const SCREEN_PROFILE = Platform.OS === "ios" ? "p3" : "srgb";
@@ -18,10 +17,8 @@ function getCanvasInput({ documentStore, viewStore }: Editor): CanvasInput {
   return { drawing: previewDrawing ?? drawing, activeLayerId, viewport, liveMark };
 }
 
-/** Renders the open drawing to `output` for as long as the component is mounted. */
-export function useCanvasRenderer(output: CanvasOutput): void {
-  const editor = useEditor();
-
+/** Renders the drawing of `editor` to `output` for as long as the component is mounted. */
+export function useCanvasRenderer(editor: Editor, output: CanvasOutput): void {
   useEffect(() => {
     const renderer = createCanvasRenderer(
       {

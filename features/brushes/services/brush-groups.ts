@@ -1,0 +1,31 @@
+import type { Brush } from "@/engine/brush/brush";
+import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
+
+export interface BrushGroup {
+  readonly key: string;
+  readonly label: string;
+  readonly brushes: readonly Brush[];
+}
+
+/** Returns Recent, the user's categories and the built-in ones, leaving out those that are empty. */
+export function groupBrushes(
+  allBrushes: readonly Brush[],
+  recentBrushIds: readonly string[],
+  toolId: PaintToolId,
+): BrushGroup[] {
+  // Only a mesh can carry color, so other tips would all blend alike.
+  const brushes = allBrushes.filter(({ geometry }) => toolId !== "blend" || geometry === "mesh");
+  const recentBrushes = recentBrushIds.flatMap((brushId) =>
+    brushes.filter(({ id }) => id === brushId),
+  );
+  const customFirst = [...brushes.filter(({ custom }) => custom), ...brushes];
+  const categories = [...new Set(customFirst.map(({ category }) => category))];
+  return [
+    { key: "recent", label: "Recent", brushes: recentBrushes },
+    ...categories.map((label) => ({
+      key: `category:${label}`,
+      label,
+      brushes: brushes.filter(({ category }) => category === label),
+    })),
+  ].filter((group) => group.brushes.length > 0);
+}
