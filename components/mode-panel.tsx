@@ -9,11 +9,13 @@ import { FloatingFooter, useFloatingMargins } from "./floating-bars";
 import { useIsWideLayout } from "./use-wide-layout";
 
 interface ModePanelProps {
+  /** Floats above the card. */
+  readonly accessory?: ReactNode;
   readonly children: ReactNode;
 }
 
 /** The card that replaces the bottom controls of the editor during a mode. */
-export function ModePanel({ children }: ModePanelProps): ReactElement {
+export function ModePanel({ accessory, children }: ModePanelProps): ReactElement {
   const theme = useTheme();
   const hasPanel = useEditorUi((state) => state.Panel !== null);
   const sidePanelWidth = useIsWideLayout() && hasPanel ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0;
@@ -21,6 +23,7 @@ export function ModePanel({ children }: ModePanelProps): ReactElement {
 
   return (
     <FloatingFooter style={{ right: useFloatingMargins().right + sidePanelWidth }}>
+      {accessory}
       <View style={[styles.panel, colors]}>{children}</View>
     </FloatingFooter>
   );

@@ -126,7 +126,7 @@ export function* selectInLasso(
 }
 
 /** Colors match if they are equal at 8 bits, whatever their opacity. */
-function computeColorKey([red, green, blue]: Color): number {
+export function computeColorKey([red, green, blue]: Color): number {
   return (Math.round(red * 255) << 16) | (Math.round(green * 255) << 8) | Math.round(blue * 255);
 }
 

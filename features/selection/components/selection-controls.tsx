@@ -8,6 +8,7 @@ import { useIconAction } from "@/features/selection/hooks/use-icon-action";
 import { useClipboard, useSelectionState } from "@/features/selection/store/selection-store";
 import { useEditorUi } from "@/store/editor-store";
 
+import { LassoModeControl } from "./lasso-mode-control";
 import { LayerScopeControl } from "./layer-scope-control";
 import { MoreActionsPanel } from "./more-actions-panel";
 import { RestyleRow } from "./restyle-row";
@@ -69,7 +70,9 @@ export function SelectionControls(): ReactElement {
   return (
     <>
       <SelectionHeader />
-      <ModePanel>{hasSelection ? <EditingControls /> : <EmptySelectionControls />}</ModePanel>
+      <ModePanel accessory={hasSelection && <LassoModeControl />}>
+        {hasSelection ? <EditingControls /> : <EmptySelectionControls />}
+      </ModePanel>
     </>
   );
 }
