@@ -1,10 +1,7 @@
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/list-row";
-import { PanelScrollView } from "@/components/panel-scroll-view";
-import { PanelSheet } from "@/components/panel-sheet";
 import { BLACK } from "@/engine/color/color";
-import { useBrushLibrary } from "@/features/brushes";
+import { BrushLibrarySheet } from "@/features/brushes";
 import { ColorPickerSheet } from "@/features/color";
 import { useStylePreview } from "@/features/selection/hooks/use-style-preview";
 import { getSelectedStyle } from "@/features/selection/services/selected-style";
@@ -27,25 +24,14 @@ export function RestyleColorPanel({ onClose }: PanelProps): ReactElement {
 
 export function RestyleBrushPanel({ onClose }: PanelProps): ReactElement {
   const { changes, setChanges, commitChanges } = useStylePreview(onClose);
-  const brushes = useBrushLibrary((library) => library.brushes);
   const currentBrush = useSelectionState((state) => getSelectedStyle(state.selection).brush);
   return (
-    <PanelSheet
+    <BrushLibrarySheet
       title="Change Brush"
-      size="half"
+      selectedBrushId={(changes?.brush ?? currentBrush)?.id ?? null}
+      onSelect={(brush) => setChanges({ brush })}
+      onConfirm={commitChanges}
       onClose={onClose}
-      headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: commitChanges }}
-    >
-      <PanelScrollView>
-        {brushes.map((brush) => (
-          <ListRow
-            key={brush.id}
-            label={brush.name}
-            isSelected={brush.id === (changes?.brush ?? currentBrush)?.id}
-            onPress={() => setChanges({ brush })}
-          />
-        ))}
-      </PanelScrollView>
-    </PanelSheet>
+    />
   );
 }
