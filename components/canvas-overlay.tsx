@@ -32,7 +32,7 @@ export interface OverlayGraphic {
 type OverlayPaths = Record<"lines" | "dashedLines" | "halos" | "rings" | "dots", string>;
 
 const PATH_STYLES: readonly [keyof OverlayPaths, PathProps][] = [
-  ["lines", { stroke: DARK_COLOR, strokeWidth: 3, strokeOpacity: 0.55 }],
+  ["lines", { stroke: DARK_COLOR, strokeWidth: 3, strokeOpacity: 0.75 }],
   ["lines", { stroke: LIGHT_COLOR, strokeWidth: 1.25 }],
   ["dashedLines", { stroke: LIGHT_COLOR, strokeWidth: 3.5 }],
   ["dashedLines", { stroke: DARK_COLOR, strokeWidth: 2, strokeDasharray: "6 5" }],

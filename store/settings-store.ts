@@ -7,6 +7,8 @@ const settingsSchema = z.object({
   /** With "automatic", a finger draws until `hasDetectedStylus` is set, then only navigates. */
   fingerDrawing: z.enum(["automatic", "always", "never"]).catch("automatic"),
   hasDetectedStylus: z.boolean().catch(false),
+  /** If true, holding still at the end of a stroke snaps it to a shape. */
+  snapsToShapes: z.boolean().catch(true),
   /** The `toolBehaviorVersion` of new strokes. */
   acceptedToolVersion: z.int().positive().catch(1),
 });

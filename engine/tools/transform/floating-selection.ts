@@ -4,7 +4,7 @@ import { appendGridIndices } from "@/engine/brush/triangle-mesh";
 import { applyOperation } from "@/engine/drawing/apply-operation";
 import type { Drawing } from "@/engine/drawing/drawing";
 import { createElementList } from "@/engine/drawing/element-list";
-import { createPaintLayer } from "@/engine/drawing/layer";
+import { createPaintLayer, type LayerId } from "@/engine/drawing/layer";
 import type { Selection } from "@/engine/drawing/selection";
 import { createRemoveOperation } from "@/engine/drawing/selection-operations";
 import { type Bounds, computePointBounds, getBoundsSize } from "@/engine/geometry/bounds";
@@ -17,7 +17,7 @@ import { transformBounds } from "@/engine/geometry/matrix";
 import type { Job } from "@/engine/jobs/job";
 import { drawWithMatrix } from "@/engine/render/elements/canvas-helpers";
 import { BYTES_PER_VERTEX } from "@/engine/render/elements/stroke-vertices";
-import type { LiveMark, MarkSegment } from "@/engine/render/live-mark";
+import type { LiveMark } from "@/engine/render/live-mark";
 import { createImageFromPixels, type PixelImage } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
 import { renderRegion } from "@/engine/render/render-region";
@@ -59,11 +59,13 @@ function getImagePaint({ skia, resources }: RenderContext, pixelImage: PixelImag
   return resources.getResource(pixelImage, createPaint, () => pixelImage.pixels.length);
 }
 
-function createImageSegment(
+/** Returns a mark that shows `pixelImage` stretched over the source bounds of `transform`. */
+export function createImageMark(
   context: RenderContext,
   pixelImage: PixelImage,
+  layerId: LayerId,
   transform: BoxTransform,
-): MarkSegment {
+): LiveMark {
   const sideVertexCount = transform.mesh ? WARPED_SIDE_VERTEX_COUNT : FLAT_SIDE_VERTEX_COUNT;
   const gridFractions = createGridFractions(sideVertexCount);
   const positions = gridFractions.map((fractions) => getWarpedPoint(transform, fractions));
@@ -92,7 +94,17 @@ function createImageSegment(
     );
   }
 
-  return { bounds: transformBounds(transform.matrix, computePointBounds(positions)), draw };
+  const segment = {
+    bounds: transformBounds(transform.matrix, computePointBounds(positions)),
+    draw,
+  };
+  return {
+    layerId,
+    vectorColor: null,
+    getFinishedSegments: () => [],
+    getTailSegment: () => segment,
+    composite: (_canvas, drawBuffer) => drawBuffer(),
+  };
 }
 
 /** `selection` is in paint order. While it floats, all of it shows in its top layer. */
@@ -107,20 +119,13 @@ export function* createFloatingSelection(
   );
   const { width, height } = getBoundsSize(bounds);
   const scale = Math.min(host.getViewport().zoom, MAX_IMAGE_SIDE_PX / Math.max(width, height));
+  const topLayerId = selection[selection.length - 1].layerId;
   const selectionDrawing = { ...drawing, layers, backgroundVisible: false };
   const pixelImage = yield* renderRegion(host.renderContext, selectionDrawing, { bounds, scale });
 
   return {
     drawingWithoutSelection: applyOperation(drawing, createRemoveOperation(selection)).drawing,
-    createMark(transform) {
-      const segment = createImageSegment(host.renderContext, pixelImage, transform);
-      return {
-        layerId: selection[selection.length - 1].layerId,
-        vectorColor: null,
-        getFinishedSegments: () => [],
-        getTailSegment: () => segment,
-        composite: (_canvas, drawBuffer) => drawBuffer(),
-      };
-    },
+    createMark: (transform) =>
+      createImageMark(host.renderContext, pixelImage, topLayerId, transform),
   };
 }

@@ -1,7 +1,9 @@
 import { type Color, replaceAlpha } from "@/engine/color/color";
+import type { ShapeKind } from "@/engine/geometry/shapes/shape";
 import { createBlendTool } from "@/engine/tools/blend-tool";
 import { createBrushTool } from "@/engine/tools/brush-tool";
 import { createEraserTool } from "@/engine/tools/eraser/eraser-tool";
+import { addShapeSnapping } from "@/engine/tools/shape-tool";
 import type { BrushToolSettings } from "@/engine/tools/stroke-gesture";
 import type { Tool, ToolHost } from "@/engine/tools/tool";
 import { getBrushLibraryStore } from "@/features/brushes/store/brush-library-store";
@@ -11,6 +13,7 @@ import {
   type PaintToolId,
   resolvePaintSettings,
 } from "@/features/brushes/store/paint-tool-store";
+import { getSnappedShapeStore } from "@/features/brushes/store/snapped-shape-store";
 import type { Services } from "@/services/services";
 import { getSettingsStore } from "@/store/settings-store";
 
@@ -34,11 +37,20 @@ export function createPaintTool(
     return { brush, diameterPx, color: replaceAlpha(getColor(), opacity), toolBehaviorVersion };
   }
 
+  function showSnappedShape(shapeKind: ShapeKind | null): void {
+    if (shapeKind) services.haptics.playFeedback("selection");
+    getSnappedShapeStore(host).setState({ shapeKind });
+  }
+
   const showLazyString = createLazyStringListener(host);
 
   switch (toolId) {
-    case "brush":
-      return createBrushTool(host, getSettings, showLazyString);
+    case "brush": {
+      const brushTool = createBrushTool(host, getSettings, showLazyString);
+      return getSettingsStore(services).getState().snapsToShapes
+        ? addShapeSnapping(host, brushTool, { getSettings, onShapeChange: showSnappedShape })
+        : brushTool;
+    }
     case "blend":
       return createBlendTool(
         host,

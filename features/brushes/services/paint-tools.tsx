@@ -4,13 +4,19 @@ import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
 import { getPaintColor } from "@/store/color-store";
 import { LazyStringOverlay } from "@/features/brushes/components/lazy-string-overlay";
 import { PaintToolPanel } from "@/features/brushes/components/paint-tool-panel";
+import { SnappedShapeHint } from "@/features/brushes/components/snapped-shape-hint";
 import type { ReactElement } from "react";
 import { type ToolDefinition, useEditor } from "@/store/editor-store";
 
 import { createPaintTool } from "./create-paint-tool";
 
 function PaintOverlay(): ReactElement {
-  return <LazyStringOverlay editor={useEditor()} />;
+  return (
+    <>
+      <LazyStringOverlay editor={useEditor()} />
+      <SnappedShapeHint />
+    </>
+  );
 }
 
 function definePaintTool(toolId: PaintToolId, label: string, icon: IconName): ToolDefinition {

@@ -29,6 +29,8 @@ import { SwatchRow } from "./swatch-row";
 /** Colors are in the profile of the open drawing. The callbacks receive opaque colors. */
 interface ColorPickerSheetProps {
   readonly title?: string;
+  /** Set to false to leave more of the canvas visible. */
+  readonly hasWheel?: boolean;
   readonly initialColor: Color;
   readonly onChange: (color: Color) => void;
   readonly onConfirm: (color: Color) => void;
@@ -39,6 +41,7 @@ interface ColorPickerSheetProps {
 
 export function ColorPickerSheet({
   title = "Color",
+  hasWheel = true,
   initialColor,
   onChange,
   onConfirm,
@@ -75,7 +78,7 @@ export function ColorPickerSheet({
       onClose={onCancel}
       headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: confirmColor }}
     >
-      <HueWheel value={hsbColor} onChange={changeComponents} />
+      {hasWheel && <HueWheel value={hsbColor} onChange={changeComponents} />}
       <View style={styles.valueRow}>
         <View style={[styles.comparison, { borderColor: theme.dividerColor }]}>
           <AppPressable

@@ -14,24 +14,30 @@ import { canFingerDraw, useSettings, useSettingsStore } from "@/store/settings-s
 
 const CELL_PADDING = 4;
 
-/** Offered once a pen has been used, or whenever fingers cannot draw. */
-function FingerDrawingSwitch(): ReactElement | null {
+function InputSwitches(): ReactElement {
   const settingsStore = useSettingsStore();
-  const isEnabled = useSettings(canFingerDraw);
-  const hasDetectedStylus = useSettings((settings) => settings.hasDetectedStylus);
-  if (isEnabled && !hasDetectedStylus) return null;
+  const isFingerEnabled = useSettings(canFingerDraw);
+  const { hasDetectedStylus, snapsToShapes } = useSettings((settings) => settings);
 
   return (
     <View style={styles.section}>
       <ListSection variant="outlined">
         <SwitchRow
-          label="Draw with a finger"
-          icon="hand-left-outline"
-          value={isEnabled}
-          onChange={(value) =>
-            settingsStore.setState({ fingerDrawing: value ? "always" : "never" })
-          }
+          label="Hold to snap shapes"
+          icon="shapes-outline"
+          value={snapsToShapes}
+          onChange={(value) => settingsStore.setState({ snapsToShapes: value })}
         />
+        {(hasDetectedStylus || !isFingerEnabled) && (
+          <SwitchRow
+            label="Draw with a finger"
+            icon="hand-left-outline"
+            value={isFingerEnabled}
+            onChange={(value) =>
+              settingsStore.setState({ fingerDrawing: value ? "always" : "never" })
+            }
+          />
+        )}
       </ListSection>
     </View>
   );
@@ -66,7 +72,7 @@ export function ActionsSheet({ onClose }: PanelProps): ReactElement {
           </View>
         ))}
       </View>
-      <FingerDrawingSwitch />
+      <InputSwitches />
     </PanelSheet>
   );
 }

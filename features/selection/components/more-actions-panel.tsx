@@ -8,6 +8,7 @@ import { PanelSheet } from "@/components/panel-sheet";
 import { describeElements, listSelectedElements } from "@/engine/drawing/selection";
 import { useIconAction } from "@/features/selection/hooks/use-icon-action";
 import { useOpacitySlider } from "@/features/selection/hooks/use-opacity-slider";
+import { useSelectionSheet } from "@/features/selection/hooks/use-selection-sheet";
 import { getSelectedStyle } from "@/features/selection/services/selected-style";
 import { useClipboard, useSelectionState } from "@/features/selection/store/selection-store";
 import type { PanelProps } from "@/store/editor-store";
@@ -22,6 +23,7 @@ export function MoreActionsPanel({ onClose }: PanelProps): ReactElement {
   const canPaste = useClipboard((state) => state.content !== null);
   const [isChoosingLayer, setIsChoosingLayer] = useState(false);
   const { color, brush } = getSelectedStyle(selection);
+  useSelectionSheet();
 
   if (isChoosingLayer)
     return <MoveToLayerSheet onBack={() => setIsChoosingLayer(false)} onClose={onClose} />;

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { useIsWideLayout } from "@/components/use-wide-layout";
 import { BLACK } from "@/engine/color/color";
 import { BrushLibrarySheet } from "@/features/brushes";
 import { ColorPickerSheet } from "@/features/color";
@@ -14,6 +15,7 @@ export function RestyleColorPanel({ onClose }: PanelProps): ReactElement {
   return (
     <ColorPickerSheet
       title="Recolor"
+      hasWheel={useIsWideLayout()}
       initialColor={currentColor ?? BLACK}
       onChange={(color) => setChanges({ color })}
       onConfirm={commitChanges}

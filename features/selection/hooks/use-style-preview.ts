@@ -3,6 +3,8 @@ import { useEffect, useState } from "react";
 import type { StyleChanges } from "@/engine/drawing/restyle";
 import { useSelectionModel, useSelectionState } from "@/features/selection/store/selection-store";
 
+import { useSelectionSheet } from "./use-selection-sheet";
+
 interface StylePreview {
   readonly changes: StyleChanges | null;
   readonly setChanges: (changes: StyleChanges) => void;
@@ -20,6 +22,7 @@ export function useStylePreview(onCommitted: () => void): StylePreview {
     if (changes) model.previewStyle(changes);
   }, [changes, model, selection]);
   useEffect(() => model.cancelPreview, [model]);
+  useSelectionSheet();
 
   async function commitChanges(): Promise<void> {
     setChanges(null);
