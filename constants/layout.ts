@@ -10,3 +10,5 @@ export const MAX_CONTENT_WIDTH = 640;
 /** From this window width, a side panel replaces the bottom sheet. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const SIDE_PANEL_WIDTH = 340;
+/** Up to this window height, illustrations shrink to leave room for controls. */
+export const SHORT_WINDOW_MAX_HEIGHT = 700;

@@ -46,6 +46,8 @@ export interface FileSystem {
   replaceFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Has no effect if the file is missing. */
   deleteFile(path: string): Promise<void>;
+  /** Returns a URI from which native views, such as an image or a player, can load the file. */
+  getFileUri(path: string): Promise<string>;
 }
 
 /** Leaves either the old or the new content at `path` if the app terminates during the write. */

@@ -1,12 +1,21 @@
 import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { RenderContext } from "@/engine/render/render-context";
 
+import type { AppLifecycle } from "./app-lifecycle";
 import type { BackButton } from "./back-button";
+import type { Biometrics } from "./biometrics";
+import type { Diagnostics } from "./diagnostics";
+import type { RemoteLocation } from "./drawing-store";
+import type { Entitlements } from "./entitlements";
+import type { FileExchange } from "./file-exchange";
 import type { FileSystem } from "./file-system";
 import type { Haptics } from "./haptics";
 import type { HardwareInput } from "./hardware-input";
 import type { ImagePicker } from "./image-picker";
+import type { RemoteStorageLocation } from "./library/storage-location";
 import type { SettingsStorage } from "./settings-storage";
+import type { SystemUi } from "./system-ui";
+import type { ToolBehaviorUpdate } from "./tool-behavior";
 
 /** Everything that app code needs from the device. Each entry point supplies the implementations. */
 export interface Services {
@@ -20,6 +29,15 @@ export interface Services {
   readonly backButton: BackButton;
   readonly settingsStorage: SettingsStorage;
   readonly fileSystem: FileSystem;
+  readonly fileExchange: FileExchange;
+  readonly remoteLocations: Record<RemoteStorageLocation, RemoteLocation>;
+  readonly lifecycle: AppLifecycle;
+  readonly systemUi: SystemUi;
+  readonly biometrics: Biometrics;
+  readonly entitlements: Entitlements;
+  readonly diagnostics: Diagnostics;
+  /** In ascending order of `version`. */
+  readonly toolBehaviorUpdates: readonly ToolBehaviorUpdate[];
   readonly imagePicker: ImagePicker;
 }
 

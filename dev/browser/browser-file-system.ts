@@ -68,6 +68,7 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
     },
     replaceFile,
     deleteFile: (path) => del(path, store),
+    getFileUri: async (path) => URL.createObjectURL((await getExistingFile(path)).content),
   };
 }
 

@@ -1,27 +1,37 @@
 import { Asset } from "expo-asset";
 
 import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
-import { createFakeClock } from "@/dev/fakes/fake-clock";
+import { SAMPLE_TOOL_UPDATE } from "@/dev/fakes/sample-tool-update";
+import type { SwitchableFakes } from "@/dev/fakes/switchable-fakes";
 import type { BackButton } from "@/services/back-button";
 import { createImagePicker } from "@/services/image-picker";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
 
-import { createBrowserFileSystem } from "./browser-file-system";
+import { createBrowserFileExchange } from "./browser-file-exchange";
 import { BrowserInputView } from "./browser-input-view";
 import type { PreviewOptions } from "./preview-options";
 
-export function createBrowserServices(options: PreviewOptions): Services {
+export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOptions): Services {
   return {
     ...createRuntimeServices(),
-    clock: createFakeClock(options.clockOffsetDays),
+    ...fakes,
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
     haptics: { playFeedback: () => undefined },
     hardwareInput: { InputView: BrowserInputView },
     backButton: createEscapeKeyBackButton(),
     settingsStorage: localStorage,
-    fileSystem: createBrowserFileSystem("filbert"),
+    fileExchange: createBrowserFileExchange(fakes.fileSystem),
+    systemUi: {
+      setAppearance: () => undefined,
+      setSnapshotProtection: async () => undefined,
+      // Stands in for the user allowing biometrics in the system settings.
+      openAppSettings() {
+        fakes.biometrics.condition = "granted";
+      },
+    },
+    toolBehaviorUpdates: options.toolUpdate ? [SAMPLE_TOOL_UPDATE] : [],
   };
 }
 

@@ -1,8 +1,20 @@
 import { z } from "zod";
 
+import { BIOMETRICS_CONDITIONS } from "@/dev/fakes/fake-biometrics";
+import { STORE_CONDITIONS } from "@/dev/fakes/fake-entitlements";
+import { REMOTE_CONDITIONS } from "@/dev/fakes/fake-remote-location";
+import { STORAGE_CONDITIONS } from "@/dev/fakes/faulty-file-system";
+
 const previewOptionsSchema = z.object({
   insets: z.stringbool().default(false),
   clockOffsetDays: z.coerce.number().default(0),
+  storage: z.enum(STORAGE_CONDITIONS).default("available"),
+  cloud: z.enum(REMOTE_CONDITIONS).default("available"),
+  folder: z.enum(REMOTE_CONDITIONS).default("available"),
+  biometrics: z.enum(BIOMETRICS_CONDITIONS).default("granted"),
+  store: z.enum(STORE_CONDITIONS).default("available"),
+  unlocked: z.stringbool().default(false),
+  toolUpdate: z.stringbool().default(false),
 });
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;

@@ -7,8 +7,8 @@ export interface FakeClock extends Clock {
 }
 
 /** Runs at the rate of the system clock, at an adjustable offset from it. */
-export function createFakeClock(initialOffsetDays = 0): FakeClock {
-  let offsetDays = initialOffsetDays;
+export function createFakeClock(): FakeClock {
+  let offsetDays = 0;
 
   return {
     getTimeMs: () => Date.now() + Math.round(offsetDays * millisecondsInDay),

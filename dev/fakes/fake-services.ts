@@ -5,26 +5,33 @@ import type { RenderContext } from "@/engine/render/render-context";
 import type { Services } from "@/services/services";
 
 import { createFakeBackButton, type FakeBackButton } from "./fake-back-button";
-import { createFakeClock, type FakeClock } from "./fake-clock";
 import { createFakeImagePicker, type FakeImagePicker } from "./fake-image-picker";
 import { FakeInputView } from "./fake-input-view";
+import { createFakeLifecycle, type FakeLifecycle } from "./fake-lifecycle";
+import { createFileSystemStore } from "./file-system-store";
 import { createMemoryFileSystem } from "./memory-file-system";
 import { createMemorySettingsStorage } from "./memory-settings-storage";
+import {
+  createSwitchableFakes,
+  type RemoteStoreFactory,
+  type SwitchableFakes,
+} from "./switchable-fakes";
 
-export interface FakeServices extends Services {
-  readonly clock: FakeClock;
+export interface FakeServices extends Omit<Services, keyof SwitchableFakes>, SwitchableFakes {
+  readonly lifecycle: FakeLifecycle;
   readonly imagePicker: FakeImagePicker;
   readonly backButton: FakeBackButton;
 }
 
-/** Creates a simulated device for Node, with empty storage. */
-export function createFakeServices(renderContext: RenderContext): FakeServices {
-  const clock = createFakeClock();
-
+/** Creates a simulated device for Node, with empty storage. Devices that share `openRemoteStore` sync. */
+export function createFakeServices(
+  renderContext: RenderContext,
+  openRemoteStore: RemoteStoreFactory = createMemoryRemoteStores(),
+): FakeServices {
   return {
+    ...createSwitchableFakes(createMemoryFileSystem(), openRemoteStore),
     renderContext,
     scheduler: createScheduler((runSlice) => setTimeout(runSlice, 0)),
-    clock,
     ids: { createUuid: randomUUID },
     assets: {
       readAssetBytes: (moduleId) =>
@@ -37,6 +44,21 @@ export function createFakeServices(renderContext: RenderContext): FakeServices {
     hardwareInput: { InputView: FakeInputView },
     backButton: createFakeBackButton(),
     settingsStorage: createMemorySettingsStorage(),
-    fileSystem: createMemoryFileSystem(),
+    fileExchange: {
+      shareFiles: async () => undefined,
+      readIncomingFile: (uri) => Promise.reject(new Error(`uri "${uri}" does not exist`)),
+    },
+    lifecycle: createFakeLifecycle(),
+    systemUi: {
+      setAppearance: () => undefined,
+      setSnapshotProtection: async () => undefined,
+      openAppSettings: () => undefined,
+    },
+    toolBehaviorUpdates: [],
   };
+}
+
+export function createMemoryRemoteStores(): RemoteStoreFactory {
+  const fileSystem = createMemoryFileSystem();
+  return (directory) => createFileSystemStore(fileSystem, directory.id);
 }

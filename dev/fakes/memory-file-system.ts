@@ -62,6 +62,7 @@ export function createMemoryFileSystem(): FileSystem {
     },
     replaceFile,
     deleteFile: async (path) => void files.delete(path),
+    getFileUri: async (path) => `file:///${path}`,
   };
 }
 

@@ -18,6 +18,7 @@ test("metadata has the id, dates, canvas settings and thumbnail", async () => {
   await session.flush();
 
   expect(await readDrawingMetadata(file)).toEqual({
+    checksum: [expect.any(Number), expect.any(Number)],
     ...TEST_FILE_OPTIONS,
     modifiedAtMs: TEST_EDIT_TIME_MS,
     deletedAtMs: null,

@@ -1,3 +1,4 @@
+import type { Checksum } from "./checksum";
 import type { DrawingFile, ReadableDrawingFile } from "./drawing-file";
 import { DrawingFileError } from "./drawing-file-error";
 import { encodeRecord, type FileRecord, RECORD_TYPES } from "./file-record";
@@ -12,6 +13,8 @@ export interface DrawingMetadata extends MetadataPayload {
   readonly id: string;
   /** The time of the last step, undo, redo or jump. */
   readonly modifiedAtMs: number;
+  /** The checksum of the last record. */
+  readonly checksum: Checksum;
 }
 
 async function readLatestPayload(
@@ -30,17 +33,27 @@ async function readLatestPayload(
 export async function readDrawingMetadata(file: ReadableDrawingFile): Promise<DrawingMetadata> {
   const { header, lastRecord } = await readFileSummary(file);
   const payload = await readLatestPayload(file, lastRecord);
-  return { ...payload, id: header.id, modifiedAtMs: lastRecord.modifiedAtMs };
+  const { modifiedAtMs, checksum } = lastRecord;
+  return { ...payload, id: header.id, modifiedAtMs, checksum };
 }
 
 /** Appends a metadata record; null restores the drawing. `file` must have no open session. */
-export async function writeDeletedAt(file: DrawingFile, deletedAtMs: number | null): Promise<void> {
+export function writeDeletedAt(file: DrawingFile, deletedAtMs: number | null): Promise<void> {
+  return appendMetadata(file, { deletedAtMs });
+}
+
+/** Appends a metadata record. `file` must have no open session. */
+export function writeThumbnail(file: DrawingFile, pngBytes: Uint8Array): Promise<void> {
+  return appendMetadata(file, { thumbnail: pngBytes, isThumbnailStale: false });
+}
+
+async function appendMetadata(file: DrawingFile, changes: Partial<MetadataPayload>): Promise<void> {
   const { lastRecord, byteCount } = await readFileSummary(file);
   const payload = await readLatestPayload(file, lastRecord);
   const { bytes } = encodeRecord(
     lastRecord,
     { ...lastRecord, type: RECORD_TYPES.metadata, metadataOffset: lastRecord.endOffset },
-    encodeMetadataPayload({ ...payload, deletedAtMs }),
+    encodeMetadataPayload({ ...payload, ...changes }),
   );
   if (byteCount > lastRecord.endOffset) await file.truncate(lastRecord.endOffset);
   await file.appendBytes(bytes);

@@ -65,6 +65,7 @@ export function createDeviceFileSystem(): FileSystem {
       file.delete();
       deleteEmptyParent(path);
     },
+    getFileUri: async (path) => resolveFile(path).uri,
   };
 }
 
@@ -93,8 +94,12 @@ async function replaceFile(sourcePath: string, destinationPath: string): Promise
   deleteEmptyParent(sourcePath);
 }
 
+/** Keeps the directories of moved and removed stacks out of the system file browser. */
 function deleteEmptyParent(path: string): void {
-  const isParentRoot = path.split("/").length <= 2;
+  const [rootDirectory, ...segments] = path.split("/");
+  if (rootDirectory !== DOCUMENTS_DIRECTORY || segments.length < 2) return;
   const parent = resolveFile(path).parentDirectory;
-  if (!isParentRoot && parent.exists && parent.list().length === 0) parent.delete();
+  if (!parent.exists || parent.list().length > 0) return;
+  parent.delete();
+  deleteEmptyParent(path.slice(0, path.lastIndexOf("/")));
 }

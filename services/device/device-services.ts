@@ -6,10 +6,16 @@ import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
 
 import { createDeviceBackButton } from "./device-back-button";
+import { createDeviceBiometrics } from "./device-biometrics";
+import { createDeviceDiagnostics } from "./device-diagnostics";
+import { createDeviceEntitlements } from "./device-entitlements";
+import { createDeviceFileExchange } from "./device-file-exchange";
 import { createDeviceFileSystem } from "./device-file-system";
 import { createDeviceHaptics } from "./device-haptics";
 import { createDeviceHardwareInput } from "./device-hardware-input";
+import { createCloudLocation, createFolderLocation } from "./device-remote-locations";
 import { createDeviceSettingsStorage } from "./device-settings-storage";
+import { createDeviceSystemUi } from "./device-system-ui";
 
 export function createDeviceServices(): Services {
   return {
@@ -21,6 +27,13 @@ export function createDeviceServices(): Services {
     backButton: createDeviceBackButton(),
     settingsStorage: createDeviceSettingsStorage(),
     fileSystem: createDeviceFileSystem(),
+    fileExchange: createDeviceFileExchange(),
+    remoteLocations: { cloud: createCloudLocation(), folder: createFolderLocation() },
+    systemUi: createDeviceSystemUi(),
+    biometrics: createDeviceBiometrics(),
+    entitlements: createDeviceEntitlements(),
+    diagnostics: createDeviceDiagnostics(process.env.EXPO_PUBLIC_DIAGNOSTICS_URL),
+    toolBehaviorUpdates: [],
   };
 }
 

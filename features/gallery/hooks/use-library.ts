@@ -1,0 +1,40 @@
+import { useMemo } from "react";
+import { useStore } from "zustand";
+
+import { useServices } from "@/context/services-context";
+import type { CatalogState } from "@/services/library/catalog";
+import { getLibrary, type Library } from "@/services/library/library";
+import type { StackLockState } from "@/services/library/stack-locks";
+import type { RemoteStorageLocation, StorageLocation } from "@/services/library/storage-location";
+import type { MirrorState } from "@/services/library/sync/mirror";
+
+export function useLibrary(): Library {
+  return getLibrary(useServices());
+}
+
+export function useCatalogState(location: StorageLocation): CatalogState {
+  return useStore(useLibrary().catalogs[location].stateStore);
+}
+
+export function useMirrorState(location: RemoteStorageLocation): MirrorState {
+  return useStore(useLibrary().mirrors[location].stateStore);
+}
+
+export function useLockState(): StackLockState {
+  return useStore(useLibrary().locks.stateStore);
+}
+
+/** Includes locked and deleted drawings. */
+export function useAllCatalogs(): Pick<CatalogState, "drawings" | "stacks"> {
+  const device = useCatalogState("device");
+  const cloud = useCatalogState("cloud");
+  const folder = useCatalogState("folder");
+
+  return useMemo(
+    () => ({
+      drawings: [...device.drawings, ...cloud.drawings, ...folder.drawings],
+      stacks: [...device.stacks, ...cloud.stacks, ...folder.stacks],
+    }),
+    [device, cloud, folder],
+  );
+}

@@ -1,0 +1,12 @@
+export { DrawingGate } from "./components/drawing-gate";
+export { FloatingTabBar } from "./components/floating-tab-bar";
+export { GalleryScreen } from "./components/gallery-screen";
+export { IncomingFileScreen } from "./components/incoming-file-screen";
+export { PrivacyCover } from "./components/privacy-cover";
+export { RecentlyDeletedScreen } from "./components/recently-deleted-screen";
+export { SearchScreen } from "./components/search-screen";
+export { StackScreen } from "./components/stack-screen";
+export { useChooseDirectory } from "./hooks/use-choose-directory";
+export { useMirrorState } from "./hooks/use-library";
+export { addDrawingToGallery } from "./services/add-drawing";
+export { getDrawingHref } from "./services/gallery-routes";

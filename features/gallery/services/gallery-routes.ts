@@ -1,0 +1,23 @@
+import type { Href } from "expo-router";
+import { z } from "zod";
+
+import type { DrawingReference, Stack } from "@/services/library/library-entry";
+import { STORAGE_LOCATIONS } from "@/services/library/storage-location";
+
+// A deep link can carry any parameters. Invalid ones resolve to a drawing or stack that is missing.
+const locationSchema = z.enum(STORAGE_LOCATIONS).catch("device");
+export const drawingParamsSchema = z.object({ location: locationSchema, path: z.string().catch("") });
+export const stackParamsSchema = z.object({ location: locationSchema, name: z.string().catch("") });
+
+export function getDrawingHref({ location, path }: DrawingReference): Href {
+  return { pathname: "/drawing", params: { location, path: escapeParam(path) } };
+}
+
+export function getStackHref({ location, stackName }: Stack): Href {
+  return { pathname: "/stack", params: { location, name: escapeParam(stackName) } };
+}
+
+/** `useLocalSearchParams` decodes a value once more than the router encodes it. */
+export function escapeParam(value: string): string {
+  return value.replaceAll("%", "%25");
+}

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { IconButton } from "@/components/icon-button";
+import { navigateBack } from "@/components/navigate-back";
+import { Screen, ScreenScrollView } from "@/components/screen";
+import { SCREEN_MARGIN, SHORT_WINDOW_MAX_HEIGHT } from "@/constants/layout";
+import { FREE_DRAWING_COUNT } from "@/features/purchase/services/drawing-limit";
+import { useUnlockState } from "@/features/purchase/store/purchase-store";
+
+import { ArtworkFan } from "./artwork-fan";
+import { BenefitList } from "./benefit-list";
+import { PurchaseActions } from "./purchase-actions";
+
+export function UnlockScreen(): ReactElement {
+  const { reason } = useLocalSearchParams();
+  const isUnlocked = useUnlockState((state) => state.isUnlocked);
+  const insets = useSafeAreaInsets();
+  const isShortWindow = useWindowDimensions().height <= SHORT_WINDOW_MAX_HEIGHT;
+  const cardWidth = isShortWindow ? 84 : 168;
+  const offerText =
+    reason === "limit"
+      ? `The free version holds ${FREE_DRAWING_COUNT} drawings.`
+      : "Unlock Filbert with one purchase.";
+
+  return (
+    <Screen>
+      <ScreenScrollView>
+        <View style={[styles.headline, { paddingTop: isShortWindow ? 24 : 64 }]}>
+          <ArtworkFan cardWidth={cardWidth} offsetX={cardWidth / 2} />
+          <AppText role="heading" variant="displayLarge" align="center" style={styles.title}>
+            Yours to keep
+          </AppText>
+          <AppText variant="rowLabel" color="labelMuted" align="center">
+            {isUnlocked ? "Filbert is unlocked. Thank you!" : offerText}
+          </AppText>
+        </View>
+        <BenefitList />
+        <View style={styles.actions}>
+          {isUnlocked ? <Button label="Done" onPress={navigateBack} /> : <PurchaseActions />}
+        </View>
+      </ScreenScrollView>
+      <IconButton
+        icon="close"
+        accessibilityLabel="Close"
+        onPress={navigateBack}
+        style={[styles.closeButton, { top: insets.top + 8, left: insets.left + SCREEN_MARGIN }]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  title: { alignSelf: "stretch", marginTop: 16 },
+  actions: { gap: 10, paddingTop: 8 },
+  closeButton: { position: "absolute" },
+});

@@ -1,0 +1,123 @@
+import { HEADER_BYTE_COUNT } from "@/engine/file/file-header";
+import { DrawingStoreError } from "@/services/drawing-store";
+import type { FileEntry } from "@/services/file-system";
+import {
+  isReadable,
+  readDrawingEntry,
+  type DrawingEntry,
+  type ReadableEntry,
+} from "@/services/library/library-entry";
+import { completeStackLocks } from "@/services/library/stack-files";
+import type { SummaryCache } from "@/services/library/summary-cache";
+
+import { deleteExpiredMoveMarkers } from "./move-markers";
+import { identifyPartialUploads } from "./partial-uploads";
+import { resolveDuplicates } from "./remote-duplicates";
+import { syncDrawing } from "./sync-drawing";
+import type { SyncPass } from "./sync-pass";
+import { listStackMetadataPaths, syncStackMetadata } from "./sync-stacks";
+import { updateSyncState } from "./sync-state";
+import { publishPendingTombstones } from "./tombstones";
+
+type SyncEndpoints = Pick<SyncPass, "services" | "catalog" | "deviceCatalog" | "remoteStore">;
+
+export interface SyncResult {
+  /** The remote drawings that are not downloaded yet or cannot be read. */
+  readonly unreadableEntries: readonly DrawingEntry[];
+  /** The failures of single files, each of which let the pass continue. */
+  readonly errors: readonly unknown[];
+}
+
+/** Reconciles a working copy with its remote directory. Rejects if the directory is unreachable. */
+export async function syncLocation(
+  endpoints: SyncEndpoints,
+  summaryCache: SummaryCache,
+): Promise<SyncResult> {
+  const remoteFiles = await endpoints.remoteStore.list();
+  const remoteEntries = await readRemoteEntries(endpoints, summaryCache, remoteFiles);
+  const auxiliaryPaths = remoteFiles
+    .map(({ path }) => path)
+    .filter((path) => !remoteEntries.has(path));
+  await endpoints.catalog.refresh();
+
+  return updateSyncState(endpoints.catalog.files, (state) =>
+    runPass({ ...endpoints, state, remoteEntries, auxiliaryPaths, partialUploadIds: new Map() }),
+  );
+}
+
+async function runPass(pass: SyncPass): Promise<SyncResult> {
+  const errors: unknown[] = [];
+
+  /** Holds the catalog's mutex for one file at a time, so that the user's commands interleave. */
+  async function runStep(step: () => Promise<void>): Promise<void> {
+    try {
+      await pass.catalog.runExclusively(step);
+    } catch (error) {
+      if (!(error instanceof DrawingStoreError)) errors.push(error);
+      else if (error.reason !== "notDownloaded") throw error;
+    }
+  }
+
+  await identifyPartialUploads(pass);
+  for (const copies of groupById(pass.remoteEntries.values()).values()) {
+    if (copies.length > 1) await runStep(() => resolveDuplicates(pass, copies));
+  }
+  await runStep(() => publishPendingTombstones(pass));
+  for (const path of listStackMetadataPaths(pass))
+    await runStep(() => syncStackMetadata(pass, path));
+  for (const id of listUnsyncedIds(pass)) await runStep(() => syncDrawing(pass, id));
+  await runStep(() => completeStackLocks(pass.catalog));
+  await deleteExpiredMoveMarkers(pass);
+
+  return { errors, unreadableEntries: listUnreadableEntries(pass) };
+}
+
+async function readRemoteEntries(
+  { catalog, remoteStore }: SyncEndpoints,
+  summaryCache: SummaryCache,
+  remoteFiles: readonly FileEntry[],
+): Promise<Map<string, DrawingEntry>> {
+  const { cachedEntries, uncachedFiles } = await summaryCache.findEntries(remoteFiles);
+  const entries = [...cachedEntries];
+  for (const file of uncachedFiles)
+    entries.push(await readDrawingEntry(remoteStore, catalog.location, file));
+  if (uncachedFiles.length > 0) await summaryCache.saveEntries(entries);
+  return new Map(entries.map((entry) => [entry.path, entry]));
+}
+
+function listUnsyncedIds({ catalog, remoteEntries, state }: SyncPass): string[] {
+  const localEntriesById = groupById(catalog.listEntries());
+  const remoteEntriesById = groupById(remoteEntries.values());
+
+  function isSynced(id: string): boolean {
+    const synced = state.drawings.get(id);
+    return [localEntriesById, remoteEntriesById].every((entriesById) =>
+      entriesById
+        .get(id)
+        ?.some(({ path, summary }) => path === synced?.path && summary.version === synced.version),
+    );
+  }
+
+  const ids = new Set([...remoteEntriesById.keys(), ...localEntriesById.keys()]);
+  return [...ids].filter((id) => !isSynced(id));
+}
+
+function listUnreadableEntries({
+  catalog,
+  remoteEntries,
+  partialUploadIds,
+}: SyncPass): DrawingEntry[] {
+  return [...remoteEntries.values()].filter(({ path, problem, byteCount }) => {
+    const isPartial =
+      partialUploadIds.has(path) || (problem === "damaged" && byteCount < HEADER_BYTE_COUNT);
+    return problem !== null && !isPartial && !catalog.findEntry(path);
+  });
+}
+
+function groupById(entries: Iterable<DrawingEntry>): Map<string, ReadableEntry[]> {
+  const entriesById = new Map<string, ReadableEntry[]>();
+  for (const entry of [...entries].filter(isReadable)) {
+    entriesById.set(entry.summary.id, [...(entriesById.get(entry.summary.id) ?? []), entry]);
+  }
+  return entriesById;
+}

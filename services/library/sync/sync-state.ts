@@ -1,0 +1,47 @@
+import { z } from "zod";
+
+import { decodeJson, encodeJson } from "@/services/library/json-bytes";
+import type { LocalStore } from "@/services/library/local-store";
+
+export const SYNC_STATE_PATH = ".sync-state.json";
+
+const syncedDrawingSchema = z.object({ path: z.string(), version: z.string() });
+const syncStateSchema = z.object({
+  drawings: z.array(z.tuple([z.string(), syncedDrawingSchema])),
+  stackOrders: z.array(z.tuple([z.string(), z.number()])),
+});
+
+/** What both sides held after the last sync: the base of each three-way comparison. */
+export interface SyncState {
+  /** Keyed by drawing id. */
+  readonly drawings: Map<string, z.infer<typeof syncedDrawingSchema>>;
+  /** Keyed by the path of the stack's metadata file. */
+  readonly stackOrders: Map<string, number>;
+}
+
+export async function loadSyncState(files: LocalStore): Promise<SyncState> {
+  const isSaved = (await files.getInfo(SYNC_STATE_PATH)) !== null;
+  const saved = isSaved ? decodeJson(await files.read(SYNC_STATE_PATH), syncStateSchema) : null;
+  return { drawings: new Map(saved?.drawings), stackOrders: new Map(saved?.stackOrders) };
+}
+
+/** Runs `task` and saves its changes to the state, also if it rejects. */
+export async function updateSyncState<Result>(
+  files: LocalStore,
+  task: (state: SyncState) => Promise<Result>,
+): Promise<Result> {
+  const state = await loadSyncState(files);
+  const initialJson = JSON.stringify(serializeState(state));
+  try {
+    return await task(state);
+  } finally {
+    const serializedState = serializeState(state);
+    if (JSON.stringify(serializedState) !== initialJson) {
+      await files.replace(SYNC_STATE_PATH, encodeJson(serializedState));
+    }
+  }
+}
+
+function serializeState({ drawings, stackOrders }: SyncState): z.infer<typeof syncStateSchema> {
+  return { drawings: [...drawings], stackOrders: [...stackOrders] };
+}
