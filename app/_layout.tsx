@@ -9,15 +9,30 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { SnackbarHost } from "@/components/snackbar";
 import { FONT_SOURCES } from "@/constants/fonts";
+import { useServices } from "@/context/services-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
+import { PrivacyCover } from "@/features/gallery";
+import { watchEntitlement } from "@/features/purchase";
+import { ToolUpdatePrompt, useApplySettings } from "@/features/settings";
+import { getLibrary } from "@/services/library/library";
+import { startLibrary } from "@/services/library/start-library";
 import { useSettings } from "@/store/settings-store";
 
+export { CrashScreen as ErrorBoundary } from "@/components/crash-screen";
+
+/** Puts the gallery beneath a screen that a deep link opens. */
+export const unstable_settings = { anchor: "(tabs)" };
+
 export default function RootLayout(): ReactElement | null {
+  const services = useServices();
   const appearance = useSettings((settings) => settings.appearance);
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isReady = areFontsLoaded || fontError !== null;
 
+  useApplySettings();
+  useEffect(() => startLibrary(getLibrary(services)), [services]);
+  useEffect(() => watchEntitlement(services), [services]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
@@ -38,9 +53,16 @@ function RootNavigator(): ReactElement {
     <GestureHandlerRootView style={[styles.root, backgroundStyle]}>
       <SystemBars style={theme.colorScheme === "dark" ? "light" : "dark"} />
       <PortalProvider>
-        <Stack screenOptions={{ headerShown: false, contentStyle: backgroundStyle }} />
+        <Stack screenOptions={{ headerShown: false, contentStyle: backgroundStyle }}>
+          <Stack.Screen name="(tabs)" />
+          {/* A stroke that starts at the edge of the screen must not navigate back. */}
+          <Stack.Screen name="drawing" options={{ gestureEnabled: false, animation: "fade" }} />
+          <Stack.Screen name="unlock" options={{ animation: "slide_from_bottom" }} />
+        </Stack>
       </PortalProvider>
       <SnackbarHost />
+      <ToolUpdatePrompt />
+      <PrivacyCover />
     </GestureHandlerRootView>
   );
 }

@@ -6,16 +6,19 @@ import { useTheme } from "@/context/theme-context";
 const RADIUS_PER_WIDTH = 1 / 7;
 const FRAME_WIDTH = 2;
 
-interface CardFanProps {
-  /** The content of each card, which must fill it. A rear card without content is omitted. */
-  readonly front: ReactNode;
-  readonly left?: ReactNode;
-  readonly right?: ReactNode;
+export interface CardFanLayout {
   readonly cardWidth: number;
   readonly cardHeight: number;
   /** The distance from the center of the front card to the center of each rear card. */
   readonly offsetX: number;
   readonly offsetY?: number;
+}
+
+interface CardFanProps extends CardFanLayout {
+  /** The content of each card, which must fill it. */
+  readonly front: ReactNode;
+  readonly left: ReactNode;
+  readonly right: ReactNode;
 }
 
 /** Three overlapping cards, of which the rear two are rotated outward. */
@@ -32,7 +35,6 @@ export function CardFan({
   const borderRadius = cardWidth * RADIUS_PER_WIDTH;
 
   function renderCard(content: ReactNode, transform: ViewStyle["transform"]): ReactNode {
-    if (!content) return null;
     const cardStyle = { borderRadius, transform, backgroundColor: theme.surfaceBackground };
     return (
       <View style={[StyleSheet.absoluteFill, styles.card, cardStyle]}>

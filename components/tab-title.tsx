@@ -16,7 +16,13 @@ interface TabTitleProps {
 export function TabTitle({ title, maxWidth, children }: TabTitleProps): ReactElement {
   return (
     <View style={[styles.row, { maxWidth }]}>
-      <AppText role="heading" variant="displayMedium" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="displayMedium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {children}

@@ -17,7 +17,9 @@ function readManifest(directory) {
 }
 
 function readLicenseText(directory) {
-  const fileNames = readdirSync(directory).filter((name) => /^(licen[cs]e(?!s)|notice)/i.test(name));
+  const fileNames = readdirSync(directory).filter((name) =>
+    /^(licen[cs]e(?!s)|notice)/i.test(name),
+  );
   const texts = fileNames.map((name) => readFileSync(path.join(directory, name), "utf8").trim());
   // Joins hard-wrapped lines, so that each paragraph wraps to the width of the screen.
   return texts.join("\n\n").replace(/(?<=\S)[ \t\r]*\n[ \t]*(?=\S)/g, " ");
@@ -31,7 +33,8 @@ function collectLicenses(parentDirectory, licensesByName) {
       .find(existsSync);
     if (!directory) continue;
     const license = String(readManifest(directory).license ?? "Other");
-    const text = readLicenseText(directory) || `${name} is distributed under the ${license} license.`;
+    const text =
+      readLicenseText(directory) || `${name} is distributed under the ${license} license.`;
     licensesByName.set(name, { name, license, text });
     collectLicenses(directory, licensesByName);
   }

@@ -5,6 +5,7 @@ import { registerApp } from "@/register-app";
 import { createBrowserFileSystem } from "./browser-file-system";
 import { createBrowserServices } from "./browser-services";
 import type { PreviewOptions } from "./preview-options";
+import { seedSampleLibrary } from "./sample-library";
 
 export async function launchPreview(options: PreviewOptions): Promise<void> {
   const remoteFileSystem = createBrowserFileSystem("filbert-remote");
@@ -12,6 +13,7 @@ export async function launchPreview(options: PreviewOptions): Promise<void> {
     createFileSystemStore(remoteFileSystem, directory.id),
   );
   const services = createBrowserServices(fakes, options);
+  if (options.samples) await seedSampleLibrary(services);
   applyConditions(fakes, options);
   // The browser's console and the end-to-end tests change conditions while the app runs.
   Object.assign(globalThis, { previewFakes: fakes });
@@ -23,6 +25,7 @@ function applyConditions(fakes: SwitchableFakes, options: PreviewOptions): void 
   fakes.fileSystem.condition = options.storage;
   fakes.remoteLocations.cloud.condition = options.cloud;
   fakes.remoteLocations.folder.condition = options.folder;
+  fakes.remoteLocations.folder.pickedDirectoryName = options.folderName;
   fakes.biometrics.condition = options.biometrics;
   fakes.entitlements.condition = options.store;
   fakes.entitlements.isOwned = options.unlocked;

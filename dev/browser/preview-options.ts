@@ -7,10 +7,12 @@ import { STORAGE_CONDITIONS } from "@/dev/fakes/faulty-file-system";
 
 const previewOptionsSchema = z.object({
   insets: z.stringbool().default(false),
+  samples: z.stringbool().default(false),
   clockOffsetDays: z.coerce.number().default(0),
   storage: z.enum(STORAGE_CONDITIONS).default("available"),
   cloud: z.enum(REMOTE_CONDITIONS).default("available"),
   folder: z.enum(REMOTE_CONDITIONS).default("available"),
+  folderName: z.string().default("Sketchbook"),
   biometrics: z.enum(BIOMETRICS_CONDITIONS).default("granted"),
   store: z.enum(STORE_CONDITIONS).default("available"),
   unlocked: z.stringbool().default(false),

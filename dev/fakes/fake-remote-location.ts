@@ -15,8 +15,8 @@ export const REMOTE_CONDITIONS = [
 
 export interface FakeRemoteLocation extends RemoteLocation {
   condition: (typeof REMOTE_CONDITIONS)[number];
-  /** Stands in for the system's directory picker. Null cancels it. */
-  pickDirectoryName: () => string | null;
+  /** The directory that the picker returns. An empty name cancels the picker. */
+  pickedDirectoryName: string;
 }
 
 export function createFakeDirectory(name: string): RemoteDirectory {
@@ -38,9 +38,9 @@ export function createFakeRemoteLocation(
   const location: FakeRemoteLocation = {
     appContainer,
     condition: "available",
-    pickDirectoryName: () => "Sketchbook",
+    pickedDirectoryName: "Sketchbook",
     async pickDirectory() {
-      const name = location.pickDirectoryName();
+      const name = location.pickedDirectoryName;
       if (!name) return null;
       if (location.condition === "permissionLost") location.condition = "available";
       return createFakeDirectory(name);

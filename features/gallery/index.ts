@@ -9,4 +9,4 @@ export { StackScreen } from "./components/stack-screen";
 export { useChooseDirectory } from "./hooks/use-choose-directory";
 export { useMirrorState } from "./hooks/use-library";
 export { addDrawingToGallery } from "./services/add-drawing";
-export { getDrawingHref } from "./services/gallery-routes";
+export { getDrawingHref, redirectFileUrl } from "./services/gallery-routes";

@@ -66,6 +66,10 @@ export function assertReadable(entry: DrawingEntry): ReadableEntry {
   return entry;
 }
 
+export function getReferenceKey({ location, path }: DrawingReference): string {
+  return `${location}/${path}`;
+}
+
 export function getDirectoryId(directory: LibraryDirectory): string {
   return `${directory.location}/${formatDirectoryPrefix(directory)}`;
 }

@@ -6,6 +6,8 @@ import type { Services } from "@/services/services";
 import { getDirectoryId, type LibraryDirectory } from "./library-entry";
 import { LibraryError } from "./library-error";
 
+const PROMPT_MESSAGE = "Unlock your drawings";
+
 export interface StackLockState {
   readonly unlockedStackIds: ReadonlySet<string>;
 }
@@ -14,11 +16,9 @@ export interface StackLockState {
 export interface StackLocks {
   readonly stateStore: StoreApi<StackLockState>;
   /** Prompts once, and only if one of `directories` is inaccessible. */
-  unlockStacks(
-    directories: readonly LibraryDirectory[],
-    promptMessage: string,
-  ): Promise<AuthenticationResult>;
+  unlockStacks(directories: readonly LibraryDirectory[]): Promise<AuthenticationResult>;
   relockStacks(): void;
+  subscribeToRelock(listener: () => void): () => void;
   assertAccessible(directory: LibraryDirectory): void;
 }
 
@@ -33,9 +33,9 @@ export function createStackLocks({ biometrics, systemUi }: Services): StackLocks
 
   return {
     stateStore,
-    async unlockStacks(directories, promptMessage) {
+    async unlockStacks(directories) {
       if (directories.every(canAccess)) return "granted";
-      const result = await biometrics.authenticate(promptMessage);
+      const result = await biometrics.authenticate(PROMPT_MESSAGE);
       if (result !== "granted") return result;
       await systemUi.setSnapshotProtection(true);
       stateStore.setState(({ unlockedStackIds }) => ({
@@ -44,6 +44,10 @@ export function createStackLocks({ biometrics, systemUi }: Services): StackLocks
       return result;
     },
     relockStacks: () => stateStore.setState(stateStore.getInitialState(), true),
+    subscribeToRelock: (listener) =>
+      stateStore.subscribe(({ unlockedStackIds }) => {
+        if (unlockedStackIds.size === 0) listener();
+      }),
     assertAccessible(directory) {
       if (!canAccess(directory)) throw new LibraryError("locked", getDirectoryId(directory));
     },

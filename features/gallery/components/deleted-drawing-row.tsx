@@ -20,7 +20,12 @@ interface DeletedDrawingRowProps {
   readonly onPurge: () => void;
 }
 
-export function DeletedDrawingRow({ entry, nowMs, onRestore, onPurge }: DeletedDrawingRowProps): ReactElement {
+export function DeletedDrawingRow({
+  entry,
+  nowMs,
+  onRestore,
+  onPurge,
+}: DeletedDrawingRowProps): ReactElement {
   const theme = useTheme();
   // A drawing that expires while the app runs remains until the purge of the next launch.
   const daysLeft = Math.max(0, computeDaysLeft(entry, nowMs));
@@ -35,12 +40,29 @@ export function DeletedDrawingRow({ entry, nowMs, onRestore, onPurge }: DeletedD
         <AppText variant="actionLabel" numberOfLines={1}>
           {entry.name}
         </AppText>
-        <AppText variant="detailLabel" color={daysLeft <= URGENT_DAY_COUNT ? "labelDestructive" : "labelMuted"}>
+        <AppText
+          variant="detailLabel"
+          color={daysLeft <= URGENT_DAY_COUNT ? "labelDestructive" : "labelMuted"}
+        >
           {formatCount(daysLeft, "day")} left
         </AppText>
         <View style={styles.buttons}>
-          <Button label="Restore" accessibilityLabel={`Restore ${entry.name}`} variant="secondary" size="small" onPress={onRestore} style={styles.button} />
-          <Button label="Delete Now" accessibilityLabel={`Delete Now ${entry.name}`} variant="destructive" size="small" onPress={onPurge} style={styles.button} />
+          <Button
+            label="Restore"
+            accessibilityLabel={`Restore ${entry.name}`}
+            variant="secondary"
+            size="small"
+            onPress={onRestore}
+            style={styles.button}
+          />
+          <Button
+            label="Delete Now"
+            accessibilityLabel={`Delete Now ${entry.name}`}
+            variant="destructive"
+            size="small"
+            onPress={onPurge}
+            style={styles.button}
+          />
         </View>
       </View>
     </View>

@@ -30,7 +30,13 @@ export function DisconnectedStatus({ location }: DisconnectedStatusProps): React
   // Only the system's picker can grant access, whether to the same directory or to another.
   const onPress = (): void => chooseDirectory(location);
 
-  if (!directory) return <GalleryStatus {...SETUP_TEXTS[location]} primaryAction={{ label: "Choose Folder", onPress }} />;
+  if (!directory)
+    return (
+      <GalleryStatus
+        {...SETUP_TEXTS[location]}
+        primaryAction={{ label: "Choose Folder", onPress }}
+      />
+    );
   return (
     <GalleryStatus
       icon="material:folder-alert-outline"

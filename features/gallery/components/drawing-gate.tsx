@@ -37,6 +37,7 @@ interface DrawingLoaderProps extends DrawingGateProps {
 function DrawingLoader({ reference, children }: DrawingLoaderProps): ReactElement {
   const state = useOpenDrawing(reference);
   if (state.status === "opening") return <LoadingScreen />;
-  if (state.status === "failed") return <OpenFailureScreen reference={reference} reason={state.reason} />;
+  if (state.status === "failed")
+    return <OpenFailureScreen reference={reference} reason={state.reason} />;
   return children(state.drawing);
 }

@@ -26,13 +26,20 @@ interface DrawingGridItemProps {
   readonly onOpenMenu: (entry: DrawingEntry) => void;
 }
 
-export function DrawingGridItem({ entry, nowMs, selection, onOpenMenu }: DrawingGridItemProps): ReactElement {
+export function DrawingGridItem({
+  entry,
+  nowMs,
+  selection,
+  onOpenMenu,
+}: DrawingGridItemProps): ReactElement {
   const theme = useTheme();
   const showNotice = useShowNotice();
   const hasLocalFile = useLibrary().catalogs[entry.location].findEntry(entry.path) !== undefined;
   const cardProps = {
     name: entry.name,
-    detail: entry.summary ? formatModifiedDate(entry.summary.modifiedAtMs, nowMs) : PROBLEM_LABELS[entry.problem],
+    detail: entry.summary
+      ? formatModifiedDate(entry.summary.modifiedAtMs, nowMs)
+      : PROBLEM_LABELS[entry.problem],
     children: (
       <View style={[PICTURE_FRAME, styles.outline, { borderColor: theme.dividerColor }]}>
         <DrawingThumbnail entry={entry} />
@@ -55,7 +62,11 @@ export function DrawingGridItem({ entry, nowMs, selection, onOpenMenu }: Drawing
     return <GridCard {...cardProps} onPress={() => showNotice({ title })} />;
   }
   return (
-    <GridCard {...cardProps} onPress={() => router.navigate(getDrawingHref(entry))} onOpenMenu={() => onOpenMenu(entry)} />
+    <GridCard
+      {...cardProps}
+      onPress={() => router.navigate(getDrawingHref(entry))}
+      onOpenMenu={() => onOpenMenu(entry)}
+    />
   );
 }
 

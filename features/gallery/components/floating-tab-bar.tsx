@@ -38,7 +38,13 @@ export function FloatingTabBar({ currentTab }: FloatingTabBarProps): ReactElemen
     const isCurrent = tabName === currentTab;
     const color = isCurrent ? "labelStrong" : "labelMuted";
     return (
-      <AppPressable role="tab" aria-label={label} aria-selected={isCurrent} onPress={() => router.navigate(href)} style={styles.slot}>
+      <AppPressable
+        role="tab"
+        aria-label={label}
+        aria-selected={isCurrent}
+        onPress={() => router.navigate(href)}
+        style={styles.slot}
+      >
         <Icon name={isCurrent ? icon : `${icon}-outline`} size={22} color={color} />
         <AppText variant="iconCaption" color={color} maxFontSizeMultiplier={1}>
           {label}
@@ -52,12 +58,18 @@ export function FloatingTabBar({ currentTab }: FloatingTabBarProps): ReactElemen
       <View role="tablist" style={styles.row}>
         {renderTab("gallery")}
         {renderTab("search")}
-        <AppPressable aria-label="New" onPress={newDrawing.openSheet} style={[styles.slot, styles.newSlot]}>
+        <AppPressable
+          aria-label="New"
+          onPress={newDrawing.openSheet}
+          style={[styles.slot, styles.newSlot]}
+        >
           <View style={[styles.newCircle, { boxShadow: ringShadow }]}>
             <SelectionGradient radius={PILL_RADIUS} />
             <Icon name="add" size={28} color="labelOnSelection" />
           </View>
-          <AppText variant="iconCaption" maxFontSizeMultiplier={1}>New</AppText>
+          <AppText variant="iconCaption" maxFontSizeMultiplier={1}>
+            New
+          </AppText>
         </AppPressable>
         {renderTab("deleted")}
         {renderTab("settings")}

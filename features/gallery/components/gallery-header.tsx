@@ -12,7 +12,11 @@ import { useSettingsStore, type Settings } from "@/store/settings-store";
 
 import { NewStackDialog } from "./new-stack-dialog";
 
-const SORT_OPTIONS: readonly { sortKey: Settings["gallerySortKey"]; label: string; icon: IconName }[] = [
+const SORT_OPTIONS: readonly {
+  sortKey: Settings["gallerySortKey"];
+  label: string;
+  icon: IconName;
+}[] = [
   { sortKey: "modified", label: "Sort by Last Edited", icon: "time-outline" },
   { sortKey: "created", label: "Sort by Date Created", icon: "calendar-outline" },
   { sortKey: "name", label: "Sort by Name", icon: "text-outline" },
@@ -25,7 +29,11 @@ interface GalleryHeaderProps {
   readonly onSelect?: () => void;
 }
 
-export function GalleryHeader({ location, hasContent, onSelect }: GalleryHeaderProps): ReactElement {
+export function GalleryHeader({
+  location,
+  hasContent,
+  onSelect,
+}: GalleryHeaderProps): ReactElement {
   const settingsStore = useSettingsStore();
   const { overlay, showOverlay, closeOverlay } = useOverlay();
 
@@ -41,7 +49,13 @@ export function GalleryHeader({ location, hasContent, onSelect }: GalleryHeaderP
       icon: "albums-outline",
       onPress: () => showOverlay(<NewStackDialog location={location} onClose={closeOverlay} />),
     };
-    showOverlay(<ActionMenuSheet title="Organize" actions={[newStackAction, ...sortActions]} onClose={closeOverlay} />);
+    showOverlay(
+      <ActionMenuSheet
+        title="Organize"
+        actions={[newStackAction, ...sortActions]}
+        onClose={closeOverlay}
+      />,
+    );
   }
 
   return (
@@ -49,8 +63,20 @@ export function GalleryHeader({ location, hasContent, onSelect }: GalleryHeaderP
       <TabTitle title="Filbert">
         {hasContent && (
           <>
-            <IconButton icon="search" accessibilityLabel="Search" size={36} iconSize={18} onPress={() => router.navigate("/search")} />
-            <IconButton icon="ellipsis-horizontal" accessibilityLabel="Organize" size={36} iconSize={18} onPress={openOptions} />
+            <IconButton
+              icon="search"
+              accessibilityLabel="Search"
+              size={36}
+              iconSize={18}
+              onPress={() => router.navigate("/search")}
+            />
+            <IconButton
+              icon="ellipsis-horizontal"
+              accessibilityLabel="Organize"
+              size={36}
+              iconSize={18}
+              onPress={openOptions}
+            />
           </>
         )}
         {onSelect && <Button label="Select" variant="secondary" size="small" onPress={onSelect} />}

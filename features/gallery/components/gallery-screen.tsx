@@ -27,7 +27,11 @@ export function GalleryScreen(): ReactElement {
   const library = useLibrary();
   const settingsStore = useSettingsStore();
   const location = useSettings((settings) => settings.storageLocation);
-  const mirrorStates = { device: null, cloud: useMirrorState("cloud"), folder: useMirrorState("folder") };
+  const mirrorStates = {
+    device: null,
+    cloud: useMirrorState("cloud"),
+    folder: useMirrorState("folder"),
+  };
   const mirror = mirrorStates[location];
   const { loadStatus, stacks } = useCatalogState(location);
   const drawings = useDirectoryDrawings({ ...TOP_LEVEL, location });
@@ -53,7 +57,9 @@ export function GalleryScreen(): ReactElement {
         />
       );
     }
-    const unreadableEntries = mirror?.unreadableEntries.filter((entry) => !entry.isLocked && !entry.isDeleted);
+    const unreadableEntries = mirror?.unreadableEntries.filter(
+      (entry) => !entry.isLocked && !entry.isDeleted,
+    );
     const isFirstSync = mirror?.syncStatus === "connecting" && drawings.length === 0;
     return (
       <LibraryGrid
@@ -65,7 +71,9 @@ export function GalleryScreen(): ReactElement {
         emptyState={
           <GalleryStatus
             title="No drawings yet"
-            message={"Every stroke stays sharp at any size,\nand you can restyle it whenever you like."}
+            message={
+              "Every stroke stays sharp at any size,\nand you can restyle it whenever you like."
+            }
             primaryAction={{ label: "New Drawing", icon: "add", onPress: newDrawing.openSheet }}
           />
         }
@@ -85,7 +93,12 @@ export function GalleryScreen(): ReactElement {
         />
       )}
       <View style={styles.locationBar}>
-        <ChipRow accessibilityLabel="Location" options={LOCATION_OPTIONS} value={location} onChange={changeLocation} />
+        <ChipRow
+          accessibilityLabel="Location"
+          options={LOCATION_OPTIONS}
+          value={location}
+          onChange={changeLocation}
+        />
         {mirror && <SyncBadge syncStatus={mirror.syncStatus} />}
       </View>
       {renderContent()}

@@ -25,7 +25,15 @@ interface GridCardProps {
   readonly children: ReactNode;
 }
 
-export function GridCard({ name, detail, isSelected, isDisabled, onPress, onOpenMenu, children }: GridCardProps): ReactElement {
+export function GridCard({
+  name,
+  detail,
+  isSelected,
+  isDisabled,
+  onPress,
+  onOpenMenu,
+  children,
+}: GridCardProps): ReactElement {
   const theme = useTheme();
   const cardColors = {
     backgroundColor: theme.surfaceBackground,

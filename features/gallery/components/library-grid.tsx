@@ -11,7 +11,12 @@ import { useDrawingActions } from "@/features/gallery/hooks/use-drawing-actions"
 import { useLibrary } from "@/features/gallery/hooks/use-library";
 import type { Selection } from "@/features/gallery/hooks/use-selection";
 import { useStackActions } from "@/features/gallery/hooks/use-stack-actions";
-import { getDirectoryId, getReferenceKey, type DrawingEntry, type Stack } from "@/services/library/library-entry";
+import {
+  getDirectoryId,
+  getReferenceKey,
+  type DrawingEntry,
+  type Stack,
+} from "@/services/library/library-entry";
 import { refreshLibrary } from "@/services/library/start-library";
 
 import { DrawingGridItem } from "./drawing-grid-item";
@@ -37,7 +42,13 @@ interface LibraryGridProps {
 }
 
 /** The virtualized grid of stacks and drawings, with their menus and the selection's actions. */
-export function LibraryGrid({ stacks = [], drawings, selection, isLoading = false, emptyState }: LibraryGridProps): ReactElement {
+export function LibraryGrid({
+  stacks = [],
+  drawings,
+  selection,
+  isLoading = false,
+  emptyState,
+}: LibraryGridProps): ReactElement {
   const library = useLibrary();
   const insets = useSafeAreaInsets();
   const gridWidth = useWindowDimensions().width - insets.left - insets.right;
@@ -57,9 +68,22 @@ export function LibraryGrid({ stacks = [], drawings, selection, isLoading = fals
   function renderItem({ item }: { item: GridItem }): ReactElement {
     if (item.kind === "skeleton") return <SkeletonCard />;
     if (item.kind === "stack") {
-      return <StackGridItem stack={item.stack} isDisabled={selection?.isActive ?? false} onOpenMenu={stackActions.openMenu} />;
+      return (
+        <StackGridItem
+          stack={item.stack}
+          isDisabled={selection?.isActive ?? false}
+          onOpenMenu={stackActions.openMenu}
+        />
+      );
     }
-    return <DrawingGridItem entry={item.entry} nowMs={nowMs} selection={selection} onOpenMenu={drawingActions.openMenu} />;
+    return (
+      <DrawingGridItem
+        entry={item.entry}
+        nowMs={nowMs}
+        selection={selection}
+        onOpenMenu={drawingActions.openMenu}
+      />
+    );
   }
 
   return (
@@ -100,10 +124,17 @@ export function LibraryGrid({ stacks = [], drawings, selection, isLoading = fals
   );
 }
 
-function listGridItems(stacks: readonly Stack[], drawings: readonly DrawingEntry[], skeletonCount: number): GridItem[] {
+function listGridItems(
+  stacks: readonly Stack[],
+  drawings: readonly DrawingEntry[],
+  skeletonCount: number,
+): GridItem[] {
   return [
     ...stacks.map((stack): GridItem => ({ kind: "stack", key: getDirectoryId(stack), stack })),
     ...drawings.map((entry): GridItem => ({ kind: "drawing", key: getReferenceKey(entry), entry })),
-    ...Array.from({ length: skeletonCount }, (_, index): GridItem => ({ kind: "skeleton", key: String(index) })),
+    ...Array.from({ length: skeletonCount }, (_, index): GridItem => ({
+      kind: "skeleton",
+      key: String(index),
+    })),
   ];
 }

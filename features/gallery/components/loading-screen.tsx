@@ -10,7 +10,12 @@ export function LoadingScreen(): ReactElement {
 
   return (
     <Screen>
-      <ActivityIndicator aria-label="Opening" size="large" color={theme.labelMuted} style={StyleSheet.absoluteFill} />
+      <ActivityIndicator
+        aria-label="Opening"
+        size="large"
+        color={theme.labelMuted}
+        style={StyleSheet.absoluteFill}
+      />
       <ScreenHeader title="" />
     </Screen>
   );

@@ -11,7 +11,8 @@ import { isAccessible } from "@/services/library/stack-locks";
 import { GalleryStatus } from "./gallery-status";
 import { LockedFan } from "./locked-fan";
 
-const DENIAL_MESSAGE = "Biometric unlock is turned off for Filbert.\nAllow it in Settings to open this stack.";
+const DENIAL_MESSAGE =
+  "Biometric unlock is turned off for Filbert.\nAllow it in Settings to open this stack.";
 
 interface LockGateProps {
   readonly directory: LibraryDirectory;

@@ -10,7 +10,10 @@ import { LIGHT_THEME } from "@/constants/theme";
 import { ThemeProvider } from "@/context/theme-context";
 
 const WAVE_COUNT = 22;
-const WAVE_PATH = Array.from({ length: WAVE_COUNT }, (_, index) => `M0 ${index * 6 - 10}c30 ${index - 18} 55 ${28 - index} 100 -8`).join("");
+const WAVE_PATH = Array.from(
+  { length: WAVE_COUNT },
+  (_, index) => `M0 ${index * 6 - 10}c30 ${index - 18} 55 ${28 - index} 100 -8`,
+).join("");
 const BADGE_SIZE_PER_CARD_WIDTH = 0.4;
 
 interface LockedFanProps extends CardFanLayout {
@@ -24,7 +27,13 @@ export function LockedFan({ isUnlocked = false, ...layout }: LockedFanProps): Re
     <ThemeProvider colorScheme="light">
       <View style={styles.cover}>
         <SelectionGradient />
-        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none" style={StyleSheet.absoluteFill}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 100 100"
+          preserveAspectRatio="none"
+          style={StyleSheet.absoluteFill}
+        >
           <Path d={WAVE_PATH} fill="none" stroke="#FFFFFF" strokeOpacity={0.2} strokeWidth={0.8} />
         </Svg>
         <View style={[styles.badge, { width: badgeSize, height: badgeSize }]}>
@@ -34,7 +43,14 @@ export function LockedFan({ isUnlocked = false, ...layout }: LockedFanProps): Re
     </ThemeProvider>
   );
 
-  return <CardFan {...layout} front={cover} left={<View style={styles.leftCard} />} right={<View style={styles.rightCard} />} />;
+  return (
+    <CardFan
+      {...layout}
+      front={cover}
+      left={<View style={styles.leftCard} />}
+      right={<View style={styles.rightCard} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,12 @@ import { LOCATION_OPTIONS } from "@/constants/storage-labels";
 import { useCatalogState, useLibrary } from "@/features/gallery/hooks/use-library";
 import { describeDrawings } from "@/features/gallery/services/gallery-text";
 import { isLocationConnected } from "@/services/library/library";
-import { getDirectoryId, isSameDirectory, type DrawingEntry, type LibraryDirectory } from "@/services/library/library-entry";
+import {
+  getDirectoryId,
+  isSameDirectory,
+  type DrawingEntry,
+  type LibraryDirectory,
+} from "@/services/library/library-entry";
 import { TOP_LEVEL } from "@/services/library/library-path";
 
 import { NewStackDialog } from "./new-stack-dialog";
@@ -28,7 +33,9 @@ export function MoveSheet({ entries, onChoose, onClose }: MoveSheetProps): React
   const [location, setLocation] = useState(source.location);
   const [isNamingStack, setIsNamingStack] = useState(false);
   const { stacks } = useCatalogState(location);
-  const locationOptions = LOCATION_OPTIONS.filter(({ value }) => isLocationConnected(library, value));
+  const locationOptions = LOCATION_OPTIONS.filter(({ value }) =>
+    isLocationConnected(library, value),
+  );
   const topLevel = { ...TOP_LEVEL, location };
 
   return (
@@ -37,12 +44,29 @@ export function MoveSheet({ entries, onChoose, onClose }: MoveSheetProps): React
       subtitle={describeDrawings(entries)}
       hasScrim
       onClose={onClose}
-      footer={<Button label="New Stack" icon="add" variant="secondary" onPress={() => setIsNamingStack(true)} />}
+      footer={
+        <Button
+          label="New Stack"
+          icon="add"
+          variant="secondary"
+          onPress={() => setIsNamingStack(true)}
+        />
+      }
     >
       <View style={styles.content}>
-        <ChipRow accessibilityLabel="Location" options={locationOptions} value={location} onChange={setLocation} />
+        <ChipRow
+          accessibilityLabel="Location"
+          options={locationOptions}
+          value={location}
+          onChange={setLocation}
+        />
         <ListSection variant="outlined">
-          <ListRow label="Gallery" icon="images-outline" isDisabled={isSameDirectory(topLevel, source)} onPress={() => onChoose(topLevel)} />
+          <ListRow
+            label="Gallery"
+            icon="images-outline"
+            isDisabled={isSameDirectory(topLevel, source)}
+            onPress={() => onChoose(topLevel)}
+          />
           {stacks.map((stack) => (
             <ListRow
               key={getDirectoryId(stack)}
@@ -54,7 +78,13 @@ export function MoveSheet({ entries, onChoose, onClose }: MoveSheetProps): React
           ))}
         </ListSection>
       </View>
-      {isNamingStack && <NewStackDialog location={location} onCreate={onChoose} onClose={() => setIsNamingStack(false)} />}
+      {isNamingStack && (
+        <NewStackDialog
+          location={location}
+          onCreate={onChoose}
+          onClose={() => setIsNamingStack(false)}
+        />
+      )}
     </PanelSheet>
   );
 }

@@ -13,7 +13,12 @@ import type { ColorProfile } from "@/engine/color/color";
 import { createDrawing } from "@/engine/drawing/drawing";
 import { useRunCommand } from "@/features/gallery/hooks/use-run-command";
 import { addDrawingToGallery } from "@/features/gallery/services/add-drawing";
-import { canvasFormSchema, convertPresetToForm, DEFAULT_PRESET, listCanvasPresets } from "@/features/gallery/services/canvas-form";
+import {
+  canvasFormSchema,
+  convertPresetToForm,
+  DEFAULT_PRESET,
+  listCanvasPresets,
+} from "@/features/gallery/services/canvas-form";
 import { getDrawingHref } from "@/features/gallery/services/gallery-routes";
 import { DEFAULT_DRAWING_NAME } from "@/services/library/file-name";
 import type { LibraryDirectory } from "@/services/library/library-entry";
@@ -56,19 +61,29 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
       title="New Drawing"
       hasScrim
       onClose={onClose}
-      footer={<Button label="Create Drawing" isDisabled={!size} onPress={() => runCommand(createAndOpenDrawing)} />}
+      footer={
+        <Button
+          label="Create Drawing"
+          isDisabled={!size}
+          onPress={() => runCommand(createAndOpenDrawing)}
+        />
+      }
     >
       <View role="radiogroup" aria-label="Presets" style={styles.presets}>
         {listCanvasPresets().map((preset) => (
           <PresetTile
             key={preset.name}
             preset={preset}
-            isSelected={String(preset.width) === form.width && String(preset.height) === form.height}
+            isSelected={
+              String(preset.width) === form.width && String(preset.height) === form.height
+            }
             onPress={() => setForm(convertPresetToForm(preset))}
           />
         ))}
       </View>
-      <AppText role="heading" variant="itemName" style={styles.heading}>Size</AppText>
+      <AppText role="heading" variant="itemName" style={styles.heading}>
+        Size
+      </AppText>
       <View style={styles.fields}>
         {SIZE_FIELDS.map(({ key, label, unit }) => (
           <TextField
@@ -84,8 +99,16 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
           />
         ))}
       </View>
-      <AppText role="heading" variant="itemName" style={styles.heading}>Color profile</AppText>
-      <SegmentedControl accessibilityLabel="Color profile" options={PROFILE_OPTIONS} value={colorProfile} onChange={setColorProfile} style={styles.profile} />
+      <AppText role="heading" variant="itemName" style={styles.heading}>
+        Color profile
+      </AppText>
+      <SegmentedControl
+        accessibilityLabel="Color profile"
+        options={PROFILE_OPTIONS}
+        value={colorProfile}
+        onChange={setColorProfile}
+        style={styles.profile}
+      />
     </PanelSheet>
   );
 }

@@ -22,5 +22,12 @@ export function NewStackDialog({ location, onCreate, onClose }: NewStackDialogPr
     runCommand(() => createStack(library, location, name).then(onCreate));
   }
 
-  return <PromptDialog title="New Stack" submitLabel="Create Stack" onSubmit={submitName} onCancel={onClose} />;
+  return (
+    <PromptDialog
+      title="New Stack"
+      submitLabel="Create Stack"
+      onSubmit={submitName}
+      onCancel={onClose}
+    />
+  );
 }

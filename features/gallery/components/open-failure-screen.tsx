@@ -6,7 +6,12 @@ import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
 import { useLibrary } from "@/features/gallery/hooks/use-library";
 import { getDrawingHref } from "@/features/gallery/services/gallery-routes";
-import { describeError, ERROR_TEXTS, getErrorReason, type ErrorText } from "@/features/gallery/services/gallery-text";
+import {
+  describeError,
+  ERROR_TEXTS,
+  getErrorReason,
+  type ErrorText,
+} from "@/features/gallery/services/gallery-text";
 import { recoverDrawing } from "@/services/library/drawing-commands";
 import type { DrawingReference } from "@/services/library/library-entry";
 import type { LibraryErrorReason } from "@/services/library/library-error";
@@ -37,11 +42,17 @@ export function OpenFailureScreen({ reference, reason }: OpenFailureScreenProps)
       router.replace(getDrawingHref(await recoverDrawing(library, reference)));
       showNotice({ title: "Recovered into a copy", message: "Some strokes may be missing." });
     } catch (error) {
-      setRecoveryError(getErrorReason(error) === "damaged" ? UNRECOVERABLE_TEXT : describeError(error));
+      setRecoveryError(
+        getErrorReason(error) === "damaged" ? UNRECOVERABLE_TEXT : describeError(error),
+      );
     }
   }
 
-  const recoverAction = { label: "Recover a Copy", isBusy: isRecovering, onPress: () => void recoverCopy() };
+  const recoverAction = {
+    label: "Recover a Copy",
+    isBusy: isRecovering,
+    onPress: () => void recoverCopy(),
+  };
   const canRecover = reason === "damaged" && !recoveryError;
   return (
     <Screen>

@@ -41,7 +41,12 @@ export function PresetTile({ preset, isSelected, onPress }: PresetTileProps): Re
       <AppText variant="itemName" color={isSelected ? "labelOnSelection" : "labelStrong"}>
         {name}
       </AppText>
-      <AppText variant="detailLabel" color={isSelected ? "labelOnSelection" : "labelMuted"} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="detailLabel"
+        color={isSelected ? "labelOnSelection" : "labelMuted"}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {width} × {height}
       </AppText>
     </AppPressable>
@@ -49,8 +54,19 @@ export function PresetTile({ preset, isSelected, onPress }: PresetTileProps): Re
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: "30%", alignItems: "center", paddingVertical: 10, borderRadius: TILE_RADIUS },
-  pictureArea: { height: MAX_PICTURE_HEIGHT, justifyContent: "center", marginTop: 2, marginBottom: 6 },
+  tile: {
+    flexGrow: 1,
+    flexBasis: "30%",
+    alignItems: "center",
+    paddingVertical: 10,
+    borderRadius: TILE_RADIUS,
+  },
+  pictureArea: {
+    height: MAX_PICTURE_HEIGHT,
+    justifyContent: "center",
+    marginTop: 2,
+    marginBottom: 6,
+  },
   picture: {
     borderWidth: 2,
     borderRadius: 8,

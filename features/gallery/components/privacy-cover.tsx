@@ -13,7 +13,10 @@ import { useNotices } from "@/store/notice-store";
 export function PrivacyCover(): ReactElement | null {
   const theme = useTheme();
   const { locks, services } = useLibrary();
-  const lifecycleState = useSyncExternalStore(services.lifecycle.subscribe, services.lifecycle.getState);
+  const lifecycleState = useSyncExternalStore(
+    services.lifecycle.subscribe,
+    services.lifecycle.getState,
+  );
   const hasUnlockedStack = useLockState().unlockedStackIds.size > 0;
   const dismissNotice = useNotices((state) => state.dismissNotice);
 
@@ -21,8 +24,13 @@ export function PrivacyCover(): ReactElement | null {
 
   if (lifecycleState === "active" || !hasUnlockedStack) return null;
   return (
-    <View testID="privacy-cover" style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: theme.screenBackground }]}>
-      <AppText variant="displayLarge" align="center">Filbert</AppText>
+    <View
+      testID="privacy-cover"
+      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: theme.screenBackground }]}
+    >
+      <AppText variant="displayLarge" align="center">
+        Filbert
+      </AppText>
     </View>
   );
 }

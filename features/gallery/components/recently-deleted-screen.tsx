@@ -37,7 +37,9 @@ export function RecentlyDeletedScreen(): ReactElement {
   const { requestAccess } = useBiometrics();
   const { overlay, showOverlay, closeOverlay } = useOverlay();
   const deletedEntries = useAllCatalogs().drawings.filter((entry) => entry.isDeleted);
-  const visibleEntries = deletedEntries.filter((entry) => isAccessible(entry, lockState)).sort(compareByDeletionTime);
+  const visibleEntries = deletedEntries
+    .filter((entry) => isAccessible(entry, lockState))
+    .sort(compareByDeletionTime);
   const hasHiddenEntries = visibleEntries.length < deletedEntries.length;
   const unlockAction: ButtonProps = {
     label: "Show Locked Drawings",
@@ -59,7 +61,12 @@ export function RecentlyDeletedScreen(): ReactElement {
     <Screen>
       <TabTitle title="Recently Deleted" maxWidth={MAX_CONTENT_WIDTH}>
         {visibleEntries.length > 1 && (
-          <Button label="Delete All" variant="secondary" size="small" onPress={() => confirmPurge(visibleEntries)} />
+          <Button
+            label="Delete All"
+            variant="secondary"
+            size="small"
+            onPress={() => confirmPurge(visibleEntries)}
+          />
         )}
       </TabTitle>
       {visibleEntries.length === 0 ? (
@@ -78,9 +85,16 @@ export function RecentlyDeletedScreen(): ReactElement {
             data={visibleEntries}
             keyExtractor={getReferenceKey}
             renderItem={({ item }) => (
-              <DeletedDrawingRow entry={item} nowMs={nowMs} onRestore={() => runCommand(() => restoreEntry(item))} onPurge={() => confirmPurge([item])} />
+              <DeletedDrawingRow
+                entry={item}
+                nowMs={nowMs}
+                onRestore={() => runCommand(() => restoreEntry(item))}
+                onPurge={() => confirmPurge([item])}
+              />
             )}
-            ListFooterComponent={hasHiddenEntries ? <Button {...unlockAction} style={styles.footer} /> : null}
+            ListFooterComponent={
+              hasHiddenEntries ? <Button {...unlockAction} style={styles.footer} /> : null
+            }
             maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{
               paddingHorizontal: SCREEN_MARGIN - GRID_GAP / 2,

@@ -21,7 +21,11 @@ export function SearchScreen(): ReactElement {
   const query = useDeferredValue(text.trim());
   const isMatch = createNameMatcher(query);
   const searchableDrawings = useMemo(
-    () => sortDrawings(drawings.filter((entry) => !entry.isDeleted && isAccessible(entry, lockState)), "modified"),
+    () =>
+      sortDrawings(
+        drawings.filter((entry) => !entry.isDeleted && isAccessible(entry, lockState)),
+        "modified",
+      ),
     [drawings, lockState],
   );
 
@@ -47,7 +51,11 @@ export function SearchScreen(): ReactElement {
         stacks={query === "" ? [] : stacks.filter((stack) => isMatch(stack.stackName))}
         drawings={searchableDrawings.filter((entry) => isMatch(entry.name))}
         emptyState={
-          <GalleryStatus icon="search" title="No drawings found" message="Try another name. Drawings in locked stacks appear only after you unlock them." />
+          <GalleryStatus
+            icon="search"
+            title="No drawings found"
+            message="Try another name. Drawings in locked stacks appear only after you unlock them."
+          />
         }
       />
     </Screen>
@@ -55,6 +63,12 @@ export function SearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 6,
+  },
   field: { flex: 1 },
 });

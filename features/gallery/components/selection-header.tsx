@@ -16,7 +16,12 @@ export function SelectionHeader({ selection }: SelectionHeaderProps): ReactEleme
     <TitleBar
       title={`${selection.entries.length} selected`}
       leading={
-        <Button label={selection.isEverythingSelected ? "Deselect" : "Select All"} variant="secondary" size="small" onPress={selection.toggleAll} />
+        <Button
+          label={selection.isEverythingSelected ? "Deselect" : "Select All"}
+          variant="secondary"
+          size="small"
+          onPress={selection.toggleAll}
+        />
       }
       trailing={<Button label="Done" size="small" onPress={selection.stopSelecting} />}
     />

@@ -25,13 +25,15 @@ export function ShareSheet({ entries, onClose }: ShareSheetProps): ReactElement 
           label: "Drawing Only",
           description: "All layers, without the undo history.",
           icon: "document-outline",
-          onPress: () => runCommand(() => shareDrawings(library, entries, { includesHistory: false })),
+          onPress: () =>
+            runCommand(() => shareDrawings(library, entries, { includesHistory: false })),
         },
         {
           label: "Drawing with History",
           description: "Includes everything you undid or deleted.",
           icon: "material:history",
-          onPress: () => runCommand(() => shareDrawings(library, entries, { includesHistory: true })),
+          onPress: () =>
+            runCommand(() => shareDrawings(library, entries, { includesHistory: true })),
         },
       ]}
       onClose={onClose}

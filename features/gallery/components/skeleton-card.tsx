@@ -1,6 +1,11 @@
 import { useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
 
 import { GradientFill } from "@/components/gradient-fill";
 import { PILL_RADIUS } from "@/constants/layout";
@@ -23,10 +28,19 @@ export function SkeletonCard(): ReactElement {
   }, [offsetX]);
 
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={[CARD_FRAME, { backgroundColor: surfaceBackground, boxShadow: surfaceShadow }]}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[CARD_FRAME, { backgroundColor: surfaceBackground, boxShadow: surfaceShadow }]}
+    >
       <View style={[PICTURE_FRAME, fillStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, shimmerStyle]}>
-          <GradientFill colors={[surfaceBackground, surfaceBackground, surfaceBackground]} opacities={[0, 0.7, 0]} direction="horizontal" />
+          <GradientFill
+            colors={[surfaceBackground, surfaceBackground, surfaceBackground]}
+            opacities={[0, 0.7, 0]}
+            direction="horizontal"
+          />
         </Animated.View>
       </View>
       <View style={[styles.line, styles.nameLine, fillStyle]} />

@@ -47,7 +47,12 @@ export function StackGridItem({ stack, isDisabled, onOpenMenu }: StackGridItemPr
         {stack.isLocked ? (
           <LockedFan {...FAN_LAYOUT} isUnlocked={isUnlocked} />
         ) : (
-          <CardFan {...FAN_LAYOUT} front={renderCard(0)} left={renderCard(1)} right={renderCard(2)} />
+          <CardFan
+            {...FAN_LAYOUT}
+            front={renderCard(0)}
+            left={renderCard(1)}
+            right={renderCard(2)}
+          />
         )}
       </View>
     </GridCard>
@@ -55,5 +60,10 @@ export function StackGridItem({ stack, isDisabled, onOpenMenu }: StackGridItemPr
 }
 
 const styles = StyleSheet.create({
-  picture: { height: PICTURE_FRAME.height, alignItems: "center", justifyContent: "flex-end", paddingBottom: 8 },
+  picture: {
+    height: PICTURE_FRAME.height,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingBottom: 8,
+  },
 });

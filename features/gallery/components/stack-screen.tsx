@@ -55,12 +55,17 @@ function StackContent({ stack }: StackContentProps): ReactElement {
   const drawings = useDirectoryDrawings(stack);
   const selection = useSelection(drawings);
   const newDrawing = useNewDrawingSheet(stack);
-  const newAction: IconAction = { label: "New Drawing", icon: "add", onPress: newDrawing.openSheet };
+  const newAction: IconAction = {
+    label: "New Drawing",
+    icon: "add",
+    onPress: newDrawing.openSheet,
+  };
   const actions: IconAction[] = [
     newAction,
     { label: "Select", icon: "checkmark-circle-outline", onPress: selection.startSelecting },
   ];
-  if (stack.isLocked) actions.push({ label: "Lock Now", icon: "lock-closed-outline", onPress: locks.relockStacks });
+  if (stack.isLocked)
+    actions.push({ label: "Lock Now", icon: "lock-closed-outline", onPress: locks.relockStacks });
 
   return (
     <Screen>
@@ -73,7 +78,11 @@ function StackContent({ stack }: StackContentProps): ReactElement {
         drawings={drawings}
         selection={selection}
         emptyState={
-          <GalleryStatus title="This stack is empty" message="Start a drawing here, or select drawings in the gallery and move them in." primaryAction={newAction} />
+          <GalleryStatus
+            title="This stack is empty"
+            message="Start a drawing here, or select drawings in the gallery and move them in."
+            primaryAction={newAction}
+          />
         }
       />
       {!selection.isActive && drawings.length > 0 && (

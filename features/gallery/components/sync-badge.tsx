@@ -24,7 +24,9 @@ export function SyncBadge({ syncStatus }: SyncBadgeProps): ReactElement | null {
   return (
     <View role="status" style={[styles.badge, { borderColor: theme.dividerColor }]}>
       <Icon name={badge.icon} size={16} />
-      <AppText variant="valueLabel" style={styles.text}>{badge.text}</AppText>
+      <AppText variant="valueLabel" style={styles.text}>
+        {badge.text}
+      </AppText>
     </View>
   );
 }

@@ -17,7 +17,11 @@ import {
   renameDrawing,
   restoreDrawing,
 } from "@/services/library/drawing-commands";
-import { isReadable, type DrawingEntry, type LibraryDirectory } from "@/services/library/library-entry";
+import {
+  isReadable,
+  type DrawingEntry,
+  type LibraryDirectory,
+} from "@/services/library/library-entry";
 import { useShowNotice } from "@/store/notice-store";
 
 import { useLibrary } from "./use-library";
@@ -44,7 +48,10 @@ export function useDrawingActions(onCommandStart?: () => void): DrawingActions {
     runCommand(command);
   }
 
-  async function moveEntries(entries: readonly DrawingEntry[], destination: LibraryDirectory): Promise<void> {
+  async function moveEntries(
+    entries: readonly DrawingEntry[],
+    destination: LibraryDirectory,
+  ): Promise<void> {
     for (const entry of entries) await moveDrawing(library, entry, destination);
     const destinationName = destination.stackName ?? LOCATION_LABELS[destination.location];
     showNotice({ title: `${describeDrawings(entries)} moved to ${destinationName}` });
@@ -92,23 +99,46 @@ export function useDrawingActions(onCommandStart?: () => void): DrawingActions {
   function listActions(entries: readonly DrawingEntry[]): IconAction[] {
     return [
       { label: "Move", icon: "albums-outline", onPress: () => openMoveSheet(entries) },
-      { label: "Duplicate", icon: "copy-outline", onPress: () => startCommand(() => duplicateEntries(entries)) },
-      { label: "Share", icon: "share-outline", onPress: () => showOverlay(<ShareSheet entries={entries} onClose={closeOverlay} />) },
-      { label: "Delete", icon: "trash-outline", isDestructive: true, onPress: () => startCommand(() => deleteEntries(entries)) },
+      {
+        label: "Duplicate",
+        icon: "copy-outline",
+        onPress: () => startCommand(() => duplicateEntries(entries)),
+      },
+      {
+        label: "Share",
+        icon: "share-outline",
+        onPress: () => showOverlay(<ShareSheet entries={entries} onClose={closeOverlay} />),
+      },
+      {
+        label: "Delete",
+        icon: "trash-outline",
+        isDestructive: true,
+        onPress: () => startCommand(() => deleteEntries(entries)),
+      },
     ];
   }
 
   function listMenuActions(entry: DrawingEntry): MenuAction[] {
     if (isReadable(entry)) {
-      return [{ label: "Rename", icon: "pencil-outline", onPress: () => openRenameDialog(entry) }, ...listActions([entry])];
+      return [
+        { label: "Rename", icon: "pencil-outline", onPress: () => openRenameDialog(entry) },
+        ...listActions([entry]),
+      ];
     }
     // Recently Deleted needs a metadata record, which an unreadable file cannot take.
-    const onPress = (): void => showOverlay(<PurgeDialog entries={[entry]} onClose={closeOverlay} />);
+    const onPress = (): void =>
+      showOverlay(<PurgeDialog entries={[entry]} onClose={closeOverlay} />);
     return [{ label: "Delete Now", icon: "trash-outline", isDestructive: true, onPress }];
   }
 
   function openMenu(entry: DrawingEntry): void {
-    showOverlay(<ActionMenuSheet title={entry.name} actions={listMenuActions(entry)} onClose={closeOverlay} />);
+    showOverlay(
+      <ActionMenuSheet
+        title={entry.name}
+        actions={listMenuActions(entry)}
+        onClose={closeOverlay}
+      />,
+    );
   }
 
   return { overlay, listActions, openMenu };

@@ -32,7 +32,8 @@ export function useSelection(drawings: readonly DrawingEntry[]): Selection {
         if (!nextPaths.delete(path)) nextPaths.add(path);
         return nextPaths;
       }),
-    toggleAll: () => setPaths(new Set(isEverythingSelected ? [] : selectableEntries.map(({ path }) => path))),
+    toggleAll: () =>
+      setPaths(new Set(isEverythingSelected ? [] : selectableEntries.map(({ path }) => path))),
     startSelecting: () => setPaths(new Set()),
     stopSelecting: () => setPaths(null),
   };

@@ -42,7 +42,8 @@ export function useStackActions(): StackActions {
 
   async function lockStack(stack: Stack): Promise<void> {
     const { location, stackName } = await addStackLock(library, stack);
-    const message = location === stack.location ? undefined : `Find it under ${LOCATION_LABELS[location]}.`;
+    const message =
+      location === stack.location ? undefined : `Find it under ${LOCATION_LABELS[location]}.`;
     showNotice({ title: `“${stackName}” is locked`, message });
   }
 
@@ -90,22 +91,47 @@ export function useStackActions(): StackActions {
     const { stacks } = library.catalogs[stack.location].stateStore.getState();
     const index = stacks.findIndex((other) => isSameDirectory(other, stack));
     return [
-      { label: "Move Earlier", icon: "arrow-back", isDisabled: index === 0, onPress: () => runCommand(() => reorderStack(library, stack, -1)) },
-      { label: "Move Later", icon: "arrow-forward", isDisabled: index === stacks.length - 1, onPress: () => runCommand(() => reorderStack(library, stack, 1)) },
+      {
+        label: "Move Earlier",
+        icon: "arrow-back",
+        isDisabled: index === 0,
+        onPress: () => runCommand(() => reorderStack(library, stack, -1)),
+      },
+      {
+        label: "Move Later",
+        icon: "arrow-forward",
+        isDisabled: index === stacks.length - 1,
+        onPress: () => runCommand(() => reorderStack(library, stack, 1)),
+      },
     ];
   }
 
   function openMenu(stack: Stack): void {
     const lockAction: MenuAction = stack.isLocked
-      ? { label: "Remove Lock", icon: "lock-open-outline", onPress: () => runWithAccess(stack, () => removeStackLock(library, stack)) }
-      : { label: "Lock Stack", icon: "lock-closed-outline", onPress: () => runCommand(() => startLocking(stack)) };
+      ? {
+          label: "Remove Lock",
+          icon: "lock-open-outline",
+          onPress: () => runWithAccess(stack, () => removeStackLock(library, stack)),
+        }
+      : {
+          label: "Lock Stack",
+          icon: "lock-closed-outline",
+          onPress: () => runCommand(() => startLocking(stack)),
+        };
     const actions: MenuAction[] = [
       { label: "Rename", icon: "pencil-outline", onPress: () => openRenameDialog(stack) },
       lockAction,
       ...listOrderActions(stack),
-      { label: "Remove Stack", icon: "remove-circle-outline", isDestructive: true, onPress: () => openRemoveDialog(stack) },
+      {
+        label: "Remove Stack",
+        icon: "remove-circle-outline",
+        isDestructive: true,
+        onPress: () => openRemoveDialog(stack),
+      },
     ];
-    showOverlay(<ActionMenuSheet title={stack.stackName} actions={actions} onClose={closeOverlay} />);
+    showOverlay(
+      <ActionMenuSheet title={stack.stackName} actions={actions} onClose={closeOverlay} />,
+    );
   }
 
   return { overlay, openMenu };

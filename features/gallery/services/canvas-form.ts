@@ -21,7 +21,13 @@ export interface CanvasPreset {
   readonly artwork: number;
 }
 
-export const DEFAULT_PRESET: CanvasPreset = { name: "Square", width: 2048, height: 2048, dpi: PRINT_DPI, artwork: dunesArtwork };
+export const DEFAULT_PRESET: CanvasPreset = {
+  name: "Square",
+  width: 2048,
+  height: 2048,
+  dpi: PRINT_DPI,
+  artwork: dunesArtwork,
+};
 
 export function listCanvasPresets(): CanvasPreset[] {
   const { width, height, scale } = Dimensions.get("screen");
@@ -38,7 +44,12 @@ export function listCanvasPresets(): CanvasPreset[] {
 
 function createIntegerField(maxValue: number): z.ZodType<number, string> {
   const message = `Use 1 to ${maxValue.toLocaleString("en-US")}`;
-  return z.string().trim().regex(/^\d+$/, message).transform(Number).pipe(z.number().min(1, message).max(maxValue, message));
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number().min(1, message).max(maxValue, message));
 }
 
 export const canvasFormSchema = z.object({

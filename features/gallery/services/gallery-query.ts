@@ -7,8 +7,10 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
 
 const COMPARATORS: Record<SortKey, (first: DrawingEntry, second: DrawingEntry) => number> = {
-  modified: (first, second) => getModifiedTimeMs(second) - getModifiedTimeMs(first),
-  created: (first, second) => (second.summary?.createdAtMs ?? 0) - (first.summary?.createdAtMs ?? 0),
+  modified: (first, second) =>
+    (second.summary?.modifiedAtMs ?? 0) - (first.summary?.modifiedAtMs ?? 0),
+  created: (first, second) =>
+    (second.summary?.createdAtMs ?? 0) - (first.summary?.createdAtMs ?? 0),
   name: (first, second) => nameCollator.compare(first.name, second.name),
 };
 
@@ -23,10 +25,6 @@ export function createNameMatcher(query: string): (name: string) => boolean {
     const normalizedName = normalizeText(name);
     return words.every((word) => normalizedName.includes(word));
   };
-}
-
-function getModifiedTimeMs(entry: DrawingEntry): number {
-  return (entry.summary ?? entry).modifiedAtMs;
 }
 
 function normalizeText(text: string): string {

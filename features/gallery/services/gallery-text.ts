@@ -14,7 +14,10 @@ export interface ErrorText {
 }
 
 export const ERROR_TEXTS: Record<LibraryErrorReason, ErrorText> = {
-  missing: { title: "This drawing isn’t here", message: "It may have been moved, renamed or deleted." },
+  missing: {
+    title: "This drawing isn’t here",
+    message: "It may have been moved, renamed or deleted.",
+  },
   locked: { title: "This stack is locked", message: "Unlock it to see the drawings inside." },
   newerVersion: {
     title: "This drawing needs an update",
@@ -24,8 +27,14 @@ export const ERROR_TEXTS: Record<LibraryErrorReason, ErrorText> = {
     title: "This drawing is damaged",
     message: "Filbert can try to save what’s left in a copy. The original stays as it is.",
   },
-  unavailable: { title: "This drawing can’t be read yet", message: "It may still be downloading. Try again in a moment." },
-  unsaved: { title: "A drawing is still being saved", message: "Free up some storage, then try again." },
+  unavailable: {
+    title: "This drawing can’t be read yet",
+    message: "It may still be downloading. Try again in a moment.",
+  },
+  unsaved: {
+    title: "A drawing is still being saved",
+    message: "Free up some storage, then try again.",
+  },
 };
 
 const STORAGE_ERROR_TEXT: ErrorText = {

@@ -15,29 +15,38 @@ import { addDrawingToGallery } from "./add-drawing";
  * Resolves with the library's drawing that `file` is, or else with a new copy of `file`. Resolves
  * with null at the free version's limit.
  */
-export async function receiveDrawingFile(services: Services, file: IncomingFile): Promise<DrawingEntry | null> {
+export async function receiveDrawingFile(
+  services: Services,
+  file: IncomingFile,
+): Promise<DrawingEntry | null> {
   const library = getLibrary(services);
-  const name = file.name.endsWith(DRAWING_EXTENSION) ? file.name.slice(0, -DRAWING_EXTENSION.length) : file.name;
+  const name = file.name.endsWith(DRAWING_EXTENSION)
+    ? file.name.slice(0, -DRAWING_EXTENSION.length)
+    : file.name;
   const existingEntry = await findExistingDrawing(library, name, file.bytes);
   if (existingEntry) return existingEntry;
 
-  const entry = await addDrawingToGallery(services, name, copyFileWithId(file.bytes, services.ids.createUuid()));
+  const entry = await addDrawingToGallery(
+    services,
+    name,
+    copyFileWithId(file.bytes, services.ids.createUuid()),
+  );
   return entry?.isDeleted ? restoreDrawing(library, entry) : entry;
 }
 
-async function findExistingDrawing(library: Library, name: string, bytes: Uint8Array): Promise<DrawingEntry | null> {
+async function findExistingDrawing(
+  library: Library,
+  name: string,
+  bytes: Uint8Array,
+): Promise<DrawingEntry | null> {
   const { id } = decodeHeader(bytes);
-  await library.catalogs.device.refresh();
-  const entries = (await listAllDrawings(library)).filter((entry) => entry.summary?.id === id && !entry.isDeleted);
+  const entries = (await listAllDrawings(library)).filter(
+    (entry) => entry.summary?.id === id && !entry.isDeleted,
+  );
   const entry = entries.find((candidate) => candidate.name === name) ?? entries.at(0);
   if (!entry) return null;
 
   const libraryFile = library.catalogs[entry.location].files.openFile(entry.path);
   const relation = await compareDrawingFiles(libraryFile, createMemoryDrawingFile(bytes));
-  if (relation === "same" || relation === "ahead") return entry;
-  if (entry.location === "device") return null;
-  // The file may be the remote original of a working copy that is out of date.
-  await library.mirrors[entry.location].syncFiles();
-  const syncedEntry = library.catalogs[entry.location].listEntries().find(({ summary }) => summary?.id === id);
-  return syncedEntry && syncedEntry.summary?.version !== entry.summary?.version ? syncedEntry : null;
+  return relation === "same" || relation === "ahead" ? entry : null;
 }

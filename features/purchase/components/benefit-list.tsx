@@ -8,9 +8,21 @@ import { useTheme } from "@/context/theme-context";
 import { FREE_DRAWING_COUNT } from "@/features/purchase/services/drawing-limit";
 
 const BENEFITS: readonly { icon: IconName; title: string; detail: string }[] = [
-  { icon: "infinite-outline", title: "Unlimited drawings", detail: `Lifts the limit of ${FREE_DRAWING_COUNT} drawings.` },
-  { icon: "material:devices", title: "Phone, tablet and desktop", detail: "One purchase covers all three." },
-  { icon: "shield-checkmark-outline", title: "No subscription, no account", detail: "Your drawings are never sent to us." },
+  {
+    icon: "infinite-outline",
+    title: "Unlimited drawings",
+    detail: `Lifts the limit of ${FREE_DRAWING_COUNT} drawings.`,
+  },
+  {
+    icon: "material:devices",
+    title: "Phone, tablet and desktop",
+    detail: "One purchase covers all three.",
+  },
+  {
+    icon: "shield-checkmark-outline",
+    title: "No subscription, no account",
+    detail: "Your drawings are never sent to us.",
+  },
 ];
 
 export function BenefitList(): ReactElement {
@@ -36,7 +48,19 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 14, paddingHorizontal: 16, paddingVertical: 14 },
-  iconFrame: { width: 40, height: 40, alignItems: "center", justifyContent: "center", borderRadius: 12 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 14,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
+  },
+  iconFrame: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 12,
+  },
   texts: { flex: 1 },
 });

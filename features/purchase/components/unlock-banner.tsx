@@ -15,7 +15,11 @@ export function UnlockBanner(): ReactElement {
   const title = isUnlocked ? "Filbert is unlocked" : "Unlock Filbert";
 
   return (
-    <AppPressable aria-label={title} onPress={() => router.navigate("/unlock")} style={styles.banner}>
+    <AppPressable
+      aria-label={title}
+      onPress={() => router.navigate("/unlock")}
+      style={styles.banner}
+    >
       <SelectionGradient radius={24} />
       <ArtworkFan cardWidth={44} offsetX={15} />
       <View style={styles.texts}>

@@ -53,7 +53,10 @@ export function watchEntitlement(services: Services): () => void {
   });
 }
 
-async function contactStore({ entitlements }: Services, request: StoreRequest): Promise<PurchaseFailure | null> {
+async function contactStore(
+  { entitlements }: Services,
+  request: StoreRequest,
+): Promise<PurchaseFailure | null> {
   try {
     if (request === "restore") return (await entitlements.restore()) ? null : "nothingToRestore";
     await entitlements.purchase();

@@ -18,7 +18,13 @@ interface ChoiceRowProps<Value> {
 }
 
 /** Shows the current choice, and opens a sheet to change it. */
-export function ChoiceRow<Value>({ label, icon, choices, value, onChange }: ChoiceRowProps<Value>): ReactElement {
+export function ChoiceRow<Value>({
+  label,
+  icon,
+  choices,
+  value,
+  onChange,
+}: ChoiceRowProps<Value>): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (

@@ -27,13 +27,23 @@ export function LicensesScreen(): ReactElement {
             keyExtractor={({ name }) => name}
             contentContainerStyle={{ paddingBottom: insets.bottom }}
             renderItem={({ item }) => (
-              <ListRow label={item.name} valueText={item.license} hasChevron onPress={() => setOpenLicense(item)} />
+              <ListRow
+                label={item.name}
+                valueText={item.license}
+                hasChevron
+                onPress={() => setOpenLicense(item)}
+              />
             )}
           />
         </View>
       </Screen>
       {openLicense && (
-        <PanelSheet title={openLicense.name} subtitle={openLicense.license} hasScrim onClose={() => setOpenLicense(null)}>
+        <PanelSheet
+          title={openLicense.name}
+          subtitle={openLicense.license}
+          hasScrim
+          onClose={() => setOpenLicense(null)}
+        >
           <AppText variant="detailLabel" selectable>
             {openLicense.text}
           </AppText>

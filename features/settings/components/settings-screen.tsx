@@ -23,7 +23,11 @@ const APPEARANCE_CHOICES: readonly Choice<Settings["appearance"]>[] = [
 ];
 
 const FINGER_DRAWING_CHOICES: readonly Choice<Settings["fingerDrawing"]>[] = [
-  { value: "automatic", label: "Automatic", description: "Fingers draw until you first use a pen." },
+  {
+    value: "automatic",
+    label: "Automatic",
+    description: "Fingers draw until you first use a pen.",
+  },
   { value: "always", label: "Always", description: "Draw with a finger or a pen." },
   { value: "never", label: "Never", description: "Fingers only move and zoom the canvas." },
 ];

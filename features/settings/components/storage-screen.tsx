@@ -26,7 +26,9 @@ export function StorageScreen(): ReactElement {
   const { remoteLocations } = useServices();
   const currentLocation = useSettings((settings) => settings.storageLocation);
   const settingsStore = useSettingsStore();
-  const pickedLocations = REMOTE_LOCATIONS.filter((location) => !remoteLocations[location].appContainer);
+  const pickedLocations = REMOTE_LOCATIONS.filter(
+    (location) => !remoteLocations[location].appContainer,
+  );
 
   return (
     <Screen>

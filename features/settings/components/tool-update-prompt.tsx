@@ -25,7 +25,9 @@ export function ToolUpdatePrompt(): ReactElement | null {
       cancelLabel="Keep Current Tools"
       confirmLabel="Use Updated Tools"
       onCancel={() => settingsStore.setState({ reviewedToolVersion: version })}
-      onConfirm={() => settingsStore.setState({ reviewedToolVersion: version, acceptedToolVersion: version })}
+      onConfirm={() =>
+        settingsStore.setState({ reviewedToolVersion: version, acceptedToolVersion: version })
+      }
     >
       <ToolComparison update={newestUpdate} />
     </ConfirmDialog>

@@ -10,5 +10,8 @@ export function useApplySettings(): void {
   const isDiagnosticsEnabled = useSettings((settings) => settings.isDiagnosticsEnabled);
 
   useEffect(() => systemUi.setAppearance(appearance), [systemUi, appearance]);
-  useEffect(() => diagnostics.setEnabled(isDiagnosticsEnabled), [diagnostics, isDiagnosticsEnabled]);
+  useEffect(
+    () => diagnostics.setEnabled(isDiagnosticsEnabled),
+    [diagnostics, isDiagnosticsEnabled],
+  );
 }

@@ -1,0 +1,1 @@
+export { redirectFileUrl as redirectSystemPath } from "@/features/gallery";

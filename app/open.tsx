@@ -1,0 +1,1 @@
+export { IncomingFileScreen as default } from "@/features/gallery";

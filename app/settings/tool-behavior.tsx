@@ -1,0 +1,1 @@
+export { ToolBehaviorScreen as default } from "@/features/settings";
