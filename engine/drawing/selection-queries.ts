@@ -1,14 +1,21 @@
 import type { Color } from "@/engine/color/color";
-import { computePointBounds } from "@/engine/geometry/bounds";
+import { computePointBounds, hasOverlap } from "@/engine/geometry/bounds";
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { isInsidePolygons } from "@/engine/geometry/segment";
 import type { Job } from "@/engine/jobs/job";
 
 import type { Drawing } from "./drawing";
 import type { DrawingElement } from "./element";
+import { getElementBounds } from "./element-bounds";
 import { listElements } from "./element-list";
 import { getElementShape } from "./element-shape";
-import { type ElementHit, hitTestElements, isPointErased, type Probe } from "./hit-test";
+import {
+  type ElementHit,
+  getProbeBounds,
+  hitTestElements,
+  isPointErased,
+  type Probe,
+} from "./hit-test";
 import type { ElementLayer, Layer, LayerId, PaintLayer } from "./layer";
 import { getElementLayer } from "./layer-tree";
 import { findPaintRefusal } from "./paint-target";
@@ -24,6 +31,8 @@ const LASSO_SAMPLE_COUNT = 16;
 const MIN_ENCLOSED_FRACTION = 0.6;
 /** A tap inside wide paint counts as this far off, so that a thin line on top of it stays reachable. */
 const WIDE_PAINT_DISTANCE_FRACTION = 0.6;
+/** Paint within this fraction of the tap radius counts as directly under the tap. */
+const DIRECT_HIT_FRACTION = 0.1;
 
 export type LayerScope = "active" | "all";
 export type SimilarityTrait = "color" | "brush";
@@ -81,21 +90,25 @@ export function selectAtPoint(
   point: Point,
   radiusPx: number,
 ): Selection {
-  let nearest = { selection: EMPTY_SELECTION, distancePx: Infinity };
+  let selection = EMPTY_SELECTION;
+  // The probe shrinks to the nearest hit so far, so that most elements need no stroke geometry.
+  let probe = { start: point, end: point, radiusPx };
+  let probeBounds = getProbeBounds(probe);
   for (const layer of [...layers].reverse()) {
-    for (const hit of hitTestElements(layer.elements, {
-      start: point,
-      end: point,
-      radiusPx,
-    }).reverse()) {
+    for (const element of queryElements(layer.elements, probeBounds).reverse()) {
+      if (!hasOverlap(getElementBounds(element), probeBounds)) continue;
+      const [hit] = hitTestElements([[element]], probe);
+      if (!hit) continue;
       const distancePx = computeTapDistancePx(hit, point, radiusPx);
-      if (distancePx < nearest.distancePx) {
-        nearest = { selection: [{ layerId: layer.id, elements: [hit.element] }], distancePx };
+      if (distancePx < probe.radiusPx) {
+        selection = [{ layerId: layer.id, elements: [element] }];
+        probe = { ...probe, radiusPx: distancePx };
+        probeBounds = getProbeBounds(probe);
       }
-      if (computeDistance(hit.point, point) === 0) return nearest.selection;
+      if (computeDistance(hit.point, point) <= radiusPx * DIRECT_HIT_FRACTION) return selection;
     }
   }
-  return nearest.selection;
+  return selection;
 }
 
 function isMostlyEnclosed(element: DrawingElement, lasso: readonly Point[]): boolean {

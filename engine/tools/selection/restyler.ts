@@ -1,3 +1,5 @@
+import { shallow } from "zustand/vanilla/shallow";
+
 import { applyOperation } from "@/engine/drawing/apply-operation";
 import type { DrawingElement } from "@/engine/drawing/element";
 import type { StepLabel } from "@/engine/drawing/history-step";
@@ -40,6 +42,7 @@ function* restyleSelection(selection: Selection, changes: StyleChanges): Job<Sel
 
 export function createRestyler(host: ToolHost, getSelection: () => Selection): Restyler {
   const previewJob = createRestartableJob(host.scheduler);
+  let lastPreview: { inputs: object; operation: Operation } | null = null;
 
   /** Shows the restyled elements before the slower remix. Restarts if the drawing changes. */
   function* buildOperation(selection: Selection, changes: StyleChanges): Job<Operation> {
@@ -54,13 +57,23 @@ export function createRestyler(host: ToolHost, getSelection: () => Selection): R
     }
   }
 
+  /** Two restyles with shallowly equal inputs give the same operation. */
+  function getInputs(selection: Selection, changes: StyleChanges): object {
+    return { drawing: host.getDrawing(), selection, ...changes };
+  }
+
   function* showPreview(selection: Selection, changes: StyleChanges): Job {
     const operation = yield* buildOperation(selection, changes);
+    lastPreview = { inputs: getInputs(selection, changes), operation };
     host.setPreviewDrawing(applyOperation(host.getDrawing(), operation).drawing);
   }
 
   function* commitChanges(selection: Selection, changes: StyleChanges, label: StepLabel): Job {
-    host.commitOperation(yield* buildOperation(selection, changes), label);
+    const operation =
+      lastPreview && shallow(lastPreview.inputs, getInputs(selection, changes))
+        ? lastPreview.operation
+        : yield* buildOperation(selection, changes);
+    host.commitOperation(operation, label);
   }
 
   return {
