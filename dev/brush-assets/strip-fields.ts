@@ -51,7 +51,7 @@ function createWash(): HeightField {
   return createStrip((x, y, reach) => {
     const depth = 0.9 + 0.035 * shoreline(x, y) + 0.012 * ripples(x, y) - reach;
     const rim = 0.45 * Math.exp(-depth / 0.06) + 0.22 * Math.exp(-depth / 0.35);
-    return computeSmoothStep(0, 0.02, depth) * (0.46 + 0.06 * pools(x, y) + rim);
+    return computeSmoothStep(0, 0.02, depth) * (0.52 + 0.06 * pools(x, y) + rim);
   });
 }
 

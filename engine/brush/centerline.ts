@@ -40,6 +40,8 @@ function computeResolution(
   const wetStepPx = isWetBrush(brushSnapshot) ? diameterPx * WET_STEP_DIAMETERS : Infinity;
   return {
     maxTurnRad: isRoundOutline ? MAX_CURVED_TURN_RAD : MAX_FACETED_TURN_RAD,
+    // Without an inner node, a short tapered stroke would have only its two narrow ends.
+    minFirstStepCount: taperLengthPx > 0 ? 2 : 1,
     maxStepPx: Math.max(MIN_STEP_PT * getScreenPointPx(points), Math.min(taperStepPx, wetStepPx)),
   };
 }

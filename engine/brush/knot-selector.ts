@@ -1,11 +1,11 @@
 import { getQuantumPx, QUANTA_PER_SCREEN_POINT, type QuantizedPoints } from "./quantized-points";
 
 const MIN_SPACING_QUANTA = 2.5 * QUANTA_PER_SCREEN_POINT;
-const MAX_SPACING_QUANTA = 28 * QUANTA_PER_SCREEN_POINT;
-const MAX_DEVIATION_QUANTA = 0.7 * QUANTA_PER_SCREEN_POINT;
+const MAX_SPACING_QUANTA = 36 * QUANTA_PER_SCREEN_POINT;
+const MAX_DEVIATION_QUANTA = 0.75 * QUANTA_PER_SCREEN_POINT;
 /** The error of a digitizer that reports whole screen points. */
 const MAX_JITTER_QUANTA = 0.5 * QUANTA_PER_SCREEN_POINT;
-const MAX_PRESSURE_CHANGE_QUANTA = 64;
+const MAX_PRESSURE_CHANGE_QUANTA = 96;
 const MAX_PRESSURE_DEVIATION_QUANTA = 6;
 
 /** A point that the centerline passes through, in the units of `QuantizedPoints`. */
@@ -54,8 +54,8 @@ function isCandidateRedundant(
   if (extension <= 1) return false;
   const predictedChange = (pressure[candidateIndex] - pressure[knotIndex]) * extension;
   if (Math.abs(pressureChange - predictedChange) > MAX_PRESSURE_DEVIATION_QUANTA) return false;
-  const relativeArea = (chordX * reachY - chordY * reachX) / MAX_DEVIATION_QUANTA;
-  return relativeArea * relativeArea < squaredChord;
+  const area = chordX * reachY - chordY * reachX;
+  return area * area < MAX_DEVIATION_QUANTA * MAX_DEVIATION_QUANTA * squaredChord;
 }
 
 /** Moves the point at `pointIndex` toward the line through its neighbors, by at most the jitter. */
@@ -92,7 +92,8 @@ export function selectKnots(
   minSpacingPx: number,
 ): { knots: Knot[]; cursor: KnotCursor } {
   const { x, y, pressure } = points;
-  const squaredMinSpacing = Math.max(MIN_SPACING_QUANTA, minSpacingPx / getQuantumPx(points)) ** 2;
+  const minSpacing = Math.max(MIN_SPACING_QUANTA, Math.round(minSpacingPx / getQuantumPx(points)));
+  const squaredMinSpacing = minSpacing * minSpacing;
   const knots: Knot[] = [];
   let { knotIndex, previousCandidateIndex, candidateIndex, candidatePressure } = cursor;
 

@@ -3,17 +3,28 @@
  *
  * 1. `quantumExponent` × 2, plus 1 for finger input.
  * 2. `x`, then `y`: the first value, followed by second differences.
- * 3. `timeMs`, then `pressure`: the first value, followed by first differences.
+ * 3. `pressure`: the first value, followed by first differences.
  * 4. `tilt`, `azimuth`, `roll`, then `widthScale`: pairs of a difference and the count of points
  *    that share the resulting value. A channel that the device lacks is therefore one pair.
+ * 5. `timeMs`, like `pressure`. It is last because drawing a stroke does not need it.
  */
-import { type QuantizedPoints, readSample } from "./quantized-points";
+import { type QuantizedPoints, readSample, type TimedPoints } from "./quantized-points";
 import type { StrokeData, StrokeSample } from "./stroke-data";
 
 const VARINT_BASE = 128;
+const SINGLE_BYTE_VALUES = Array.from(
+  { length: VARINT_BASE },
+  (_, byte) => (byte >> 1) ^ -(byte & 1),
+);
 
 type PackedPoints = Pick<StrokeData, "points" | "pointCount">;
 type DifferenceOrder = 1 | 2;
+
+interface PointReader {
+  readonly bytes: Uint8Array;
+  readonly pointCount: number;
+  offset: number;
+}
 
 function appendVarint(bytes: number[], value: number): void {
   let remainder = value < 0 ? -2 * value - 1 : 2 * value;
@@ -48,81 +59,93 @@ function appendRuns(bytes: number[], values: readonly number[]): void {
   }
 }
 
-export function encodePoints(points: QuantizedPoints): Uint8Array {
+export function encodePoints(points: TimedPoints): Uint8Array {
   const { x, y, timeMs, pressure, tilt, azimuth, roll, widthScale } = points;
   const bytes: number[] = [];
   appendVarint(bytes, points.quantumExponent * 2 + Number(points.isFinger));
   [x, y].forEach((values) => appendDifferences(bytes, values, 2));
-  [timeMs, pressure].forEach((values) => appendDifferences(bytes, values, 1));
+  appendDifferences(bytes, pressure, 1);
   [tilt, azimuth, roll, widthScale].forEach((values) => appendRuns(bytes, values));
+  appendDifferences(bytes, timeMs, 1);
   return Uint8Array.from(bytes);
 }
 
-export function decodePoints({ points: bytes, pointCount }: PackedPoints): QuantizedPoints {
-  let offset = 0;
-
-  function readVarint(): number {
-    let byte = bytes[offset++];
-    let zigzag = byte % VARINT_BASE;
-    for (let weight = VARINT_BASE; byte >= VARINT_BASE; weight *= VARINT_BASE) {
-      byte = bytes[offset++];
-      zigzag += (byte % VARINT_BASE) * weight;
-    }
-    if (offset > bytes.length) {
-      throw new RangeError(
-        `points has ${bytes.length} bytes, too few for pointCount ${pointCount}`,
-      );
-    }
-    return zigzag % 2 === 0 ? zigzag / 2 : -(zigzag + 1) / 2;
+function readVarint(reader: PointReader): number {
+  const { bytes } = reader;
+  let byte = bytes[reader.offset++];
+  let zigzag = byte % VARINT_BASE;
+  for (let weight = VARINT_BASE; byte >= VARINT_BASE; weight *= VARINT_BASE) {
+    byte = bytes[reader.offset++];
+    zigzag += (byte % VARINT_BASE) * weight;
   }
-
-  function readDifferences(order: DifferenceOrder): number[] {
-    const values = new Array<number>(pointCount);
-    let value = readVarint();
-    let delta = 0;
-    values[0] = value;
-    for (let index = 1; index < pointCount; index++) {
-      // Nearly every residual is one byte, and a call would cost more than decoding it here.
-      const byte = bytes[offset];
-      const isSingleByte = byte < VARINT_BASE;
-      if (isSingleByte) offset++;
-      const residual = isSingleByte ? (byte >> 1) ^ -(byte & 1) : readVarint();
-      delta = order === 2 ? delta + residual : residual;
-      value += delta;
-      values[index] = value;
-    }
-    return values;
+  if (reader.offset > bytes.length) {
+    throw new RangeError(
+      `points has ${bytes.length} bytes, too few for pointCount ${reader.pointCount}`,
+    );
   }
+  return zigzag % 2 === 0 ? zigzag / 2 : -(zigzag + 1) / 2;
+}
 
-  function readRuns(): number[] {
-    const values = new Array<number>(pointCount);
-    let value = 0;
-    for (let startIndex = 0; startIndex < pointCount;) {
-      value += readVarint();
-      const endIndex = startIndex + readVarint();
-      values.fill(value, startIndex, endIndex);
-      startIndex = endIndex;
+function readDifferences(reader: PointReader, order: DifferenceOrder): number[] {
+  const { bytes, pointCount } = reader;
+  const values = new Array<number>(pointCount);
+  let value = readVarint(reader);
+  let { offset } = reader;
+  let delta = 0;
+  values[0] = value;
+  for (let index = 1; index < pointCount; index++) {
+    if (order === 1) delta = 0;
+    const byte = bytes[offset];
+    if (byte < VARINT_BASE) {
+      // Nearly every difference is one byte, and a call would cost more than decoding it here.
+      delta += SINGLE_BYTE_VALUES[byte];
+      offset++;
+    } else {
+      reader.offset = offset;
+      delta += readVarint(reader);
+      offset = reader.offset;
     }
-    return values;
+    value += delta;
+    values[index] = value;
   }
+  reader.offset = offset;
+  return values;
+}
 
-  const header = readVarint();
+function readRuns(reader: PointReader): number[] {
+  const values = new Array<number>(reader.pointCount);
+  let value = 0;
+  for (let startIndex = 0; startIndex < reader.pointCount;) {
+    value += readVarint(reader);
+    const endIndex = startIndex + readVarint(reader);
+    values.fill(value, startIndex, endIndex);
+    startIndex = endIndex;
+  }
+  return values;
+}
+
+function readPoints(reader: PointReader): QuantizedPoints {
+  const header = readVarint(reader);
   return {
     quantumExponent: header >> 1,
     isFinger: (header & 1) === 1,
-    x: readDifferences(2),
-    y: readDifferences(2),
-    timeMs: readDifferences(1),
-    pressure: readDifferences(1),
-    tilt: readRuns(),
-    azimuth: readRuns(),
-    roll: readRuns(),
-    widthScale: readRuns(),
+    x: readDifferences(reader, 2),
+    y: readDifferences(reader, 2),
+    pressure: readDifferences(reader, 1),
+    tilt: readRuns(reader),
+    azimuth: readRuns(reader),
+    roll: readRuns(reader),
+    widthScale: readRuns(reader),
   };
 }
 
+export function decodePoints({ points, pointCount }: PackedPoints): QuantizedPoints {
+  return readPoints({ bytes: points, pointCount, offset: 0 });
+}
+
 /** Returns the stored points of a stroke in local coordinates, with times relative to the first. */
-export function decodeSamples(stroke: PackedPoints): StrokeSample[] {
-  const points = decodePoints(stroke);
-  return points.x.map((_, index) => readSample(points, index));
+export function decodeSamples({ points, pointCount }: PackedPoints): StrokeSample[] {
+  const reader = { bytes: points, pointCount, offset: 0 };
+  const timedPoints = { ...readPoints(reader), timeMs: readDifferences(reader, 1) };
+  return timedPoints.x.map((_, index) => readSample(timedPoints, index));
 }

@@ -17,8 +17,6 @@ export interface QuantizedPoints {
   readonly isFinger: boolean;
   readonly x: number[];
   readonly y: number[];
-  /** Relative to the first point. */
-  readonly timeMs: number[];
   readonly pressure: number[];
   readonly tilt: number[];
   readonly azimuth: number[];
@@ -26,8 +24,13 @@ export interface QuantizedPoints {
   readonly widthScale: number[];
 }
 
+export interface TimedPoints extends QuantizedPoints {
+  /** Relative to the first point. */
+  readonly timeMs: number[];
+}
+
 /** `screenScale` is screen points per canvas pixel. It sets the precision of positions. */
-export function createQuantizedPoints(screenScale: number, isFinger: boolean): QuantizedPoints {
+export function createQuantizedPoints(screenScale: number, isFinger: boolean): TimedPoints {
   return {
     quantumExponent: Math.round(Math.log2(1 / (screenScale * QUANTA_PER_SCREEN_POINT))),
     isFinger,
@@ -51,7 +54,7 @@ export function getScreenPointPx(points: QuantizedPoints): number {
   return getQuantumPx(points) * QUANTA_PER_SCREEN_POINT;
 }
 
-export function writeSample(points: QuantizedPoints, index: number, sample: StrokeSample): void {
+export function writeSample(points: TimedPoints, index: number, sample: StrokeSample): void {
   const quantumPx = getQuantumPx(points);
   points.x[index] = quantizeValue(sample.x, quantumPx);
   points.y[index] = quantizeValue(sample.y, quantumPx);
@@ -63,7 +66,7 @@ export function writeSample(points: QuantizedPoints, index: number, sample: Stro
   points.widthScale[index] = quantizeValue(sample.widthScale ?? 1, WIDTH_SCALE_QUANTUM);
 }
 
-export function readSample(points: QuantizedPoints, index: number): StrokeSample {
+export function readSample(points: TimedPoints, index: number): StrokeSample {
   const quantumPx = getQuantumPx(points);
   return {
     x: points.x[index] * quantumPx,

@@ -25,8 +25,10 @@ const FILL_RATE_FACTOR = 6;
 /** The paint that one lane holds. */
 export interface Reservoir {
   readonly pigment: Pigment;
-  /** 0 to 1. It is the alpha of the deposited paint. */
+  /** 0 to 1. */
   readonly amount: number;
+  /** The part of `amount` that was not just picked up. It is the alpha of the deposited paint. */
+  readonly carriedAmount: number;
 }
 
 /** How the lanes of one stroke exchange paint with the brush's supply and with the canvas. */
@@ -39,7 +41,7 @@ export interface ReservoirModel {
     endPx: number,
     sampledColors: readonly PackedColor[],
   ): Reservoir[];
-  getDepositedColor(reservoir: Reservoir): Color;
+  getDepositedColors(reservoirs: readonly Reservoir[]): Color[];
 }
 
 /** Replaces `fraction` of the reservoir with `pigment` at a strength of `amount`. */
@@ -50,11 +52,12 @@ function exchangePaint(
   fraction: number,
 ): Reservoir {
   const addedAmount = amount * fraction;
-  const totalAmount = reservoir.amount * (1 - fraction) + addedAmount;
+  const totalAmount = Math.min(1, reservoir.amount * (1 - fraction) + addedAmount);
   const addedShare = addedAmount > 0 ? addedAmount / totalAmount : 0;
   return {
     pigment: mixPigments(reservoir.pigment, pigment, addedShare),
-    amount: Math.min(1, totalAmount),
+    amount: totalAmount,
+    carriedAmount: totalAmount,
   };
 }
 
@@ -69,7 +72,17 @@ function pickUpPaint(
   return {
     pigment: exchangePaint(reservoir, pigment, alpha, fraction).pigment,
     amount: reservoir.amount + shortfall * (1 - (1 - fraction) ** FILL_RATE_FACTOR),
+    carriedAmount: reservoir.amount,
   };
+}
+
+function findFilledNeighbor(
+  reservoirs: readonly Reservoir[],
+  laneIndex: number,
+): Reservoir | undefined {
+  return reservoirs
+    .slice(Math.max(0, laneIndex - 1), laneIndex + 2)
+    .find(({ amount }) => amount > 0);
 }
 
 function readChannel(color: PackedColor, channelIndex: number): number {
@@ -85,6 +98,7 @@ export function createReservoirModel(style: StrokeStyle): ReservoirModel {
   const laneRates = Array.from({ length: getLaneCount(style) }, (_, laneIndex) =>
     brush.tipImage ? LANE_RATE_SPREAD ** (hashToFraction(randomSeed, laneIndex) - 0.5) : 1,
   );
+  const initialAmount = brush.paintLoad > 0 ? 1 : 0;
   const sampledPigments = new Map<PackedColor, Pigment>();
 
   function getSampledPigment(sample: PackedColor): Pigment {
@@ -104,7 +118,8 @@ export function createReservoirModel(style: StrokeStyle): ReservoirModel {
   return {
     initialReservoirs: laneRates.map(() => ({
       pigment: ownPigment,
-      amount: brush.paintLoad > 0 ? 1 : 0,
+      amount: initialAmount,
+      carriedAmount: initialAmount,
     })),
 
     advanceReservoirs(reservoirs, startPx, endPx, sampledColors) {
@@ -122,9 +137,17 @@ export function createReservoirModel(style: StrokeStyle): ReservoirModel {
       });
     },
 
-    getDepositedColor: ({ pigment, amount }) =>
-      pigment === ownPigment
-        ? [color[0], color[1], color[2], amount]
-        : convertPigmentToColor(pigment, amount),
+    getDepositedColors: (reservoirs) =>
+      reservoirs.map((reservoir, laneIndex) => {
+        // Skia interpolates vertex colors unpremultiplied, so an empty lane would tint its neighbor.
+        const { pigment } =
+          reservoir.amount > 0
+            ? reservoir
+            : (findFilledNeighbor(reservoirs, laneIndex) ?? reservoir);
+        const alpha = reservoir.carriedAmount;
+        return pigment === ownPigment
+          ? [color[0], color[1], color[2], alpha]
+          : convertPigmentToColor(pigment, alpha);
+      }),
   };
 }

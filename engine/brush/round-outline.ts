@@ -2,6 +2,8 @@
  * Outlines the area that a circle of varying radius sweeps. Every contour winds clockwise, so the
  * nonzero rule fills their union, with no hole or spike where the stroke folds over itself.
  */
+import { computeDistance } from "@/engine/geometry/point";
+
 import type { CenterlineNode } from "./centerline-node";
 import type { PathWriter } from "./path-writer";
 import { computeMonotoneSlope } from "./response-curve";
@@ -68,7 +70,7 @@ function computeCrossSections(circles: readonly SweptCircle[]): CrossSection[] {
 
 /** Returns null if the circles are concentric or one nearly contains the other. */
 function computeRadiusSlope(start: SweptCircle, end: SweptCircle): number | null {
-  const slope = (end.radiusPx - start.radiusPx) / Math.hypot(end.x - start.x, end.y - start.y);
+  const slope = (end.radiusPx - start.radiusPx) / computeDistance(start, end);
   return slope > -MAX_RADIUS_SLOPE && slope < MAX_RADIUS_SLOPE ? slope : null;
 }
 
@@ -95,7 +97,7 @@ function writeCurve(writer: PathWriter, start: EdgePoint, end: EdgePoint, handle
 }
 
 function writeEdge(writer: PathWriter, start: EdgePoint, end: EdgePoint): void {
-  writeCurve(writer, start, end, Math.hypot(end.x - start.x, end.y - start.y) / 3);
+  writeCurve(writer, start, end, computeDistance(start, end) / 3);
 }
 
 /** Continues the contour clockwise around `circle` from `start`. */
@@ -140,7 +142,7 @@ function writeRun(writer: PathWriter, sections: readonly CrossSection[]): void {
 
 /** Writes the convex hull of two circles, whatever their directions. */
 export function writeCapsule(writer: PathWriter, start: SweptCircle, end: SweptCircle): void {
-  const lengthPx = Math.hypot(end.x - start.x, end.y - start.y);
+  const lengthPx = computeDistance(start, end);
   const growthPx = end.radiusPx - start.radiusPx;
   if (Math.abs(growthPx) >= lengthPx) {
     writeRun(writer, [createCrossSection(growthPx > 0 ? end : start, 0)]);

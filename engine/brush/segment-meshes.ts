@@ -1,6 +1,3 @@
-import { interpolateLinear } from "@/engine/geometry/scalar";
-
-import type { Brush } from "./brush";
 import type { CenterlineNode } from "./centerline-node";
 import { buildRibbonMesh } from "./ribbon-mesh";
 import { buildStampMeshes } from "./stamp-mesh";
@@ -10,21 +7,22 @@ import type { TriangleMesh } from "./triangle-mesh";
 
 /** A stroke narrower than this many target pixels has parts that could fall between them. */
 const THIN_STROKE_PIXEL_COUNT = 4;
-/** The flow below which a brush with full contrast leaves no paint. */
-const INVISIBLE_FLOW = 0.25;
+
+/** Returns 1 for a stroke that is wide enough to show its texture, falling to 0 for a hairline. */
+export function computeResolvedFraction({ diameterPx }: StrokeStyle, pixelScale: number): number {
+  return Math.min(1, (diameterPx * pixelScale) / THIN_STROKE_PIXEL_COUNT);
+}
 
 /** Returns a power of two, or 0, so that cached triangles serve a whole octave of zoom. */
-export function computeMinRadiusPx({ diameterPx }: StrokeStyle, pixelScale: number): number {
-  if (diameterPx * pixelScale >= THIN_STROKE_PIXEL_COUNT) return 0;
+export function computeMinRadiusPx(style: StrokeStyle, pixelScale: number): number {
+  if (computeResolvedFraction(style, pixelScale) === 1) return 0;
   return 2 ** Math.round(Math.log2(1 / pixelScale));
 }
 
 /** Trades opacity for width, because triangles thinner than a pixel would leave gaps. */
-function widenNode(brush: Brush, node: CenterlineNode, minRadiusPx: number): CenterlineNode {
+function widenNode(node: CenterlineNode, minRadiusPx: number): CenterlineNode {
   if (node.radiusPx >= minRadiusPx) return node;
-  const invisibleFlow = Math.min(node.flow, INVISIBLE_FLOW * brush.contrast);
-  const flow = interpolateLinear(invisibleFlow, node.flow, node.radiusPx / minRadiusPx);
-  return { ...node, radiusPx: minRadiusPx, flow };
+  return { ...node, radiusPx: minRadiusPx, flow: (node.flow * node.radiusPx) / minRadiusPx };
 }
 
 export function buildSegmentMeshes(
@@ -35,7 +33,7 @@ export function buildSegmentMeshes(
   const brush = style.brushSnapshot;
   const widened = {
     ...segment,
-    nodes: segment.nodes.map((node) => widenNode(brush, node, minRadiusPx)),
+    nodes: segment.nodes.map((node) => widenNode(node, minRadiusPx)),
   };
   return brush.geometry === "stamps"
     ? buildStampMeshes(style, widened)

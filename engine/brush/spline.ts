@@ -1,3 +1,5 @@
+import { computeDistance } from "@/engine/geometry/point";
+
 import { type CenterlineNode, interpolateNodes, type TipState } from "./centerline-node";
 
 /** A turn of more than about 100° at one knot is a corner. */
@@ -7,6 +9,7 @@ const MAX_NODES_PER_SPAN = 4096;
 export interface SplineResolution {
   readonly maxStepPx: number;
   readonly maxTurnRad: number;
+  readonly minFirstStepCount: number;
 }
 
 /** The progress of `extendSpline`. The span to `pendingTip` waits for the knot after it. */
@@ -63,7 +66,7 @@ function appendSpan(
   nodes: CenterlineNode[],
   lastNode: CenterlineNode,
   end: CenterlineNode,
-  { maxStepPx, maxTurnRad }: SplineResolution,
+  { maxStepPx, maxTurnRad, minFirstStepCount }: SplineResolution,
 ): CenterlineNode {
   const isFirstSpan = lastNode.distancePx === 0;
   const start = isFirstSpan ? appendFirstNode(nodes, lastNode, end) : lastNode;
@@ -73,8 +76,7 @@ function appendSpan(
   const startOffsetPx = Math.abs(start.directionX * chordY - start.directionY * chordX);
   const endOffsetPx = Math.abs(end.directionX * chordY - end.directionY * chordX);
   const turnRad = (startOffsetPx + endOffsetPx) / chordPx;
-  // The first span always has an inner node, which keeps the width of a short tapered stroke.
-  const minStepCount = isFirstSpan ? 2 : 1;
+  const minStepCount = isFirstSpan ? minFirstStepCount : 1;
   const requiredStepCount = Math.max(minStepCount, turnRad / maxTurnRad, chordPx / maxStepPx);
   const stepCount = Math.min(MAX_NODES_PER_SPAN, Math.ceil(requiredStepCount));
   for (let step = 1; step < stepCount; step++)
@@ -90,7 +92,7 @@ function appendOpenSpan(
   tip: TipState,
   resolution: SplineResolution,
 ): CenterlineNode {
-  const chordPx = Math.hypot(tip.x - start.x, tip.y - start.y);
+  const chordPx = computeDistance(start, tip);
   const tangentX = 3 * (tip.x - start.x) - start.directionX * chordPx;
   const tangentY = 3 * (tip.y - start.y) - start.directionY * chordPx;
   return appendSpan(nodes, start, createNode(tip, tangentX, tangentY, start), resolution);

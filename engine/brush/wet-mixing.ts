@@ -45,7 +45,7 @@ function advanceWetState(
     distancePx,
     sampledColors,
   );
-  return { model, reservoirs, laneColors: reservoirs.map(model.getDepositedColor), distancePx };
+  return { model, reservoirs, laneColors: model.getDepositedColors(reservoirs), distancePx };
 }
 
 function interpolateLaneColors(
@@ -58,7 +58,7 @@ function interpolateLaneColors(
   return before.laneColors.map((start, laneIndex) => {
     const end = after.laneColors[laneIndex];
     const alpha = start[3] + (end[3] - start[3]) * fraction;
-    const endShare = alpha > 0 ? Math.min(1, (end[3] * fraction) / alpha) : 0;
+    const endShare = alpha > 0 ? Math.min(1, (end[3] * fraction) / alpha) : 1;
     return [
       start[0] + (end[0] - start[0]) * endShare,
       start[1] + (end[1] - start[1]) * endShare,

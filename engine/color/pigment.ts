@@ -12,6 +12,8 @@ const BAND_BOUNDARIES = [0, 7, 10, 12, 14, 16, 18, 20, 22, 25, WAVELENGTH_COUNT]
 const BAND_COUNT = BAND_BOUNDARIES.length - 1;
 /** Real paint reflects some light at every wavelength. Without it black would dominate any mix. */
 const MIN_REFLECTANCE = 0.03;
+/** Light paint scatters more. At this exponent, light and dark paint tint about equally. */
+const SCATTERING_EXPONENT = 0.8;
 const GAMMA = 2.2;
 
 export interface Pigment {
@@ -63,7 +65,7 @@ export function convertColorToPigment(color: Color): Pigment {
   const pureGreen = green - white - cyan - yellow;
   const pureBlue = blue - white - cyan - magenta;
   const luminance = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-  const scattering = MIN_REFLECTANCE + luminance;
+  const scattering = (MIN_REFLECTANCE + luminance) ** SCATTERING_EXPONENT;
   const absorption: number[] = [];
   const residual = [red, green, blue];
 

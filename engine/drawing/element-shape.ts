@@ -11,7 +11,8 @@ import { memoizeByIdentity } from "@/engine/memoize";
 import type { DrawingElement, Modifier } from "./element";
 import { applyModifiersToPoint, computeLocalScale } from "./placement";
 
-const CURVE_TOLERANCE_RADII = 0.25;
+/** The largest distance between a centerline and its polyline. */
+export const CURVE_TOLERANCE_RADII = 0.25;
 const MAX_WARPED_EDGE_PX = 32;
 
 export interface ShapePoint extends Point {

@@ -7,16 +7,11 @@ import {
   interpolatePoints,
   isInsidePolygons,
 } from "@/engine/geometry/segment";
-import { memoizeByIdentity } from "@/engine/memoize";
 
 import type { DrawingElement } from "./element";
 import type { ElementList } from "./element-list";
-import {
-  computeStrokeShape,
-  getElementShape,
-  type Polyline,
-  type ShapePoint,
-} from "./element-shape";
+import { getElementShape, type Polyline, type ShapePoint } from "./element-shape";
+import { listErasures } from "./erasures";
 import { queryElements } from "./spatial-index";
 
 /** The area that a circle sweeps from `start` to `end`, in canvas coordinates. They are equal for a tap. */
@@ -41,7 +36,7 @@ export interface ElementHit extends Contact {
   readonly element: DrawingElement;
 }
 
-export function getProbeBounds({ start, end, radiusPx }: Probe): Bounds {
+function getProbeBounds({ start, end, radiusPx }: Probe): Bounds {
   return expandBounds(computePointBounds([start, end]), radiusPx);
 }
 
@@ -92,7 +87,7 @@ export function findContacts(shape: readonly Polyline[], probe: Probe): Contact[
 }
 
 /** Includes contacts with parts that are erased. */
-export function findElementContacts(element: DrawingElement, probe: Probe): Contact[] {
+function findElementContacts(element: DrawingElement, probe: Probe): Contact[] {
   const shape = getElementShape(element);
   const contacts = findContacts(shape, probe);
   if (element.kind !== "stroke" && isInsidePolygons(shape, probe.end)) {
@@ -101,20 +96,12 @@ export function findElementContacts(element: DrawingElement, probe: Probe): Cont
   return contacts;
 }
 
-/** Soft, textured and translucent erasures leave paint, so only solid ones are included. */
-const getErasedShape = memoizeByIdentity(({ modifiers }: DrawingElement): Polyline[] =>
-  modifiers.flatMap((modifier, index) => {
-    if (modifier.kind !== "erasure") return [];
-    const { stroke } = modifier;
-    const isSolid = stroke.color[3] === 1 && isPlainOutlineBrush(stroke.brushSnapshot);
-    return isSolid ? computeStrokeShape(stroke, [], modifiers.slice(index + 1)) : [];
-  }),
-);
-
+/** Soft, textured and translucent erasures leave paint, so only solid ones count. */
 export function isPointErased(element: DrawingElement, point: Point): boolean {
-  return (
-    findContacts(getErasedShape(element), { start: point, end: point, radiusPx: 0 }).length > 0
-  );
+  const solidShapes = listErasures(element)
+    .filter(({ stroke }) => stroke.color[3] === 1 && isPlainOutlineBrush(stroke.brushSnapshot))
+    .map(({ shape }) => shape);
+  return findContacts(solidShapes, { start: point, end: point, radiusPx: 0 }).length > 0;
 }
 
 /** Returns the nearest contact of each element whose visible paint `probe` touches, bottom first. */

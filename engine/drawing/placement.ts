@@ -21,6 +21,10 @@ const IDENTITY_PLACEMENT: Placement = { deformations: [], matrix: IDENTITY_MATRI
 const MIN_LOCAL_SCALE = 1e-3;
 const PROPORTION_TOLERANCE = 1e-6;
 
+export function isGeometricModifier({ kind }: Modifier): boolean {
+  return kind === "transform" || kind === "warp";
+}
+
 /** Returns the product of the transforms in `modifiers`, or `IDENTITY_MATRIX` itself for none. */
 export function composeTransforms(modifiers: readonly Modifier[]): Matrix {
   const matrices = modifiers.flatMap((modifier) =>
@@ -31,7 +35,7 @@ export function composeTransforms(modifiers: readonly Modifier[]): Matrix {
 
 export function computePlacement(modifiers: readonly Modifier[]): Placement {
   if (modifiers.length === 0) return IDENTITY_PLACEMENT;
-  const geometric = modifiers.filter(({ kind }) => kind === "transform" || kind === "warp");
+  const geometric = modifiers.filter(isGeometricModifier);
   const splitIndex = geometric.map(({ kind }) => kind).lastIndexOf("warp") + 1;
   return {
     deformations: geometric.slice(0, splitIndex),

@@ -9,7 +9,9 @@ export interface Size {
 }
 
 export function computeDistance(first: Point, second: Point): number {
-  return Math.hypot(second.x - first.x, second.y - first.y);
+  const deltaX = second.x - first.x;
+  const deltaY = second.y - first.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function computeMidpoint(first: Point, second: Point): Point {

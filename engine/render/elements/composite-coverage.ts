@@ -6,6 +6,7 @@ import type { SkCanvas, SkColorFilter } from "@shopify/react-native-skia";
 
 import { isWetBrush } from "@/engine/brush/brush";
 import { hashToFraction } from "@/engine/brush/random";
+import { computeResolvedFraction } from "@/engine/brush/segment-meshes";
 import type { StrokeStyle } from "@/engine/brush/stroke-data";
 import type { Bounds } from "@/engine/geometry/bounds";
 import {
@@ -14,6 +15,7 @@ import {
   createTranslation,
   type Matrix,
 } from "@/engine/geometry/matrix";
+import { interpolateLinear } from "@/engine/geometry/scalar";
 import type { RenderContext } from "@/engine/render/render-context";
 import type { SkiaApi, SkiaBlendMode } from "@/engine/render/skia-api";
 
@@ -53,14 +55,18 @@ function createAlphaFilter(
 
 function createThresholdFilter(
   skia: SkiaApi,
-  { brushSnapshot: brush, diameterPx }: StrokeStyle,
+  style: StrokeStyle,
   pixelScale: number,
 ): SkColorFilter {
+  const { brushSnapshot: brush, diameterPx } = style;
   const texelPx = brush.grainImage ? brush.grainScale : diameterPx / TIP_TEXEL_COUNT;
   const contrastGain = 1 / (1 - brush.contrast * (1 - 1 / MAX_GAIN));
   const resolutionGain = Math.max(UNRESOLVED_GRAIN_GAIN, GAIN_PER_PIXEL * pixelScale * texelPx);
   const gain = Math.min(contrastGain, resolutionGain);
-  return createAlphaFilter(skia, gain, Math.min(0, 0.5 - THRESHOLD * gain));
+  const offset = Math.min(0, 0.5 - THRESHOLD * gain);
+  // A hairline covers too little of any pixel to pass a threshold.
+  const strength = computeResolvedFraction(style, pixelScale);
+  return createAlphaFilter(skia, interpolateLinear(1, gain, strength), offset * strength);
 }
 
 /** A wet stroke keeps the colors of its vertices. */

@@ -3,6 +3,7 @@ import type { SkCanvas } from "@shopify/react-native-skia";
 import { BLACK } from "@/engine/color/color";
 import type { DrawingElement } from "@/engine/drawing/element";
 import { getElementBounds } from "@/engine/drawing/element-bounds";
+import { listErasures, type PlacedErasure } from "@/engine/drawing/erasures";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
@@ -11,7 +12,7 @@ import { drawFill } from "./draw-fill";
 import { drawImage } from "./draw-image";
 import { drawStroke } from "./draw-stroke";
 
-function drawUnerased(
+export function drawUnerasedElement(
   context: RenderContext,
   canvas: SkCanvas,
   element: DrawingElement,
@@ -24,25 +25,29 @@ function drawUnerased(
   drawStroke(context, canvas, { stroke: element, cuts, modifiers }, blendMode);
 }
 
+export function drawErasure(
+  context: RenderContext,
+  canvas: SkCanvas,
+  { stroke, modifiers }: PlacedErasure,
+): void {
+  drawStroke(context, canvas, { stroke, modifiers, cuts: [] }, SkiaBlendMode.DstOut);
+}
+
 /** Paints `element`, with its modifiers, over the content of `canvas`, in canvas coordinates. */
 export function drawElement(
   context: RenderContext,
   canvas: SkCanvas,
   element: DrawingElement,
 ): void {
-  const { modifiers } = element;
+  const erasures = listErasures(element);
   const blendMode = element.preservesAlpha ? SkiaBlendMode.SrcATop : SkiaBlendMode.SrcOver;
-  if (!modifiers.some(({ kind }) => kind === "erasure")) {
-    return drawUnerased(context, canvas, element, blendMode);
+  if (erasures.length === 0) {
+    return drawUnerasedElement(context, canvas, element, blendMode);
   }
 
   const layerPaint = getSolidPaint(context, BLACK, blendMode);
   drawInLayer(context, canvas, layerPaint, getElementBounds(element), () => {
-    drawUnerased(context, canvas, element, SkiaBlendMode.SrcOver);
-    modifiers.forEach((modifier, index) => {
-      if (modifier.kind !== "erasure") return;
-      const erasure = { stroke: modifier.stroke, cuts: [], modifiers: modifiers.slice(index + 1) };
-      drawStroke(context, canvas, erasure, SkiaBlendMode.DstOut);
-    });
+    drawUnerasedElement(context, canvas, element, SkiaBlendMode.SrcOver);
+    erasures.forEach((erasure) => drawErasure(context, canvas, erasure));
   });
 }

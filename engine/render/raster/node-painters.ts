@@ -1,10 +1,11 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
+import type { DrawingElement } from "@/engine/drawing/element";
 import { queryElements } from "@/engine/drawing/spatial-index";
 import { type Bounds, getBoundsCorners, hasOverlap } from "@/engine/geometry/bounds";
 import { invertMatrix, type Matrix, transformPoint } from "@/engine/geometry/matrix";
 import { type Job, runJobSync } from "@/engine/jobs/job";
-import { drawElement } from "@/engine/render/elements/draw-element";
+import { drawElements } from "@/engine/render/elements/draw-elements";
 import type { RenderContext } from "@/engine/render/render-context";
 import type { IsolationOptions, SceneNodeOfKind } from "@/engine/render/scene/scene-node";
 import { ClipOp, type SkiaApi, SkiaBlendMode, TileMode } from "@/engine/render/skia-api";
@@ -56,15 +57,13 @@ function* paintElements(
   node: SceneNodeOfKind<"elements">,
   region: Region,
 ): Job {
+  const elements: DrawingElement[] = [];
   // Querying one chunk at a time keeps each step short in a layer with many elements.
   for (const chunk of node.elements) {
-    for (const element of queryElements([chunk], region.canvasBounds)) {
-      drawElement(context, canvas, element);
-      context.resources.trim();
-      yield;
-    }
+    elements.push(...queryElements([chunk], region.canvasBounds));
     yield;
   }
+  yield* drawElements(context, canvas, elements);
 }
 
 /** Clips to `bounds` as transformed by `matrix`, without changing the matrix of `canvas`. */

@@ -5,6 +5,7 @@ import { getElementBounds } from "@/engine/drawing/element-bounds";
 import type { ElementList } from "@/engine/drawing/element-list";
 import { type Bounds, EMPTY_BOUNDS, isEmptyBounds, uniteBounds } from "@/engine/geometry/bounds";
 import { memoizeByIdentity } from "@/engine/memoize";
+import { isFaintElement } from "@/engine/render/elements/draw-elements";
 
 import { getSceneBounds, mapChildBounds, uniteSceneBounds } from "./scene-bounds";
 import {
@@ -38,7 +39,9 @@ function diffElements(previous: ElementList, next: ElementList): SceneChange {
   const removed = subtractItems(previousElements, nextElements);
   const added = subtractItems(nextElements, previousElements);
   const lastId = previous.at(-1)?.at(-1)?.id ?? -Infinity;
-  const isAppended = (element: DrawingElement): boolean => element.id > lastId;
+  // A faint element is redrawn with its neighbors, because a cached tile has only 8 bits.
+  const isAppended = (element: DrawingElement): boolean =>
+    element.id > lastId && !isFaintElement(element);
   if (removed.length === 0 && added.length > 0 && added.every(isAppended)) {
     return createAppendChange(createElementsNode([added]));
   }

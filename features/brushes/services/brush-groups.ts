@@ -7,7 +7,7 @@ export interface BrushGroup {
   readonly brushes: readonly Brush[];
 }
 
-/** Returns Recent, the user's categories and the built-in ones, leaving out those that are empty. */
+/** Returns Recent, All, the user's categories and the built-in ones, without empty groups. */
 export function groupBrushes(
   allBrushes: readonly Brush[],
   recentBrushIds: readonly string[],
@@ -22,6 +22,7 @@ export function groupBrushes(
   const categories = [...new Set(customFirst.map(({ category }) => category))];
   return [
     { key: "recent", label: "Recent", brushes: recentBrushes },
+    { key: "all", label: "All", brushes },
     ...categories.map((label) => ({
       key: `category:${label}`,
       label,
