@@ -1,7 +1,7 @@
 import { type Brush, isWetBrush } from "./brush";
 import type { CenterlineNode } from "./centerline-node";
 import { createDynamics } from "./dynamics";
-import { createEndKnot, INITIAL_KNOT_CURSOR, selectKnots } from "./knot-selector";
+import { createEndKnot, INITIAL_KNOT_CURSOR, selectEveryPoint, selectKnots } from "./knot-selector";
 import { decodePoints } from "./point-codec";
 import { getScreenPointPx, type QuantizedPoints } from "./quantized-points";
 import { extendSpline, finishSpline, INITIAL_SPLINE_CURSOR, type SplineResolution } from "./spline";
@@ -17,6 +17,8 @@ const KNOT_SPACING_DIAMETERS: Record<Brush["geometry"], number> = {
   mesh: 0.2,
   stamps: 0.08,
 };
+/** The turns at one knot that make a corner: about 100° freehand, and 10° in a snapped shape. */
+const CORNER_COSINES = { freehand: -0.17, geometric: 0.985 };
 const MIN_STEP_PT = 3;
 const NODES_PER_TAPER = 4;
 const WET_STEP_DIAMETERS = 0.2;
@@ -31,7 +33,7 @@ export interface CenterlineTracer {
 }
 
 function computeResolution(
-  { brushSnapshot, diameterPx }: StrokeStyle,
+  { brushSnapshot, diameterPx, isGeometric }: StrokeStyle,
   points: QuantizedPoints,
   taperLengthPx: number,
 ): SplineResolution {
@@ -40,6 +42,7 @@ function computeResolution(
   const wetStepPx = isWetBrush(brushSnapshot) ? diameterPx * WET_STEP_DIAMETERS : Infinity;
   return {
     maxTurnRad: isRoundOutline ? MAX_CURVED_TURN_RAD : MAX_FACETED_TURN_RAD,
+    cornerCosine: isGeometric ? CORNER_COSINES.geometric : CORNER_COSINES.freehand,
     // Without an inner node, a short tapered stroke would have only its two narrow ends.
     minFirstStepCount: taperLengthPx > 0 ? 2 : 1,
     maxStepPx: Math.max(MIN_STEP_PT * getScreenPointPx(points), Math.min(taperStepPx, wetStepPx)),
@@ -54,6 +57,7 @@ export function createCenterlineTracer(
   const resolution = computeResolution(style, points, taperLengthPx);
   const knotSpacingPx = style.diameterPx * KNOT_SPACING_DIAMETERS[style.brushSnapshot.geometry];
   const computeTipState = createDynamics(style, points);
+  const findKnots = style.isGeometric ? selectEveryPoint : selectKnots;
   let knotCursor = INITIAL_KNOT_CURSOR;
   let splineCursor = INITIAL_SPLINE_CURSOR;
 
@@ -61,7 +65,7 @@ export function createCenterlineTracer(
     taperLengthPx,
 
     advance(endIndex) {
-      const { knots, cursor } = selectKnots(points, knotCursor, endIndex, knotSpacingPx);
+      const { knots, cursor } = findKnots(points, knotCursor, endIndex, knotSpacingPx);
       const nodes: CenterlineNode[] = [];
       knotCursor = cursor;
       splineCursor = extendSpline(nodes, splineCursor, knots.map(computeTipState), resolution);
@@ -69,7 +73,7 @@ export function createCenterlineTracer(
     },
 
     traceRemainder() {
-      const { knots, cursor } = selectKnots(points, knotCursor, points.x.length, knotSpacingPx);
+      const { knots, cursor } = findKnots(points, knotCursor, points.x.length, knotSpacingPx);
       knots.push(createEndKnot(points, cursor));
       const nodes: CenterlineNode[] = [];
       const endCursor = extendSpline(nodes, splineCursor, knots.map(computeTipState), resolution);

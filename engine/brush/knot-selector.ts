@@ -133,6 +133,22 @@ export function selectKnots(
   };
 }
 
+/** Like `selectKnots`, for exact points that need no smoothing. */
+export function selectEveryPoint(
+  { x, y, pressure }: QuantizedPoints,
+  cursor: KnotCursor,
+  endIndex: number,
+): { knots: Knot[]; cursor: KnotCursor } {
+  const knots: Knot[] = [];
+  for (let index = cursor.nextIndex; index < endIndex; index++) {
+    knots.push({ x: x[index], y: y[index], pressure: pressure[index], pointIndex: index });
+  }
+  return {
+    knots,
+    cursor: { ...cursor, nextIndex: endIndex, candidatePressure: pressure[endIndex - 1] },
+  };
+}
+
 /** Returns the knot that ends the stroke if no point follows those that `cursor` has passed. */
 export function createEndKnot({ x, y }: QuantizedPoints, cursor: KnotCursor): Knot {
   const pointIndex = cursor.nextIndex - 1;

@@ -2,14 +2,14 @@ import { computeDistance } from "@/engine/geometry/point";
 
 import { type CenterlineNode, interpolateNodes, type TipState } from "./centerline-node";
 
-/** A turn of more than about 100° at one knot is a corner. */
-const CORNER_COSINE = -0.17;
 const MAX_NODES_PER_SPAN = 4096;
 
 export interface SplineResolution {
   readonly maxStepPx: number;
   readonly maxTurnRad: number;
   readonly minFirstStepCount: number;
+  /** A knot at which the cosine of the turn is less than this is a corner. */
+  readonly cornerCosine: number;
 }
 
 /** The progress of `extendSpline`. The span to `pendingTip` waits for the knot after it. */
@@ -112,7 +112,7 @@ function appendInnerSpan(
   const outY = nextTip.y - tip.y;
   const squaredIn = inX * inX + inY * inY;
   const squaredOut = outX * outX + outY * outY;
-  if (inX * outX + inY * outY < CORNER_COSINE * Math.sqrt(squaredIn * squaredOut)) {
+  if (inX * outX + inY * outY < resolution.cornerCosine * Math.sqrt(squaredIn * squaredOut)) {
     const corner = createNode(tip, outX, outY, appendOpenSpan(nodes, start, tip, resolution));
     nodes.push(corner);
     return corner;

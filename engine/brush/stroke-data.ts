@@ -27,6 +27,8 @@ export interface StrokeStyle {
   /** An unsigned 32-bit integer. */
   readonly randomSeed: number;
   readonly toolBehaviorVersion: number;
+  /** True for a snapped shape, which passes exactly through its points and does not taper. */
+  readonly isGeometric?: boolean;
 }
 
 /** Everything that determines the geometry and color of a stroke. */

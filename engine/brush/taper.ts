@@ -15,6 +15,7 @@ const MIN_NARROWING = 0.35;
 const FULLY_TAPERED_LENGTH_DIAMETERS = 4;
 
 export function computeTaperLengthPx(style: StrokeStyle, points: QuantizedPoints): number {
+  if (style.isGeometric) return 0;
   const { fingerTaper, penTaper } = style.brushSnapshot;
   const screenPointPx = getScreenPointPx(points);
   const fullLengthPx = clamp(

@@ -54,6 +54,24 @@ test("holding at the end of a wobbly stroke commits only a straight line", async
   expect(new Set(getCommittedCenterline(editor).map(({ y }) => y))).toEqual(new Set([100]));
 });
 
+test("a snapped rectangle has straight edges up to its corners", async () => {
+  const { editor, gesture } = await startStroke([
+    [20, 20],
+    [180, 23],
+    [178, 120],
+    [22, 118],
+    [20, 22],
+  ]);
+
+  jest.advanceTimersByTime(SHAPE_HOLD_DURATION_MS);
+  gesture?.finish();
+
+  const slantedNodes = getCommittedCenterline(editor).filter(
+    (node) => Math.abs(node.directionX * node.directionY) > 1e-6,
+  );
+  expect(slantedNodes).toEqual([]);
+});
+
 test("the end of a snapped line follows the pointer", async () => {
   const { editor, gesture } = await startStroke(WOBBLY_LINE);
   jest.advanceTimersByTime(SHAPE_HOLD_DURATION_MS);

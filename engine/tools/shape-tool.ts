@@ -24,7 +24,7 @@ import type { PointerType, Tool, ToolGesture, ToolHost } from "./tool";
 export const SHAPE_HOLD_DURATION_MS = 650;
 const HOLD_TOLERANCE_PT = 4;
 const MIN_STROKE_LENGTH_PT = 32;
-const SAMPLE_SPACING_PT = 4;
+const SAMPLE_SPACING_PT = 16;
 const DIRECTION_STEP_RAD = Math.PI / 4;
 const DIRECTION_TOLERANCE_RAD = Math.PI / 72;
 
@@ -34,12 +34,10 @@ export interface ShapeSnappingOptions {
   readonly onShapeChange: (shapeKind: ShapeKind | null) => void;
 }
 
-/** Stabilization would round the corners of a shape, and a taper would mark where it closes. */
+/** Stabilization would round the corners of a shape. */
 const getShapeBrush = memoizeByIdentity((brush: Brush): Brush => ({
   ...brush,
   stabilization: NO_STABILIZATION,
-  penTaper: 0,
-  fingerTaper: 0,
 }));
 
 /** A closed shape scales around its center. An open one also turns, around its start. */
@@ -98,6 +96,7 @@ function startShapeGesture(
   const brushTool = createBrushTool(host, () => ({
     ...settings,
     brush: getShapeBrush(settings.brush),
+    isGeometric: true,
   }));
   const screenScale = getScreenScale(host.getViewport());
   const template = getMedianPressureSample(freehandSamples);

@@ -17,6 +17,7 @@ export interface BrushToolSettings {
   readonly color: Color;
   readonly diameterPx: number;
   readonly toolBehaviorVersion: number;
+  readonly isGeometric?: boolean;
 }
 
 /** The string between the pointer and the tip that it pulls, in canvas coordinates. */
@@ -45,6 +46,7 @@ export function createStrokeStyle(settings: BrushToolSettings): StrokeStyle {
     diameterPx,
     toolBehaviorVersion,
     randomSeed: createRandomSeed(),
+    isGeometric: settings.isGeometric,
   };
 }
 
