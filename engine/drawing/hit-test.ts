@@ -36,7 +36,7 @@ export interface ElementHit extends Contact {
   readonly element: DrawingElement;
 }
 
-function getProbeBounds({ start, end, radiusPx }: Probe): Bounds {
+export function getProbeBounds({ start, end, radiusPx }: Probe): Bounds {
   return expandBounds(computePointBounds([start, end]), radiusPx);
 }
 

@@ -79,3 +79,16 @@ test("a session continues in the old file after a failed compaction", async () =
 
   expect((await openTestSession(file)).getState().stepCount).toBe(STEP_COUNT + 1);
 });
+
+test("a session continues in the new file if only the cleanup of the replacement fails", async () => {
+  const { file } = await createSavedSession(STEP_COUNT);
+  const replaceBytes = (bytes: Uint8Array) =>
+    file.replaceBytes(bytes).then(() => Promise.reject(new Error("cleanup")));
+  const session = await openTestSession({ ...file, replaceBytes });
+  await compactSession(session);
+
+  commitFills(session, 1);
+  await session.close();
+
+  expect((await openTestSession(file)).getState().stepCount).toBe(RETAINED_STEP_COUNT + 1);
+});

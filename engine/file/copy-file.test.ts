@@ -1,9 +1,10 @@
 import { runJobSync } from "@/engine/jobs/job";
 import { TEST_LABEL } from "@/test/support/drawing-builders";
-import { createSavedSession } from "@/test/support/drawing-session";
+import { createSavedSession, openTestSession } from "@/test/support/drawing-session";
 
 import { copyFileWithId, copyFileWithoutHistory } from "./copy-file";
 import { decodeDrawingFile } from "./decode-file";
+import { writeThumbnail } from "./drawing-metadata";
 
 test("a copy with a new id keeps the history", async () => {
   const { file } = await createSavedSession(3);
@@ -31,9 +32,11 @@ test("a copy without history has no replaced content, even in its thumbnail", as
     { kind: "updateLayer", layerId: 1, changes: { name: "Private" } },
     TEST_LABEL,
   );
-  session.setThumbnail(Uint8Array.from(Buffer.from("Private")));
-  session.undo();
-  await session.flush();
+  await session.close();
+  await writeThumbnail(file, Uint8Array.from(Buffer.from("Private")));
+  const reopened = await openTestSession(file);
+  reopened.undo();
+  await reopened.close();
 
   const bytes = runJobSync(copyFileWithoutHistory(file.getBytes(), "copy"));
 

@@ -7,15 +7,15 @@ import {
   TEST_FILE_OPTIONS,
 } from "@/test/support/drawing-session";
 
-import { readDrawingMetadata, writeDeletedAt } from "./drawing-metadata";
+import { readDrawingMetadata, writeDeletedAt, writeThumbnail } from "./drawing-metadata";
 
 const THUMBNAIL = Uint8Array.of(1, 2, 3);
 const DELETED_AT_MS = Date.UTC(2026, 0, 3);
 
 test("metadata has the id, dates, canvas settings and thumbnail", async () => {
-  const { file, session } = await createSavedSession(1);
-  session.setThumbnail(THUMBNAIL);
-  await session.flush();
+  const { file } = await createSavedSession(1);
+
+  await writeThumbnail(file, THUMBNAIL);
 
   expect(await readDrawingMetadata(file)).toEqual({
     checksum: [expect.any(Number), expect.any(Number)],
@@ -43,8 +43,9 @@ test("reading metadata reads a small part of a long file", async () => {
 });
 
 test("a step after the thumbnail makes it stale", async () => {
-  const { file, session } = await createSavedSession(0);
-  session.setThumbnail(THUMBNAIL);
+  const { file } = await createSavedSession(0);
+  await writeThumbnail(file, THUMBNAIL);
+  const session = await openTestSession(file);
 
   commitFills(session, 1);
   await session.flush();

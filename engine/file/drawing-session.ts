@@ -35,9 +35,6 @@ export interface DrawingSession {
   removeSnapshot(historyCursor: number): void;
   /** Rewrites the file without its oldest steps. On failure the file and the session are unchanged. */
   compactHistory(): Job;
-  /** True if the drawing changed after the stored thumbnail was rendered. */
-  isThumbnailStale(): boolean;
-  setThumbnail(pngBytes: Uint8Array): void;
   /** Writes all pending records now. Resolves with false if the write failed. */
   flush(): Promise<boolean>;
   /** Flushes and stops retrying, so that another writer may use the file. */

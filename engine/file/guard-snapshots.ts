@@ -70,6 +70,5 @@ export function guardSnapshots(
     undo: ignoreWhileUnconfirmed(session.undo),
     redo: ignoreWhileUnconfirmed(session.redo),
     jumpToStep: ignoreWhileUnconfirmed(session.jumpToStep),
-    setThumbnail: ignoreWhileUnconfirmed(session.setThumbnail),
   };
 }

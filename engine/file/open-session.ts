@@ -5,7 +5,6 @@ import type { Snapshot } from "@/engine/drawing/history-step";
 import { clamp } from "@/engine/geometry/scalar";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 
-import { areChecksumsEqual } from "./checksum";
 import { compactRecordLog, createMergedStep } from "./compaction";
 import { decodeDrawingFile } from "./decode-file";
 import { type DrawingFile, readAllBytes } from "./drawing-file";
@@ -95,15 +94,11 @@ export async function openDrawingSession(
 
   /** Switches to `compactedLog`, and adds the changes made during compaction to it as one step. */
   function adoptLog(compactedLog: RecordLog, compactedDrawing: Drawing): void {
-    const isOutdated = !areChecksumsEqual(
-      compactedLog.header.parentChecksum,
-      log.lastRecord.checksum,
-    );
     log = compactedLog;
     if (drawing !== compactedDrawing) {
       appendStep(log, createMergedStep(compactedDrawing, drawing, getTimeMs()), drawing);
+      appendMetadataRecord(log, metadata);
     }
-    if (isOutdated) appendMetadataRecord(log, metadata);
     saveRecords();
   }
 
@@ -138,12 +133,6 @@ export async function openDrawingSession(
     setSnapshot: (snapshot) => replaceSnapshot(snapshot.historyCursor, [snapshot]),
     removeSnapshot: (historyCursor) => replaceSnapshot(historyCursor, []),
     compactHistory,
-    isThumbnailStale: () => metadata.isThumbnailStale,
-    setThumbnail(pngBytes) {
-      metadata = { ...metadata, thumbnail: pngBytes, isThumbnailStale: false };
-      appendMetadataRecord(log, metadata);
-      saveRecords();
-    },
     flush: writeQueue.flush,
     close() {
       writeQueue.stopRetrying();

@@ -88,7 +88,11 @@ export function createWriteQueue(file: DrawingFile, options: WriteQueueOptions):
     },
     replaceFile(bytes, onReplace) {
       return runExclusively(async () => {
-        await file.replaceBytes(bytes);
+        await file.replaceBytes(bytes).catch(async (error: unknown) => {
+          // The error may come from the cleanup after the file was replaced.
+          const byteCount = await file.getByteCount();
+          if (byteCount !== bytes.length || byteCount === intactByteCount) throw error;
+        });
         pendingRecords.length = 0;
         failureCount = 0;
         intactByteCount = bytes.length;
