@@ -33,7 +33,9 @@ export function FloatingHeader({ leading, center, trailing }: FloatingHeaderProp
     <View style={[styles.header, { top, left, right }]}>
       <View style={styles.side}>{leading}</View>
       {center}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing]}>
+        {trailing ?? <View style={styles.spacer} />}
+      </View>
     </View>
   );
 }
@@ -77,12 +79,13 @@ const styles = StyleSheet.create({
   },
   side: {
     flexGrow: 1,
-    minWidth: FLOATING_HEADER_HEIGHT,
+
     flexDirection: "row",
     gap: FLOATING_CONTROL_GAP,
     pointerEvents: "box-none",
   },
   trailing: { justifyContent: "flex-end" },
+  spacer: { width: FLOATING_HEADER_HEIGHT, pointerEvents: "none" },
   footer: {
     position: "absolute",
     alignItems: "center",

@@ -5,3 +5,7 @@ export interface AppLifecycle {
   getState(): LifecycleState;
   subscribe(listener: (state: LifecycleState) => void): () => void;
 }
+
+export interface MemoryWarnings {
+  subscribe(listener: () => void): () => void;
+}

@@ -1,7 +1,7 @@
 import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { RenderContext } from "@/engine/render/render-context";
 
-import type { AppLifecycle } from "./app-lifecycle";
+import type { AppLifecycle, MemoryWarnings } from "./app-lifecycle";
 import type { BackButton } from "./back-button";
 import type { Biometrics } from "./biometrics";
 import type { Diagnostics } from "./diagnostics";
@@ -32,6 +32,7 @@ export interface Services {
   readonly fileExchange: FileExchange;
   readonly remoteLocations: Record<RemoteStorageLocation, RemoteLocation>;
   readonly lifecycle: AppLifecycle;
+  readonly memoryWarnings: MemoryWarnings;
   readonly systemUi: SystemUi;
   readonly biometrics: Biometrics;
   readonly entitlements: Entitlements;

@@ -19,6 +19,7 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
     haptics: { playFeedback: () => undefined },
+    memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: { InputView: BrowserInputView },
     backButton: createEscapeKeyBackButton(),
     settingsStorage: localStorage,

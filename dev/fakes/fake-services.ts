@@ -41,6 +41,7 @@ export function createFakeServices(
     },
     imagePicker: createFakeImagePicker(),
     haptics: { playFeedback: () => undefined },
+    memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: { InputView: FakeInputView },
     backButton: createFakeBackButton(),
     settingsStorage: createMemorySettingsStorage(),

@@ -13,6 +13,7 @@ import { createDeviceFileExchange } from "./device-file-exchange";
 import { createDeviceFileSystem } from "./device-file-system";
 import { createDeviceHaptics } from "./device-haptics";
 import { createDeviceHardwareInput } from "./device-hardware-input";
+import { createDeviceMemoryWarnings } from "./device-memory-warnings";
 import { createCloudLocation, createFolderLocation } from "./device-remote-locations";
 import { createDeviceSettingsStorage } from "./device-settings-storage";
 import { createDeviceSystemUi } from "./device-system-ui";
@@ -23,6 +24,7 @@ export function createDeviceServices(): Services {
     assets: { readAssetBytes },
     imagePicker: createImagePicker((uri) => new File(uri).bytes()),
     haptics: createDeviceHaptics(),
+    memoryWarnings: createDeviceMemoryWarnings(),
     hardwareInput: createDeviceHardwareInput(),
     backButton: createDeviceBackButton(),
     settingsStorage: createDeviceSettingsStorage(),

@@ -17,3 +17,14 @@ export function computeMaxDifference(first, second) {
     0,
   );
 }
+
+export function computeMeanDifference(first, second) {
+  return (
+    first.reduce((sum, value, index) => sum + Math.abs(value - second[index]), 0) / first.length
+  );
+}
+
+export function getPixel({ width, pixels }, x, y) {
+  const offset = (y * width + x) * 4;
+  return [...pixels.subarray(offset, offset + 4)];
+}

@@ -33,10 +33,19 @@ export function mergeDown(drawing: Drawing, layerId: LayerId): LayerEdit | null 
   const upper = location.layer;
   const lower: Layer | undefined = location.siblings[location.index - 1];
   if (upper.kind !== "paint" || lower?.kind !== "paint") return null;
-  if (!preservesPicture(upper, lower, getClippedLayersAbove(location).length > 0)) return null;
+  // The bottom layer has nothing to be clipped to, so it is a base whatever its setting.
+  const isLowerClipped = lower.clipped && location.index > 1;
+  if (
+    !preservesPicture(
+      upper,
+      { ...lower, clipped: isLowerClipped },
+      getClippedLayersAbove(location).length > 0,
+    )
+  )
+    return null;
 
   const firstId = getNextElementId(drawing);
-  const preservesAlpha = upper.clipped && !lower.clipped;
+  const preservesAlpha = upper.clipped && !isLowerClipped;
   const elements = listElements(upper.elements).map((element, index) => ({
     ...element,
     id: firstId + index,

@@ -11,6 +11,7 @@ import type { LayerPosition, Operation } from "@/engine/drawing/operation";
 import { computeNestingDepth } from "@/engine/drawing/validation";
 import { MAX_NESTING_DEPTH } from "@/engine/limits";
 
+import { deleteLayer } from "./content-edits";
 import {
   createLayerName,
   findClippingBaseIndex,
@@ -73,6 +74,7 @@ export function groupLayers(
 
 export function ungroupLayers(drawing: Drawing, groupId: LayerId): LayerEdit {
   const { children } = getGroupLayer(drawing, groupId);
+  if (children.length === 0) return deleteLayer(drawing, groupId);
   return {
     title: "Ungroup layers",
     operations: [

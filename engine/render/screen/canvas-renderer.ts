@@ -49,7 +49,7 @@ export interface CanvasRendererOptions {
 
 /** Shows a drawing on screen through the raster pass and the vector pass. */
 export interface CanvasRenderer {
-  /** Also call it after the live mark of `input` has changed in place. */
+  /** Also call it, with a new `input` object, after the live mark has changed in place. */
   setInput(input: CanvasInput): void;
   releaseMemory(): void;
   dispose(): void;
@@ -73,7 +73,8 @@ export function createCanvasRenderer(
   const getPartition = memoizeOne(partitionPasses);
   const getSceneBuilder = memoizeOne(createEditingSceneBuilder);
   const isVectorLayer = memoizeOne(isTopmostVectorLayer);
-  let scene = buildRasterScene();
+  const getRasterScene = memoizeOne(buildRasterScene);
+  let scene = getRasterScene(input);
   const tiles = createTileCache(tileRenderer, scheduler, createTileRequest(), () => {
     tileRevision++;
     scheduleFrame();
@@ -92,13 +93,10 @@ export function createCanvasRenderer(
     return getPartition(input.drawing, getRasterMark()?.layerId ?? null);
   }
 
-  function buildRasterScene(): SceneNode {
+  function buildRasterScene({ activeLayerId }: CanvasInput): SceneNode {
     const rasterMark = getRasterMark();
     const { rasterDrawing } = getCurrentPartition();
-    const buildEditingScene = getSceneBuilder(
-      rasterDrawing,
-      rasterMark?.layerId ?? input.activeLayerId,
-    );
+    const buildEditingScene = getSceneBuilder(rasterDrawing, rasterMark?.layerId ?? activeLayerId);
     return tileRenderer.buildDisplayScene(buildEditingScene(rasterMark), rasterDrawing);
   }
 
@@ -124,7 +122,7 @@ export function createCanvasRenderer(
     const { vectorStrokes } = getCurrentPartition();
     // A stroke leaves the tiles only after the vector pass shows it.
     const canUpdateTiles = vectorPass.hasPresented(vectorStrokes);
-    if (canUpdateTiles) scene = buildRasterScene();
+    if (canUpdateTiles) scene = getRasterScene(input);
     const request = createTileRequest();
     tiles.requestTiles(request);
     const isRasterSettled = canUpdateTiles && tiles.isSettled();

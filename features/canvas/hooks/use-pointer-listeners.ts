@@ -24,7 +24,7 @@ function recordStylusDetection({ services }: EditorScope): void {
       title: "Pen detected",
       message: "Fingers now only move the canvas.",
       action: {
-        label: "Let Them Draw",
+        label: "Turn Off",
         onPress: () => settingsStore.setState({ fingerDrawing: "always" }),
       },
     });

@@ -1,0 +1,244 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { createHeadlessScreen } from "@/dev/headless-screen";
+import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
+import { BLACK } from "@/engine/color/color";
+import { createElementList } from "@/engine/drawing/element-list";
+import {
+  createAdjustmentLayer,
+  createFilterLayer,
+  createGroupLayer,
+  createMaskLayer,
+} from "@/engine/drawing/layer";
+import { DEFAULT_EFFECT_PARAMS } from "@/engine/drawing/layer-effect";
+import { panViewport, zoomViewport } from "@/engine/geometry/viewport-navigation";
+import {
+  BLUE,
+  createRectangleFill,
+  createTestDrawing,
+  createTestLayer,
+  GREEN,
+} from "@/test/support/drawing-builders";
+import {
+  computeMaxDifference,
+  computeMeanDifference,
+  getPixel,
+  renderDrawing,
+} from "@/test/support/drawing-pixels";
+import {
+  createPathStroke,
+  dragPen,
+  openHeadlessEditor,
+  startPenDrag,
+} from "@/test/support/editing";
+
+import { createBrushTool } from "./brush-tool";
+
+/** The line crosses the tile border at x = 512. */
+const CANVAS_SIZE = { width: 560, height: 40 };
+const LINE = [
+  [400, 20],
+  [550, 20],
+] as const;
+const PATCH_BOUNDS = { minX: 480, minY: 0, maxX: 530, maxY: 40 };
+const NAVIGATION_TIMEOUT_MS = 120;
+
+let editor;
+let screen;
+afterEach(() => screen.dispose());
+
+async function showDrawing(fields, onFrame?) {
+  editor = await openHeadlessEditor(createTestDrawing({ ...CANVAS_SIZE, ...fields }));
+  editor.setActiveLayer(1);
+  screen = createHeadlessScreen(editor, onFrame);
+  await screen.waitUntilIdle();
+}
+
+function createInkTool(color = BLACK) {
+  return createBrushTool(editor, () => ({
+    brush: DEFAULT_INK_BRUSH,
+    color,
+    diameterPx: 16,
+    toolBehaviorVersion: 1,
+  }));
+}
+
+async function captureIdleScreen() {
+  await screen.waitUntilIdle();
+  return screen.capturePixels();
+}
+
+async function navigateTo(viewport) {
+  editor.viewStore.setState({ viewport });
+  await sleep(NAVIGATION_TIMEOUT_MS);
+}
+
+const renderExport = (options = {}) =>
+  renderDrawing(editor.renderContext, editor.getDrawing(), { colorProfile: "srgb", ...options })
+    .pixels;
+const createPatchLayer = (id, color, fields = {}) =>
+  createTestLayer(id, [createRectangleFill(id, PATCH_BOUNDS, color)], fields);
+const PATCH_MASK = createMaskLayer({
+  id: 9,
+  elements: createElementList([createRectangleFill(9, PATCH_BOUNDS, BLACK)]),
+});
+
+test("the vector pass agrees with the raster pass within a mean of 1/255", async () => {
+  await showDrawing({
+    layers: [
+      createTestLayer(1, [
+        createPathStroke(1, [
+          [10, 5],
+          [300, 35],
+          [550, 8],
+        ]),
+      ]),
+    ],
+  });
+
+  const { pixels } = await captureIdleScreen();
+
+  expect(screen.state.vectorFrame.strokes).toHaveLength(1);
+  expect(computeMeanDifference(pixels, renderExport())).toBeLessThan(1);
+});
+
+test("a translucent stroke has no seam between tiles", async () => {
+  await showDrawing({});
+  dragPen(createInkTool([0, 0, 0, 0.5]), ...LINE);
+
+  const image = await captureIdleScreen();
+
+  expect([510, 511, 512, 513].map((x) => getPixel(image, x, 20)[0])).toEqual(
+    Array(4).fill(getPixel(image, 480, 20)[0]),
+  );
+});
+
+describe.each([
+  ["alone", [createTestLayer(1)]],
+  ["under an upper layer", [createTestLayer(1), createPatchLayer(2, BLUE)]],
+  [
+    "with a Skia blend mode",
+    [createPatchLayer(2, GREEN), createTestLayer(1, [], { blendMode: "multiply" })],
+  ],
+  [
+    "with a shader blend mode",
+    [createPatchLayer(2, GREEN), createTestLayer(1, [], { blendMode: "subtract" })],
+  ],
+  [
+    "under a blended layer",
+    [createTestLayer(1), createPatchLayer(2, BLUE, { blendMode: "difference" })],
+  ],
+  ["clipped", [createPatchLayer(2, GREEN), createTestLayer(1, [], { clipped: true })]],
+  ["as a clipping base", [createTestLayer(1), createPatchLayer(2, BLUE, { clipped: true })]],
+  ["masked", [createTestLayer(1, [], { mask: PATCH_MASK })]],
+  ["on a mask", [createPatchLayer(2, BLUE, { mask: createMaskLayer({ id: 1 }) })]],
+  ["under alpha lock", [createPatchLayer(1, BLUE, { alphaLocked: true })]],
+  [
+    "in a translucent group",
+    [
+      createGroupLayer({
+        id: 3,
+        name: "Group",
+        opacity: 0.5,
+        children: [createPatchLayer(2, BLUE), createTestLayer(1)],
+      }),
+    ],
+  ],
+  [
+    "under an adjustment",
+    [
+      createTestLayer(1),
+      createAdjustmentLayer({
+        id: 2,
+        name: "Hue",
+        params: { ...DEFAULT_EFFECT_PARAMS.hueSaturation, hueDeg: 90 },
+      }),
+    ],
+  ],
+  [
+    "under a blur",
+    [
+      createTestLayer(1),
+      createFilterLayer({ id: 2, name: "Blur", params: { kind: "blur", radiusPx: 3 } }),
+    ],
+  ],
+])("a stroke %s", (_description, layers) => {
+  test("looks the same live, committed and exported", async () => {
+    await showDrawing({ layers });
+
+    const gesture = startPenDrag(createInkTool([0.8, 0.4, 0.2, 1]), LINE);
+    const live = await captureIdleScreen();
+    gesture?.finish();
+    const committed = await captureIdleScreen();
+
+    expect(computeMeanDifference(live.pixels, committed.pixels)).toBeLessThan(0.2);
+    expect(computeMeanDifference(committed.pixels, renderExport())).toBeLessThan(0.2);
+  });
+});
+
+test("undo restores the tiles exactly", async () => {
+  await showDrawing({ layers: [createPatchLayer(1, BLUE)] });
+  const expected = screen.capturePixels();
+  dragPen(createInkTool([1, 0, 0, 0.5]), ...LINE);
+  await screen.waitUntilIdle();
+
+  editor.session.undo();
+
+  expect(computeMaxDifference((await captureIdleScreen()).pixels, expected.pixels)).toBe(0);
+});
+
+test("every frame shows a stroke while it is committed and moves between the passes", async () => {
+  const levels: number[] = [];
+  await showDrawing({}, () => levels.push(getPixel(screen.capturePixels(), 450, 20)[0]));
+  const gesture = startPenDrag(createInkTool(), LINE);
+  levels.length = 0;
+
+  gesture?.finish();
+  await screen.waitUntilIdle();
+  dragPen(createInkTool([1, 0, 0, 0.5]), [10, 10], [60, 10]);
+  await screen.waitUntilIdle();
+  editor.session.undo();
+  await screen.waitUntilIdle();
+
+  expect(new Set(levels)).toEqual(new Set([0]));
+});
+
+test("during a pinch, Skia draws the strokes of the hidden vector pass", async () => {
+  await showDrawing({ layers: [createTestLayer(1, [createPathStroke(1, LINE)])] });
+
+  editor.viewStore.setState({ viewport: panViewport(editor.getViewport(), { x: -300, y: 0 }) });
+  await new Promise(setImmediate);
+
+  expect(screen.state.isVectorVisible).toBe(false);
+  expect(getPixel(screen.capturePixels(), 150, 20)).toEqual([0, 0, 0, 255]);
+});
+
+test("after zooming to 800%, the tiles are redrawn from the points", async () => {
+  await showDrawing({
+    layers: [
+      createTestLayer(1, [
+        createPathStroke(
+          1,
+          [
+            [0, -10],
+            [60, 15],
+          ],
+          { color: [0, 0, 0, 0.9] },
+        ),
+      ]),
+    ],
+  });
+
+  await navigateTo(zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 }));
+
+  const expected = renderExport({ scale: 8, bounds: { minX: 0, minY: 0, maxX: 70, maxY: 5 } });
+  expect(computeMeanDifference((await captureIdleScreen()).pixels, expected)).toBeLessThan(1);
+});
+
+test("a Display P3 drawing is converted for an sRGB screen", async () => {
+  await showDrawing({ colorProfile: "p3", layers: [createPatchLayer(1, [0.8, 0.4, 0.2, 1])] });
+
+  expect(
+    computeMaxDifference(getPixel(screen.capturePixels(), 500, 20), [219, 94, 31, 255]),
+  ).toBeLessThanOrEqual(1);
+});

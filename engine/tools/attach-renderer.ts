@@ -1,0 +1,37 @@
+import {
+  type CanvasInput,
+  type CanvasRenderer,
+  type CanvasRendererOptions,
+  createCanvasRenderer,
+} from "@/engine/render/screen/canvas-renderer";
+
+import type { Editor } from "./editor";
+
+function getCanvasInput({ documentStore, viewStore }: Editor): CanvasInput {
+  const { drawing, activeLayerId } = documentStore.getState();
+  const { previewDrawing, viewport, liveMark } = viewStore.getState();
+  return { drawing: previewDrawing ?? drawing, activeLayerId, viewport, liveMark };
+}
+
+/** Renders every change of `editor` to `options.output` until the result is disposed of. */
+export function attachRenderer(
+  editor: Editor,
+  options: Omit<CanvasRendererOptions, "context" | "scheduler">,
+): Omit<CanvasRenderer, "setInput"> {
+  const renderer = createCanvasRenderer(
+    { ...options, context: editor.renderContext, scheduler: editor.scheduler },
+    getCanvasInput(editor),
+  );
+  const updateInput = (): void => renderer.setInput(getCanvasInput(editor));
+  const unsubscribeDocument = editor.documentStore.subscribe(updateInput);
+  const unsubscribeView = editor.viewStore.subscribe(updateInput);
+
+  return {
+    releaseMemory: renderer.releaseMemory,
+    dispose() {
+      unsubscribeDocument();
+      unsubscribeView();
+      renderer.dispose();
+    },
+  };
+}
