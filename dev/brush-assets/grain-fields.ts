@@ -51,10 +51,16 @@ function createCanvasWeave(): HeightField {
 
 function createHalftone(): HeightField {
   const size = 14;
-  const getHeight = (x: number, y: number): number =>
-    0.5 +
-    (Math.cos((FULL_TURN_RAD * (x + y)) / size) + Math.cos((FULL_TURN_RAD * (x - y)) / size)) / 4;
-  return createField(size, size, getHeight);
+  const half = size / 2;
+  return createField(size, size, (x, y) => {
+    const offsetX = Math.abs(x - half);
+    const offsetY = Math.abs(y - half);
+    const dotDistance = Math.min(
+      Math.hypot(offsetX, offsetY),
+      Math.hypot(half - offsetX, half - offsetY),
+    );
+    return 1 - dotDistance / half;
+  });
 }
 
 function createHatching(): HeightField {

@@ -28,6 +28,7 @@ const DETAIL_WIDTH = 280;
 const DETAIL_SCALE = 8;
 /** The crest of the first mark. */
 const DETAIL_CENTER: Point = { x: 125, y: 68 };
+const EDGE_OFFSET_DIAMETERS = { outline: 0.4, mesh: 0.25, stamps: 0.05 };
 const WEBP_QUALITY = 92;
 const INK: Color = [0.11, 0.11, 0.13, 1];
 const YELLOW: Color = [1, 0.82, 0, 1];
@@ -145,7 +146,7 @@ function drawRow(context: RenderContext, canvas: SkCanvas, font: SkFont, brush: 
   );
   canvas.translate(DETAIL_WIDTH / 2, ROW_SIZE.height / 2);
   canvas.scale(DETAIL_SCALE, DETAIL_SCALE);
-  const edgeOffsetPx = brush.sizeDefaultPx * (brush.geometry === "outline" ? 0.4 : 0.25);
+  const edgeOffsetPx = brush.sizeDefaultPx * EDGE_OFFSET_DIAMETERS[brush.geometry];
   canvas.translate(-DETAIL_CENTER.x, edgeOffsetPx - DETAIL_CENTER.y);
   runJobSync(drawElements(context, canvas, strokes));
   canvas.restore();

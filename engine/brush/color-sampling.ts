@@ -18,6 +18,8 @@ const BYTES_PER_COLOR = 4;
 const MIN_SAMPLE_SPACING_DIAMETERS = 0.15;
 /** The hairs of a textured tip trail by different lengths, so they meet a color one by one. */
 const MAX_LAG_RADII = 0.5;
+/** The rim of a tip barely touches the paper, so it takes its color from further in. */
+const CONTACT_WIDTH_FRACTION = 0.8;
 
 /** An unpremultiplied color as the integer 0xRRGGBBAA. */
 export type PackedColor = number;
@@ -53,7 +55,7 @@ export function computeLanePoints(style: StrokeStyle, node: CenterlineNode): Poi
   const { acrossPx } = computeTipExtent(style.brushSnapshot, node);
   const maxLagPx = style.brushSnapshot.tipImage ? node.radiusPx * MAX_LAG_RADII : 0;
   return Array.from({ length: laneCount }, (_, laneIndex) => {
-    const offsetPx = acrossPx * ((2 * laneIndex) / (laneCount - 1) - 1);
+    const offsetPx = acrossPx * CONTACT_WIDTH_FRACTION * ((2 * laneIndex) / (laneCount - 1) - 1);
     const lagPx = maxLagPx * hashToFraction(0, laneIndex);
     return {
       x: node.x - node.directionY * offsetPx - node.directionX * lagPx,

@@ -21,6 +21,8 @@ const SUPPLY_DIAMETERS = 6;
 const LANE_RATE_SPREAD = 4;
 /** Paint flows into the empty part of a reservoir this many times faster than it displaces paint. */
 const FILL_RATE_FACTOR = 6;
+/** The share that adjacent lanes of a smooth tip exchange per diameter of travel. */
+const DIFFUSION_RATE = 3.5;
 
 /** The paint that one lane holds. */
 export interface Reservoir {
@@ -76,6 +78,24 @@ function pickUpPaint(
   };
 }
 
+/** Spreads paint across the lanes in both directions, which softens an edge along the stroke. */
+function diffusePaint(reservoirs: readonly Reservoir[], fraction: number): Reservoir[] {
+  const lanes = [...reservoirs];
+  for (let passIndex = 0; passIndex < 2; passIndex++) {
+    for (let index = 1; index < lanes.length; index++) {
+      const { pigment, amount } = exchangePaint(
+        lanes[index],
+        lanes[index - 1].pigment,
+        lanes[index - 1].amount,
+        fraction,
+      );
+      lanes[index] = { pigment, amount, carriedAmount: lanes[index].carriedAmount };
+    }
+    lanes.reverse();
+  }
+  return lanes;
+}
+
 function findFilledNeighbor(
   reservoirs: readonly Reservoir[],
   laneIndex: number,
@@ -124,8 +144,10 @@ export function createReservoirModel(style: StrokeStyle): ReservoirModel {
 
     advanceReservoirs(reservoirs, startPx, endPx, sampledColors) {
       const stepPx = endPx - startPx;
+      // At a corner the stroke reverses but the brush does not turn, so left and right swap.
+      if (stepPx === 0 && startPx > 0) return [...reservoirs].reverse();
       const supply = brush.paintLoad ** (endPx / diameterPx / SUPPLY_DIAMETERS);
-      return reservoirs.map((reservoir, laneIndex) => {
+      const advanced = reservoirs.map((reservoir, laneIndex) => {
         const releaseFraction = 1 - Math.exp(-stepPx / (carryPx * laneRates[laneIndex]));
         const refilled = exchangePaint(reservoir, ownPigment, supply, releaseFraction);
         // A restyled stroke may lack samples until it is sampled again.
@@ -135,6 +157,8 @@ export function createReservoirModel(style: StrokeStyle): ReservoirModel {
         const pickupFraction = 1 - Math.exp(-stepPx * pickupRatePerPx * laneRates[laneIndex]);
         return pickUpPaint(refilled, getSampledPigment(sample), alpha, pickupFraction);
       });
+      if (brush.tipImage) return advanced;
+      return diffusePaint(advanced, 1 - Math.exp((-stepPx * DIFFUSION_RATE) / diameterPx));
     },
 
     getDepositedColors: (reservoirs) =>

@@ -132,6 +132,19 @@ describe("the Blend tool", () => {
     expect(blue - red).toBeGreaterThan(150);
   });
 
+  test("softens an edge that it follows", async () => {
+    const editor = await openHeadlessEditor(createDrawingWithElements([BLUE_BAND]));
+    const tool = createBlendTool(editor, () => ({
+      ...getSettings("soft-blender"),
+      sampleBelow: false,
+    }));
+
+    dragPen(tool, [110, 10], [110, 190]);
+
+    const [red] = readPixel(editor, 117);
+    expect(red).toBeLessThan(200);
+  });
+
   test("adds no color of its own", async () => {
     const editor = await blendAcross(createDrawingWithElements([BLUE_BAND]), false);
 

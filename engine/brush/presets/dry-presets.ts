@@ -162,7 +162,7 @@ export const CHARCOAL_PRESETS: readonly Preset[] = [
     hardness: 0.5,
     grain: "laidPaper",
     grainDepth: 0.62,
-    contrast: 0.72,
+    contrast: 0.82,
     grainScale: 0.8,
   },
   {

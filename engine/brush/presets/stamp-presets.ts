@@ -136,7 +136,7 @@ export const TEXTURE_PRESETS: readonly Preset[] = [
     geometry: "mesh",
     sizeDefaultPx: 80,
     sizeMaxPx: 600,
-    flow: 0.6,
+    flow: 0.7,
     pressureFlow: 0.5,
     hardness: 0.5,
     grain: "halftone",

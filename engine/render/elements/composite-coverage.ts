@@ -29,6 +29,7 @@ const MAX_GAIN = 50;
 const GAIN_PER_PIXEL = 6;
 /** Approximates the mean tone of grain that is too small to resolve. */
 const UNRESOLVED_GRAIN_GAIN = 3;
+const MAX_HAIRLINE_GAIN = 2;
 const MAX_GRAIN_SHIFT_TEXELS = 1024;
 /** The nominal resolution of a tip, which sets the detail of a brush without grain. */
 const TIP_TEXEL_COUNT = 96;
@@ -66,7 +67,12 @@ function createThresholdFilter(
   const offset = Math.min(0, 0.5 - THRESHOLD * gain);
   // A hairline covers too little of any pixel to pass a threshold.
   const strength = computeResolvedFraction(style, pixelScale);
-  return createAlphaFilter(skia, interpolateLinear(1, gain, strength), offset * strength);
+  const hairlineGain = Math.min(gain, MAX_HAIRLINE_GAIN);
+  return createAlphaFilter(
+    skia,
+    interpolateLinear(hairlineGain, gain, strength),
+    offset * strength,
+  );
 }
 
 /** A wet stroke keeps the colors of its vertices. */
