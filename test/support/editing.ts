@@ -1,7 +1,5 @@
 import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
-import { buildStroke } from "@/engine/brush/stroke-builder";
 import type { StrokeSample, StrokeStyle } from "@/engine/brush/stroke-data";
-import { BLACK } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { ElementId, Stroke } from "@/engine/drawing/element";
 import { getElementIds } from "@/engine/drawing/element-list";
@@ -18,6 +16,7 @@ import type { Tool } from "@/engine/tools/tool";
 
 import { createTestFile, openTestSession } from "./drawing-session";
 import { createTestRenderContext } from "./render-context";
+import { createSamples, createStroke, createStyle } from "./strokes";
 
 /** x and y. */
 export type Position = readonly [number, number];
@@ -30,14 +29,7 @@ export function createPathSamples(path: readonly Position[]): StrokeSample[] {
   const points = corners.flatMap((_, index) =>
     resamplePolyline(corners.slice(index, index + 2), 3),
   );
-  return points.map((point, index) => ({
-    ...point,
-    timeMs: 8 * index,
-    pressure: 1,
-    tiltRad: 0,
-    azimuthRad: 0,
-    rollRad: 0,
-  }));
+  return createSamples(points.length, (_, index) => points[index]);
 }
 
 export function createPathStroke(
@@ -45,15 +37,8 @@ export function createPathStroke(
   path: readonly Position[],
   style: Partial<StrokeStyle> = {},
 ): Stroke {
-  const defaultStyle = {
-    brushSnapshot: DEFAULT_INK_BRUSH,
-    color: BLACK,
-    diameterPx: 6,
-    randomSeed: 1,
-    toolBehaviorVersion: 1,
-  };
-  const strokeData = buildStroke({ ...defaultStyle, ...style }, createPathSamples(path));
-  return { ...strokeData, kind: "stroke", id, modifiers: [], preservesAlpha: false };
+  const inkStyle = createStyle(DEFAULT_INK_BRUSH.id, { diameterPx: 6, ...style });
+  return { ...createStroke(inkStyle, createPathSamples(path)), id };
 }
 
 /** Returns an editor whose screen coordinates equal its canvas coordinates. */

@@ -30,6 +30,7 @@ export function RestyleBrushPanel({ onClose }: PanelProps): ReactElement {
   return (
     <BrushLibrarySheet
       title="Change Brush"
+      size="half"
       selectedBrushId={(changes?.brush ?? currentBrush)?.id ?? null}
       onSelect={(brush) => setChanges({ brush })}
       onConfirm={commitChanges}

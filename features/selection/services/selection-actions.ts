@@ -15,6 +15,8 @@ import {
 import type { EditorAction, EditorScope } from "@/store/editor-store";
 import { getNoticeStore } from "@/store/notice-store";
 
+import { revealHandles } from "./reveal-handles";
+
 function showNotice({ services }: EditorScope, title: string): void {
   getNoticeStore(services).getState().showNotice({ title });
 }
@@ -69,9 +71,9 @@ function startTransform(scope: EditorScope): void {
   const store = getTransformStore(scope);
   const endTransform = (): void => store.setState({ session: null });
   scope.uiStore.getState().closePanel();
-  store.setState({
-    session: startTransformSession(scope.editor, model.getSelection(), endTransform),
-  });
+  const session = startTransformSession(scope.editor, model.getSelection(), endTransform);
+  store.setState({ session });
+  revealHandles(session);
 }
 
 export const SELECTION_COMMANDS = {

@@ -20,6 +20,7 @@ interface BrushLibrarySheetProps {
   /** Without it, the sheet is a plain picker. */
   readonly onEdit?: (brush: Brush) => void;
   readonly title?: string;
+  readonly size?: "half" | "tall";
   /** Selects the recent brushes and the usable ones. */
   readonly toolId?: PaintToolId;
   readonly header?: ReactNode;
@@ -33,6 +34,7 @@ export function BrushLibrarySheet({
   onConfirm = onClose,
   onEdit,
   title = "Brushes",
+  size = "tall",
   toolId = "brush",
   header,
   footer,
@@ -49,7 +51,7 @@ export function BrushLibrarySheet({
   return (
     <PanelSheet
       title={title}
-      size="tall"
+      size={size}
       onClose={onClose}
       headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: onConfirm }}
       footer={footer}
