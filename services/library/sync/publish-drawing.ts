@@ -1,11 +1,7 @@
 import { readFileSummary } from "@/engine/file/file-summary";
 import { createReadableFile } from "@/services/drawing-store";
 import { getCollisionKey } from "@/services/library/file-name";
-import {
-  assertReadable,
-  type DrawingEntry,
-  type ReadableEntry,
-} from "@/services/library/library-entry";
+import { assertReadable, type ReadableEntry } from "@/services/library/library-entry";
 import {
   findAvailablePath,
   formatDrawingPath,
@@ -14,7 +10,7 @@ import {
 
 import { listMoveMarkers, writeMoveMarker } from "./move-markers";
 import { listPartialUploads } from "./partial-uploads";
-import { deleteRemoteFile, type SyncPass } from "./sync-pass";
+import { deleteRemoteFile, findEntriesById, type SyncPass } from "./sync-pass";
 
 /**
  * Makes both sides hold the content of `local` at one path: that of `targetParts`, or a numbered
@@ -26,44 +22,67 @@ export async function publishDrawing(
   remote: ReadableEntry | undefined,
   targetParts: DrawingPathParts,
 ): Promise<void> {
-  const { catalog } = pass;
+  const { catalog, state } = pass;
   const { id, version } = local.summary;
-  const otherLocalEntries = catalog.listEntries().filter((entry) => entry.path !== local.path);
-  const otherRemoteEntries = [...pass.remoteEntries.values()].filter(
-    ({ path }) => path !== remote?.path && pass.partialUploadIds.get(path) !== id,
-  );
-  const allOtherEntries = [...otherRemoteEntries, ...otherLocalEntries];
-  // A drawing that has its path remotely keeps it, and displaces a local file of the same name.
-  const ownsRemotePath = formatDrawingPath(targetParts) === remote?.path;
-  const path = findAvailablePath(
-    targetParts,
-    ownsRemotePath ? otherRemoteEntries : allOtherEntries,
-  );
-
-  let published = local;
+  const path = choosePath(pass, local, remote, targetParts);
   if (path !== local.path) {
-    const collisionKey = getCollisionKey(path);
-    const occupant = otherLocalEntries.find((entry) => entry.collisionKey === collisionKey);
-    if ([local, occupant].some((entry) => entry && catalog.openSessions.has(entry.path))) return;
-    if (occupant) await displaceLocalFile(pass, occupant, [local, ...allOtherEntries]);
-    published = assertReadable(await catalog.moveDrawingToPath(local, path));
+    if (catalog.openSessions.has(local.path) || !(await vacateLocalPath(pass, path, id))) return;
   }
+  const published = assertReadable(await catalog.moveDrawingToPath(local, path));
   if (path !== remote?.path || version !== remote.summary.version) {
     await uploadDrawing(pass, published, remote);
   }
-  pass.state.drawings.set(id, { path, version });
+  state.drawings.set(id, { path, version });
+
+  // When two drawings swap names, the numbered path is temporary. The next pass completes the move.
+  if (formatDrawingPath(targetParts) === local.path && isPendingRename(pass, local.path)) {
+    await catalog.moveDrawingToPath(published, local.path);
+  }
 }
 
-/** Moves `entry` to a numbered name, which its own sync does not mistake for a rename by the user. */
-async function displaceLocalFile(
-  { catalog, state }: SyncPass,
-  entry: DrawingEntry,
-  existingEntries: readonly DrawingEntry[],
-): Promise<void> {
-  const path = findAvailablePath(entry, existingEntries);
-  await catalog.moveDrawingToPath(entry, path);
-  const synced = entry.summary && state.drawings.get(entry.summary.id);
-  if (synced?.path === entry.path) synced.path = path;
+/**
+ * Moves a local file other than drawing `id` from `path` to a numbered name, which its own sync does
+ * not mistake for a rename by the user. Resolves with false if that file is open.
+ */
+export async function vacateLocalPath(pass: SyncPass, path: string, id: string): Promise<boolean> {
+  const { catalog, remoteEntries, state } = pass;
+  const localEntries = catalog.listEntries();
+  const collisionKey = getCollisionKey(path);
+  const occupant = localEntries.find(
+    (entry) => entry.collisionKey === collisionKey && entry.summary?.id !== id,
+  );
+  if (!occupant) return true;
+  if (catalog.openSessions.has(occupant.path)) return false;
+
+  const numberedPath = findAvailablePath(occupant, [...localEntries, ...remoteEntries.values()]);
+  await catalog.moveDrawingToPath(occupant, numberedPath);
+  const synced = occupant.summary && state.drawings.get(occupant.summary.id);
+  if (synced?.path === occupant.path) synced.path = numberedPath;
+  return true;
+}
+
+function choosePath(
+  { catalog, remoteEntries, partialUploadIds }: SyncPass,
+  local: ReadableEntry,
+  remote: ReadableEntry | undefined,
+  targetParts: DrawingPathParts,
+): string {
+  const otherRemoteEntries = [...remoteEntries.values()].filter(
+    ({ path }) => path !== remote?.path && partialUploadIds.get(path) !== local.summary.id,
+  );
+  // A drawing that has its path remotely keeps it, and displaces a local file of the same name.
+  const otherLocalEntries =
+    formatDrawingPath(targetParts) === remote?.path
+      ? []
+      : catalog.listEntries().filter(({ path }) => path !== local.path);
+  return findAvailablePath(targetParts, [...otherRemoteEntries, ...otherLocalEntries]);
+}
+
+/** True if the user moved the drawing at remote `path`, and that move is not uploaded yet. */
+function isPendingRename({ catalog, remoteEntries, state }: SyncPass, path: string): boolean {
+  const id = remoteEntries.get(path)?.summary?.id;
+  if (id === undefined || state.drawings.get(id)?.path !== path) return false;
+  return findEntriesById(catalog.listEntries(), id).some((entry) => entry.path !== path);
 }
 
 async function uploadDrawing(

@@ -3,11 +3,11 @@ import { writeDeletedAt } from "@/engine/file/drawing-metadata";
 import { createMemoryDrawingFile } from "@/engine/file/memory-drawing-file";
 import { appendNameSuffix } from "@/services/library/file-name";
 import { assertReadable, type ReadableEntry } from "@/services/library/library-entry";
-import type { DrawingPathParts } from "@/services/library/library-path";
+import { formatDrawingPath, type DrawingPathParts } from "@/services/library/library-path";
 
 import { compareLineages, readLineage, type LoadedFile } from "./lineage";
 import { listPartialUploads } from "./partial-uploads";
-import { publishDrawing } from "./publish-drawing";
+import { publishDrawing, vacateLocalPath } from "./publish-drawing";
 import { findEntriesById, hasUnavailableFiles, loadRemoteFile, type SyncPass } from "./sync-pass";
 import {
   deletePublishedTombstones,
@@ -92,8 +92,9 @@ async function downloadFile(
   remote: LoadedFile,
   parts: DrawingPathParts,
 ): Promise<void> {
+  await vacateLocalPath(pass, formatDrawingPath(parts), remote.entry.summary.id);
   const local = assertReadable(await pass.catalog.addDrawing(parts, remote.bytes));
-  // If a local file occupies `parts`, the numbered name must not count as a rename by the user.
+  // If an open file occupies `parts`, the numbered name must not count as a rename by the user.
   pass.state.drawings.set(local.summary.id, { path: local.path, version: local.summary.version });
   await publishDrawing(pass, local, remote.entry, parts);
 }

@@ -65,6 +65,8 @@ async function runPass(pass: SyncPass): Promise<SyncResult> {
   await runStep(() => publishPendingTombstones(pass));
   for (const path of listStackMetadataPaths(pass))
     await runStep(() => syncStackMetadata(pass, path));
+  // Locks are completed before the uploads, and again for the downloads.
+  await runStep(() => completeStackLocks(pass.catalog));
   for (const id of listUnsyncedIds(pass)) await runStep(() => syncDrawing(pass, id));
   await runStep(() => completeStackLocks(pass.catalog));
   await deleteExpiredMoveMarkers(pass);
