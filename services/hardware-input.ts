@@ -25,10 +25,44 @@ export interface HardwareInputViewProps {
   readonly onSecondaryClick: (screenPoint: Point) => void;
 }
 
+export interface KeyPress {
+  /** The physical key, as a W3C `KeyboardEvent.code` such as "KeyZ". */
+  readonly code: string;
+  /** Command or Control. */
+  readonly hasCommand: boolean;
+  readonly hasShift: boolean;
+  readonly hasAlt: boolean;
+}
+
+/** In the order of the W3C standard gamepad layout. */
+export const CONTROLLER_BUTTONS = [
+  "A",
+  "B",
+  "X",
+  "Y",
+  "L1",
+  "R1",
+  "L2",
+  "R2",
+  "Select",
+  "Start",
+  "L3",
+  "R3",
+  "Up",
+  "Down",
+  "Left",
+  "Right",
+] as const;
+
+export type ControllerButton = (typeof CONTROLLER_BUTTONS)[number];
+
 export interface HardwareInput {
   /**
    * A transparent view that fills its parent and reports what gesture-handler cannot: which of
    * several pointers is the stylus, its coalesced samples and roll, and the wheel.
    */
   readonly InputView: ComponentType<HardwareInputViewProps>;
+  /** Keys that are typed into a text field are not reported. */
+  subscribeToKeys(listener: (keyPress: KeyPress) => void): () => void;
+  subscribeToController(listener: (button: ControllerButton) => void): () => void;
 }

@@ -9,7 +9,7 @@ import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
 
 import { createBrowserFileExchange } from "./browser-file-exchange";
-import { BrowserInputView } from "./browser-input-view";
+import { createBrowserHardwareInput } from "./browser-hardware-input";
 import type { PreviewOptions } from "./preview-options";
 
 export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOptions): Services {
@@ -20,7 +20,7 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     imagePicker: createImagePicker(fetchBytes),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
-    hardwareInput: { InputView: BrowserInputView },
+    hardwareInput: createBrowserHardwareInput(),
     backButton: createEscapeKeyBackButton(),
     settingsStorage: localStorage,
     fileExchange: createBrowserFileExchange(fakes.fileSystem),

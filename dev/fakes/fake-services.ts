@@ -6,7 +6,7 @@ import type { Services } from "@/services/services";
 
 import { createFakeBackButton, type FakeBackButton } from "./fake-back-button";
 import { createFakeImagePicker, type FakeImagePicker } from "./fake-image-picker";
-import { FakeInputView } from "./fake-input-view";
+import { createFakeHardwareInput, type FakeHardwareInput } from "./fake-hardware-input";
 import { createFakeLifecycle, type FakeLifecycle } from "./fake-lifecycle";
 import { createFileSystemStore } from "./file-system-store";
 import { createMemoryFileSystem } from "./memory-file-system";
@@ -21,6 +21,7 @@ export interface FakeServices extends Omit<Services, keyof SwitchableFakes>, Swi
   readonly lifecycle: FakeLifecycle;
   readonly imagePicker: FakeImagePicker;
   readonly backButton: FakeBackButton;
+  readonly hardwareInput: FakeHardwareInput;
 }
 
 /** Creates a simulated device for Node, with empty storage. Devices that share `openRemoteStore` sync. */
@@ -42,7 +43,7 @@ export function createFakeServices(
     imagePicker: createFakeImagePicker(),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
-    hardwareInput: { InputView: FakeInputView },
+    hardwareInput: createFakeHardwareInput(),
     backButton: createFakeBackButton(),
     settingsStorage: createMemorySettingsStorage(),
     fileExchange: {

@@ -1,8 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 
-import { NativeInputView } from "@/modules/hardware-input";
-import type { HardwareInput, HardwareInputViewProps } from "@/services/hardware-input";
+import { NativeHardwareInput, NativeInputView } from "@/modules/hardware-input";
+import {
+  CONTROLLER_BUTTONS,
+  type HardwareInput,
+  type HardwareInputViewProps,
+} from "@/services/hardware-input";
+
+import { convertKeyCode } from "./key-codes";
 
 function DeviceInputView({
   onStylusInput,
@@ -20,5 +26,24 @@ function DeviceInputView({
 }
 
 export function createDeviceHardwareInput(): HardwareInput {
-  return { InputView: DeviceInputView };
+  return {
+    InputView: DeviceInputView,
+    subscribeToKeys(listener) {
+      const subscription = NativeHardwareInput.addListener(
+        "onKeyDown",
+        ({ keyCode, ...modifiers }) => {
+          const code = convertKeyCode(keyCode);
+          if (code && !TextInput.State.currentlyFocusedInput()) listener({ code, ...modifiers });
+        },
+      );
+      return () => subscription.remove();
+    },
+    subscribeToController(listener) {
+      const subscription = NativeHardwareInput.addListener(
+        "onControllerButtonDown",
+        ({ buttonIndex }) => listener(CONTROLLER_BUTTONS[buttonIndex]),
+      );
+      return () => subscription.remove();
+    },
+  };
 }

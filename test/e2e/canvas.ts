@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { PNG } from "pngjs";
 
-import { expect } from "./fixtures";
+import { expect, tapControl } from "./fixtures";
 
 /** x and y in points. A pen position may add its pressure. */
 type Position = readonly number[];
@@ -81,4 +81,12 @@ export async function readScreenColor(page: Page, [x, y]: Position) {
   const { width, pixels } = await captureScreen(page);
   const offset = (y * width + x) * 4;
   return [...pixels.subarray(offset, offset + 3)];
+}
+
+/** Opens a new square drawing, which spans the screen from y = 227 to y = 617. */
+export async function openNewDrawing(page: Page) {
+  await page.goto("/");
+  await tapControl(page, "New Drawing");
+  await tapControl(page, "Create Drawing");
+  await waitForCanvas(page);
 }

@@ -28,3 +28,15 @@ export function getPixel({ width, pixels }, x, y) {
   const offset = (y * width + x) * 4;
   return [...pixels.subarray(offset, offset + 4)];
 }
+
+/** Counts the dark pixels of a column, and the gray ones between them and the white paper. */
+export function measureColumn(image, x, startY = 0, endY = image.height) {
+  const levels = Array.from(
+    { length: endY - startY },
+    (_, index) => getPixel(image, x, startY + index)[0],
+  );
+  return {
+    inkPixelCount: levels.filter((level) => level <= 40).length,
+    edgePixelCount: levels.filter((level) => level > 40 && level < 245).length,
+  };
+}

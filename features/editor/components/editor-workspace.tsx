@@ -5,7 +5,7 @@ import { ConfirmDialog } from "@/components/confirm-dialog";
 import { navigateBack } from "@/components/navigate-back";
 import { useBackButton } from "@/components/use-back-button";
 import { CanvasView } from "@/features/canvas";
-import { openQuickMenu, QuickMenu, useQuickMenu } from "@/features/controls";
+import { openQuickMenu, QuickMenu, useQuickMenu, useShortcuts } from "@/features/controls";
 import { SnapshotLossDialog } from "@/features/history";
 import { useEditor, useEditorUi } from "@/store/editor-store";
 
@@ -25,6 +25,7 @@ export function EditorWorkspace(): ReactElement {
     else setIsConfirmingLeave(true);
   }
   useBackButton(saveAndLeave);
+  useShortcuts();
 
   return (
     <View style={styles.workspace}>

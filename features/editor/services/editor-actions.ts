@@ -1,6 +1,6 @@
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import { fitViewport, flipViewport, zoomViewport } from "@/engine/geometry/viewport-navigation";
-import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL } from "@/features/brushes";
+import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL, stepBrushSize } from "@/features/brushes";
 import { animateViewport } from "@/features/canvas";
 import { ColorPanel, EYEDROPPER_TOOL } from "@/features/color";
 import { FILL_TOOL } from "@/features/fill";
@@ -52,6 +52,20 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     icon: "color-palette-outline",
     section: "Tools",
     run: ({ uiStore }) => uiStore.getState().togglePanel(ColorPanel),
+  },
+  {
+    id: "smallerBrush",
+    label: "Smaller Brush",
+    icon: "material:circle-small",
+    section: "Tools",
+    run: (scope) => stepBrushSize(scope, -1),
+  },
+  {
+    id: "largerBrush",
+    label: "Larger Brush",
+    icon: "material:circle",
+    section: "Tools",
+    run: (scope) => stepBrushSize(scope, 1),
   },
   {
     id: "undo",

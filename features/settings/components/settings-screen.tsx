@@ -32,6 +32,12 @@ const FINGER_DRAWING_CHOICES: readonly Choice<Settings["fingerDrawing"]>[] = [
   { value: "never", label: "Never", description: "Fingers only move and zoom the canvas." },
 ];
 
+const CONTROLS_ROWS = [
+  { tab: "quickMenu", label: "Quick Menu", icon: "material:gesture-tap-hold" },
+  { tab: "shortcuts", label: "Keyboard Shortcuts", icon: "material:keyboard-outline" },
+  { tab: "controllerMap", label: "Game Controller", icon: "game-controller-outline" },
+] as const;
+
 export function SettingsScreen(): ReactElement {
   const settings = useSettings((state) => state);
   const { setState: updateSettings } = useSettingsStore();
@@ -46,6 +52,14 @@ export function SettingsScreen(): ReactElement {
       <ScreenScrollView bottomPadding={FLOATING_BAR_CLEARANCE}>
         <UnlockBanner />
         <ListSection title="Controls">
+          {CONTROLS_ROWS.map(({ tab, ...labelProps }) => (
+            <ListRow
+              key={tab}
+              {...labelProps}
+              hasChevron
+              onPress={() => router.navigate({ pathname: "/settings/controls", params: { tab } })}
+            />
+          ))}
           <ChoiceRow
             label="Finger Drawing"
             icon="material:gesture"
