@@ -16,7 +16,7 @@ beforeEach(async () => {
 const readLayers = async () => (await readSavedDrawing(services)).layers;
 
 async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
+  for (const name of names) await pressControl(name, name === "Multiply" ? "radio" : "button");
 }
 
 test.each([

@@ -163,14 +163,16 @@ export function* capturePreciseRaster(
   } finally {
     if (!isComplete) dispose();
   }
+  const createShader: Raster["createShader"] = (filterMode) =>
+    createProgramShader(
+      context,
+      RECONSTRUCTION_PROGRAM,
+      captures.map((capture) => capture.createShader(filterMode)),
+    );
   return {
     bounds,
-    createShader: (filterMode) =>
-      createProgramShader(
-        context,
-        RECONSTRUCTION_PROGRAM,
-        captures.map((capture) => capture.createShader(filterMode)),
-      ),
+    createShader,
+    draw: (canvas) => fillWithShader(context.skia, canvas, bounds, createShader()),
     readPixels: () => combinePlanes(captures, bounds),
     dispose,
   };

@@ -22,6 +22,7 @@ export interface Raster {
   readonly bounds: Bounds;
   /** The caller owns the shader, which is positioned at `bounds`. */
   createShader(filterMode?: FilterMode): SkShader;
+  draw(canvas: SkCanvas): void;
   dispose(): void;
 }
 
@@ -51,10 +52,9 @@ export function fillWithShader(
   shader.dispose();
 }
 
-export function createRasterPainter(skia: SkiaApi, rasters: readonly Raster[]): Painter {
+export function createRasterPainter(rasters: readonly Raster[]): Painter {
   return function* (canvas) {
-    for (const raster of rasters)
-      fillWithShader(skia, canvas, raster.bounds, raster.createShader());
+    for (const raster of rasters) raster.draw(canvas);
   };
 }
 
@@ -75,6 +75,7 @@ export function createImageRaster(skia: SkiaApi, image: SkImage, bounds: Bounds)
       matrix.dispose();
       return shader;
     },
+    draw: (canvas) => canvas.drawImage(image, bounds.minX, bounds.minY),
     dispose: () => image.dispose(),
   };
 }

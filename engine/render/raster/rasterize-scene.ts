@@ -112,7 +112,7 @@ function prepareShader(
     for (const child of isIdentity ? children.slice(0, 1) : children) {
       inputs.push(yield* captureNode(pass, child, part, pass.temporaryRasters));
     }
-    if (isIdentity) return createRasterPainter(context.skia, inputs);
+    if (isIdentity) return createRasterPainter(inputs);
     return function* (canvas) {
       const inputShaders = inputs.map((input) => input.createShader());
       const shader = createProgramShader(context, program, inputShaders, part.canvasToPixel);
@@ -163,14 +163,14 @@ function* prepareShared(pass: RasterPass, node: SceneNode, region: Region): Job<
       candidate.region.canvasToPixel.every((value, index) => value === canvasToPixel[index]) &&
       containsBounds(candidate.region.pixelBounds, pixelBounds),
   );
-  if (capture) return createRasterPainter(pass.context.skia, capture.rasters);
+  if (capture) return createRasterPainter(capture.rasters);
 
   const rasters: Raster[] = [];
   pass.sharedCaptures.push({ node, region, rasters });
   for (const partBounds of splitIntoTiles(pixelBounds)) {
     yield* captureNode(pass, node.children[0], createRegion(canvasToPixel, partBounds), rasters);
   }
-  return createRasterPainter(pass.context.skia, rasters);
+  return createRasterPainter(rasters);
 }
 
 /** True if `previous` differs from `scene` inside `region`. */
@@ -196,7 +196,7 @@ function* prepareUpdate(
     roundBoundsOutward(expandBounds(projectedBounds, ANTIALIAS_MARGIN_PX)),
     region.pixelBounds,
   );
-  const paintPrevious = createRasterPainter(skia, [previous.raster]);
+  const paintPrevious = createRasterPainter([previous.raster]);
   if (isEmptyBounds(pixelBounds)) return paintPrevious;
 
   const paintChange = yield* prepareNode(
@@ -245,7 +245,7 @@ function* prepareCache(
     }
     rasters.push(rendered.raster);
   }
-  return createRasterPainter(pass.context.skia, rasters);
+  return createRasterPainter(rasters);
 }
 
 function* prepareNode(pass: RasterPass, node: SceneNode, region: Region): Job<Painter> {
