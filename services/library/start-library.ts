@@ -49,8 +49,10 @@ export async function refreshLibrary(library: Library): Promise<void> {
 async function loadLibrary(library: Library): Promise<void> {
   const { clock, diagnostics, fileSystem } = library.services;
   const startTimeMs = clock.getTimeMs();
-  const staleStagingFiles = await fileSystem.listFiles(STAGING_DIRECTORY);
-  await Promise.all(listCatalogs(library).map(refreshCatalog));
+  const [staleStagingFiles] = await Promise.all([
+    fileSystem.listFiles(STAGING_DIRECTORY),
+    ...listCatalogs(library).map(refreshCatalog),
+  ]);
   const durationMs = clock.getTimeMs() - startTimeMs;
 
   for (const catalog of listCatalogs(library)) await purgeExpiredDrawings(catalog, startTimeMs);

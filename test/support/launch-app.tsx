@@ -5,11 +5,12 @@ import type { PropsWithChildren } from "react";
 
 import { ServicesProvider } from "@/context/services-context";
 import { createFakeServices, type FakeServices } from "@/dev/fakes/fake-services";
+import type { RemoteStoreFactory } from "@/dev/fakes/switchable-fakes";
 import { createRenderContext } from "@/engine/render/render-context";
 
 /** Returns the services of a device on which the app was never launched. */
-export function createTestServices(): FakeServices {
-  return createFakeServices(createRenderContext(Skia));
+export function createTestServices(openRemoteStore?: RemoteStoreFactory): FakeServices {
+  return createFakeServices(createRenderContext(Skia), openRemoteStore);
 }
 
 /** Renders every route on `services`, with Jest's fake timers. */
@@ -27,8 +28,8 @@ export async function launchApp(services = createTestServices(), initialUrl = "/
 export async function relaunchApp(services: FakeServices, initialUrl = "/") {
   screen.unmount();
   await advanceTime(0);
-  // App singletons are keyed by the identity of the services object.
-  return launchApp({ ...services }, initialUrl);
+  // A new services object has new app singletons, and a new scheduler has no unfinished jobs.
+  return launchApp({ ...services, scheduler: createTestServices().scheduler }, initialUrl);
 }
 
 /** Runs the timers and promises that are due within `durationMs`. */

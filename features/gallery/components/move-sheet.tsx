@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { ChipRow } from "@/components/chip";
+import type { IconName } from "@/components/icon";
 import { ListRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import { PanelSheet } from "@/components/panel-sheet";
@@ -36,7 +37,6 @@ export function MoveSheet({ entries, onChoose, onClose }: MoveSheetProps): React
   const locationOptions = LOCATION_OPTIONS.filter(({ value }) =>
     isLocationConnected(library, value),
   );
-  const topLevel = { ...TOP_LEVEL, location };
 
   return (
     <PanelSheet
@@ -61,19 +61,14 @@ export function MoveSheet({ entries, onChoose, onClose }: MoveSheetProps): React
           onChange={setLocation}
         />
         <ListSection variant="outlined">
-          <ListRow
-            label="Gallery"
-            icon="images-outline"
-            isDisabled={isSameDirectory(topLevel, source)}
-            onPress={() => onChoose(topLevel)}
-          />
-          {stacks.map((stack) => (
+          {[{ ...TOP_LEVEL, location }, ...stacks].map((directory) => (
             <ListRow
-              key={getDirectoryId(stack)}
-              label={stack.stackName}
-              icon={stack.isLocked ? "lock-closed-outline" : "albums-outline"}
-              isDisabled={isSameDirectory(stack, source)}
-              onPress={() => onChoose(stack)}
+              key={getDirectoryId(directory)}
+              label={directory.stackName ?? "Gallery"}
+              icon={getDirectoryIcon(directory)}
+              valueText={isSameDirectory(directory, source) ? "Current" : undefined}
+              isDisabled={isSameDirectory(directory, source)}
+              onPress={() => onChoose(directory)}
             />
           ))}
         </ListSection>
@@ -87,6 +82,11 @@ export function MoveSheet({ entries, onChoose, onClose }: MoveSheetProps): React
       )}
     </PanelSheet>
   );
+}
+
+function getDirectoryIcon({ stackName, isLocked }: LibraryDirectory): IconName {
+  if (stackName === null) return "images-outline";
+  return isLocked ? "lock-closed-outline" : "albums-outline";
 }
 
 const styles = StyleSheet.create({
