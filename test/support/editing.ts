@@ -1,3 +1,5 @@
+import memoizeOne from "memoize-one";
+
 import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
 import type { StrokeSample, StrokeStyle } from "@/engine/brush/stroke-data";
 import type { Drawing } from "@/engine/drawing/drawing";
@@ -21,7 +23,7 @@ import { createSamples, createStroke, createStyle } from "./strokes";
 /** x and y. */
 export type Position = readonly [number, number];
 
-const renderContextPromise = createTestRenderContext();
+const getRenderContext = memoizeOne(createTestRenderContext);
 
 /** Returns full-pressure pen samples every 3 pixels along the straight segments of `path`. */
 export function createPathSamples(path: readonly Position[]): StrokeSample[] {
@@ -45,7 +47,7 @@ export function createPathStroke(
 export async function openHeadlessEditor(drawing: Drawing): Promise<Editor> {
   return createEditor({
     session: await openTestSession(createTestFile(drawing)),
-    renderContext: await renderContextPromise,
+    renderContext: await getRenderContext(),
     scheduler: createScheduler(setImmediate),
     viewport: {
       screenSize: drawing,
