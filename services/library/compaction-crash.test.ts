@@ -1,6 +1,7 @@
 import { createMemoryFileSystem } from "@/dev/fakes/memory-file-system";
 import { RETAINED_STEP_COUNT } from "@/engine/file/compaction";
 import type { FileSystem } from "@/services/file-system";
+import { createCrashInjector } from "@/test/support/crash-injector";
 import {
   compactSession,
   createSavedSession,
@@ -16,26 +17,6 @@ function createStore(fileSystem: FileSystem) {
   return createLocalStore({ fileSystem, ids: { createUuid: () => "staged" } }, "device");
 }
 
-/** The write at `crashIndex` is torn, and no later one has any effect. */
-function crashAtWrite(fileSystem: FileSystem, crashIndex: number): FileSystem {
-  let writeIndex = 0;
-  async function runWrite(write: () => Promise<void>) {
-    if (writeIndex++ >= crashIndex) throw new Error("crash");
-    await write();
-  }
-  return {
-    ...fileSystem,
-    async writeFile(path, bytes, options) {
-      if (writeIndex === crashIndex)
-        await fileSystem.writeFile(path, bytes.slice(0, 1000), options);
-      await runWrite(() => fileSystem.writeFile(path, bytes, options));
-    },
-    truncateFile: (...args) => runWrite(() => fileSystem.truncateFile(...args)),
-    replaceFile: (...args) => runWrite(() => fileSystem.replaceFile(...args)),
-    deleteFile: (...args) => runWrite(() => fileSystem.deleteFile(...args)),
-  };
-}
-
 test.each([
   [0, STEP_COUNT],
   [1, STEP_COUNT],
@@ -47,9 +28,10 @@ test.each([
     const source = await createSavedSession(STEP_COUNT);
     const fileSystem = createMemoryFileSystem({ getTimeMs: () => 0 });
     await createStore(fileSystem).write(PATH, source.file.getBytes());
-    const session = await openTestSession(
-      createStore(crashAtWrite(fileSystem, crashIndex)).openFile(PATH),
-    );
+    const session = await openTestSession(createStore(fileSystem).openFile(PATH));
+    const crashInjector = createCrashInjector();
+    crashInjector.attachTo(fileSystem);
+    crashInjector.scheduleCrash(crashIndex, 0.5);
 
     await Promise.allSettled([compactSession(session)]);
 
