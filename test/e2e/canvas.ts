@@ -3,6 +3,9 @@ import { PNG } from "pngjs";
 
 import { expect, tapControl } from "./fixtures";
 
+/** Chromium treats a finger that lifts while moving as a fling, and discards the next tap. */
+const LIFT_DELAY_MS = 150;
+
 /** x and y in points. A pen position may add its pressure. */
 type Position = readonly number[];
 
@@ -27,6 +30,7 @@ export async function moveFingers(
     });
     if (index === 0 && holdDurationMs > 0) await page.waitForTimeout(holdDurationMs);
   }
+  if (steps.length > 1) await page.waitForTimeout(LIFT_DELAY_MS);
   await client.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
