@@ -18,6 +18,8 @@ export interface TipState {
 export interface CenterlineNode extends TipState {
   /** False for a node that subdivides the curve between two knots. */
   readonly isKnot: boolean;
+  /** The change of the radius per pixel of centerline. */
+  readonly radiusSlope: number;
   /** The unit tangent. */
   readonly directionX: number;
   readonly directionY: number;
@@ -38,6 +40,7 @@ export function interpolateNodes(
   const chordX = end.x - start.x;
   const chordY = end.y - start.y;
   const chordPx = end.distancePx - start.distancePx;
+  const growthPx = end.radiusPx - start.radiusPx;
   const remainder = 1 - fraction;
   const chordWeight = fraction * fraction * (3 - 2 * fraction);
   const startWeight = chordPx * fraction * remainder * remainder;
@@ -51,7 +54,13 @@ export function interpolateNodes(
   return {
     x: start.x + chordX * chordWeight + start.directionX * startWeight + end.directionX * endWeight,
     y: start.y + chordY * chordWeight + start.directionY * startWeight + end.directionY * endWeight,
-    radiusPx: start.radiusPx * remainder + end.radiusPx * fraction,
+    radiusPx:
+      start.radiusPx +
+      growthPx * chordWeight +
+      start.radiusSlope * startWeight +
+      end.radiusSlope * endWeight,
+    radiusSlope:
+      (growthPx * chordRate + start.radiusSlope * startRate + end.radiusSlope * endRate) / chordPx,
     flow: start.flow * remainder + end.flow * fraction,
     penAngleRad: start.penAngleRad + normalizeAngle(end.penAngleRad - start.penAngleRad) * fraction,
     pointIndex: start.pointIndex * remainder + end.pointIndex * fraction,

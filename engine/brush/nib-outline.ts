@@ -28,6 +28,7 @@ function computeRail(brush: Brush, nodes: readonly CenterlineNode[], side: 1 | -
       x: node.x + offsets[index].x,
       y: node.y + offsets[index].y,
       radiusPx: node.radiusPx * brush.roundness,
+      radiusSlope: node.radiusSlope * brush.roundness,
       directionX: tangentX / tangentLength,
       directionY: tangentY / tangentLength,
     };

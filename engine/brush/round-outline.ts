@@ -6,7 +6,6 @@ import { computeDistance } from "@/engine/geometry/point";
 
 import type { CenterlineNode } from "./centerline-node";
 import type { PathWriter } from "./path-writer";
-import { computeMonotoneSlope } from "./response-curve";
 
 /** At a radius change of 1 px per pixel, one circle contains the next and has no envelope. */
 const MAX_RADIUS_SLOPE = 0.9;
@@ -16,7 +15,7 @@ const MAX_CUBIC_SWEEP_RAD = 1.9;
 
 export type SweptCircle = Pick<
   CenterlineNode,
-  "x" | "y" | "radiusPx" | "directionX" | "directionY"
+  "x" | "y" | "radiusPx" | "radiusSlope" | "directionX" | "directionY"
 >;
 
 /** A point where a circle touches the envelope, and the outward unit normal there. */
@@ -52,26 +51,6 @@ function createCrossSection(circle: SweptCircle, radiusSlope: number): CrossSect
     right: createEdgePoint(circle, alongX - acrossX, alongY - acrossY),
     radiusSlope,
   };
-}
-
-function computeCrossSections(circles: readonly SweptCircle[]): CrossSection[] {
-  let slopeBefore: number | null = null;
-  return circles.map((circle, index) => {
-    const slopeAfter =
-      index + 1 < circles.length ? computeRadiusSlope(circle, circles[index + 1]) : null;
-    const slope = computeMonotoneSlope(
-      slopeBefore ?? slopeAfter ?? 0,
-      slopeAfter ?? slopeBefore ?? 0,
-    );
-    slopeBefore = slopeAfter;
-    return createCrossSection(circle, slope);
-  });
-}
-
-/** Returns null if the circles are concentric or one nearly contains the other. */
-function computeRadiusSlope(start: SweptCircle, end: SweptCircle): number | null {
-  const slope = (end.radiusPx - start.radiusPx) / computeDistance(start, end);
-  return slope > -MAX_RADIUS_SLOPE && slope < MAX_RADIUS_SLOPE ? slope : null;
 }
 
 /** False where the edge stalls or reverses, on the inside of a turn tighter than the radius. */
@@ -150,14 +129,19 @@ export function writeCapsule(writer: PathWriter, start: SweptCircle, end: SweptC
   }
   const directionX = (end.x - start.x) / lengthPx;
   const directionY = (end.y - start.y) / lengthPx;
-  const sections = [start, end].map(({ x, y, radiusPx }) =>
-    createCrossSection({ x, y, radiusPx, directionX, directionY }, growthPx / lengthPx),
+  const sections = [start, end].map((circle) =>
+    createCrossSection({ ...circle, directionX, directionY }, growthPx / lengthPx),
   );
   writeRun(writer, sections);
 }
 
 export function writeRoundOutline(writer: PathWriter, circles: readonly SweptCircle[]): void {
-  const sections = computeCrossSections(circles);
+  const sections = circles.map((circle) =>
+    createCrossSection(
+      circle,
+      Math.abs(circle.radiusSlope) < MAX_RADIUS_SLOPE ? circle.radiusSlope : 0,
+    ),
+  );
   let runStartIndex = 0;
   for (let index = 1; index < sections.length; index++) {
     const start = sections[index - 1];

@@ -1,6 +1,7 @@
 import { computeDistance } from "@/engine/geometry/point";
 
 import { type CenterlineNode, interpolateNodes, type TipState } from "./centerline-node";
+import { computeMonotoneSlope } from "./response-curve";
 
 const MAX_NODES_PER_SPAN = 4096;
 
@@ -26,6 +27,7 @@ function createNode(
   tip: TipState,
   tangentX: number,
   tangentY: number,
+  radiusSlope: number,
   previous: CenterlineNode | null,
 ): CenterlineNode {
   const { x, y, radiusPx } = tip;
@@ -35,6 +37,7 @@ function createNode(
     x,
     y,
     radiusPx,
+    radiusSlope,
     flow: tip.flow,
     penAngleRad: tip.penAngleRad,
     pointIndex: tip.pointIndex,
@@ -48,15 +51,33 @@ function createNode(
   };
 }
 
+function computeRadiusSlope(start: TipState, end: TipState): number {
+  return (end.radiusPx - start.radiusPx) / computeDistance(start, end);
+}
+
+function createNodeToward(
+  tip: TipState,
+  nextTip: TipState,
+  previous: CenterlineNode | null,
+): CenterlineNode {
+  return createNode(
+    tip,
+    nextTip.x - tip.x,
+    nextTip.y - tip.y,
+    computeRadiusSlope(tip, nextTip),
+    previous,
+  );
+}
+
 /** Appends the first node, directed so that the curve to `end` starts with zero curvature. */
 function appendFirstNode(
   nodes: CenterlineNode[],
-  tip: TipState,
+  tip: CenterlineNode,
   end: CenterlineNode,
 ): CenterlineNode {
   const tangentX = 3 * (end.x - tip.x) - end.directionX * end.distancePx;
   const tangentY = 3 * (end.y - tip.y) - end.directionY * end.distancePx;
-  const node = createNode(tip, tangentX, tangentY, null);
+  const node = createNode(tip, tangentX, tangentY, tip.radiusSlope, null);
   nodes.push(node);
   return node;
 }
@@ -95,7 +116,8 @@ function appendOpenSpan(
   const chordPx = computeDistance(start, tip);
   const tangentX = 3 * (tip.x - start.x) - start.directionX * chordPx;
   const tangentY = 3 * (tip.y - start.y) - start.directionY * chordPx;
-  return appendSpan(nodes, start, createNode(tip, tangentX, tangentY, start), resolution);
+  const end = createNode(tip, tangentX, tangentY, computeRadiusSlope(start, tip), start);
+  return appendSpan(nodes, start, end, resolution);
 }
 
 /** Appends the span from `start` to `tip`, which arrives in the direction that suits `nextTip`. */
@@ -110,17 +132,23 @@ function appendInnerSpan(
   const inY = tip.y - start.y;
   const outX = nextTip.x - tip.x;
   const outY = nextTip.y - tip.y;
-  const squaredIn = inX * inX + inY * inY;
-  const squaredOut = outX * outX + outY * outY;
-  if (inX * outX + inY * outY < resolution.cornerCosine * Math.sqrt(squaredIn * squaredOut)) {
-    const corner = createNode(tip, outX, outY, appendOpenSpan(nodes, start, tip, resolution));
+  const inPx = Math.sqrt(inX * inX + inY * inY);
+  const outPx = Math.sqrt(outX * outX + outY * outY);
+  if (inX * outX + inY * outY < resolution.cornerCosine * inPx * outPx) {
+    const corner = createNodeToward(tip, nextTip, appendOpenSpan(nodes, start, tip, resolution));
     nodes.push(corner);
     return corner;
   }
   // The tangent of the circle through the three knots.
-  const tangentX = inX * squaredOut + outX * squaredIn;
-  const tangentY = inY * squaredOut + outY * squaredIn;
-  return appendSpan(nodes, start, createNode(tip, tangentX, tangentY, start), resolution);
+  const outWeight = (inPx * inPx) / (outPx * outPx);
+  const tangentX = inX + outX * outWeight;
+  const tangentY = inY + outY * outWeight;
+  const radiusSlope = computeMonotoneSlope(
+    (tip.radiusPx - start.radiusPx) / inPx,
+    (nextTip.radiusPx - tip.radiusPx) / outPx,
+  );
+  const end = createNode(tip, tangentX, tangentY, radiusSlope, start);
+  return appendSpan(nodes, start, end, resolution);
 }
 
 /** Continues a smooth curve through `tips`, and appends to `nodes` the part that is now final. */
@@ -137,7 +165,7 @@ export function extendSpline(
       if (lastNode) {
         lastNode = appendInnerSpan(nodes, lastNode, pendingTip, tip, resolution);
       } else {
-        lastNode = createNode(pendingTip, tip.x - pendingTip.x, tip.y - pendingTip.y, null);
+        lastNode = createNodeToward(pendingTip, tip, null);
       }
     }
     pendingTip = tip;
@@ -153,5 +181,5 @@ export function finishSpline(
 ): void {
   if (!pendingTip) return;
   if (lastNode) appendOpenSpan(nodes, lastNode, pendingTip, resolution);
-  else nodes.push(createNode(pendingTip, 1, 0, null));
+  else nodes.push(createNode(pendingTip, 1, 0, 0, null));
 }

@@ -42,10 +42,15 @@ export function applyTaper(
   return nodes.map((node) => {
     const endDistancePx = Math.min(node.distancePx, strokeLengthPx - node.distancePx);
     if (endDistancePx >= lengthPx) return node;
-    const easing = strength * (1 - endDistancePx / lengthPx) ** 2;
+    const depth = 1 - endDistancePx / lengthPx;
+    const easing = strength * depth * depth;
+    const easingSlope =
+      ((endDistancePx === node.distancePx ? -2 : 2) * strength * depth) / lengthPx;
+    const scale = 1 - narrowing * easing;
     return {
       ...node,
-      radiusPx: node.radiusPx * (1 - narrowing * easing),
+      radiusPx: node.radiusPx * scale,
+      radiusSlope: node.radiusSlope * scale - node.radiusPx * narrowing * easingSlope,
       flow: node.flow * (1 - brushSnapshot.pressureFlow * easing),
     };
   });

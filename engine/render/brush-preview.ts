@@ -75,8 +75,9 @@ function createSampleStroke({ width, height }: Size): Stroke {
 }
 
 /** A position is less than 1, so as an id it puts the dab beneath every stroke. */
-function createDabs({ width, height }: Size, { paintLoad }: Brush): Stroke[] {
-  const dabs = paintLoad > 0 ? [YELLOW_DAB] : [BLUE_DAB, YELLOW_DAB];
+function createDabs({ width, height }: Size, brush: Brush): Stroke[] {
+  if (!isWetBrush(brush)) return [];
+  const dabs = brush.paintLoad > 0 ? [YELLOW_DAB] : [BLUE_DAB, YELLOW_DAB];
   return dabs.map(({ position, color }) =>
     createSwellingStroke(
       position,
@@ -94,6 +95,16 @@ function createDabs({ width, height }: Size, { paintLoad }: Brush): Stroke[] {
   );
 }
 
+function replaceStrokes(drawing: Drawing, strokes: readonly Stroke[]): Drawing {
+  const layer = getElementLayer(drawing, drawing.layers[0].id);
+  return replaceLayer(drawing, { ...layer, elements: createElementList(strokes) });
+}
+
+/** Returns `drawing` with only the paint that a preview puts beneath the strokes of `brush`. */
+export function createUnderpainting(drawing: Drawing, brush: Brush): Drawing {
+  return replaceStrokes(drawing, createDabs(drawing, brush));
+}
+
 /**
  * Returns `drawing`, which has one layer, with its strokes redrawn in `style`. An empty drawing
  * gets a sample stroke, and a wet brush gets paint beneath it to mix with.
@@ -106,17 +117,15 @@ export function* createBrushPreview(
   const layer = getElementLayer(drawing, drawing.layers[0].id);
   const drawnStrokes = listElements(layer.elements).filter((element) => element.kind === "stroke");
   const isWet = isWetBrush(style.brushSnapshot);
-  const strokes = isWet ? createDabs(drawing, style.brushSnapshot) : [];
-  const getPreview = (): Drawing =>
-    replaceLayer(drawing, { ...layer, elements: createElementList(strokes) });
+  const strokes = createDabs(drawing, style.brushSnapshot);
 
   for (const original of drawnStrokes.length > 0 ? drawnStrokes : [createSampleStroke(drawing)]) {
     const stroke = { ...original, ...style };
     const sampledColors = isWet
-      ? yield* resampleStrokeColors(context, getPreview(), layer.id, stroke)
+      ? yield* resampleStrokeColors(context, replaceStrokes(drawing, strokes), layer.id, stroke)
       : null;
     strokes.push({ ...stroke, sampledColors, localBounds: computeStrokeBounds(stroke) });
     yield;
   }
-  return getPreview();
+  return replaceStrokes(drawing, strokes);
 }

@@ -1,4 +1,8 @@
+import fc from "fast-check";
+
+import { computeCenterline } from "@/engine/brush/centerline";
 import type { Stroke } from "@/engine/drawing/element";
+import { containsPoint, expandBounds } from "@/engine/geometry/bounds";
 import { computeClosestApproach } from "@/engine/geometry/segment";
 import type { RenderContext } from "@/engine/render/render-context";
 import { createTestRenderContext } from "@/test/support/render-context";
@@ -8,6 +12,7 @@ import {
   createSamples,
   createStroke,
   createStyle,
+  getAlpha,
   listAlphas,
   listColumnAlphas,
   LOOP_SAMPLES,
@@ -103,3 +108,40 @@ test.each(["round-marker", "highlighter"])("%s does not darken at its own joints
 
   expect(Math.max(...alphas)).toBe(Math.round(255 * style.brushSnapshot.opacity));
 });
+
+test.each(["manga-nib", "broad-nib"])(
+  "%s never has a hole at a knot or paint outside its bounds",
+  (brushId) => {
+    const sampleArbitrary = fc.record({
+      x: fc.integer({ min: 70, max: 130 }),
+      y: fc.integer({ min: 70, max: 130 }),
+      pressure: fc.constantFrom(0.1, 0.5, 1),
+    });
+
+    fc.assert(
+      fc.property(fc.array(sampleArbitrary, { minLength: 1 }), (pens) => {
+        const stroke = createStroke(
+          createStyle(brushId, { diameterPx: 40 }),
+          createSamples(pens.length, (_, index) => pens[index]),
+        );
+
+        const image = captureElements(context, [stroke]);
+
+        const knots = computeCenterline(stroke).filter(
+          ({ isKnot, radiusPx }) => isKnot && radiusPx > 2,
+        );
+        const bounds = expandBounds(stroke.localBounds, 1.5);
+        const strayAlphas = listAlphas(image).filter(
+          (alpha, index) =>
+            alpha > 0 &&
+            !containsPoint(bounds, { x: index % image.width, y: Math.floor(index / image.width) }),
+        );
+        expect(
+          knots.filter(({ x, y }) => getAlpha(image, Math.floor(x), Math.floor(y)) < 240),
+        ).toEqual([]);
+        expect(strayAlphas).toEqual([]);
+      }),
+      { seed: 1, numRuns: 60 },
+    );
+  },
+);

@@ -47,7 +47,9 @@ export function createPaintTool(
   switch (toolId) {
     case "brush": {
       const brushTool = createBrushTool(host, getSettings, showLazyString);
-      return getSettingsStore(services).getState().snapsToShapes
+      // With a lazy string, a pause is how one turns a corner.
+      const hasLazyString = getSettings().brush.stabilization.lazyRadiusPx > 0;
+      return getSettingsStore(services).getState().snapsToShapes && !hasLazyString
         ? addShapeSnapping(host, brushTool, { getSettings, onShapeChange: showSnappedShape })
         : brushTool;
     }

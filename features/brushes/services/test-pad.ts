@@ -13,6 +13,7 @@ import { type Job, runJobSync } from "@/engine/jobs/job";
 import { createRestartableJob } from "@/engine/jobs/restartable-job";
 import {
   createBrushPreview,
+  createUnderpainting,
   type PreviewStyle,
   WET_PREVIEW_COLOR,
 } from "@/engine/render/brush-preview";
@@ -20,6 +21,7 @@ import { computeOutputSize } from "@/engine/render/render-region";
 import { createBrushTool } from "@/engine/tools/brush-tool";
 import { createEditor, type Editor } from "@/engine/tools/editor";
 import { createPointerRouter, type PointerRouter } from "@/engine/tools/input/pointer-router";
+import type { Tool } from "@/engine/tools/tool";
 import type { Services } from "@/services/services";
 
 import { computePreviewDiameterPx } from "./brush-thumbnail";
@@ -65,6 +67,10 @@ function getPadStyle(editor: Editor, brush: Brush): PreviewStyle {
   };
 }
 
+function isPadUnused(editor: Editor): boolean {
+  return editor.session.getState().historyCursor === 0;
+}
+
 /** Shows every stroke on the pad as `brush` draws it, until the returned function is called. */
 export function showBrushOnPad(editor: Editor, brush: Brush): () => void {
   const previewJob = createRestartableJob(editor.scheduler);
@@ -77,9 +83,11 @@ export function showBrushOnPad(editor: Editor, brush: Brush): () => void {
   }
 
   previewJob.start(updatePreview(), "interactive");
-  const unsubscribe = editor.documentStore.subscribe((state, previous) => {
-    // A commit clears the preview. Replacing it at once keeps the pad from flashing.
-    if (state.drawing === previous.drawing) return;
+  const unsubscribe = editor.viewStore.subscribe(({ previewDrawing, liveMark }, previous) => {
+    // A commit or an undo clears the preview. Replacing it at once keeps the pad from flashing.
+    const isPreviewCleared = previous.previewDrawing !== null && previewDrawing === null;
+    const isStrokeEnded = previous.liveMark !== null && liveMark === null;
+    if (!isPreviewCleared && !(isStrokeEnded && isPadUnused(editor))) return;
     previewJob.cancel();
     runJobSync(updatePreview());
   });
@@ -103,8 +111,15 @@ export function createPadRouter(
     () => ({ brush, color, diameterPx, toolBehaviorVersion }),
     createLazyStringListener(editor),
   );
+
+  function prepareTool(): Tool {
+    if (isPadUnused(editor))
+      editor.setPreviewDrawing(createUnderpainting(editor.getDrawing(), brush));
+    return tool;
+  }
+
   return createPointerRouter(editor, {
-    getTool: () => tool,
+    getTool: prepareTool,
     isFingerDrawingEnabled: () => true,
     startLongPress: () => null,
   });

@@ -74,7 +74,7 @@ export function BrushDialog({
         <ConfirmDialog
           isDestructive
           title={`Delete “${draft.name}”?`}
-          message="Strokes you have drawn with it stay as they are."
+          message="Your drawings won’t change."
           confirmLabel="Delete Brush"
           onCancel={closeDialog}
           onConfirm={() => {

@@ -50,37 +50,35 @@ export function BrushEditorSheet(props: BrushDraftOptions): ReactElement {
   );
 
   return (
-    <>
-      <PanelSheet
-        hasScrim
-        title="Brush Editor"
-        subtitle={draft.name}
-        size="full"
-        canDragToClose={draft === brush}
-        onClose={draft === brush ? onClose : () => setDialogKind("discard")}
-        headerAction={{
-          icon: "checkmark",
-          accessibilityLabel: "Save Brush",
-          onPress: isNew ? () => setDialogKind("saveAs") : () => void saveDraft(),
-        }}
-        footer={footer}
-      >
-        <TestPad brush={draft} />
-        <View role="radiogroup" aria-label="Brush settings" style={[styles.row, styles.tabs]}>
-          {TABS.map((tab) => (
-            <Chip
-              key={tab.label}
-              label={tab.label}
-              isSelected={tab === activeTab}
-              onPress={() => setActiveTab(tab)}
-              style={styles.tab}
-            />
-          ))}
-        </View>
-        <PanelScrollView key={activeTab.label}>
-          <activeTab.Settings brush={draft} onChange={setDraft} />
-        </PanelScrollView>
-      </PanelSheet>
+    <PanelSheet
+      hasScrim
+      title="Brush Editor"
+      subtitle={draft.name}
+      size="full"
+      canDragToClose={draft === brush}
+      onClose={draft === brush ? onClose : () => setDialogKind("discard")}
+      headerAction={{
+        icon: "checkmark",
+        accessibilityLabel: "Save Brush",
+        onPress: isNew ? () => setDialogKind("saveAs") : () => void saveDraft(),
+      }}
+      footer={footer}
+    >
+      <TestPad brush={draft} />
+      <View role="radiogroup" aria-label="Brush settings" style={[styles.row, styles.tabs]}>
+        {TABS.map((tab) => (
+          <Chip
+            key={tab.label}
+            label={tab.label}
+            isSelected={tab === activeTab}
+            onPress={() => setActiveTab(tab)}
+            style={styles.tab}
+          />
+        ))}
+      </View>
+      <PanelScrollView key={activeTab.label}>
+        <activeTab.Settings brush={draft} onChange={setDraft} />
+      </PanelScrollView>
       {dialogKind && (
         <BrushDialog
           kind={dialogKind}
@@ -89,7 +87,7 @@ export function BrushEditorSheet(props: BrushDraftOptions): ReactElement {
           onDiscard={onClose}
         />
       )}
-    </>
+    </PanelSheet>
   );
 }
 

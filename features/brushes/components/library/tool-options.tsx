@@ -14,7 +14,7 @@ import {
 
 const ERASER_MODE_OPTIONS: readonly SelectOption<EraserMode>[] = [
   { value: "area", label: "Area" },
-  { value: "stroke", label: "Whole Stroke" },
+  { value: "stroke", label: "Stroke" },
   { value: "intersection", label: "To Crossing" },
 ];
 
