@@ -29,11 +29,13 @@ export function computePaintBounds(brush: Brush, nodes: readonly CenterlineNode[
   return { minX, minY, maxX, maxY };
 }
 
-/** Returns an upper limit for the distance between the curve to `neighbor` and its chord. */
+/** Returns an upper limit for how far the curved edge to `neighbor` lies outside a straight one. */
 export function computeMaxBulgePx(node: CenterlineNode, neighbor: CenterlineNode): number {
   const offsetPx =
     node.directionX * (neighbor.y - node.y) - node.directionY * (neighbor.x - node.x);
-  return Math.abs(offsetPx) / 2;
+  const projectedRadiusPx =
+    node.radiusPx + node.radiusSlope * (neighbor.distancePx - node.distancePx);
+  return (Math.abs(offsetPx) + Math.max(0, projectedRadiusPx - neighbor.radiusPx)) / 2;
 }
 
 /** Returns the `localBounds` that `stroke` needs after a change of its brush or diameter. */
