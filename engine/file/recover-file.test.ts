@@ -1,7 +1,13 @@
 import { getElementIds } from "@/engine/drawing/element-list";
 import { runJobSync } from "@/engine/jobs/job";
-import { getLayerElements } from "@/test/support/drawing-builders";
-import { commitFills, createSavedSession, TEST_FILE_OPTIONS } from "@/test/support/drawing-session";
+import { createDrawingWithElements, getLayerElements } from "@/test/support/drawing-builders";
+import {
+  commitFills,
+  createSavedSession,
+  createTestFile,
+  TEST_FILE_OPTIONS,
+} from "@/test/support/drawing-session";
+import { createPathStroke } from "@/test/support/editing";
 
 import { decodeDrawingFile } from "./decode-file";
 import { HEADER_BYTE_COUNT } from "./file-header";
@@ -32,6 +38,21 @@ test("undone and replaced steps stay out of the recovered drawing", async () => 
   await session.flush();
 
   expect(recoverElementIds(corruptStep(file.getBytes(), 1))).toEqual([1, 3, 4]);
+});
+
+test("a stroke with corrupt points is left out of a file without history", () => {
+  const strokes = [1, 2, 3].map((id) =>
+    createPathStroke(id, [
+      [0, 0],
+      [50 * id, 50],
+    ]),
+  );
+  const bytes = createTestFile(createDrawingWithElements(strokes)).getBytes();
+  const pointsOffset = Buffer.from(bytes).indexOf(strokes[1].points);
+
+  bytes.fill(0xff, pointsOffset, pointsOffset + strokes[1].points.length);
+
+  expect(recoverElementIds(bytes)).toEqual([1, 3]);
 });
 
 test("a file whose header is lost is recovered whole", async () => {

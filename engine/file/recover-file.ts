@@ -1,7 +1,13 @@
+import { decodePoints } from "@/engine/brush/point-codec";
 import { getWords } from "@/engine/bytes";
 import { applyOperation } from "@/engine/drawing/apply-operation";
 import type { Drawing } from "@/engine/drawing/drawing";
+import type { DrawingElement, ElementId } from "@/engine/drawing/element";
+import { createElementList } from "@/engine/drawing/element-list";
 import type { HistoryStep } from "@/engine/drawing/history-step";
+import { isElementLayer } from "@/engine/drawing/layer";
+import { flattenLayersAndMasks, replaceLayer } from "@/engine/drawing/layer-tree";
+import { validateElement } from "@/engine/drawing/validation";
 import type { Job } from "@/engine/jobs/job";
 
 import { ZERO_CHECKSUM } from "./checksum";
@@ -52,6 +58,33 @@ function tryApplyRecord(
   }
 }
 
+function isValidElement(element: DrawingElement): boolean {
+  try {
+    validateElement(element);
+    if (element.kind === "stroke") decodePoints(element);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function* removeInvalidElements(drawing: Drawing): Job<Drawing> {
+  let validDrawing = drawing;
+  // A mask follows its owner, so replacing the owner never discards a replaced mask.
+  for (const layer of flattenLayersAndMasks(drawing.layers).filter(isElementLayer)) {
+    const elementsById = new Map<ElementId, DrawingElement>();
+    for (const chunk of layer.elements) {
+      for (const element of chunk.filter(isValidElement)) elementsById.set(element.id, element);
+      yield;
+    }
+    validDrawing = replaceLayer(validDrawing, {
+      ...layer,
+      elements: createElementList([...elementsById.values()]),
+    });
+  }
+  return validDrawing;
+}
+
 /**
  * Returns a new file, without history, with the result of every intact step of `damagedBytes`. A
  * value inside a corrupt record is still used if it decodes, because all later strokes may share
@@ -68,11 +101,9 @@ export function* recoverDrawingFile(
 
   let drawing: Drawing | null = null;
   for (const record of selectAppliedRecords(yield* findIntactRecords(bytes))) {
-    // A later checkpoint would bring back the elements of the corrupt records.
-    if (drawing && record.type === RECORD_TYPES.checkpoint) continue;
     drawing = tryApplyRecord(log, record, drawing);
     yield;
   }
   if (!drawing) throw new DrawingFileError("damaged", "damagedBytes has no readable checkpoint");
-  return yield* encodeDrawingFile(drawing, options);
+  return yield* encodeDrawingFile(yield* removeInvalidElements(drawing), options);
 }

@@ -83,6 +83,31 @@ test("a gap wider than gapPx stays open", async () => {
   expect(getPixel(5, 5)).toEqual(RED_PIXEL);
 });
 
+test.each([
+  ["enclosed", 40],
+  ["behind a much narrower gap", 44],
+])("an area narrower than gapPx stays empty if it is %s", async (_, endX) => {
+  const slot = createPathStroke(
+    1,
+    [
+      [40, 95],
+      [40, 105],
+      [160, 105],
+      [160, 95],
+      [endX, 95],
+    ],
+    { diameterPx: 1.5, isGeometric: true },
+  );
+
+  const { getPixel } = await fillAt(createDrawingWithElements([slot]), [100, 20], { gapPx: 20 });
+
+  expect([getPixel(100, 93), getPixel(100, 96), getPixel(100, 100)]).toEqual([
+    RED_PIXEL,
+    WHITE_PIXEL,
+    WHITE_PIXEL,
+  ]);
+});
+
 test("a background fill reaches the corners of the canvas and leaves enclosed areas empty", async () => {
   const { getPixel } = await fillAt(createDrawingWithElements(WEDGE), [100, 20]);
 

@@ -15,6 +15,8 @@ import {
 
 /** An area beyond a gap is separate only if it is this much wider, and otherwise is a corner. */
 const SEPARATE_AREA_EXTRA_CLEARANCE = 3;
+/** A narrower enclosed area is a crack between two lines, which the region may cover. */
+const MIN_ENCLOSED_CLEARANCE = 2;
 /** The region reaches under a wall until it meets solid paint or the other side, or this limit. */
 const MAX_UNDERLAP_PX = 8;
 
@@ -84,10 +86,24 @@ function* spreadToWalls(grid: WallGrid, cellsByClearance: readonly number[][]): 
     queues.push(cells.filter((cell) => labels[cell] !== LABELS.unassigned));
     yield;
   }
-  for (let level = queues.length - 1; level > WALL_CLEARANCE; level--) {
+
+  function* spreadLevel(level: number): Job {
     yield* spreadLabels(grid, queues[level], (cell) =>
       queues[Math.min(level, clearances[cell])].push(cell),
     );
+    queues[level] = [];
+  }
+
+  for (let level = queues.length - 1; level > WALL_CLEARANCE; level--) {
+    yield* spreadLevel(level);
+    // A much wider cell that is still unreached lies beyond a narrower gap, or is fully enclosed.
+    const separateClearance =
+      level === 1 ? MIN_ENCLOSED_CLEARANCE : level - 1 + SEPARATE_AREA_EXTRA_CLEARANCE;
+    queues[level] = (cellsByClearance[separateClearance] ?? []).filter(
+      (cell) => labels[cell] === LABELS.unassigned,
+    );
+    queues[level].forEach((cell) => (labels[cell] = LABELS.outside));
+    yield* spreadLevel(level);
   }
   return queues[WALL_CLEARANCE];
 }

@@ -1,3 +1,4 @@
+import { createContentBlob } from "@/engine/content-blob";
 import type { DrawingElement } from "@/engine/drawing/element";
 import { appendModifier } from "@/engine/drawing/modifiers";
 import { applyModifiersToPoint } from "@/engine/drawing/placement";
@@ -7,6 +8,7 @@ import { appendCenteredMatrix, getBoxCorners } from "@/engine/geometry/box-trans
 import { createScaling } from "@/engine/geometry/matrix";
 import type { Point } from "@/engine/geometry/point";
 import { isConvexQuad } from "@/engine/geometry/quad";
+import { encodePng } from "@/engine/render/pixel-image";
 import type { SelectionModel } from "@/engine/tools/selection/selection-model";
 import {
   createDrawingWithElements,
@@ -22,6 +24,7 @@ import {
   startPenDrag,
   waitForInteractiveJobs,
 } from "@/test/support/editing";
+import { createTestRenderContext } from "@/test/support/render-context";
 
 import { getBoxRotationRad, listTransformHandles, type TransformMode } from "./transform-handles";
 import { startTransformSession, type TransformSession } from "./transform-session";
@@ -121,6 +124,29 @@ test("a flip mirrors the selection around its center", async () => {
   session.commit();
 
   expect([renderRed(model, 60, 60), renderRed(model, 140, 60)]).toEqual([255, 0]);
+});
+
+test("an image transforms like a stroke", async () => {
+  const { skia } = await createTestRenderContext();
+  const image = createContentBlob(
+    encodePng(skia, { width: 1, height: 1, pixels: Uint8Array.of(0, 0, 0, 255) }),
+  );
+  const { id, localBounds, modifiers, preservesAlpha } = LINE;
+  const model = await openWithElement({
+    kind: "image",
+    image,
+    opacity: 1,
+    id,
+    localBounds,
+    modifiers,
+    preservesAlpha,
+  });
+  const session = startTransform(model);
+
+  rotateQuarterTurn(session);
+  session.commit();
+
+  expect([renderRed(model, 50, 100), renderRed(model, 100, 50)]).toEqual([255, 0]);
 });
 
 test("scaling to 1% and back restores the picture", async () => {
