@@ -23,15 +23,21 @@ const HANDLE_RADII = { ring: 8, heldRing: 11, dot: 3, halo: 22 };
 /** In canvas coordinates. */
 export interface OverlayGraphic {
   readonly lines?: readonly (readonly Point[])[];
+  readonly fineLines?: readonly (readonly Point[])[];
   readonly dashedLines?: readonly (readonly Point[])[];
   readonly handles?: readonly Point[];
   readonly heldHandleIndex?: number | null;
 }
 
 /** SVG path data in screen coordinates. */
-type OverlayPaths = Record<"lines" | "dashedLines" | "halos" | "rings" | "dots", string>;
+type OverlayPaths = Record<
+  "fineLines" | "lines" | "dashedLines" | "halos" | "rings" | "dots",
+  string
+>;
 
 const PATH_STYLES: readonly [keyof OverlayPaths, PathProps][] = [
+  ["fineLines", { stroke: LIGHT_COLOR, strokeWidth: 2, strokeOpacity: 0.5 }],
+  ["fineLines", { stroke: DARK_COLOR, strokeWidth: 0.6, strokeOpacity: 0.6 }],
   ["lines", { stroke: DARK_COLOR, strokeWidth: 3, strokeOpacity: 0.75 }],
   ["lines", { stroke: LIGHT_COLOR, strokeWidth: 1.25 }],
   ["dashedLines", { stroke: LIGHT_COLOR, strokeWidth: 3.5 }],
@@ -47,7 +53,7 @@ function formatCircle({ x, y }: Point, radius: number): string {
 }
 
 function formatPaths(graphic: OverlayGraphic, viewport: Viewport): OverlayPaths {
-  const { lines = [], dashedLines = [], handles = [], heldHandleIndex } = graphic;
+  const { fineLines = [], lines = [], dashedLines = [], handles = [], heldHandleIndex } = graphic;
   const canvasToScreen = getCanvasToScreenMatrix(viewport);
 
   function formatPolyline(points: readonly Point[]): string {
@@ -69,6 +75,7 @@ function formatPaths(graphic: OverlayGraphic, viewport: Viewport): OverlayPaths 
   }
 
   return {
+    fineLines: fineLines.map(formatPolyline).join(""),
     lines: lines.map(formatPolyline).join(""),
     dashedLines: dashedLines.map(formatPolyline).join(""),
     halos: formatHandles(0, HANDLE_RADII.halo),

@@ -78,5 +78,6 @@ export function* compactRecordLog(liveLog: RecordLog): Job<RecordLog> {
   }));
   const fields = { historyCursor: cursors.indexOf(historyCursor), modifiedAtMs };
   appendRecord(log, { type: RECORD_TYPES.snapshots, ...fields }, snapshots);
+  appendRecord(log, { type: RECORD_TYPES.workspace }, liveLog.workspace);
   return log;
 }

@@ -1,12 +1,14 @@
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { HistoryStep, Snapshot, StepLabel } from "@/engine/drawing/history-step";
 import type { Operation } from "@/engine/drawing/operation";
+import type { Workspace } from "@/engine/drawing/workspace";
 import type { Job } from "@/engine/jobs/job";
 
 export type SaveStatus = "saved" | "saving" | "failed";
 
 export interface SessionState {
   readonly drawing: Drawing;
+  readonly workspace: Workspace;
   readonly stepCount: number;
   /** The count of applied steps, from 0 to `stepCount`. */
   readonly historyCursor: number;
@@ -33,6 +35,8 @@ export interface DrawingSession {
   /** Adds `snapshot`, or replaces the one that has the same `historyCursor`. */
   setSnapshot(snapshot: Snapshot): void;
   removeSnapshot(historyCursor: number): void;
+  /** Saves `changes` without adding a history step. */
+  updateWorkspace(changes: Partial<Workspace>): void;
   /** Rewrites the file without its oldest steps. On failure the file and the session are unchanged. */
   compactHistory(): Job;
   /** Writes all pending records now. Resolves with false if the write failed. */

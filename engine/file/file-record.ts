@@ -16,6 +16,7 @@ export const RECORD_TYPES = {
   snapshots: 5,
   /** A value that only later records use. */
   sharedValue: 6,
+  workspace: 7,
 } as const;
 
 export interface RecordFields {

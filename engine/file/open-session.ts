@@ -49,6 +49,7 @@ export async function openDrawingSession(
       stepCount: log.stepOffsets.length,
       historyCursor: log.lastRecord.historyCursor,
       snapshots: log.snapshots,
+      workspace: log.workspace,
       saveStatus: writeQueue.getStatus(),
     };
   }
@@ -132,6 +133,10 @@ export async function openDrawingSession(
     getDrawingAtStep: (historyCursor) => seekHistory(log, historyCursor, state),
     setSnapshot: (snapshot) => replaceSnapshot(snapshot.historyCursor, [snapshot]),
     removeSnapshot: (historyCursor) => replaceSnapshot(historyCursor, []),
+    updateWorkspace(changes) {
+      appendRecord(log, { type: RECORD_TYPES.workspace }, { ...log.workspace, ...changes });
+      saveRecords();
+    },
     compactHistory,
     flush: writeQueue.flush,
     close() {

@@ -1,5 +1,6 @@
 import { getWords } from "@/engine/bytes";
 import type { Snapshot } from "@/engine/drawing/history-step";
+import { EMPTY_WORKSPACE, type Workspace } from "@/engine/drawing/workspace";
 
 import { DrawingFileError } from "./drawing-file-error";
 import {
@@ -34,6 +35,7 @@ export interface RecordLog {
   checkpoints: FileRecord[];
   /** In ascending `historyCursor` order. */
   snapshots: readonly Snapshot[];
+  workspace: Workspace;
   lastRecord: FileRecord;
   /** The offset of the last record that changed the drawing, or 0. */
   lastChangeOffset: number;
@@ -70,6 +72,9 @@ function indexRecord(log: RecordLog, record: FileRecord): void {
     case RECORD_TYPES.snapshots:
       log.snapshots = decodePayload(log, record.offset);
       break;
+    case RECORD_TYPES.workspace:
+      log.workspace = { ...EMPTY_WORKSPACE, ...decodePayload<Workspace>(log, record.offset) };
+      break;
     case RECORD_TYPES.metadata:
     case RECORD_TYPES.sharedValue:
       break;
@@ -89,6 +94,7 @@ export function createRecordLog(bytes: Uint8Array): RecordLog {
     stepOffsets: [],
     checkpoints: [],
     snapshots: [],
+    workspace: EMPTY_WORKSPACE,
     // The header starts the checksum chain, as if it were a record.
     lastRecord: {
       type: 0,

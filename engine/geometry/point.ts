@@ -22,3 +22,7 @@ export function computeMidpoint(first: Point, second: Point): Point {
 export function computeDirectionRad(start: Point, end: Point): number {
   return Math.atan2(end.y - start.y, end.x - start.x);
 }
+
+export function offsetPoint({ x, y }: Point, directionRad: number, distance: number): Point {
+  return { x: x + distance * Math.cos(directionRad), y: y + distance * Math.sin(directionRad) };
+}

@@ -1,3 +1,4 @@
+import { type Bounds, createSizeBounds } from "./bounds";
 import {
   composeMatrices,
   createRotation,
@@ -5,6 +6,7 @@ import {
   createTranslation,
   invertMatrix,
   type Matrix,
+  transformBounds,
   transformPoint,
 } from "./matrix";
 import type { Point, Size } from "./point";
@@ -42,4 +44,11 @@ export function convertScreenToCanvas(viewport: Viewport, screenPoint: Point): P
 
 export function convertCanvasToScreen(viewport: Viewport, canvasPoint: Point): Point {
   return transformPoint(getCanvasToScreenMatrix(viewport), canvasPoint);
+}
+
+export function getVisibleCanvasBounds(viewport: Viewport): Bounds {
+  return transformBounds(
+    invertMatrix(getCanvasToScreenMatrix(viewport)),
+    createSizeBounds(viewport.screenSize),
+  );
 }

@@ -1,9 +1,11 @@
 import type { Color } from "@/engine/color/color";
-import { expandBounds } from "@/engine/geometry/bounds";
+import type { Drawing } from "@/engine/drawing/drawing";
+import { computePointBounds, expandBounds } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 import { convertCanvasToScreen, getScreenScale } from "@/engine/geometry/viewport";
 import type { Job } from "@/engine/jobs/job";
 import { CHANNEL_COUNT, type PixelImage } from "@/engine/render/pixel-image";
+import type { RenderContext } from "@/engine/render/render-context";
 import { renderRegion } from "@/engine/render/render-region";
 
 import type { Tool, ToolHost } from "./tool";
@@ -33,16 +35,29 @@ function getCenterColor({ width, height, pixels }: PixelImage): Color | null {
   return alpha === 0 ? null : [red / 255, green / 255, blue / 255, 1];
 }
 
-function* sampleColor(host: ToolHost, { x, y }: Point): Job<ColorSample> {
+/** Returns the opaque color of `drawing` at a canvas point, or null where it is transparent. */
+export function* samplePixelColor(
+  context: RenderContext,
+  drawing: Drawing,
+  point: Point,
+): Job<Color | null> {
+  return getCenterColor(
+    yield* renderRegion(context, drawing, {
+      bounds: expandBounds(computePointBounds([point]), 0.5),
+    }),
+  );
+}
+
+function* sampleColor(host: ToolHost, point: Point): Job<ColorSample> {
   const viewport = host.getViewport();
   const sidePx = MAGNIFIED_LENGTH / getScreenScale(viewport);
-  const bounds = expandBounds({ minX: x, minY: y, maxX: x, maxY: y }, sidePx / 2);
+  const bounds = expandBounds(computePointBounds([point]), sidePx / 2);
   const magnifiedImage = yield* renderRegion(host.renderContext, host.getDrawing(), {
     bounds,
     scale: MAGNIFIER_SIDE_PX / sidePx,
   });
   return {
-    screenPoint: convertCanvasToScreen(viewport, { x, y }),
+    screenPoint: convertCanvasToScreen(viewport, point),
     magnifiedImage,
     color: getCenterColor(magnifiedImage),
   };

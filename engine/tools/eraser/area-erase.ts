@@ -2,6 +2,7 @@ import type { StrokeBuilder } from "@/engine/brush/stroke-builder";
 import type { StrokeData } from "@/engine/brush/stroke-data";
 import { findErasedElements } from "@/engine/drawing/erasures";
 import type { ElementLayer } from "@/engine/drawing/layer";
+import { getElementLayer } from "@/engine/drawing/layer-tree";
 import { appendModifierToAll } from "@/engine/drawing/modifiers";
 import { createStrokeMark } from "@/engine/render/elements/stroke-mark";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
@@ -20,7 +21,10 @@ export function startAreaErase(
   onLazyStringChange?: LazyStringListener,
 ): ToolGesture {
   function commitStroke(stroke: StrokeData): void {
-    const targets = findErasedElements(layer.elements, stroke);
+    const targets = findErasedElements(
+      getElementLayer(host.getDrawing(), layer.id).elements,
+      stroke,
+    );
     if (targets.length === 0) return;
     const elements = appendModifierToAll(targets, { kind: "erasure", stroke });
     host.commitOperation(

@@ -1,8 +1,9 @@
 import type { StrokeSample } from "@/engine/brush/stroke-data";
+import { invertMatrix } from "@/engine/geometry/matrix";
 import { computeDistance, type Point } from "@/engine/geometry/point";
-import { normalizeAngle } from "@/engine/geometry/scalar";
-import { convertScreenToCanvas, type Viewport } from "@/engine/geometry/viewport";
+import { getCanvasToScreenMatrix } from "@/engine/geometry/viewport";
 import type { PointerType, Tool, ToolGesture, ToolHost } from "@/engine/tools/tool";
+import { transformSample } from "@/engine/tools/transform-sample";
 
 const LONG_PRESS_DURATION_MS = 550;
 const LONG_PRESS_TOLERANCES: Record<PointerType, number> = { pen: 2, mouse: 2, touch: 8 };
@@ -13,16 +14,6 @@ export interface ContactHandlers {
   startLongPress(screenPoint: Point): ToolGesture | null;
 }
 
-function convertSampleToCanvas(viewport: Viewport, sample: StrokeSample): StrokeSample {
-  const azimuthRad = sample.azimuthRad - viewport.rotationRad;
-  return {
-    ...sample,
-    ...convertScreenToCanvas(viewport, sample),
-    azimuthRad: normalizeAngle(viewport.flipped ? Math.PI - azimuthRad : azimuthRad),
-    rollRad: viewport.flipped ? -sample.rollRad : sample.rollRad,
-  };
-}
-
 /** Starts the current tool for one pointer. The returned gesture takes screen coordinates. */
 export function startContactGesture(
   host: ToolHost,
@@ -30,9 +21,9 @@ export function startContactGesture(
   firstSample: StrokeSample,
   pointerType: PointerType,
 ): ToolGesture {
-  const viewport = host.getViewport();
+  const screenToCanvas = invertMatrix(getCanvasToScreenMatrix(host.getViewport()));
   let convertSample = (sample: StrokeSample): StrokeSample =>
-    convertSampleToCanvas(viewport, sample);
+    transformSample(screenToCanvas, sample);
   let gesture = handlers.getTool().startGesture(convertSample(firstSample), pointerType);
   const resumeBackgroundJobs = host.scheduler.suspendBackgroundJobs();
 

@@ -1,8 +1,10 @@
-import { type Color, replaceAlpha } from "@/engine/color/color";
+import { replaceAlpha } from "@/engine/color/color";
 import type { ShapeKind } from "@/engine/geometry/shapes/shape";
 import { createBlendTool } from "@/engine/tools/blend-tool";
 import { createBrushTool } from "@/engine/tools/brush-tool";
 import { createEraserTool } from "@/engine/tools/eraser/eraser-tool";
+import { addGuideSnapping } from "@/engine/tools/guides/guide-snapping";
+import { createSymmetricTool } from "@/engine/tools/guides/symmetry";
 import { addShapeSnapping } from "@/engine/tools/shape-tool";
 import type { BrushToolSettings } from "@/engine/tools/stroke-gesture";
 import type { Tool, ToolHost } from "@/engine/tools/tool";
@@ -14,16 +16,18 @@ import {
   resolvePaintSettings,
 } from "@/features/brushes/store/paint-tool-store";
 import { getSnappedShapeStore } from "@/features/brushes/store/snapped-shape-store";
-import type { Services } from "@/services/services";
+import { getPaintColor } from "@/store/color-store";
+import type { EditorScope } from "@/store/editor-store";
 import { getSettingsStore } from "@/store/settings-store";
 
-/** Returns a tool that reads the stores at each gesture. `getColor` is in the drawing's profile. */
-export function createPaintTool(
+/** A symmetric copy of a stroke shows no lazy string and no shape hint, so `showsFeedback` is false. */
+function createStrokeTool(
   toolId: PaintToolId,
-  services: Services,
+  scope: EditorScope,
   host: ToolHost,
-  getColor: () => Color,
+  showsFeedback: boolean,
 ): Tool {
+  const { services, editor } = scope;
   const getTools = getPaintToolStore(services).getState;
   const getLibrary = getBrushLibraryStore(services).getState;
 
@@ -34,15 +38,21 @@ export function createPaintTool(
       getLibrary().brushes,
     );
     const toolBehaviorVersion = getSettingsStore(services).getState().acceptedToolVersion;
-    return { brush, diameterPx, color: replaceAlpha(getColor(), opacity), toolBehaviorVersion };
+    return {
+      brush,
+      diameterPx,
+      color: replaceAlpha(getPaintColor(scope), opacity),
+      toolBehaviorVersion,
+    };
   }
 
   function showSnappedShape(shapeKind: ShapeKind | null): void {
+    if (!showsFeedback) return;
     if (shapeKind) services.haptics.playFeedback("selection");
-    getSnappedShapeStore(host).setState({ shapeKind });
+    getSnappedShapeStore(editor).setState({ shapeKind });
   }
 
-  const showLazyString = createLazyStringListener(host);
+  const showLazyString = showsFeedback ? createLazyStringListener(editor) : undefined;
 
   switch (toolId) {
     case "brush": {
@@ -66,4 +76,19 @@ export function createPaintTool(
         showLazyString,
       );
   }
+}
+
+/** Returns the tool for one gesture, with the current settings and guides. */
+export function createPaintTool(toolId: PaintToolId, scope: EditorScope): Tool {
+  const { editor, services } = scope;
+  if (toolId === "eraser" && getPaintToolStore(services).getState().eraserMode !== "area") {
+    return createStrokeTool(toolId, scope, editor, true);
+  }
+  const { guides } = editor.documentStore.getState().workspace;
+  const tool = guides.symmetry
+    ? createSymmetricTool(editor, guides.symmetry, (host, copyIndex) =>
+        createStrokeTool(toolId, scope, host, copyIndex === 0),
+      )
+    : createStrokeTool(toolId, scope, editor, true);
+  return addGuideSnapping(editor, guides, tool);
 }

@@ -6,7 +6,6 @@ import {
   type PaintToolId,
   resolvePaintSettings,
 } from "@/features/brushes/store/paint-tool-store";
-import { getPaintColor } from "@/store/color-store";
 import { LazyStringOverlay } from "@/features/brushes/components/lazy-string-overlay";
 import { PaintToolPanel } from "@/features/brushes/components/paint-tool-panel";
 import { SnappedShapeHint } from "@/features/brushes/components/snapped-shape-hint";
@@ -29,8 +28,7 @@ function definePaintTool(toolId: PaintToolId, label: string, icon: IconName): To
     label,
     icon,
     allowsQuickMenu: true,
-    createTool: (scope) =>
-      createPaintTool(toolId, scope.services, scope.editor, () => getPaintColor(scope)),
+    createTool: (scope) => createPaintTool(toolId, scope),
     Controls: () => <PaintControls toolId={toolId} />,
     SettingsPanel: ({ onClose }) => <PaintToolPanel toolId={toolId} onClose={onClose} />,
     Overlay: PaintOverlay,

@@ -6,7 +6,9 @@ import { navigateBack } from "@/components/navigate-back";
 import { useBackButton } from "@/components/use-back-button";
 import { CanvasView } from "@/features/canvas";
 import { openQuickMenu, QuickMenu, useQuickMenu, useShortcuts } from "@/features/controls";
+import { GuideOverlay } from "@/features/guides";
 import { SnapshotLossDialog } from "@/features/history";
+import { ReferenceWindows } from "@/features/reference";
 import { useEditor, useEditorUi } from "@/store/editor-store";
 
 import { EditorHeader } from "./editor-header";
@@ -30,6 +32,7 @@ export function EditorWorkspace(): ReactElement {
   return (
     <View style={styles.workspace}>
       <CanvasView openMenu={openQuickMenu} />
+      <GuideOverlay />
       {tool.Overlay && <tool.Overlay />}
       {tool.ModeControls ? (
         <tool.ModeControls />
@@ -39,6 +42,7 @@ export function EditorWorkspace(): ReactElement {
           <EditorToolbar />
         </View>
       )}
+      {!tool.ModeControls && <ReferenceWindows />}
       {Panel && <Panel onClose={closePanel} />}
       <SaveFailureBanner />
       <QuickMenu />

@@ -1,13 +1,17 @@
+import type { ComponentType } from "react";
+
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import { fitViewport, flipViewport, zoomViewport } from "@/engine/geometry/viewport-navigation";
 import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL, stepBrushSize } from "@/features/brushes";
 import { animateViewport } from "@/features/canvas";
 import { ColorPanel, EYEDROPPER_TOOL } from "@/features/color";
 import { FILL_TOOL } from "@/features/fill";
+import { GUIDES_TOOL } from "@/features/guides";
 import { HistoryPanel } from "@/features/history";
 import { addLayerAboveActive, LayersPanel } from "@/features/layers";
+import { PosesSheet, ReferenceSheet } from "@/features/reference";
 import { SELECT_TOOL, SELECTION_ACTIONS } from "@/features/selection";
-import type { EditorAction, ToolDefinition } from "@/store/editor-store";
+import type { EditorAction, PanelProps, ToolDefinition } from "@/store/editor-store";
 
 const ZOOM_STEP_FACTOR = Math.SQRT2;
 
@@ -19,6 +23,10 @@ function createToolAction(id: string, tool: ToolDefinition): EditorAction {
     section: "Tools",
     run: ({ uiStore }) => uiStore.getState().selectTool(tool),
   };
+}
+
+function createPanelToggle(Panel: ComponentType<PanelProps>): EditorAction["run"] {
+  return ({ uiStore }) => uiStore.getState().togglePanel(Panel);
 }
 
 /** In toolbar order. */
@@ -33,6 +41,9 @@ export const TOOLBAR_TOOLS: readonly ToolDefinition[] = [
 /** The ids of the actions in the grid of the Actions sheet, in order. */
 export const SHEET_ACTION_IDS: readonly string[] = [
   "history",
+  "reference",
+  "poses",
+  "perspective",
   "fitScreen",
   "actualSize",
   "flipView",
@@ -51,7 +62,7 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     label: "Color",
     icon: "color-palette-outline",
     section: "Tools",
-    run: ({ uiStore }) => uiStore.getState().togglePanel(ColorPanel),
+    run: createPanelToggle(ColorPanel),
   },
   {
     id: "smallerBrush",
@@ -86,14 +97,14 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     label: "Layers",
     icon: "layers-outline",
     section: "Canvas",
-    run: ({ uiStore }) => uiStore.getState().togglePanel(LayersPanel),
+    run: createPanelToggle(LayersPanel),
   },
   {
     id: "history",
     label: "History",
     icon: "material:history",
     section: "Canvas",
-    run: ({ uiStore }) => uiStore.getState().togglePanel(HistoryPanel),
+    run: createPanelToggle(HistoryPanel),
   },
   {
     id: "newLayer",
@@ -146,4 +157,19 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     run: ({ editor }) =>
       editor.setViewport(zoomViewport(editor.getViewport(), 1 / ZOOM_STEP_FACTOR)),
   },
+  {
+    id: "reference",
+    label: "Reference",
+    icon: "image-outline",
+    section: "Studios",
+    run: createPanelToggle(ReferenceSheet),
+  },
+  {
+    id: "poses",
+    label: "Poses",
+    icon: "body-outline",
+    section: "Studios",
+    run: createPanelToggle(PosesSheet),
+  },
+  { ...createToolAction("perspective", GUIDES_TOOL), section: "Studios" },
 ];

@@ -1,0 +1,3 @@
+export { PosesSheet } from "./components/poses-sheet";
+export { ReferenceSheet } from "./components/reference-sheet";
+export { ReferenceWindows } from "./components/reference-windows";
