@@ -1,5 +1,11 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { PILL_RADIUS, SCREEN_MARGIN } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
@@ -10,6 +16,7 @@ import { SelectionGradient } from "./gradient-fill";
 import type { SelectProps } from "./select-option";
 
 const CHIP_HEIGHT = 36;
+const NARROW_WINDOW_MAX_WIDTH = 389;
 const CHIP_HIT_SLOP = computeHitSlop(CHIP_HEIGHT);
 
 interface ChipProps {
@@ -52,6 +59,8 @@ export function ChipRow<Value extends string | number>({
   value,
   onChange,
 }: SelectProps<Value>): ReactElement {
+  const isNarrowWindow = useWindowDimensions().width <= NARROW_WINDOW_MAX_WIDTH;
+
   return (
     <ScrollView
       horizontal
@@ -68,6 +77,7 @@ export function ChipRow<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          style={isNarrowWindow && styles.narrowChip}
         />
       ))}
     </ScrollView>
@@ -82,6 +92,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: PILL_RADIUS,
   },
+  narrowChip: { paddingHorizontal: 11 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   rowContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: CHIP_HIT_SLOP },
 });

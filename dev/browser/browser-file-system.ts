@@ -1,4 +1,4 @@
-import { createStore, del, entries, get, promisifyRequest, set } from "idb-keyval";
+import { createStore, del, get, promisifyRequest, set } from "idb-keyval";
 
 import type { FileInfo, FileSystem } from "@/services/file-system";
 
@@ -38,9 +38,17 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
   return {
     async listFiles(directoryPath) {
       const prefix = `${directoryPath}/`;
-      return (await entries<string, StoredFile>(store))
-        .filter(([path]) => path.startsWith(prefix))
-        .map(([path, file]) => ({ path: path.slice(prefix.length), ...describeFile(file) }));
+      const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+      const [paths, files] = await store("readonly", (objectStore) =>
+        Promise.all([
+          promisifyRequest(objectStore.getAllKeys(range)),
+          promisifyRequest<StoredFile[]>(objectStore.getAll(range)),
+        ]),
+      );
+      return files.map((file, index) => ({
+        path: String(paths[index]).slice(prefix.length),
+        ...describeFile(file),
+      }));
     },
     async getFileInfo(path) {
       const file = await get<StoredFile>(path, store);

@@ -22,20 +22,23 @@ export function simulatePhoneInsets(): void {
 }
 
 /**
- * On a phone, `scrollEnabled={false}` applies to a touch that is already down. A browser reads
- * `touch-action` only when the touch starts, so it would cancel a drag that began with a long press.
+ * Cancels the browser's handling of a touch that moves where scrolling is off. A browser reads
+ * `touch-action` only when a touch starts, so it would scroll during a drag that began with a long
+ * press. It would also treat a fast stroke as a fling, and discard the tap that follows.
  */
 export function applyScrollLocksImmediately(): void {
-  const isScrollLocked = (element: Element | null): boolean =>
-    element !== null &&
-    (getComputedStyle(element).touchAction === "none" || isScrollLocked(element.parentElement));
   addEventListener(
     "touchmove",
     (event) => {
-      const scrollView = (event.target as Element).closest("[style*='touch-action: pan-y']");
-      if (scrollView && event.cancelable && isScrollLocked(event.target as Element))
-        event.preventDefault();
+      if (event.cancelable && isScrollLocked(event.target as Element)) event.preventDefault();
     },
     { passive: false },
   );
+}
+
+function isScrollLocked(element: Element | null): boolean {
+  if (!element) return false;
+  const { touchAction, overflow } = getComputedStyle(element);
+  if (touchAction === "none") return true;
+  return !/auto|scroll/.test(overflow) && isScrollLocked(element.parentElement);
 }

@@ -8,9 +8,11 @@ import { STORAGE_CONDITIONS } from "@/dev/fakes/faulty-file-system";
 const previewOptionsSchema = z.object({
   insets: z.stringbool().default(false),
   samples: z.stringbool().default(false),
+  drawingCount: z.coerce.number().default(0),
   clockOffsetDays: z.coerce.number().default(0),
   storage: z.enum(STORAGE_CONDITIONS).default("available"),
   cloud: z.enum(REMOTE_CONDITIONS).default("available"),
+  cloudPicker: z.stringbool().default(false),
   folder: z.enum(REMOTE_CONDITIONS).default("available"),
   folderName: z.string().default("Sketchbook"),
   biometrics: z.enum(BIOMETRICS_CONDITIONS).default("granted"),

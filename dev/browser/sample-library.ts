@@ -16,11 +16,15 @@ import { createElementList } from "@/engine/drawing/element-list";
 import { createPaintLayer } from "@/engine/drawing/layer";
 import { createDrawingFileBytes } from "@/engine/file/create-file";
 import { writeDeletedAt } from "@/engine/file/drawing-metadata";
+import { runJobSync } from "@/engine/jobs/job";
+import { renderThumbnail } from "@/engine/render/render-thumbnail";
 import { getLibrary } from "@/services/library/library";
+import { createLocalStore } from "@/services/library/local-store";
 import type { Services } from "@/services/services";
 
 const SEEDED_KEY = "sample-library";
 const SIDE_PX = 1024;
+const SMALL_THUMBNAIL_SIDE_PX = 160;
 
 type Sample = readonly [path: string, artwork: number, ageDays: number];
 
@@ -81,12 +85,25 @@ export async function seedSampleLibrary(services: Services): Promise<void> {
   );
   await cloudStore.write("Lemon Grove.filbert", await encodeSample(lemonsArtwork, 4));
 
-  const directory = createFakeDirectory("Sketchbook");
-  await remoteLocations.folder
-    .openStore(directory)
-    .write("Koi Study.filbert", await encodeSample(koiArtwork, 6));
-  await mirrors.folder.connectDirectory(directory);
+  await mirrors.folder.connectDirectory(createFakeDirectory("Sketchbook"));
   await mirrors.folder.syncFiles();
+}
+
+/** Adds numbered drawings, with stored thumbnails, until the device has `drawingCount` files. */
+export async function seedNumberedDrawings(
+  services: Services,
+  drawingCount: number,
+): Promise<void> {
+  const { assets, clock, ids, renderContext } = services;
+  const files = createLocalStore(services, "device");
+  const existingCount = (await files.list()).length;
+  if (existingCount >= drawingCount) return;
+  const drawing = createImageDrawing(await assets.readAssetBytes(dunesArtwork));
+  const thumbnail = runJobSync(renderThumbnail(renderContext, drawing, SMALL_THUMBNAIL_SIDE_PX));
+  for (let number = existingCount + 1; number <= drawingCount; number++) {
+    const options = { id: ids.createUuid(), createdAtMs: clock.getTimeMs(), thumbnail };
+    await files.write(`Study ${number}.filbert`, createDrawingFileBytes(drawing, options));
+  }
 }
 
 function createImageDrawing(imageBytes: Uint8Array): Drawing {

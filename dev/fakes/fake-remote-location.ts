@@ -14,6 +14,7 @@ export const REMOTE_CONDITIONS = [
 ] as const;
 
 export interface FakeRemoteLocation extends RemoteLocation {
+  appContainer: RemoteDirectory | null;
   condition: (typeof REMOTE_CONDITIONS)[number];
   /** The directory that the picker returns. An empty name cancels the picker. */
   pickedDirectoryName: string;

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   picture: { width: 96, height: 96, borderWidth: StyleSheet.hairlineWidth },
   details: { flex: 1, justifyContent: "center", gap: 2, paddingRight: 6 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 6 },
-  button: { flexGrow: 1, maxWidth: 160, paddingHorizontal: 10 },
+  button: { flexGrow: 1, paddingHorizontal: 10 },
 });

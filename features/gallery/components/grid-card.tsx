@@ -53,7 +53,7 @@ export function GridCard({
       >
         {children}
         <View style={styles.caption}>
-          <AppText variant="itemName" numberOfLines={1}>
+          <AppText variant="itemName" numberOfLines={1} ellipsizeMode="middle">
             {name}
           </AppText>
           <AppText variant="detailLabel" color="labelMuted" numberOfLines={1}>
