@@ -16,6 +16,8 @@ import { createWetTracer } from "./wet-mixing";
 
 /** The tail is rebuilt every frame, so it is shortest where a span costs the most. */
 const SPANS_PER_SEGMENT: Record<Brush["geometry"], number> = { outline: 8, mesh: 4, stamps: 2 };
+/** A snapped shape is not smoothed, so the usual rounding of its points would show as wobble. */
+const GEOMETRIC_PRECISION_FACTOR = 32;
 const FINGER_VALUES = { pressure: 0.75, tiltRad: 0, azimuthRad: 0, rollRad: 0 };
 
 export interface StrokeOptions {
@@ -51,7 +53,8 @@ export function createStrokeBuilder(
     sampleColor = () => 0,
   }: StrokeOptions = {},
 ): StrokeBuilder {
-  const points = createQuantizedPoints(screenScale, isFinger);
+  const precisionFactor = style.isGeometric ? GEOMETRIC_PRECISION_FACTOR : 1;
+  const points = createQuantizedPoints(screenScale * precisionFactor, isFinger);
   const dryTracer = createCenterlineTracer(style, points);
   const wetTracer = isWetBrush(style.brushSnapshot)
     ? createWetTracer(style, dryTracer, sampleColor)

@@ -1,3 +1,6 @@
+import fc from "fast-check";
+
+import { computePointBounds, hasOverlap } from "@/engine/geometry/bounds";
 import { createTranslation } from "@/engine/geometry/matrix";
 import { createRectangleFill } from "@/test/support/drawing-builders";
 
@@ -25,4 +28,21 @@ test("a query finds a moved element at its new position", () => {
 
 test("the bounds of a list contain all its elements", () => {
   expect(getElementListBounds(list)).toEqual({ minX: 0, minY: 0, maxX: 110, maxY: 10 });
+});
+
+test("a query agrees with testing every element", () => {
+  const arbitraryCoordinate = fc.integer({ min: -300, max: 300 }).map((value) => value / 3);
+  const arbitraryPoint = fc.record({ x: arbitraryCoordinate, y: arbitraryCoordinate });
+  const arbitraryBounds = fc.tuple(arbitraryPoint, arbitraryPoint).map(computePointBounds);
+
+  fc.assert(
+    fc.property(fc.array(arbitraryBounds), arbitraryBounds, (elementBounds, bounds) => {
+      const fills = elementBounds.map((localBounds, id) => createRectangleFill(id, localBounds));
+
+      expect(queryElements(createElementList(fills), bounds)).toEqual(
+        fills.filter((fill) => hasOverlap(fill.localBounds, bounds)),
+      );
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

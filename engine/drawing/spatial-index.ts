@@ -1,32 +1,41 @@
-import {
-  type Bounds,
-  EMPTY_BOUNDS,
-  hasOverlap,
-  roundBoundsOutward,
-  uniteBounds,
-} from "@/engine/geometry/bounds";
+import { type Bounds, EMPTY_BOUNDS, hasOverlap, uniteBounds } from "@/engine/geometry/bounds";
 import { memoizeByIdentity } from "@/engine/memoize";
 
 import type { DrawingElement } from "./element";
 import { getElementBounds } from "./element-bounds";
 import type { ElementChunk, ElementList } from "./element-list";
 
+const MASK_BIT_COUNT = 30;
+
 /**
- * The bounds of a chunk, and those of its elements rounded outward. Without a JIT, scanning arrays
- * of small integers is several times as fast as reading bounds objects.
+ * Divides the bounds of a chunk into a grid, and holds a bit mask of the columns and of the rows that
+ * each element covers. Without a JIT, testing masks is several times as fast as testing bounds.
  */
-interface ChunkIndex extends Readonly<Record<keyof Bounds, readonly number[]>> {
+interface ChunkIndex {
   readonly bounds: Bounds;
+  readonly columnMasks: readonly number[];
+  readonly rowMasks: readonly number[];
+}
+
+/** Returns one bit for each cell from `gridStart` to `gridEnd` that `start` to `end` covers. */
+function computeCellMask(start: number, end: number, gridStart: number, gridEnd: number): number {
+  const scale = (MASK_BIT_COUNT - 1) / (gridEnd - gridStart);
+  const firstCell = start > gridStart ? (start - gridStart) * scale : 0;
+  const lastCell = end < gridEnd ? (end - gridStart) * scale : MASK_BIT_COUNT - 1;
+  return (2 << lastCell) - (1 << firstCell);
 }
 
 const getChunkIndex = memoizeByIdentity((chunk: ElementChunk): ChunkIndex => {
   const elementBounds = chunk.map(getElementBounds);
+  const grid = elementBounds.reduce(uniteBounds, EMPTY_BOUNDS);
   return {
-    bounds: elementBounds.reduce(uniteBounds, EMPTY_BOUNDS),
-    minX: elementBounds.map((bounds) => Math.floor(bounds.minX)),
-    minY: elementBounds.map((bounds) => Math.floor(bounds.minY)),
-    maxX: elementBounds.map((bounds) => Math.ceil(bounds.maxX)),
-    maxY: elementBounds.map((bounds) => Math.ceil(bounds.maxY)),
+    bounds: grid,
+    columnMasks: elementBounds.map(({ minX, maxX }) =>
+      computeCellMask(minX, maxX, grid.minX, grid.maxX),
+    ),
+    rowMasks: elementBounds.map(({ minY, maxY }) =>
+      computeCellMask(minY, maxY, grid.minY, grid.maxY),
+    ),
   };
 });
 
@@ -37,14 +46,14 @@ export const getElementListBounds = memoizeByIdentity((list: ElementList): Bound
 
 /** Returns the elements whose canvas bounds overlap `bounds`, in paint order. */
 export function queryElements(list: ElementList, bounds: Bounds): DrawingElement[] {
-  const { minX: left, minY: top, maxX: right, maxY: bottom } = roundBoundsOutward(bounds);
   const elements: DrawingElement[] = [];
   for (const chunk of list) {
-    const { bounds: chunkBounds, minX, minY, maxX, maxY } = getChunkIndex(chunk);
-    if (!hasOverlap(chunkBounds, bounds)) continue;
+    const { bounds: grid, columnMasks, rowMasks } = getChunkIndex(chunk);
+    if (!hasOverlap(grid, bounds)) continue;
+    const columns = computeCellMask(bounds.minX, bounds.maxX, grid.minX, grid.maxX);
+    const rows = computeCellMask(bounds.minY, bounds.maxY, grid.minY, grid.maxY);
     for (let index = 0, length = chunk.length; index < length; index++) {
-      if (minX[index] > right || maxX[index] < left || minY[index] > bottom || maxY[index] < top)
-        continue;
+      if (!(columnMasks[index] & columns && rowMasks[index] & rows)) continue;
       if (hasOverlap(getElementBounds(chunk[index]), bounds)) elements.push(chunk[index]);
     }
   }
