@@ -101,7 +101,7 @@ function FloatingWindow({ referenceWindow, area }: FloatingWindowProps): ReactEl
       <GestureDetector gesture={createDrag(resizeWindow)}>
         <View style={styles.resizeTarget}>
           <View style={[styles.resizeGrip, { backgroundColor }]}>
-            <Icon name="material:resize-bottom-right" size={14} color="labelMuted" />
+            <Icon name="material:arrow-top-left-bottom-right" size={14} color="labelMuted" />
           </View>
         </View>
       </GestureDetector>
