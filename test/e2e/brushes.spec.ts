@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { createLinePositions } from "@/test/support/line-positions";
 
-import { captureScreen, dragPen, readScreenColor, waitForCanvas } from "./canvas";
+import { captureScreen, dragPen, openNewDrawing, readScreenColor } from "./canvas";
 import { expect, tapControl, test } from "./fixtures";
 
 const SLIDER_THUMB_SIZE = 24;
@@ -41,12 +41,7 @@ async function measureInkHeight(page: Page, centerY: number) {
   return new Set((await listInkPositions(page, centerY)).map(({ y }) => y)).size;
 }
 
-test.beforeEach(async ({ page }) => {
-  await page.goto("/");
-  await tapControl(page, "New");
-  await tapControl(page, "Create Drawing");
-  await waitForCanvas(page);
-});
+test.beforeEach(({ page }) => openNewDrawing(page));
 
 test("editing a brush changes new strokes and leaves old ones unchanged", async ({ page }) => {
   await dragPen(page, createLinePositions([60, 350], [330, 350]));

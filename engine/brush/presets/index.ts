@@ -2,13 +2,8 @@ import type { Brush } from "@/engine/brush/brush";
 import { NEUTRAL_BRUSH_SETTINGS } from "@/engine/brush/default-brush";
 import { memoizeByIdentity } from "@/engine/memoize";
 
-import {
-  CHALK_PRESETS,
-  CHARCOAL_PRESETS,
-  DRY_BRUSH_PRESETS,
-  GRAPHITE_PRESETS,
-  PENCIL_PRESETS,
-} from "./dry-presets";
+import { DRY_BRUSH_PRESETS } from "./bristle-presets";
+import { CHALK_PRESETS, CHARCOAL_PRESETS, GRAPHITE_PRESETS, PENCIL_PRESETS } from "./dry-presets";
 import { CALLIGRAPHY_PRESETS, INK_PRESETS, MARKER_PRESETS } from "./ink-presets";
 import type { Preset } from "./preset";
 import { AIRBRUSH_PRESETS, SPATTER_PRESETS, TEXTURE_PRESETS } from "./stamp-presets";

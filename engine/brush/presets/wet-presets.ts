@@ -1,4 +1,4 @@
-import { FLAT_TIP } from "./dry-presets";
+import { FLAT_TIP } from "./bristle-presets";
 import type { Preset } from "./preset";
 
 const PAINT = {

@@ -77,9 +77,9 @@ export function showBrushOnPad(editor: Editor, brush: Brush): () => void {
 
   function* updatePreview(): Job {
     const style = getPadStyle(editor, brush);
-    editor.setPreviewDrawing(
-      yield* createBrushPreview(editor.renderContext, editor.getDrawing(), style),
-    );
+    // The editor clears the preview before it publishes a change, so read the session itself.
+    const { drawing } = editor.session.getState();
+    editor.setPreviewDrawing(yield* createBrushPreview(editor.renderContext, drawing, style));
   }
 
   previewJob.start(updatePreview(), "interactive");

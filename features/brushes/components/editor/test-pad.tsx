@@ -90,6 +90,7 @@ export function TestPad({ brush }: TestPadProps): ReactElement {
 
   return (
     <View
+      testID="test-pad"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[styles.pad, { height }]}
     >
