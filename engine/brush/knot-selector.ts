@@ -19,7 +19,6 @@ export interface Knot {
 /** The progress of `selectKnots`. The candidate is the latest point that may become a knot. */
 export interface KnotCursor {
   readonly nextIndex: number;
-  /** −1 before the first knot. */
   readonly knotIndex: number;
   readonly previousCandidateIndex: number;
   readonly candidateIndex: number;
@@ -29,34 +28,11 @@ export interface KnotCursor {
 
 export const INITIAL_KNOT_CURSOR: KnotCursor = {
   nextIndex: 0,
-  knotIndex: -1,
+  knotIndex: 0,
   previousCandidateIndex: 0,
   candidateIndex: 0,
   candidatePressure: 0,
 };
-
-/** True if the point at `index` continues both the direction and the pressure ramp. */
-function isCandidateRedundant(
-  { x, y, pressure }: QuantizedPoints,
-  knotIndex: number,
-  candidateIndex: number,
-  index: number,
-): boolean {
-  const reachX = x[index] - x[knotIndex];
-  const reachY = y[index] - y[knotIndex];
-  if (reachX * reachX + reachY * reachY > MAX_SPACING_QUANTA * MAX_SPACING_QUANTA) return false;
-  const pressureChange = pressure[index] - pressure[knotIndex];
-  if (Math.abs(pressureChange) > MAX_PRESSURE_CHANGE_QUANTA) return false;
-  const chordX = x[candidateIndex] - x[knotIndex];
-  const chordY = y[candidateIndex] - y[knotIndex];
-  const squaredChord = chordX * chordX + chordY * chordY;
-  const extension = (chordX * reachX + chordY * reachY) / squaredChord;
-  if (extension <= 1) return false;
-  const predictedChange = (pressure[candidateIndex] - pressure[knotIndex]) * extension;
-  if (Math.abs(pressureChange - predictedChange) > MAX_PRESSURE_DEVIATION_QUANTA) return false;
-  const area = chordX * reachY - chordY * reachX;
-  return area * area < MAX_DEVIATION_QUANTA * MAX_DEVIATION_QUANTA * squaredChord;
-}
 
 /** Moves the point at `pointIndex` toward the line through its neighbors, by at most the jitter. */
 function createSmoothedKnot(
@@ -96,15 +72,32 @@ export function selectKnots(
   const squaredMinSpacing = minSpacing * minSpacing;
   const knots: Knot[] = [];
   let { knotIndex, previousCandidateIndex, candidateIndex, candidatePressure } = cursor;
+  // From the last knot to the candidate. A zero chord makes the first candidate a knot.
+  let chordX = x[candidateIndex] - x[knotIndex];
+  let chordY = y[candidateIndex] - y[knotIndex];
+  let pressureChange = pressure[candidateIndex] - pressure[knotIndex];
 
   for (let index = cursor.nextIndex; index < endIndex; index++) {
     const stepX = x[index] - x[candidateIndex];
     const stepY = y[index] - y[candidateIndex];
-    if (stepX * stepX + stepY * stepY < squaredMinSpacing) {
+    const squaredStep = stepX * stepX + stepY * stepY;
+    if (squaredStep < squaredMinSpacing) {
       if (pressure[index] > candidatePressure) candidatePressure = pressure[index];
       continue;
     }
-    if (knotIndex < 0 || !isCandidateRedundant(points, knotIndex, candidateIndex, index)) {
+    // The candidate is redundant if the step continues both the direction and the pressure ramp.
+    const squaredChord = chordX * chordX + chordY * chordY;
+    const advance = chordX * stepX + chordY * stepY;
+    const area = chordX * stepY - chordY * stepX;
+    const pressureStep = pressure[index] - pressure[candidateIndex];
+    const isRedundant =
+      advance > 0 &&
+      area * area < MAX_DEVIATION_QUANTA * MAX_DEVIATION_QUANTA * squaredChord &&
+      squaredChord + 2 * advance + squaredStep <= MAX_SPACING_QUANTA * MAX_SPACING_QUANTA &&
+      Math.abs(pressureChange + pressureStep) <= MAX_PRESSURE_CHANGE_QUANTA &&
+      Math.abs(pressureStep * squaredChord - pressureChange * advance) <=
+        MAX_PRESSURE_DEVIATION_QUANTA * squaredChord;
+    if (!isRedundant) {
       knots.push(
         createSmoothedKnot(
           points,
@@ -115,7 +108,11 @@ export function selectKnots(
         ),
       );
       knotIndex = candidateIndex;
+      chordX = chordY = pressureChange = 0;
     }
+    chordX += stepX;
+    chordY += stepY;
+    pressureChange += pressureStep;
     previousCandidateIndex = candidateIndex;
     candidateIndex = index;
     candidatePressure = pressure[index];
