@@ -23,6 +23,9 @@ function findChunkIndex(list: ElementList, elementId: ElementId): number {
 
 /** Returns the index of the first element whose id is at least `elementId`. */
 function findLowerBound(chunk: ElementChunk, elementId: ElementId): number {
+  // Ids are usually consecutive, which makes the search unnecessary.
+  const likelyIndex = elementId - chunk[0]?.id;
+  if (chunk[likelyIndex]?.id === elementId) return likelyIndex;
   let lowIndex = 0;
   let highIndex = chunk.length;
   while (lowIndex < highIndex) {

@@ -84,15 +84,15 @@ function computeTapDistancePx(hit: ElementHit, point: Point, radiusPx: number): 
     : widePaintDistancePx;
 }
 
-/** Selects the nearest element within `radiusPx` that the paint at `point` does not cover. */
-export function selectAtPoint(
+function findNearestElement(
   layers: readonly ElementLayer[],
   point: Point,
   radiusPx: number,
+  searchRadiusPx: number,
 ): Selection {
   let selection = EMPTY_SELECTION;
   // The probe shrinks to the nearest hit so far, so that most elements need no stroke geometry.
-  let probe = { start: point, end: point, radiusPx };
+  let probe = { start: point, end: point, radiusPx: searchRadiusPx };
   let probeBounds = getProbeBounds(probe);
   for (const layer of [...layers].reverse()) {
     for (const element of queryElements(layer.elements, probeBounds).reverse()) {
@@ -109,6 +109,17 @@ export function selectAtPoint(
     }
   }
   return selection;
+}
+
+/** Selects the nearest element within `radiusPx` that the paint at `point` does not cover. */
+export function selectAtPoint(
+  layers: readonly ElementLayer[],
+  point: Point,
+  radiusPx: number,
+): Selection {
+  // In a dense drawing the narrow search succeeds, and has far fewer candidates.
+  const selection = findNearestElement(layers, point, radiusPx, radiusPx * DIRECT_HIT_FRACTION);
+  return selection.length > 0 ? selection : findNearestElement(layers, point, radiusPx, radiusPx);
 }
 
 function isMostlyEnclosed(element: DrawingElement, lasso: readonly Point[]): boolean {
