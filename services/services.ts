@@ -13,6 +13,7 @@ import type { Haptics } from "./haptics";
 import type { HardwareInput } from "./hardware-input";
 import type { ImagePicker } from "./image-picker";
 import type { RemoteStorageLocation } from "./library/storage-location";
+import type { MediaCodec } from "./media-codec";
 import type { SettingsStorage } from "./settings-storage";
 import type { SystemUi } from "./system-ui";
 import type { ToolBehaviorUpdate } from "./tool-behavior";
@@ -40,6 +41,7 @@ export interface Services {
   /** In ascending order of `version`. */
   readonly toolBehaviorUpdates: readonly ToolBehaviorUpdate[];
   readonly imagePicker: ImagePicker;
+  readonly mediaCodec: MediaCodec;
 }
 
 export interface Clock {

@@ -10,6 +10,7 @@ import type { Services } from "@/services/services";
 
 import { createBrowserFileExchange } from "./browser-file-exchange";
 import { createBrowserHardwareInput } from "./browser-hardware-input";
+import { createBrowserMediaCodec } from "./browser-media-codec";
 import type { PreviewOptions } from "./preview-options";
 
 export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOptions): Services {
@@ -18,6 +19,7 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     ...fakes,
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
+    mediaCodec: createBrowserMediaCodec(fakes.fileSystem),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createBrowserHardwareInput(),

@@ -8,6 +8,7 @@ import { createFakeBackButton, type FakeBackButton } from "./fake-back-button";
 import { createFakeImagePicker, type FakeImagePicker } from "./fake-image-picker";
 import { createFakeHardwareInput, type FakeHardwareInput } from "./fake-hardware-input";
 import { createFakeLifecycle, type FakeLifecycle } from "./fake-lifecycle";
+import { createFakeMediaCodec } from "./fake-media-codec";
 import { createFileSystemStore } from "./file-system-store";
 import { createMemoryFileSystem } from "./memory-file-system";
 import { createMemorySettingsStorage } from "./memory-settings-storage";
@@ -29,8 +30,9 @@ export function createFakeServices(
   renderContext: RenderContext,
   openRemoteStore: RemoteStoreFactory = createMemoryRemoteStores(),
 ): FakeServices {
+  const fakes = createSwitchableFakes(createMemoryFileSystem(), openRemoteStore);
   return {
-    ...createSwitchableFakes(createMemoryFileSystem(), openRemoteStore),
+    ...fakes,
     renderContext,
     scheduler: createScheduler((runSlice) => setTimeout(runSlice, 0)),
     ids: { createUuid: randomUUID },
@@ -41,6 +43,7 @@ export function createFakeServices(
         ),
     },
     imagePicker: createFakeImagePicker(),
+    mediaCodec: createFakeMediaCodec(fakes.fileSystem),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createFakeHardwareInput(),

@@ -13,22 +13,25 @@ import { createDeviceFileExchange } from "./device-file-exchange";
 import { createDeviceFileSystem } from "./device-file-system";
 import { createDeviceHaptics } from "./device-haptics";
 import { createDeviceHardwareInput } from "./device-hardware-input";
+import { createDeviceMediaCodec } from "./device-media-codec";
 import { createDeviceMemoryWarnings } from "./device-memory-warnings";
 import { createCloudLocation, createFolderLocation } from "./device-remote-locations";
 import { createDeviceSettingsStorage } from "./device-settings-storage";
 import { createDeviceSystemUi } from "./device-system-ui";
 
 export function createDeviceServices(): Services {
+  const fileSystem = createDeviceFileSystem();
   return {
     ...createRuntimeServices(),
     assets: { readAssetBytes },
     imagePicker: createImagePicker((uri) => new File(uri).bytes()),
+    mediaCodec: createDeviceMediaCodec(fileSystem),
     haptics: createDeviceHaptics(),
     memoryWarnings: createDeviceMemoryWarnings(),
     hardwareInput: createDeviceHardwareInput(),
     backButton: createDeviceBackButton(),
     settingsStorage: createDeviceSettingsStorage(),
-    fileSystem: createDeviceFileSystem(),
+    fileSystem,
     fileExchange: createDeviceFileExchange(),
     remoteLocations: { cloud: createCloudLocation(), folder: createFolderLocation() },
     systemUi: createDeviceSystemUi(),

@@ -1,0 +1,18 @@
+import type { PcmAudio } from "@/engine/animation/pcm-audio";
+import type { Size } from "@/engine/geometry/bounds";
+
+export interface MediaInfo {
+  readonly durationMs: number;
+  readonly hasAudio: boolean;
+  /** The displayed size, or null if the file has no video. */
+  readonly videoSize: Size | null;
+}
+
+/** The system's codecs. Each `path` is a `FileSystem` path, and an undecodable file rejects. */
+export interface MediaCodec {
+  probeMedia(path: string): Promise<MediaInfo>;
+  /** A range that extends past the end of the sound is clamped. */
+  decodeAudio(path: string, startMs: number, durationMs: number): Promise<PcmAudio>;
+  /** Resolves with the frame that shows at `timeMs`, in a format that Skia decodes. */
+  decodeVideoFrame(path: string, timeMs: number, maxSidePx: number): Promise<Uint8Array>;
+}
