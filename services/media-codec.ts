@@ -1,5 +1,5 @@
 import type { PcmAudio } from "@/engine/animation/pcm-audio";
-import type { Size } from "@/engine/geometry/bounds";
+import type { Size } from "@/engine/geometry/point";
 
 export interface MediaInfo {
   readonly durationMs: number;
