@@ -8,6 +8,7 @@ import type { Diagnostics } from "./diagnostics";
 import type { RemoteLocation } from "./drawing-store";
 import type { Entitlements } from "./entitlements";
 import type { FileExchange } from "./file-exchange";
+import type { FilePicker } from "./file-picker";
 import type { FileSystem } from "./file-system";
 import type { Haptics } from "./haptics";
 import type { HardwareInput } from "./hardware-input";
@@ -31,6 +32,7 @@ export interface Services {
   readonly settingsStorage: SettingsStorage;
   readonly fileSystem: FileSystem;
   readonly fileExchange: FileExchange;
+  readonly filePicker: FilePicker;
   readonly remoteLocations: Record<RemoteStorageLocation, RemoteLocation>;
   readonly lifecycle: AppLifecycle;
   readonly memoryWarnings: MemoryWarnings;

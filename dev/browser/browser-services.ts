@@ -4,6 +4,7 @@ import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
 import { SAMPLE_TOOL_UPDATE } from "@/dev/fakes/sample-tool-update";
 import type { SwitchableFakes } from "@/dev/fakes/switchable-fakes";
 import type { BackButton } from "@/services/back-button";
+import { createFilePicker } from "@/services/file-picker";
 import { createImagePicker } from "@/services/image-picker";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
@@ -20,6 +21,7 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
     mediaCodec: createBrowserMediaCodec(fakes.fileSystem),
+    filePicker: createFilePicker({ readUri: fetchBytes, releaseUri: URL.revokeObjectURL }),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createBrowserHardwareInput(),

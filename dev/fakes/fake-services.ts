@@ -5,6 +5,7 @@ import type { RenderContext } from "@/engine/render/render-context";
 import type { Services } from "@/services/services";
 
 import { createFakeBackButton, type FakeBackButton } from "./fake-back-button";
+import { createFakeFilePicker, type FakeFilePicker } from "./fake-file-picker";
 import { createFakeImagePicker, type FakeImagePicker } from "./fake-image-picker";
 import { createFakeHardwareInput, type FakeHardwareInput } from "./fake-hardware-input";
 import { createFakeLifecycle, type FakeLifecycle } from "./fake-lifecycle";
@@ -20,6 +21,7 @@ import {
 
 export interface FakeServices extends Omit<Services, keyof SwitchableFakes>, SwitchableFakes {
   readonly lifecycle: FakeLifecycle;
+  readonly filePicker: FakeFilePicker;
   readonly imagePicker: FakeImagePicker;
   readonly backButton: FakeBackButton;
   readonly hardwareInput: FakeHardwareInput;
@@ -44,6 +46,7 @@ export function createFakeServices(
     },
     imagePicker: createFakeImagePicker(),
     mediaCodec: createFakeMediaCodec(fakes.fileSystem),
+    filePicker: createFakeFilePicker(),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createFakeHardwareInput(),

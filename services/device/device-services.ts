@@ -1,6 +1,7 @@
 import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
 
+import { createFilePicker } from "@/services/file-picker";
 import { createImagePicker } from "@/services/image-picker";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
@@ -26,6 +27,10 @@ export function createDeviceServices(): Services {
     assets: { readAssetBytes },
     imagePicker: createImagePicker((uri) => new File(uri).bytes()),
     mediaCodec: createDeviceMediaCodec(fileSystem),
+    filePicker: createFilePicker({
+      readUri: (uri) => new File(uri).bytes(),
+      releaseUri: (uri) => new File(uri).delete(),
+    }),
     haptics: createDeviceHaptics(),
     memoryWarnings: createDeviceMemoryWarnings(),
     hardwareInput: createDeviceHardwareInput(),
