@@ -35,6 +35,8 @@ export interface DrawingSession {
   /** Adds `snapshot`, or replaces the one that has the same `historyCursor`. */
   setSnapshot(snapshot: Snapshot): void;
   removeSnapshot(historyCursor: number): void;
+  /** Returns the stored PNG thumbnail, or null if it does not show the current drawing. */
+  getThumbnail(): Uint8Array | null;
   /** Saves `changes` without adding a history step. */
   updateWorkspace(changes: Partial<Workspace>): void;
   /** Rewrites the file without its oldest steps. On failure the file and the session are unchanged. */

@@ -133,6 +133,7 @@ export async function openDrawingSession(
     getDrawingAtStep: (historyCursor) => seekHistory(log, historyCursor, state),
     setSnapshot: (snapshot) => replaceSnapshot(snapshot.historyCursor, [snapshot]),
     removeSnapshot: (historyCursor) => replaceSnapshot(historyCursor, []),
+    getThumbnail: () => (metadata.isThumbnailStale ? null : metadata.thumbnail),
     updateWorkspace(changes) {
       appendRecord(log, { type: RECORD_TYPES.workspace }, { ...log.workspace, ...changes });
       saveRecords();

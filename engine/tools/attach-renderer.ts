@@ -16,10 +16,15 @@ function getCanvasInput({ documentStore, viewStore }: Editor): CanvasInput {
 /** Renders every change of `editor` to `options.output` until the result is disposed of. */
 export function attachRenderer(
   editor: Editor,
-  options: Omit<CanvasRendererOptions, "context" | "scheduler">,
+  options: Omit<CanvasRendererOptions, "context" | "scheduler" | "thumbnail">,
 ): Omit<CanvasRenderer, "setInput"> {
   const renderer = createCanvasRenderer(
-    { ...options, context: editor.renderContext, scheduler: editor.scheduler },
+    {
+      ...options,
+      context: editor.renderContext,
+      scheduler: editor.scheduler,
+      thumbnail: editor.session.getThumbnail(),
+    },
     getCanvasInput(editor),
   );
   const updateInput = (): void => renderer.setInput(getCanvasInput(editor));

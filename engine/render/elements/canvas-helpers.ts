@@ -4,11 +4,22 @@ import type { Color } from "@/engine/color/color";
 import type { Bounds } from "@/engine/geometry/bounds";
 import { IDENTITY_MATRIX, type Matrix } from "@/engine/geometry/matrix";
 import type { RenderContext } from "@/engine/render/render-context";
+import type { NativeResource } from "@/engine/render/resource-cache";
 import type { SkiaBlendMode } from "@/engine/render/skia-api";
 
 /** A nominal size for the cache's budget. */
 const PAINT_BYTE_COUNT = 1024;
-const SOLID_PAINT_KEY = Symbol("solidPaint");
+
+interface SolidPaint extends NativeResource {
+  readonly paint: SkPaint;
+  color: Color | null;
+}
+
+function createSolidPaint({ skia }: RenderContext, blendMode: SkiaBlendMode): SolidPaint {
+  const paint = skia.Paint();
+  paint.setBlendMode(blendMode);
+  return { paint, color: null, dispose: () => paint.dispose() };
+}
 
 /** Returns a shared antialiased paint, which is valid until the next call. */
 export function getSolidPaint(
@@ -16,14 +27,17 @@ export function getSolidPaint(
   color: Color,
   blendMode: SkiaBlendMode,
 ): SkPaint {
-  const paint = context.resources.getResource(
-    SOLID_PAINT_KEY,
-    () => context.skia.Paint(),
+  const solidPaint = context.resources.getResource(
+    `solidPaint:${blendMode}`,
+    () => createSolidPaint(context, blendMode),
     () => PAINT_BYTE_COUNT,
   );
-  paint.setColor(Float32Array.from(color));
-  paint.setBlendMode(blendMode);
-  return paint;
+  // Consecutive strokes usually share a color, and then cost one call into Skia each.
+  if (!solidPaint.color?.every((channel, index) => channel === color[index])) {
+    solidPaint.paint.setColor(Float32Array.from(color));
+    solidPaint.color = color;
+  }
+  return solidPaint.paint;
 }
 
 export function getShaderPaint(

@@ -44,6 +44,8 @@ export interface CanvasRendererOptions {
   readonly scheduler: Scheduler;
   readonly screenProfile: ColorProfile;
   readonly output: CanvasOutput;
+  /** A PNG of the initial drawing, which is shown wherever no tile has been rendered yet. */
+  readonly thumbnail: Uint8Array | null;
   readonly requestFrame: (renderFrame: () => void) => void;
 }
 
@@ -56,7 +58,7 @@ export interface CanvasRenderer {
 }
 
 export function createCanvasRenderer(
-  { context, scheduler, screenProfile, output, requestFrame }: CanvasRendererOptions,
+  { context, scheduler, screenProfile, output, thumbnail, requestFrame }: CanvasRendererOptions,
   initialInput: CanvasInput,
 ): CanvasRenderer {
   let input = initialInput;
@@ -69,7 +71,7 @@ export function createCanvasRenderer(
     screenProfile,
   });
   const vectorPass = createVectorPass(output, input.viewport, scheduleFrame);
-  const frameRecorder = createFrameRecorder(context);
+  const frameRecorder = createFrameRecorder(context, input.drawing, thumbnail);
   const getPartition = memoizeOne(partitionPasses);
   const getSceneBuilder = memoizeOne(createEditingSceneBuilder);
   const isVectorLayer = memoizeOne(isTopmostVectorLayer);
@@ -143,10 +145,14 @@ export function createCanvasRenderer(
     requestFrame(renderFrame);
   }
 
+  /** Waits one more frame, because on a slow device the timeout can pass between two steps of a pinch. */
   function endNavigation(): void {
-    clearTimeout(navigationTimer);
-    navigationTimer = undefined;
-    scheduleFrame();
+    const { viewport } = input;
+    requestFrame(() => {
+      if (input.viewport !== viewport) return;
+      navigationTimer = undefined;
+      scheduleFrame();
+    });
   }
 
   scheduleFrame();

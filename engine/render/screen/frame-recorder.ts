@@ -1,15 +1,17 @@
-import type { SkCanvas, SkPicture } from "@shopify/react-native-skia";
+import type { SkCanvas, SkImage, SkPicture } from "@shopify/react-native-skia";
 
 import { convertColorProfile } from "@/engine/color/color-conversion";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { Stroke } from "@/engine/drawing/element";
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
+import type { Matrix } from "@/engine/geometry/matrix";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
+import { decodeImage } from "@/engine/render/elements/decoded-image";
 import { drawElement } from "@/engine/render/elements/draw-element";
 import { clipToBounds } from "@/engine/render/raster/node-painters";
 import { createSkiaRect } from "@/engine/render/raster/raster";
 import type { RenderContext } from "@/engine/render/render-context";
-import { SkiaBlendMode } from "@/engine/render/skia-api";
+import { FilterMode, MipmapMode, SkiaBlendMode } from "@/engine/render/skia-api";
 
 import type { TileCache } from "./tile-cache";
 
@@ -25,14 +27,27 @@ export interface FrameRecorder {
   dispose(): void;
 }
 
-export function createFrameRecorder(context: RenderContext): FrameRecorder {
+export function createFrameRecorder(
+  context: RenderContext,
+  initialDrawing: Drawing,
+  thumbnail: Uint8Array | null,
+): FrameRecorder {
   const { skia } = context;
+  const thumbnailImage = thumbnail && decodeImage(skia, thumbnail.slice());
   const recorder = skia.PictureRecorder();
   let recordedStrokes: { strokes: readonly Stroke[]; picture: SkPicture } | null = null;
 
   function recordPicture(bounds: Bounds, draw: (canvas: SkCanvas) => void): SkPicture {
     draw(recorder.beginRecording(createSkiaRect(skia, bounds)));
     return recorder.finishRecordingAsPicture();
+  }
+
+  function drawThumbnail(canvas: SkCanvas, image: SkImage, canvasToScreen: Matrix): void {
+    canvas.save();
+    canvas.concat([...canvasToScreen]);
+    canvas.scale(initialDrawing.width / image.width(), initialDrawing.height / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
+    canvas.restore();
   }
 
   /** The picture is reused, so a frame of a pinch costs the same for any number of strokes. */
@@ -60,6 +75,9 @@ export function createFrameRecorder(context: RenderContext): FrameRecorder {
       return recordPicture(createSizeBounds(viewport.screenSize), (canvas) => {
         clipToBounds(skia, canvas, canvasBounds, canvasToScreen, true);
         canvas.drawColor(Float32Array.from(backgroundColor), SkiaBlendMode.SrcOver);
+        if (thumbnailImage && drawing === initialDrawing && !tiles.isSettled()) {
+          drawThumbnail(canvas, thumbnailImage, canvasToScreen);
+        }
         tiles.drawTiles(canvas, canvasToScreen);
         canvas.concat([...canvasToScreen]);
         if (strokesPicture) canvas.drawPicture(strokesPicture);
@@ -67,6 +85,7 @@ export function createFrameRecorder(context: RenderContext): FrameRecorder {
     },
     dispose() {
       recordedStrokes?.picture.dispose();
+      thumbnailImage?.dispose();
       recorder.dispose();
     },
   };
