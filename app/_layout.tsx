@@ -59,8 +59,8 @@ function RootNavigator(): ReactElement {
           <Stack.Screen name="drawing" options={{ gestureEnabled: false, animation: "fade" }} />
           <Stack.Screen name="unlock" options={{ animation: "slide_from_bottom" }} />
         </Stack>
+        <SnackbarHost />
       </PortalProvider>
-      <SnackbarHost />
       <ToolUpdatePrompt />
       <PrivacyCover />
     </GestureHandlerRootView>

@@ -16,17 +16,22 @@ const ROOT_URI_GETTERS: Partial<Record<string, () => string>> = {
 
 /** Maps a `FileSystem` path to its file on the device. */
 export function resolveFile(path: string): File {
+  return new File(resolveUri(path));
+}
+
+function resolveUri(path: string): string {
   const [rootDirectory, ...segments] = path.split("/");
   const getRootUri = ROOT_URI_GETTERS[rootDirectory];
   if (!getRootUri || segments.includes("..")) {
     throw new Error(`path "${path}" is outside the root directories`);
   }
-  return new File(getRootUri(), ...segments);
+  // `Paths.join` leaves characters such as "[" unescaped, which a strict URI parser rejects.
+  return [getRootUri().replace(/\/$/, ""), ...segments.map(encodeURIComponent)].join("/");
 }
 
 export function createDeviceFileSystem(): FileSystem {
   return {
-    listFiles: (directoryPath) => FileStorage.listFiles(resolveFile(directoryPath).uri),
+    listFiles: (directoryPath) => FileStorage.listFiles(resolveUri(directoryPath)),
     async getFileInfo(path) {
       const file = resolveFile(path);
       return file.exists ? { byteCount: file.size, modifiedAtMs: file.lastModified ?? 0 } : null;

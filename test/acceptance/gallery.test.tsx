@@ -11,7 +11,12 @@ import {
   prepareServices,
   submitName,
 } from "@/test/support/gallery";
-import { createTestServices, launchApp, pressControl } from "@/test/support/launch-app";
+import {
+  advanceTime,
+  createTestServices,
+  launchApp,
+  pressControl,
+} from "@/test/support/launch-app";
 import { addTestDrawing, createFileBytes, listPaths } from "@/test/support/library";
 
 function listCardNames() {
@@ -111,6 +116,7 @@ test("search ignores case and accents", async () => {
 
   await pressControl("Search");
   fireEvent.changeText(screen.getByLabelText("Search by name"), "CAFE");
+  await advanceTime(0);
 
   expect(listCardNames()).toEqual(["Café Terrace"]);
 });

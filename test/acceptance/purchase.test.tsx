@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import type { FakeEntitlements } from "@/dev/fakes/fake-entitlements";
-import { chooseCardAction, launchWithDrawings } from "@/test/support/gallery";
+import { launchWithDrawings } from "@/test/support/gallery";
 import { advanceTime, launchApp, pressControl, relaunchApp } from "@/test/support/launch-app";
 
 const LIMIT_TEXT = "The free version holds 10 drawings.";
@@ -9,6 +9,11 @@ const UNLOCKED_TEXT = "Filbert is unlocked. Thank you!";
 
 function launchWithDrawingCount(drawingCount: number) {
   return launchWithDrawings(...Array.from({ length: drawingCount }, (_, index) => `Page ${index}`));
+}
+
+async function chooseActionOfAnyDrawing(actionLabel: string) {
+  await pressControl(/^Actions for/);
+  await pressControl(actionLabel);
 }
 
 async function openUnlockScreen(condition: FakeEntitlements["condition"]) {
@@ -20,7 +25,7 @@ async function openUnlockScreen(condition: FakeEntitlements["condition"]) {
 
 test.each([
   ["New", () => pressControl("New")],
-  ["Duplicate", () => chooseCardAction("Page 0", "Duplicate")],
+  ["Duplicate", () => chooseActionOfAnyDrawing("Duplicate")],
 ])("%s opens the Unlock screen at the limit", async (_, addDrawing) => {
   await launchWithDrawingCount(10);
 
@@ -31,10 +36,10 @@ test.each([
 
 test("the limit does not block a restore", async () => {
   await launchWithDrawingCount(11);
-  await chooseCardAction("Page 0", "Delete");
+  await chooseActionOfAnyDrawing("Delete");
 
   await pressControl("Deleted", "tab");
-  await pressControl("Restore Page 0");
+  await pressControl(/^Restore Page/);
 
   expect(await screen.findByText("Restored to On Device")).toBeOnTheScreen();
 });

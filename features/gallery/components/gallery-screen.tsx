@@ -6,7 +6,11 @@ import { Screen } from "@/components/screen";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { LOCATION_OPTIONS } from "@/constants/storage-labels";
 import { useDirectoryDrawings } from "@/features/gallery/hooks/use-directory-drawings";
-import { useCatalogState, useLibrary, useMirrorState } from "@/features/gallery/hooks/use-library";
+import {
+  useCatalogState,
+  useLibrary,
+  useOptionalMirrorState,
+} from "@/features/gallery/hooks/use-library";
 import { useNewDrawingSheet } from "@/features/gallery/hooks/use-new-drawing-sheet";
 import { useSelection } from "@/features/gallery/hooks/use-selection";
 import { isLocationConnected } from "@/services/library/library";
@@ -27,12 +31,7 @@ export function GalleryScreen(): ReactElement {
   const library = useLibrary();
   const settingsStore = useSettingsStore();
   const location = useSettings((settings) => settings.storageLocation);
-  const mirrorStates = {
-    device: null,
-    cloud: useMirrorState("cloud"),
-    folder: useMirrorState("folder"),
-  };
-  const mirror = mirrorStates[location];
+  const mirror = useOptionalMirrorState(location);
   const { loadStatus, stacks } = useCatalogState(location);
   const drawings = useDirectoryDrawings({ ...TOP_LEVEL, location });
   const selection = useSelection(drawings);

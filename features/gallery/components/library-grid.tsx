@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { FlatList, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActionRow } from "@/components/action-row";
@@ -26,7 +25,8 @@ import { StackGridItem } from "./stack-grid-item";
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 190;
-const SKELETON_ROW_COUNT = 3;
+const FIRST_SCREEN_ROW_COUNT = 3;
+const MOUNTED_SCREEN_COUNT = 5;
 
 type GridItem =
   | { readonly kind: "stack"; readonly key: string; readonly stack: Stack }
@@ -57,7 +57,11 @@ export function LibraryGrid({
   const stackActions = useStackActions();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
-  const items = listGridItems(stacks, drawings, isLoading ? columnCount * SKELETON_ROW_COUNT : 0);
+  const items = listGridItems(
+    stacks,
+    drawings,
+    isLoading ? columnCount * FIRST_SCREEN_ROW_COUNT : 0,
+  );
 
   async function refreshFiles(): Promise<void> {
     setIsRefreshing(true);
@@ -65,7 +69,7 @@ export function LibraryGrid({
     setIsRefreshing(false);
   }
 
-  function renderItem({ item }: { item: GridItem }): ReactElement {
+  function renderCard(item: GridItem): ReactElement {
     if (item.kind === "skeleton") return <SkeletonCard />;
     if (item.kind === "stack") {
       return (
@@ -91,15 +95,20 @@ export function LibraryGrid({
       {items.length === 0 ? (
         emptyState
       ) : (
-        <FlashList
+        // FlashList would mount every card while the screen is hidden and so measures as zero.
+        <FlatList
+          key={columnCount}
           data={items}
-          renderItem={renderItem}
+          renderItem={({ item }) => (
+            <View style={{ width: `${100 / columnCount}%` }}>{renderCard(item)}</View>
+          )}
           keyExtractor={(item) => item.key}
-          getItemType={(item) => item.kind}
           numColumns={columnCount}
+          initialNumToRender={FIRST_SCREEN_ROW_COUNT}
+          maxToRenderPerBatch={FIRST_SCREEN_ROW_COUNT}
+          windowSize={MOUNTED_SCREEN_COUNT}
           refreshing={isRefreshing}
           onRefresh={() => void refreshFiles()}
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{

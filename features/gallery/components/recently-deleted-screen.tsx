@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/app-text";
@@ -81,7 +80,7 @@ export function RecentlyDeletedScreen(): ReactElement {
           <AppText variant="controlLabel" color="labelMuted" style={styles.subtitle}>
             Drawings stay here for {RETENTION_DAY_COUNT} days.
           </AppText>
-          <FlashList
+          <FlatList
             data={visibleEntries}
             keyExtractor={getReferenceKey}
             renderItem={({ item }) => (
@@ -95,7 +94,6 @@ export function RecentlyDeletedScreen(): ReactElement {
             ListFooterComponent={
               hasHiddenEntries ? <Button {...unlockAction} style={styles.footer} /> : null
             }
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{
               paddingHorizontal: SCREEN_MARGIN - GRID_GAP / 2,
               paddingBottom: insets.bottom + FLOATING_BAR_CLEARANCE + GRID_GAP,

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useStore } from "zustand";
+import { createStore, useStore } from "zustand";
 
 import { useServices } from "@/context/services-context";
 import type { CatalogState } from "@/services/library/catalog";
@@ -7,6 +7,8 @@ import { getLibrary, type Library } from "@/services/library/library";
 import type { StackLockState } from "@/services/library/stack-locks";
 import type { RemoteStorageLocation, StorageLocation } from "@/services/library/storage-location";
 import type { MirrorState } from "@/services/library/sync/mirror";
+
+const NO_MIRROR_STORE = createStore(() => null);
 
 export function useLibrary(): Library {
   return getLibrary(useServices());
@@ -18,6 +20,12 @@ export function useCatalogState(location: StorageLocation): CatalogState {
 
 export function useMirrorState(location: RemoteStorageLocation): MirrorState {
   return useStore(useLibrary().mirrors[location].stateStore);
+}
+
+/** Returns null for the device, which has no mirror. */
+export function useOptionalMirrorState(location: StorageLocation): MirrorState | null {
+  const { mirrors } = useLibrary();
+  return useStore(location === "device" ? NO_MIRROR_STORE : mirrors[location].stateStore);
 }
 
 export function useLockState(): StackLockState {

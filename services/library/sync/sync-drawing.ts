@@ -123,9 +123,12 @@ async function resolveLocalOnlyFile(
 ): Promise<"upload" | "defer" | "retain" | "purge"> {
   const { id, version } = local.entry.summary;
   const synced = pass.state.drawings.get(id);
-  const replacement = synced && pass.remoteEntries.get(synced.path);
-  if (synced && (hasUnavailableFiles(pass) || replacement?.problem === "newerVersion"))
+  const replacement = pass.remoteEntries.get(synced?.path ?? local.entry.path);
+  // A remote file that cannot be read yet may be this drawing.
+  if (replacement?.problem === "unavailable") return "defer";
+  if (synced && (hasUnavailableFiles(pass) || replacement?.problem === "newerVersion")) {
     return "defer";
+  }
 
   const tombstones = await readPublishedTombstones(pass, id);
   if (tombstones.some((tombstone) => isCoveredByTombstone(local, tombstone))) return "purge";
