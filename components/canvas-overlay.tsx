@@ -8,6 +8,7 @@ import Animated, {
 import Svg, { Path, type PathProps } from "react-native-svg";
 
 import { LIGHT_THEME } from "@/constants/theme";
+import { useTheme } from "@/context/theme-context";
 import { transformPoint } from "@/engine/geometry/matrix";
 import type { Point } from "@/engine/geometry/point";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
@@ -22,6 +23,8 @@ const HANDLE_RADII = { ring: 8, heldRing: 11, dot: 3, halo: 22 };
 
 /** In canvas coordinates. */
 export interface OverlayGraphic {
+  /** Polygons that are filled with the workspace color by the even-odd rule. */
+  readonly coveredArea?: readonly (readonly Point[])[];
   readonly lines?: readonly (readonly Point[])[];
   readonly fineLines?: readonly (readonly Point[])[];
   readonly dashedLines?: readonly (readonly Point[])[];
@@ -31,7 +34,7 @@ export interface OverlayGraphic {
 
 /** SVG path data in screen coordinates. */
 type OverlayPaths = Record<
-  "fineLines" | "lines" | "dashedLines" | "halos" | "rings" | "dots",
+  "coveredArea" | "fineLines" | "lines" | "dashedLines" | "halos" | "rings" | "dots",
   string
 >;
 
@@ -53,7 +56,14 @@ function formatCircle({ x, y }: Point, radius: number): string {
 }
 
 function formatPaths(graphic: OverlayGraphic, viewport: Viewport): OverlayPaths {
-  const { fineLines = [], lines = [], dashedLines = [], handles = [], heldHandleIndex } = graphic;
+  const {
+    coveredArea = [],
+    fineLines = [],
+    lines = [],
+    dashedLines = [],
+    handles = [],
+    heldHandleIndex,
+  } = graphic;
   const canvasToScreen = getCanvasToScreenMatrix(viewport);
 
   function formatPolyline(points: readonly Point[]): string {
@@ -75,6 +85,7 @@ function formatPaths(graphic: OverlayGraphic, viewport: Viewport): OverlayPaths 
   }
 
   return {
+    coveredArea: coveredArea.map(formatPolyline).join(""),
     fineLines: fineLines.map(formatPolyline).join(""),
     lines: lines.map(formatPolyline).join(""),
     dashedLines: dashedLines.map(formatPolyline).join(""),
@@ -100,29 +111,36 @@ interface CanvasOverlayProps {
   /** Must keep its identity between renders, unless its result changes. */
   readonly getGraphic: () => OverlayGraphic;
   /** The overlay is redrawn, without a React render, when this store or the viewport changes. */
-  readonly store: { subscribe(listener: () => void): () => void };
+  readonly store?: { subscribe(listener: () => void): () => void };
 }
 
 /** Lines and handles that follow the canvas but keep their size on screen. It takes no touches. */
 export function CanvasOverlay({ getGraphic, store }: CanvasOverlayProps): ReactElement {
   const editor = useEditor();
+  const theme = useTheme();
   const paths = useSharedValue(formatPaths({}, editor.getViewport()));
 
   useEffect(() => {
     const updatePaths = (): void => paths.set(formatPaths(getGraphic(), editor.getViewport()));
     const unsubscribers = [
-      store.subscribe(updatePaths),
+      store?.subscribe(updatePaths),
       editor.viewStore.subscribe(({ viewport }, previous) => {
         if (viewport !== previous.viewport) updatePaths();
       }),
     ];
     updatePaths();
-    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
   }, [editor, getGraphic, paths, store]);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       <Svg width="100%" height="100%">
+        <OverlayPath
+          paths={paths}
+          pathName="coveredArea"
+          fill={theme.workspaceBackground}
+          fillRule="evenodd"
+        />
         {PATH_STYLES.map(([pathName, pathProps], index) => (
           <OverlayPath key={index} paths={paths} pathName={pathName} {...pathProps} />
         ))}

@@ -1,4 +1,5 @@
 import { type Color, type ColorProfile, WHITE } from "@/engine/color/color";
+import type { Size } from "@/engine/geometry/point";
 
 import { createPaintLayer, type Layer } from "./layer";
 
@@ -9,10 +10,18 @@ export interface CanvasSettings {
   readonly colorProfile: ColorProfile;
 }
 
+/** Equal pages on one canvas. `computePageFrames` derives their frames. */
+export interface PageLayout {
+  readonly pageCount: number;
+  readonly pageSize: Size;
+  readonly marginPx: number;
+}
+
 /** The undoable content of a drawing file, as immutable plain data. */
 export interface Drawing extends CanvasSettings {
   readonly backgroundColor: Color;
   readonly backgroundVisible: boolean;
+  readonly pageLayout: PageLayout | null;
   /** Bottom first. */
   readonly layers: readonly Layer[];
 }
@@ -33,6 +42,7 @@ export function createDrawing(canvasSettings: CanvasSettings): Drawing {
     ...getCanvasSettings(canvasSettings),
     backgroundColor: WHITE,
     backgroundVisible: true,
+    pageLayout: null,
     layers: [createPaintLayer({ id: 1, name: "Layer 1" })],
   };
 }

@@ -5,13 +5,9 @@ import { findIdAbove } from "@/engine/drawing/element-list";
 import { hitTestElements } from "@/engine/drawing/hit-test";
 import { createPaintLayer, type ElementLayer, isElementLayer } from "@/engine/drawing/layer";
 import { findLayer, getNextElementId } from "@/engine/drawing/layer-tree";
+import { findPageFrame } from "@/engine/drawing/pages";
 import { queryElements } from "@/engine/drawing/spatial-index";
-import {
-  type Bounds,
-  computePointBounds,
-  containsPoint,
-  createSizeBounds,
-} from "@/engine/geometry/bounds";
+import { type Bounds, computePointBounds, containsPoint } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 import { getTargetName } from "@/engine/tools/stroke-gesture";
@@ -62,7 +58,7 @@ function findFillId(
 /** Fills the area around `seedPoint` on the active layer, as one history step. */
 export function* fillArea(host: ToolHost, seedPoint: Point, settings: FillSettings): Job {
   const target = host.requestPaintTarget();
-  if (!target || !containsPoint(createSizeBounds(host.getDrawing()), seedPoint)) return;
+  if (!target || !containsPoint(findPageFrame(host.getDrawing(), seedPoint), seedPoint)) return;
   const lineArt = selectLineArt(host.getDrawing(), target, settings.samplesAllLayers);
   const contours = yield* findFillRegion(host.renderContext, {
     lineArt,

@@ -1,8 +1,8 @@
 import type { Drawing } from "@/engine/drawing/drawing";
+import { findPageFrame } from "@/engine/drawing/pages";
 import {
   type Bounds,
   computePointBounds,
-  createSizeBounds,
   expandBounds,
   getBoundsSize,
   intersectBounds,
@@ -78,7 +78,7 @@ function containsBounds(outer: Bounds, inner: Bounds): boolean {
 
 /** Returns the contours of the area around `request.seedPoint`, in canvas coordinates. */
 export function* findFillRegion(context: RenderContext, request: FillRequest): Job<Point[][]> {
-  const canvasBounds = createSizeBounds(request.lineArt);
+  const canvasBounds = findPageFrame(request.lineArt, request.seedPoint);
   const seedBounds = computePointBounds([request.seedPoint]);
   let contours: Point[][] = [];
   for (const { radiusPx, pixelCount } of SEARCH_WINDOWS) {

@@ -8,6 +8,7 @@ import { CanvasView } from "@/features/canvas";
 import { openQuickMenu, QuickMenu, useQuickMenu, useShortcuts } from "@/features/controls";
 import { GuideOverlay } from "@/features/guides";
 import { SnapshotLossDialog } from "@/features/history";
+import { PageOverlay } from "@/features/pages";
 import { ReferenceWindows } from "@/features/reference";
 import { useEditor, useEditorUi } from "@/store/editor-store";
 
@@ -33,6 +34,7 @@ export function EditorWorkspace(): ReactElement {
     <View style={styles.workspace}>
       <CanvasView openMenu={openQuickMenu} />
       <GuideOverlay />
+      <PageOverlay />
       {tool.Overlay && <tool.Overlay />}
       {tool.ModeControls ? (
         <tool.ModeControls />

@@ -9,6 +9,7 @@ import { FILL_TOOL } from "@/features/fill";
 import { GUIDES_TOOL } from "@/features/guides";
 import { HistoryPanel } from "@/features/history";
 import { addLayerAboveActive, LayersPanel } from "@/features/layers";
+import { PagesSheet, ResizeSheet } from "@/features/pages";
 import { PosesSheet, ReferenceSheet } from "@/features/reference";
 import { SELECT_TOOL, SELECTION_ACTIONS } from "@/features/selection";
 import type { EditorAction, PanelProps, ToolDefinition } from "@/store/editor-store";
@@ -41,12 +42,14 @@ export const TOOLBAR_TOOLS: readonly ToolDefinition[] = [
 /** The ids of the actions in the grid of the Actions sheet, in order. */
 export const SHEET_ACTION_IDS: readonly string[] = [
   "history",
+  "pages",
   "reference",
   "poses",
   "perspective",
   "fitScreen",
   "actualSize",
   "flipView",
+  "resizeCanvas",
 ];
 
 export const EDITOR_ACTIONS: readonly EditorAction[] = [
@@ -156,6 +159,20 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     section: "Canvas",
     run: ({ editor }) =>
       editor.setViewport(zoomViewport(editor.getViewport(), 1 / ZOOM_STEP_FACTOR)),
+  },
+  {
+    id: "resizeCanvas",
+    label: "Resize Canvas",
+    icon: "crop",
+    section: "Canvas",
+    run: createPanelToggle(ResizeSheet),
+  },
+  {
+    id: "pages",
+    label: "Pages",
+    icon: "book-outline",
+    section: "Studios",
+    run: createPanelToggle(PagesSheet),
   },
   {
     id: "reference",

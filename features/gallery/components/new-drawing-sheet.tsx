@@ -4,32 +4,25 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
+import {
+  canvasFormSchema,
+  CanvasSizeFields,
+  createCanvasForm,
+} from "@/components/canvas-size-fields";
 import { PanelSheet } from "@/components/panel-sheet";
 import { SegmentedControl } from "@/components/segmented-control";
 import type { SelectOption } from "@/components/select-option";
-import { TextField } from "@/components/text-field";
 import { useServices } from "@/context/services-context";
 import type { ColorProfile } from "@/engine/color/color";
 import { createDrawing } from "@/engine/drawing/drawing";
 import { useRunCommand } from "@/features/gallery/hooks/use-run-command";
 import { addDrawingToGallery } from "@/features/gallery/services/add-drawing";
-import {
-  canvasFormSchema,
-  convertPresetToForm,
-  DEFAULT_PRESET,
-  listCanvasPresets,
-} from "@/features/gallery/services/canvas-form";
+import { DEFAULT_PRESET, listCanvasPresets } from "@/features/gallery/services/canvas-presets";
 import { getDrawingHref } from "@/features/gallery/services/gallery-routes";
 import { DEFAULT_DRAWING_NAME } from "@/services/library/file-name";
 import type { LibraryDirectory } from "@/services/library/library-entry";
 
 import { PresetTile } from "./preset-tile";
-
-const SIZE_FIELDS = [
-  { key: "width", label: "Width", unit: "px" },
-  { key: "height", label: "Height", unit: "px" },
-  { key: "dpi", label: "Resolution", unit: "DPI" },
-] as const;
 
 const PROFILE_OPTIONS: readonly SelectOption<ColorProfile>[] = [
   { value: "srgb", label: "sRGB" },
@@ -44,9 +37,9 @@ interface NewDrawingSheetProps {
 export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): ReactElement {
   const services = useServices();
   const runCommand = useRunCommand();
-  const [form, setForm] = useState(convertPresetToForm(DEFAULT_PRESET));
+  const [form, setForm] = useState(createCanvasForm(DEFAULT_PRESET));
   const [colorProfile, setColorProfile] = useState<ColorProfile>("srgb");
-  const { data: size, error } = canvasFormSchema.safeParse(form);
+  const size = canvasFormSchema.safeParse(form).data;
 
   async function createAndOpenDrawing(): Promise<void> {
     if (!size) return;
@@ -77,28 +70,14 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
             isSelected={
               String(preset.width) === form.width && String(preset.height) === form.height
             }
-            onPress={() => setForm(convertPresetToForm(preset))}
+            onPress={() => setForm(createCanvasForm(preset))}
           />
         ))}
       </View>
       <AppText role="heading" variant="itemName" style={styles.heading}>
         Size
       </AppText>
-      <View style={styles.fields}>
-        {SIZE_FIELDS.map(({ key, label, unit }) => (
-          <TextField
-            key={key}
-            label={label}
-            unit={unit}
-            value={form[key]}
-            errorMessage={error?.issues.find(({ path }) => path[0] === key)?.message}
-            inputMode="numeric"
-            selectTextOnFocus
-            onChangeText={(text) => setForm({ ...form, [key]: text })}
-            style={styles.field}
-          />
-        ))}
-      </View>
+      <CanvasSizeFields form={form} onChange={setForm} />
       <AppText role="heading" variant="itemName" style={styles.heading}>
         Color profile
       </AppText>
@@ -116,7 +95,5 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
 const styles = StyleSheet.create({
   presets: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   heading: { marginTop: 16, marginBottom: 8 },
-  fields: { flexDirection: "row", gap: 8 },
-  field: { flex: 1 },
   profile: { marginBottom: 8 },
 });

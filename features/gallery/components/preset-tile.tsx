@@ -7,7 +7,7 @@ import { CoverImage } from "@/components/cover-image";
 import { SelectionGradient } from "@/components/gradient-fill";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";
-import type { CanvasPreset } from "@/features/gallery/services/canvas-form";
+import type { CanvasPreset } from "@/features/gallery/services/canvas-presets";
 
 const TILE_RADIUS = 18;
 const MAX_PICTURE_WIDTH = 60;

@@ -1,5 +1,4 @@
-import { WHITE } from "@/engine/color/color";
-import type { Drawing } from "@/engine/drawing/drawing";
+import { createDrawing, type Drawing } from "@/engine/drawing/drawing";
 import type { ImageElement } from "@/engine/drawing/element";
 import { createPaintLayer } from "@/engine/drawing/layer";
 import { createPoseDrawing } from "@/engine/drawing/poses/pose-drawing";
@@ -25,11 +24,7 @@ export const getReferenceDrawing = memoizeByIdentity(
     };
     const layers = [createPaintLayer({ id: 1, name: "Image", elements: [[element]] })];
     return {
-      width,
-      height,
-      dpi: 72,
-      colorProfile: "srgb",
-      backgroundColor: WHITE,
+      ...createDrawing({ width, height, dpi: 72, colorProfile: "srgb" }),
       backgroundVisible: false,
       layers,
     };

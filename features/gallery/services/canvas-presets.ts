@@ -1,5 +1,4 @@
 import { Dimensions } from "react-native";
-import { z } from "zod";
 
 import balloonArtwork from "@/assets/artwork/balloon.webp";
 import dunesArtwork from "@/assets/artwork/dunes.webp";
@@ -7,9 +6,8 @@ import koiArtwork from "@/assets/artwork/koi.webp";
 import lakeArtwork from "@/assets/artwork/lake.webp";
 import lemonsArtwork from "@/assets/artwork/lemons.webp";
 import poppiesArtwork from "@/assets/artwork/poppies.webp";
-import { MAX_CANVAS_SIDE_PX } from "@/engine/limits";
+import { PAPER_SIZES } from "@/constants/paper-sizes";
 
-const MAX_DPI = 2400;
 const PRINT_DPI = 300;
 const SCREEN_DPI = 144;
 
@@ -35,31 +33,9 @@ export function listCanvasPresets(): CanvasPreset[] {
   return [
     { name: "Screen", ...screenSize, dpi: SCREEN_DPI, artwork: lakeArtwork },
     DEFAULT_PRESET,
-    { name: "Letter", width: 2550, height: 3300, dpi: PRINT_DPI, artwork: lemonsArtwork },
-    { name: "A4", width: 2480, height: 3508, dpi: PRINT_DPI, artwork: poppiesArtwork },
-    { name: "Comic", width: 1988, height: 3075, dpi: PRINT_DPI, artwork: koiArtwork },
+    { ...PAPER_SIZES.letter, artwork: lemonsArtwork },
+    { ...PAPER_SIZES.a4, artwork: poppiesArtwork },
+    { ...PAPER_SIZES.comic, artwork: koiArtwork },
     { name: "Video", width: 1920, height: 1080, dpi: SCREEN_DPI, artwork: balloonArtwork },
   ];
-}
-
-function createIntegerField(maxValue: number): z.ZodType<number, string> {
-  const message = `Use 1 to ${maxValue.toLocaleString("en-US")}`;
-  return z
-    .string()
-    .trim()
-    .regex(/^\d+$/, message)
-    .transform(Number)
-    .pipe(z.number().min(1, message).max(maxValue, message));
-}
-
-export const canvasFormSchema = z.object({
-  width: createIntegerField(MAX_CANVAS_SIDE_PX),
-  height: createIntegerField(MAX_CANVAS_SIDE_PX),
-  dpi: createIntegerField(MAX_DPI),
-});
-
-export type CanvasForm = z.input<typeof canvasFormSchema>;
-
-export function convertPresetToForm({ width, height, dpi }: CanvasPreset): CanvasForm {
-  return { width: String(width), height: String(height), dpi: String(dpi) };
 }
