@@ -69,7 +69,7 @@ describe.each(PLATFORMS)("$platform", ({ platform, language, extension }) => {
 
     test("the native functions are those that TypeScript declares", () => {
       expect(findNames(nativeSource, /Function\("(\w+)"/g)).toEqual(
-        findNames(declarations, /^ {2}(?!addListener)(\w+)\(/gm),
+        findNames(declarations, /^ {2}(?!addListener|on[A-Z])(\w+)\(/gm),
       );
     });
 
@@ -77,7 +77,7 @@ describe.each(PLATFORMS)("$platform", ({ platform, language, extension }) => {
       const eventLists = findNames(nativeSource, /\bEvents\(([^)]*)\)/g).join();
 
       expect(findNames(eventLists, /"(\w+)"/g)).toEqual(
-        findNames(declarations, /\b(on[A-Z]\w+)[?":]/g),
+        findNames(declarations, /\b(on[A-Z]\w+)[?":(]/g),
       );
     });
   });
