@@ -57,7 +57,7 @@ export function BottomPanel({ containerHeight, ...props }: BottomPanelProps): Re
   });
 
   return (
-    <Animated.View exiting={SHEET_EXIT} style={styles.container}>
+    <Animated.View exiting={SHEET_EXIT} pointerEvents="box-none" style={styles.container}>
       <HeaderContext value={<PanelHeader {...props} />}>
         <BottomSheet
           {...SIZE_CONFIGS[size]}
@@ -108,7 +108,7 @@ function SheetBackground(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, pointerEvents: "box-none" },
+  container: { flex: 1 },
   background: { borderTopLeftRadius: PANEL_RADIUS, borderTopRightRadius: PANEL_RADIUS },
   grabber: {
     alignSelf: "center",

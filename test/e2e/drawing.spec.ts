@@ -131,3 +131,11 @@ test("a layer is dragged into a group", async ({ page }) => {
 
   await expect(page.getByText("2 layers")).toBeVisible();
 });
+
+test("the canvas takes strokes while a sheet is open", async ({ page }) => {
+  await tapControl(page, "Layers");
+
+  await dragFinger(page, createLinePositions([60, 300], [330, 300]));
+
+  expect(await readScreenColor(page, [195, 300])).toEqual(INK);
+});
