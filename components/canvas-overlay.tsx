@@ -118,10 +118,10 @@ interface CanvasOverlayProps {
 export function CanvasOverlay({ getGraphic, store }: CanvasOverlayProps): ReactElement {
   const editor = useEditor();
   const theme = useTheme();
-  const paths = useSharedValue(formatPaths({}, editor.getViewport()));
+  const paths = useSharedValue(formatPaths({}, editor.getLayerViewport()));
 
   useEffect(() => {
-    const updatePaths = (): void => paths.set(formatPaths(getGraphic(), editor.getViewport()));
+    const updatePaths = (): void => paths.set(formatPaths(getGraphic(), editor.getLayerViewport()));
     const unsubscribers = [
       store?.subscribe(updatePaths),
       editor.viewStore.subscribe(({ viewport }, previous) => {

@@ -1,6 +1,7 @@
 import type { BlendMode } from "./blend-mode";
 import type { ElementList } from "./element-list";
 import type { AdjustmentParams, FilterParams } from "./layer-effect";
+import type { Track, TrackAppearance } from "./track";
 
 /** Unique among the layers and masks of a drawing. */
 export type LayerId = number;
@@ -27,6 +28,8 @@ interface LayerBase {
   /** True if the layer shows only inside the nearest unclipped sibling below it. */
   readonly clipped: boolean;
   readonly mask: MaskLayer | null;
+  /** For how many steps of its track a frame shows. The default is 1. */
+  readonly holdCount?: number;
 }
 
 export interface PaintLayer extends LayerBase {
@@ -41,6 +44,12 @@ export interface GroupLayer extends LayerBase {
   readonly passThrough: boolean;
   /** Bottom first. */
   readonly children: readonly Layer[];
+  readonly track?: Track;
+  readonly appearance?: TrackAppearance;
+}
+
+export interface TrackLayer extends GroupLayer {
+  readonly track: Track;
 }
 
 export interface AdjustmentLayer extends LayerBase {
@@ -101,6 +110,10 @@ export function createMaskLayer(fields: LayerFields<MaskLayer, "id">): MaskLayer
     ...fields,
     kind: "mask",
   };
+}
+
+export function isTrackLayer(layer: Layer): layer is TrackLayer {
+  return layer.kind === "group" && layer.track !== undefined;
 }
 
 export function isElementLayer(layer: Layer | MaskLayer): layer is ElementLayer {

@@ -5,6 +5,7 @@ import type { CanvasSettings, Drawing } from "./drawing";
 import type { DrawingElement } from "./element";
 import type { Layer, LayerId, MaskLayer } from "./layer";
 import { flattenLayersAndMasks } from "./layer-tree";
+import { MAX_FPS, MIN_FPS } from "./track";
 
 function validateRange(name: string, value: number, minValue: number, maxValue: number): void {
   if (!(value >= minValue && value <= maxValue)) {
@@ -52,8 +53,11 @@ export function validateElement({ id, localBounds, modifiers }: DrawingElement):
 
 export function validateLayerFields(layer: Layer | MaskLayer): void {
   validateInteger("layerId", layer.id);
-  if (layer.kind === "mask") validateRange("baseLuminance", layer.baseLuminance, 0, 1);
-  else validateRange("opacity", layer.opacity, 0, 1);
+  if (layer.kind === "mask") return validateRange("baseLuminance", layer.baseLuminance, 0, 1);
+  validateRange("opacity", layer.opacity, 0, 1);
+  validateRange("holdCount", layer.holdCount ?? 1, 1, Number.MAX_SAFE_INTEGER);
+  if (layer.kind === "group" && layer.track)
+    validateRange("fps", layer.track.fps, MIN_FPS, MAX_FPS);
 }
 
 /** Checks the canvas settings and the layer tree. Its cost is independent of the element count. */

@@ -1,3 +1,6 @@
+import { evaluateDrawing } from "@/engine/animation/evaluate-drawing";
+import { convertToLayerSpace } from "@/engine/animation/layer-space";
+import { getLayerStartMs } from "@/engine/animation/timeline";
 import { createCenterlineTracer } from "@/engine/brush/centerline";
 import {
   type ColorSampler,
@@ -100,8 +103,12 @@ function selectPaintBeneath(
       backgroundColor: [gray, gray, gray, 1],
     };
   }
+  const visibleDrawing = convertToLayerSpace(
+    evaluateDrawing(drawing, getLayerStartMs(drawing, layerId)),
+    layerId,
+  );
   const layers = includesLayersBelow
-    ? selectLayersUpTo(drawing.layers, getLayerPath(drawing, layerId), plainLayer)
+    ? selectLayersUpTo(visibleDrawing.layers, getLayerPath(visibleDrawing, layerId), plainLayer)
     : [plainLayer];
   return { ...drawing, layers, backgroundVisible: false };
 }

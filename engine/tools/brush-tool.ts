@@ -40,7 +40,7 @@ export function createBrushTool(
       const builder = createStrokeBuilder(style, sample, {
         ...getStrokeOptions(host, settings.brush, pointerType),
         sampleColor: isWetBrush(settings.brush)
-          ? createColorSampler(host.renderContext, host.getDrawing(), layerId, style)
+          ? createColorSampler(host.renderContext, host.getVisibleDrawing(), layerId, style)
           : undefined,
       });
       const blendMode = preservesAlpha ? SkiaBlendMode.SrcATop : SkiaBlendMode.SrcOver;

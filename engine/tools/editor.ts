@@ -1,5 +1,15 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { NO_VIDEO_FRAMES, type VideoFrames } from "@/engine/animation/evaluate-drawing";
+import { composeViewport, findLayerMatrix } from "@/engine/animation/layer-space";
+import type { OnionSkinSettings } from "@/engine/animation/onion-skins";
+import {
+  activateShownFrame,
+  findEditedFrameLayerId,
+  getPlayheadTimeMs,
+  revealActiveLayer,
+} from "@/engine/animation/playhead";
+import { countFramesBefore, getTimelineFps, isAnimated } from "@/engine/animation/timeline";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { LayerId } from "@/engine/drawing/layer";
 import {
@@ -17,11 +27,15 @@ import type { LiveMark } from "@/engine/render/live-mark";
 import type { RenderContext } from "@/engine/render/render-context";
 
 import type { ToolHost } from "./tool";
+import { createDrawingSelectors } from "./visible-drawing";
 
 /** Changes at most once a gesture, so React components may subscribe to it. */
 export interface DocumentState extends SessionState {
   /** Always identifies a layer or mask of `drawing`. */
   readonly activeLayerId: LayerId;
+  /** The playhead. It may lie past the end of the animation. */
+  readonly frameIndex: number;
+  readonly videoFrames: VideoFrames;
 }
 
 /** Changes with every pointer sample. */
@@ -29,6 +43,7 @@ export interface ViewState {
   readonly viewport: Viewport;
   readonly previewDrawing: Drawing | null;
   readonly liveMark: LiveMark | null;
+  readonly onionSkins: OnionSkinSettings | null;
 }
 
 /** An open drawing and its view, with no user interface. */
@@ -36,7 +51,10 @@ export interface Editor extends ToolHost {
   readonly session: DrawingSession;
   readonly documentStore: StoreApi<DocumentState>;
   readonly viewStore: StoreApi<ViewState>;
+  /** What the canvas shows: the preview or the drawing, at the playhead and with onion skins. */
+  getCanvasDrawing(): Drawing;
   setActiveLayer(layerId: LayerId): void;
+  setFrameIndex(frameIndex: number): void;
   setViewport(viewport: Viewport): void;
 }
 
@@ -50,8 +68,9 @@ export interface EditorOptions {
 
 function selectInitialLayerId(drawing: Drawing): LayerId {
   const topFirstLayers = flattenLayers(drawing.layers).reverse();
-  return (topFirstLayers.find((layer) => !findPaintRefusal(drawing, layer.id)) ?? topFirstLayers[0])
-    .id;
+  const { id } =
+    topFirstLayers.find((layer) => !findPaintRefusal(drawing, layer.id)) ?? topFirstLayers[0];
+  return activateShownFrame({ drawing, activeLayerId: id, frameIndex: 0 }).activeLayerId;
 }
 
 /** If the active layer was removed, returns the nearest remaining one, preferring those below it. */
@@ -69,6 +88,19 @@ function resolveActiveLayerId(
   );
 }
 
+/** After an undo or redo of drawing on a frame, returns its layer, so that the change is seen. */
+function findRevisitedFrameLayerId(
+  session: DrawingSession,
+  previous: SessionState,
+): LayerId | null {
+  const { drawing, historyCursor, stepCount } = session.getState();
+  const isSingleMove =
+    stepCount === previous.stepCount && Math.abs(historyCursor - previous.historyCursor) === 1;
+  if (!isSingleMove || !isAnimated(drawing)) return null;
+  const { operation } = session.getStep(Math.min(historyCursor, previous.historyCursor));
+  return findEditedFrameLayerId(drawing, operation);
+}
+
 export function createEditor({
   session,
   renderContext,
@@ -79,21 +111,30 @@ export function createEditor({
   const documentStore = createStore<DocumentState>(() => ({
     ...session.getState(),
     activeLayerId: selectInitialLayerId(session.getState().drawing),
+    frameIndex: 0,
+    videoFrames: NO_VIDEO_FRAMES,
   }));
   const viewStore = createStore<ViewState>(() => ({
     viewport,
     previewDrawing: null,
     liveMark: null,
+    onionSkins: null,
   }));
+  const { selectVisibleDrawing, selectCanvasDrawing } = createDrawingSelectors();
+  const getVisibleDrawing = (): Drawing => selectVisibleDrawing(documentStore.getState());
   const getDrawing = (): Drawing => documentStore.getState().drawing;
 
   session.subscribe(() => {
     const previous = documentStore.getState();
     const sessionState = session.getState();
     if (sessionState.drawing !== previous.drawing) viewStore.setState({ previewDrawing: null });
+    const { drawing } = sessionState;
+    const activeLayerId =
+      findRevisitedFrameLayerId(session, previous) ?? resolveActiveLayerId(previous, drawing);
+    const frameIndex = countFramesBefore(getPlayheadTimeMs(previous), getTimelineFps(drawing));
     documentStore.setState({
       ...sessionState,
-      activeLayerId: resolveActiveLayerId(previous, sessionState.drawing),
+      ...revealActiveLayer({ drawing, activeLayerId, frameIndex }),
     });
   });
 
@@ -106,7 +147,17 @@ export function createEditor({
     getDrawing,
     getViewport: () => viewStore.getState().viewport,
     getActiveLayerId: () => documentStore.getState().activeLayerId,
-    setActiveLayer: (activeLayerId) => documentStore.setState({ activeLayerId }),
+    getVisibleDrawing,
+    getCanvasDrawing: () => selectCanvasDrawing(documentStore.getState(), viewStore.getState()),
+    getLayerViewport() {
+      const { viewport } = viewStore.getState();
+      const matrix = findLayerMatrix(getVisibleDrawing(), documentStore.getState().activeLayerId);
+      return matrix ? composeViewport(viewport, matrix) : viewport;
+    },
+    setActiveLayer: (activeLayerId) =>
+      documentStore.setState((state) => revealActiveLayer({ ...state, activeLayerId })),
+    setFrameIndex: (frameIndex) =>
+      documentStore.setState((state) => activateShownFrame({ ...state, frameIndex })),
     setViewport: (nextViewport) =>
       viewStore.setState({ viewport: constrainViewport(nextViewport, getDrawing()) }),
     setPreviewDrawing: (previewDrawing) => viewStore.setState({ previewDrawing }),

@@ -2,7 +2,11 @@ import type { Color } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import { computePointBounds, expandBounds } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
-import { convertCanvasToScreen, getScreenScale } from "@/engine/geometry/viewport";
+import {
+  convertCanvasToScreen,
+  convertScreenToCanvas,
+  getScreenScale,
+} from "@/engine/geometry/viewport";
 import type { Job } from "@/engine/jobs/job";
 import { CHANNEL_COUNT, type PixelImage } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
@@ -48,16 +52,18 @@ export function* samplePixelColor(
   );
 }
 
-function* sampleColor(host: ToolHost, point: Point): Job<ColorSample> {
+function* sampleColor(host: ToolHost, layerPoint: Point): Job<ColorSample> {
   const viewport = host.getViewport();
+  const screenPoint = convertCanvasToScreen(host.getLayerViewport(), layerPoint);
+  const point = convertScreenToCanvas(viewport, screenPoint);
   const sidePx = MAGNIFIED_LENGTH / getScreenScale(viewport);
   const bounds = expandBounds(computePointBounds([point]), sidePx / 2);
-  const magnifiedImage = yield* renderRegion(host.renderContext, host.getDrawing(), {
+  const magnifiedImage = yield* renderRegion(host.renderContext, host.getVisibleDrawing(), {
     bounds,
     scale: MAGNIFIER_SIDE_PX / sidePx,
   });
   return {
-    screenPoint: convertCanvasToScreen(viewport, point),
+    screenPoint,
     magnifiedImage,
     color: getCenterColor(magnifiedImage),
   };

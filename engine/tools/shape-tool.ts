@@ -98,7 +98,7 @@ function startShapeGesture(
     brush: getShapeBrush(settings.brush),
     isGeometric: true,
   }));
-  const screenScale = getScreenScale(host.getViewport());
+  const screenScale = getScreenScale(host.getLayerViewport());
   const template = getMedianPressureSample(freehandSamples);
   const holdPoint = freehandSamples[freehandSamples.length - 1];
   let isAdjusting = false;
@@ -139,7 +139,7 @@ export function addShapeSnapping(
     startGesture(firstSample, pointerType) {
       const freehandGesture = freehandTool.startGesture(firstSample, pointerType);
       if (!freehandGesture) return null;
-      const screenScale = getScreenScale(host.getViewport());
+      const screenScale = getScreenScale(host.getLayerViewport());
       const samples = [firstSample];
       let shapeGesture: ToolGesture | null = null;
       let restPoint: Point = firstSample;

@@ -56,7 +56,7 @@ export function getStrokeOptions(
   pointerType: PointerType,
 ): StrokeOptions {
   return {
-    screenScale: getScreenScale(host.getViewport()),
+    screenScale: getScreenScale(host.getLayerViewport()),
     isFinger: pointerType !== "pen",
     stabilization: brush.stabilization,
   };

@@ -18,7 +18,7 @@ export interface ToolGesture {
   cancel(): void;
 }
 
-/** A tool receives samples in canvas coordinates, with `azimuthRad` relative to the canvas. */
+/** A tool receives samples, and their `azimuthRad`, in the coordinates of the active layer. */
 export interface Tool {
   /** Returns null if the tool ignores this gesture. */
   startGesture(sample: StrokeSample, pointerType: PointerType): ToolGesture | null;
@@ -29,7 +29,11 @@ export interface ToolHost {
   readonly renderContext: RenderContext;
   readonly scheduler: Scheduler;
   getDrawing(): Drawing;
+  /** The still drawing at the playhead, without onion skins. */
+  getVisibleDrawing(): Drawing;
   getViewport(): Viewport;
+  /** Maps the elements of the active layer to the screen. It differs only on a keyframed track. */
+  getLayerViewport(): Viewport;
   /** The id of a layer or of a mask. */
   getActiveLayerId(): LayerId;
   /** Returns the active layer, or null after telling the user why it cannot be painted on. */

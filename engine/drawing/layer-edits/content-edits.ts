@@ -37,7 +37,7 @@ export function addPaintLayer(drawing: Drawing, layerId: LayerId): LayerEdit {
 }
 
 /** Returns a deep copy of `source` in which every layer, mask and element has an unused id. */
-function copyLayer(drawing: Drawing, source: Layer): Layer {
+export function copyLayer(drawing: Drawing, source: Layer): Layer {
   let nextLayerId = getNextLayerId(drawing);
   let nextElementId = getNextElementId(drawing);
   const copyElements = (list: ElementList): ElementList =>

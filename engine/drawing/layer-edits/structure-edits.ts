@@ -1,12 +1,18 @@
 import type { Drawing } from "@/engine/drawing/drawing";
 import {
   createGroupLayer,
+  isTrackLayer,
   type GroupLayer,
   type Layer,
   type LayerId,
   readsBackdrop,
 } from "@/engine/drawing/layer";
-import { getGroupLayer, getLayerPath, getNextLayerId } from "@/engine/drawing/layer-tree";
+import {
+  flattenLayers,
+  getGroupLayer,
+  getLayerPath,
+  getNextLayerId,
+} from "@/engine/drawing/layer-tree";
 import type { LayerPosition, Operation } from "@/engine/drawing/operation";
 import { computeNestingDepth } from "@/engine/drawing/validation";
 import { MAX_NESTING_DEPTH } from "@/engine/limits";
@@ -27,6 +33,12 @@ function getParentPath(drawing: Drawing, parentId: LayerId | null): Layer[] {
 function fitsNestingLimit(drawing: Drawing, parentId: LayerId | null, layer: Layer): boolean {
   return (
     getParentPath(drawing, parentId).length + computeNestingDepth([layer]) <= MAX_NESTING_DEPTH
+  );
+}
+
+function nestsTrack(drawing: Drawing, parentId: LayerId | null, layer: Layer): boolean {
+  return (
+    getParentPath(drawing, parentId).some(isTrackLayer) && flattenLayers([layer]).some(isTrackLayer)
   );
 }
 
@@ -92,12 +104,19 @@ export function isNeutralGroup(drawing: Drawing, group: GroupLayer): boolean {
     getClippedLayersAbove(locateLayer(drawing, group.id)).length > 0;
   const blendsNeutrally =
     group.passThrough || (group.blendMode === "normal" && !group.children.some(readsBackdrop));
-  return group.visible && group.opacity === 1 && !group.mask && !hasClipping && blendsNeutrally;
+  return (
+    !group.track &&
+    group.visible &&
+    group.opacity === 1 &&
+    !group.mask &&
+    !hasClipping &&
+    blendsNeutrally
+  );
 }
 
 /**
  * `target.index` counts the siblings before the move. Returns null if the layer would not move, would
- * end up inside itself, or would exceed the nesting limit.
+ * end up inside itself, would put a track inside a track, or would exceed the nesting limit.
  */
 export function moveLayer(
   drawing: Drawing,
@@ -110,6 +129,7 @@ export function moveLayer(
   const index = hasSameParent && source.index < target.index ? target.index - 1 : target.index;
   const isValid =
     !getParentPath(drawing, parentId).includes(source.layer) &&
+    !nestsTrack(drawing, parentId, source.layer) &&
     fitsNestingLimit(drawing, parentId, source.layer);
   if (!isValid || (hasSameParent && index === source.index)) return null;
   return {

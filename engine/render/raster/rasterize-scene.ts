@@ -255,6 +255,14 @@ function* prepareNode(pass: RasterPass, node: SceneNode, region: Region): Job<Pa
       return yield* prepareShader(pass, node, region);
     case "blur":
       return yield* prepareBlur(pass, node, region);
+    case "transform": {
+      const layerToPixel = composeMatrices(node.matrix, region.canvasToPixel);
+      return yield* prepareNode(
+        pass,
+        node.children[0],
+        createRegion(layerToPixel, region.pixelBounds),
+      );
+    }
     case "shared":
       return yield* prepareShared(pass, node, region);
     case "cache":

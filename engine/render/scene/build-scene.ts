@@ -1,3 +1,4 @@
+import { evaluateDrawing } from "@/engine/animation/evaluate-drawing";
 import { replaceAlpha, WHITE } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { ElementChunk } from "@/engine/drawing/element-list";
@@ -20,6 +21,7 @@ import {
 } from "@/engine/render/shaders/blend-programs";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
+import { buildAppearance } from "./build-appearance";
 import { buildEffect } from "./build-effect";
 import {
   createColorNode,
@@ -88,11 +90,12 @@ function buildContent(layer: PaintLayer | GroupLayer, context: BuildContext): Sc
     ...compositeLayers([], layer.children, context),
     ...getPlaceholderNodes(layer.id, context),
   ]);
-  return applyMask(
+  const content = applyMask(
     sequence.children.every(isSourceOver) ? sequence : createIsolateNode(sequence),
     layer,
     context,
   );
+  return layer.appearance ? buildAppearance(content, layer.appearance) : content;
 }
 
 /** Composites `content` with the opacity and blend mode of `layer`. */
@@ -200,5 +203,7 @@ export function buildScene(
 ): SceneNode {
   const background = drawing.backgroundVisible ? [createColorNode(drawing.backgroundColor)] : [];
   const context = { canvasBounds: createSizeBounds(drawing), placeholder };
-  return createSequenceNode(compositeLayers(background, drawing.layers, context));
+  // An animation that the caller has not evaluated shows its first frame.
+  const { layers } = evaluateDrawing(drawing, 0);
+  return createSequenceNode(compositeLayers(background, layers, context));
 }

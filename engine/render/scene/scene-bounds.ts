@@ -6,6 +6,7 @@ import {
   intersectBounds,
   uniteBounds,
 } from "@/engine/geometry/bounds";
+import { transformBounds } from "@/engine/geometry/matrix";
 import { memoizeByIdentity } from "@/engine/memoize";
 
 import type { SceneNode } from "./scene-node";
@@ -24,6 +25,10 @@ const INFINITE_BOUNDS: Bounds = {
 export function mapChildBounds(node: SceneNode, childBounds: Bounds): Bounds {
   if (node.kind === "blur") return expandBounds(childBounds, node.sigmaPx * BLUR_EXTENT_SIGMAS);
   if (node.kind === "clip") return intersectBounds(childBounds, node.bounds);
+  // Empty and infinite bounds stay as they are under any matrix.
+  if (node.kind === "transform" && Number.isFinite(childBounds.minX)) {
+    return transformBounds(node.matrix, childBounds);
+  }
   return childBounds;
 }
 

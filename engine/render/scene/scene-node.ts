@@ -1,6 +1,7 @@
 import type { Color } from "@/engine/color/color";
 import type { ElementList } from "@/engine/drawing/element-list";
 import type { Bounds } from "@/engine/geometry/bounds";
+import type { Matrix } from "@/engine/geometry/matrix";
 import type { LiveMark, MarkSegment } from "@/engine/render/live-mark";
 import type { ShaderProgram } from "@/engine/render/shaders/shader-program";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
@@ -29,6 +30,8 @@ type SceneOperation =
   /** Multiplies its first child by the alpha of its second. */
   | { readonly kind: "mask" }
   | { readonly kind: "clip"; readonly bounds: Bounds }
+  /** Draws its child, from its geometry, under an affine `matrix`. */
+  | { readonly kind: "transform"; readonly matrix: Matrix }
   | { readonly kind: "blur"; readonly sigmaPx: number }
   /** Evaluates `program` with its children as the inputs. */
   | { readonly kind: "shader"; readonly program: ShaderProgram }

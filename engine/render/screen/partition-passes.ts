@@ -37,7 +37,8 @@ function* iterateFromTop(layers: readonly Layer[]): Generator<PaintLayer | null>
   for (const layer of layers.filter(({ visible }) => visible).reverse()) {
     const isPlain =
       layer.blendMode === "normal" && layer.opacity === 1 && !layer.clipped && !layer.mask?.enabled;
-    if (isPlain && layer.kind === "group") yield* iterateFromTop(layer.children);
+    if (isPlain && layer.kind === "group" && !layer.appearance)
+      yield* iterateFromTop(layer.children);
     else yield isPlain && layer.kind === "paint" ? layer : null;
   }
 }

@@ -62,7 +62,7 @@ export function createEraserTool(
           return startStrokeErase(host, layer, sample, {
             radiusPx: Math.min(
               radiusPx,
-              MAX_INTERSECTION_RADIUS_PT / getScreenScale(host.getViewport()),
+              MAX_INTERSECTION_RADIUS_PT / getScreenScale(host.getLayerViewport()),
             ),
             splitStroke: (stroke) => splitAtIntersections(layer.elements, stroke),
           });

@@ -1,3 +1,4 @@
+import { convertToLayerSpace } from "@/engine/animation/layer-space";
 import type { Color } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { DrawingElement, ElementId, Fill } from "@/engine/drawing/element";
@@ -26,7 +27,7 @@ export interface FillSettings {
 
 function selectLineArt(drawing: Drawing, layer: ElementLayer, samplesAllLayers: boolean): Drawing {
   const layers = samplesAllLayers
-    ? drawing.layers
+    ? convertToLayerSpace(drawing, layer.id).layers
     : [createPaintLayer({ id: layer.id, name: "", elements: layer.elements })];
   return { ...drawing, layers, backgroundVisible: false };
 }
@@ -59,7 +60,7 @@ function findFillId(
 export function* fillArea(host: ToolHost, seedPoint: Point, settings: FillSettings): Job {
   const target = host.requestPaintTarget();
   if (!target || !containsPoint(findPageFrame(host.getDrawing(), seedPoint), seedPoint)) return;
-  const lineArt = selectLineArt(host.getDrawing(), target, settings.samplesAllLayers);
+  const lineArt = selectLineArt(host.getVisibleDrawing(), target, settings.samplesAllLayers);
   const contours = yield* findFillRegion(host.renderContext, {
     lineArt,
     seedPoint,

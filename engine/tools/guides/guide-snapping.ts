@@ -39,7 +39,7 @@ export function addGuideSnapping(host: ToolHost, guides: Guides, tool: Tool): To
       const gesture = tool.startGesture(start, pointerType);
       const directionsRad = guides.snapsStrokes ? listDirectionsRad(guides, start) : [];
       if (!gesture || directionsRad.length === 0) return gesture;
-      const decisionDistancePx = DECISION_DISTANCE / getScreenScale(host.getViewport());
+      const decisionDistancePx = DECISION_DISTANCE / getScreenScale(host.getLayerViewport());
       let directionRad: number | null = null;
 
       function snapSample(sample: StrokeSample): StrokeSample[] {

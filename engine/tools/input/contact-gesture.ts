@@ -21,7 +21,7 @@ export function startContactGesture(
   firstSample: StrokeSample,
   pointerType: PointerType,
 ): ToolGesture {
-  const screenToCanvas = invertMatrix(getCanvasToScreenMatrix(host.getViewport()));
+  const screenToCanvas = invertMatrix(getCanvasToScreenMatrix(host.getLayerViewport()));
   let convertSample = (sample: StrokeSample): StrokeSample =>
     transformSample(screenToCanvas, sample);
   let gesture = handlers.getTool().startGesture(convertSample(firstSample), pointerType);

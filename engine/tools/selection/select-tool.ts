@@ -15,7 +15,7 @@ const LASSO_TOLERANCE_PT = 1;
 const SWEEP_RADIUS_PT = 4;
 
 function convertToCanvasPx(model: SelectionModel, lengthPt: number): number {
-  return lengthPt / getScreenScale(model.editor.getViewport());
+  return lengthPt / getScreenScale(model.editor.getLayerViewport());
 }
 
 function applyTap(model: SelectionModel, point: Point, radiusPx: number): void {

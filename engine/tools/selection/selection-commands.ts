@@ -89,7 +89,7 @@ export function deleteSelection(
 }
 
 export function duplicateSelection(model: SelectionModel): void {
-  const offsetPx = DUPLICATE_OFFSET_PT / getScreenScale(model.editor.getViewport());
+  const offsetPx = DUPLICATE_OFFSET_PT / getScreenScale(model.editor.getLayerViewport());
   const shifted = mapSelection(model.getSelection(), (elements) =>
     translateElements(elements, offsetPx, offsetPx),
   );
@@ -116,7 +116,7 @@ function moveIntoView(
   host: ToolHost,
   elements: readonly DrawingElement[],
 ): readonly DrawingElement[] {
-  const viewport = host.getViewport();
+  const viewport = host.getLayerViewport();
   const canvasBounds = createSizeBounds(host.getDrawing());
   const screenBounds = createSizeBounds(viewport.screenSize);
   const center = getBoundsCenter(elements.map(getElementBounds).reduce(uniteBounds));

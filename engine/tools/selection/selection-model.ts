@@ -1,6 +1,9 @@
+import { dequal as isDeepEqual } from "dequal/lite";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { ElementLayer } from "@/engine/drawing/layer";
+import { findLayerMatrix } from "@/engine/animation/layer-space";
+import type { ElementLayer, LayerId } from "@/engine/drawing/layer";
+import { findLayer } from "@/engine/drawing/layer-tree";
 import {
   type CombineMode,
   EMPTY_SELECTION,
@@ -37,6 +40,18 @@ export interface SelectionModel extends Restyler {
   listSelectableLayers(): ElementLayer[];
 }
 
+/** False for a layer on another frame, or on a track that keyframes have moved differently. */
+function isAlignedWithActiveLayer(editor: Editor, layerId: LayerId): boolean {
+  const drawing = editor.getVisibleDrawing();
+  return (
+    findLayer(drawing, layerId) !== null &&
+    isDeepEqual(
+      findLayerMatrix(drawing, layerId),
+      findLayerMatrix(drawing, editor.getActiveLayerId()),
+    )
+  );
+}
+
 export function createSelectionModel(editor: Editor): SelectionModel {
   const store = createStore<SelectionState>(() => ({
     selection: EMPTY_SELECTION,
@@ -53,10 +68,14 @@ export function createSelectionModel(editor: Editor): SelectionModel {
     store.setState({ selection, initialSelection, lassoMode });
   }
 
-  editor.documentStore.subscribe(({ drawing }, previous) => {
+  editor.documentStore.subscribe(({ drawing, frameIndex }, previous) => {
     const { selection, initialSelection } = store.getState();
-    if (drawing === previous.drawing || selection.length === 0) return;
-    updateSelection(refreshSelection(drawing, selection), initialSelection);
+    const isUnchanged = drawing === previous.drawing && frameIndex === previous.frameIndex;
+    if (isUnchanged || selection.length === 0) return;
+    const alignedSelection = selection.filter(({ layerId }) =>
+      isAlignedWithActiveLayer(editor, layerId),
+    );
+    updateSelection(refreshSelection(drawing, alignedSelection), initialSelection);
   });
 
   return {
@@ -68,9 +87,9 @@ export function createSelectionModel(editor: Editor): SelectionModel {
     setSelection: (selection) => updateSelection(selection, selection),
     listSelectableLayers: () =>
       listSelectableLayers(
-        editor.getDrawing(),
+        editor.getVisibleDrawing(),
         editor.getActiveLayerId(),
         store.getState().layerScope,
-      ),
+      ).filter(({ id }) => isAlignedWithActiveLayer(editor, id)),
   };
 }

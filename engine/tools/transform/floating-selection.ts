@@ -118,7 +118,7 @@ export function* createFloatingSelection(
     createPaintLayer({ id: layerId, name: "", elements: createElementList(elements) }),
   );
   const { width, height } = getBoundsSize(bounds);
-  const scale = Math.min(host.getViewport().zoom, MAX_IMAGE_SIDE_PX / Math.max(width, height));
+  const scale = Math.min(host.getLayerViewport().zoom, MAX_IMAGE_SIDE_PX / Math.max(width, height));
   const topLayerId = selection[selection.length - 1].layerId;
   const selectionDrawing = { ...drawing, layers, backgroundVisible: false };
   const pixelImage = yield* renderRegion(host.renderContext, selectionDrawing, { bounds, scale });

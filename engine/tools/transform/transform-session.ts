@@ -72,7 +72,7 @@ export function startTransformSession(
   selection: Selection,
   onEnd: () => void,
 ): TransformSession {
-  const marginPx = BOX_MARGIN_PT / getScreenScale(editor.getViewport());
+  const marginPx = BOX_MARGIN_PT / getScreenScale(editor.getLayerViewport());
   const sourceBounds = expandBounds(computeSelectionBounds(selection), marginPx);
   const contentBounds = listSelectedElements(selection)
     .map(getElementBounds)

@@ -37,7 +37,7 @@ export function createTransformTool(session: TransformSession): Tool {
   return {
     startGesture(startPoint) {
       const { transform, mode } = session.store.getState();
-      const screenScale = getScreenScale(session.editor.getViewport());
+      const screenScale = getScreenScale(session.editor.getLayerViewport());
       const handles = listTransformHandles(transform, mode, screenScale);
       // The handles of a small box cover it, so a touch nearer to its center moves it.
       const maxDistancePx = Math.min(
@@ -74,7 +74,7 @@ export function createTransformTool(session: TransformSession): Tool {
 /** Applies the linear `screenMatrix` along the axes of the screen, however the view is turned. */
 function applyScreenMatrix(session: TransformSession, screenMatrix: Matrix): void {
   const canvasToScreen = getCanvasToScreenMatrix({
-    ...session.editor.getViewport(),
+    ...session.editor.getLayerViewport(),
     origin: { x: 0, y: 0 },
   });
   const matrix = composeMatrices(canvasToScreen, screenMatrix, invertMatrix(canvasToScreen));

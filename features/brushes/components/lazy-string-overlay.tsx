@@ -48,7 +48,9 @@ export function LazyStringOverlay({ editor }: LazyStringOverlayProps): ReactElem
   useEffect(
     () =>
       getLazyStringStore(editor).subscribe(({ lazyString }) =>
-        layout.set(lazyString ? computeLayout(lazyString, editor.getViewport()) : HIDDEN_LAYOUT),
+        layout.set(
+          lazyString ? computeLayout(lazyString, editor.getLayerViewport()) : HIDDEN_LAYOUT,
+        ),
       ),
     [editor, layout],
   );

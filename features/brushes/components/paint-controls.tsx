@@ -25,7 +25,7 @@ function TipPreview({ toolId }: PaintControlsProps): ReactElement {
   const { diameterPx, opacity } = usePaintSettings(toolId);
   const paintColor = useColorState((state) => formatDisplayColor(state.currentColor));
   const size = clamp(
-    diameterPx * getScreenScale(useEditor().getViewport()),
+    diameterPx * getScreenScale(useEditor().getLayerViewport()),
     MIN_PREVIEW_DIAMETER,
     MAX_PREVIEW_DIAMETER,
   );

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/icon-button";
 import { UndoRedoButtons } from "@/components/undo-redo-buttons";
 import { useIsWideLayout } from "@/components/use-wide-layout";
 import { LayersPanel } from "@/features/layers";
+import { FrameCounter } from "@/features/timeline";
 import { useEditorScope, useEditorUi } from "@/store/editor-store";
 
 import { ActionsSheet } from "./actions-sheet";
@@ -40,6 +41,7 @@ export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
           {isWideLayout && <FloatingLabel text={drawingName} style={styles.name} />}
         </>
       }
+      center={<FrameCounter />}
       trailing={
         <>
           <UndoRedoButtons />

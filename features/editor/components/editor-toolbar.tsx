@@ -11,7 +11,7 @@ import { useIsWideLayout } from "@/components/use-wide-layout";
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { ColorPanel, ColorSwatch } from "@/features/color";
 import { TOOLBAR_TOOLS } from "@/features/editor/services/editor-actions";
-import { LayerStepper } from "@/features/layers";
+import { FrameStepper } from "@/features/timeline";
 import { formatDisplayColor, useColorState } from "@/store/color-store";
 import { type ToolDefinition, useEditorUi } from "@/store/editor-store";
 
@@ -67,7 +67,7 @@ export function EditorToolbar(): ReactElement {
   return (
     <FloatingFooter style={[{ right }, isSingleRow && styles.singleRow]}>
       <View style={[styles.row, { width: rowWidth }]}>
-        <LayerStepper />
+        <FrameStepper />
         {tool.Controls && <tool.Controls />}
       </View>
       <ToolButtons size={(rowWidth + FLOATING_CONTROL_GAP) / BUTTON_COUNT - FLOATING_CONTROL_GAP} />

@@ -10,6 +10,7 @@ import { GuideOverlay } from "@/features/guides";
 import { SnapshotLossDialog } from "@/features/history";
 import { PageOverlay } from "@/features/pages";
 import { ReferenceWindows } from "@/features/reference";
+import { PlaybackOverlay } from "@/features/timeline";
 import { useEditor, useEditorUi } from "@/store/editor-store";
 
 import { EditorHeader } from "./editor-header";
@@ -36,6 +37,7 @@ export function EditorWorkspace(): ReactElement {
       <GuideOverlay />
       <PageOverlay />
       {tool.Overlay && <tool.Overlay />}
+      <PlaybackOverlay />
       {tool.ModeControls ? (
         <tool.ModeControls />
       ) : (

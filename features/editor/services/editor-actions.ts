@@ -12,6 +12,7 @@ import { addLayerAboveActive, LayersPanel } from "@/features/layers";
 import { PagesSheet, ResizeSheet } from "@/features/pages";
 import { PosesSheet, ReferenceSheet } from "@/features/reference";
 import { SELECT_TOOL, SELECTION_ACTIONS } from "@/features/selection";
+import { TIMELINE_ACTIONS } from "@/features/timeline";
 import type { EditorAction, PanelProps, ToolDefinition } from "@/store/editor-store";
 
 const ZOOM_STEP_FACTOR = Math.SQRT2;
@@ -42,6 +43,7 @@ export const TOOLBAR_TOOLS: readonly ToolDefinition[] = [
 /** The ids of the actions in the grid of the Actions sheet, in order. */
 export const SHEET_ACTION_IDS: readonly string[] = [
   "history",
+  "timeline",
   "pages",
   "reference",
   "poses",
@@ -174,6 +176,7 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     section: "Studios",
     run: createPanelToggle(PagesSheet),
   },
+  ...TIMELINE_ACTIONS,
   {
     id: "reference",
     label: "Reference",

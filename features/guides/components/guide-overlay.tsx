@@ -24,7 +24,7 @@ export function GuideOverlay(): ReactElement | null {
 
   const getLines = useCallback((): OverlayGraphic => {
     const guides = store.getState().draft ?? savedGuides;
-    const visibleBounds = getVisibleCanvasBounds(editor.getViewport());
+    const visibleBounds = getVisibleCanvasBounds(editor.getLayerViewport());
     return {
       lines: listAxisLines(guides, visibleBounds),
       fineLines: listFineLines(guides, visibleBounds, createSizeBounds(editor.getDrawing())),

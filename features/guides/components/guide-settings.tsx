@@ -56,7 +56,7 @@ export function PerspectiveSettings(): ReactElement {
   const pointCount = useVisibleGuides((guides) => guides.vanishingPoints.length);
 
   function resetPoints(nextPointCount: number): void {
-    const viewport = editor.getViewport();
+    const viewport = editor.getLayerViewport();
     updateDraft(editor, {
       vanishingPoints: createVanishingPoints(
         nextPointCount,

@@ -14,7 +14,7 @@ function createHandleTool({ editor }: EditorScope): Tool {
       const guides = getVisibleGuides(editor);
       const handles = listGuideHandles(guides);
       const distances = handles.map(
-        (handle) => computeDistance(handle, start) * getScreenScale(editor.getViewport()),
+        (handle) => computeDistance(handle, start) * getScreenScale(editor.getLayerViewport()),
       );
       const minDistance = Math.min(...distances);
       if (minDistance > MIN_TOUCH_TARGET_SIZE) return null;

@@ -14,6 +14,7 @@ export const CATEGORY_ICONS: Record<StepLabel["category"], IconName> = {
   edit: "copy-outline",
   layer: "layers-outline",
   canvas: "scan-outline",
+  animation: "film-outline",
 };
 
 export function formatNumber(value: number): string {

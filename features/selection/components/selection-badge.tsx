@@ -30,14 +30,14 @@ function computeAnchor(outline: readonly Point[], viewport: Viewport): Point {
 export function SelectionBadge({ text, outline }: SelectionBadgeProps): ReactElement {
   const editor = useEditor();
   const theme = useTheme();
-  const anchor = useSharedValue(computeAnchor(outline, editor.getViewport()));
+  const anchor = useSharedValue(computeAnchor(outline, editor.getLayerViewport()));
   const anchorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: anchor.get().x }, { translateY: anchor.get().y }],
   }));
   const boxShadow = `0 0 0 1.5px ${theme.surfaceBackground}, ${theme.overlayShadow}`;
 
   useEffect(() => {
-    const updateAnchor = (): void => anchor.set(computeAnchor(outline, editor.getViewport()));
+    const updateAnchor = (): void => anchor.set(computeAnchor(outline, editor.getLayerViewport()));
     updateAnchor();
     return editor.viewStore.subscribe(updateAnchor);
   }, [anchor, editor, outline]);

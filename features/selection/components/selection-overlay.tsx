@@ -19,7 +19,10 @@ export function SelectionOverlay(): ReactElement {
   const elements = useMemo(() => listSelectedElements(selection), [selection]);
   const outline = useMemo(
     () =>
-      computeSelectionOutline(selection, OUTLINE_MARGIN_PT / getScreenScale(editor.getViewport())),
+      computeSelectionOutline(
+        selection,
+        OUTLINE_MARGIN_PT / getScreenScale(editor.getLayerViewport()),
+      ),
     [editor, selection],
   );
 

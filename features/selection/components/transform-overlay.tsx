@@ -44,7 +44,7 @@ function listBoxLines(transform: BoxTransform, handles: readonly TransformHandle
 
 function getTransformGraphic({ store, editor }: TransformSession): OverlayGraphic {
   const { transform, mode, heldHandleIndex } = store.getState();
-  const handles = listTransformHandles(transform, mode, getScreenScale(editor.getViewport()));
+  const handles = listTransformHandles(transform, mode, getScreenScale(editor.getLayerViewport()));
   return {
     lines: mode === "warp" ? listMeshLines(transform) : listBoxLines(transform, handles),
     handles: handles.map((handle) => handle.position),

@@ -63,7 +63,8 @@ export function ToneControls({
   const [channel, setChannel] = useState<ToneChannel>("composite");
   const histograms = useJobResult(
     useCallback(
-      () => computeInputHistogram(editor.renderContext, editor.getDrawing(), layerId, isClipped),
+      () =>
+        computeInputHistogram(editor.renderContext, editor.getVisibleDrawing(), layerId, isClipped),
       [editor, layerId, isClipped],
     ),
   );

@@ -1,0 +1,91 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { computeHitSlop } from "@/components/app-pressable";
+import { AppText } from "@/components/app-text";
+import { SelectionGradient } from "@/components/gradient-fill";
+import { PILL_RADIUS } from "@/constants/layout";
+import {
+  CELL_GAP,
+  FULL_FRAME_WIDTH,
+  LABEL_GAP,
+  LABEL_WIDTH,
+  RULER_HEIGHT,
+  type TimelineWindow,
+} from "@/features/timeline/services/timeline-layout";
+import { usePlayback, usePlaybackState } from "@/features/timeline/store/playback-store";
+import { useDocument } from "@/store/editor-store";
+
+import { ScrollingLane, type ScrollProps } from "./scrolling-lane";
+
+function listLabeledIndexes({ frameWidth, startX, endX }: TimelineWindow): number[] {
+  const interval = Math.ceil(FULL_FRAME_WIDTH / frameWidth);
+  const [first, last] = [startX, endX].map((x) => Math.floor(x / (frameWidth * interval)));
+  return Array.from({ length: last - first }, (_, index) => (first + index) * interval);
+}
+
+/** The frame numbers. A tap or a drag moves the playhead. */
+export function Ruler({ timeline, scrollX }: ScrollProps): ReactElement {
+  const playback = usePlayback();
+  const frameIndex = useDocument((state) => state.frameIndex);
+  const isPlaying = usePlaybackState((state) => state.run !== null);
+  const seekToTouch = ({ x }: { x: number }): void =>
+    playback.seek(Math.floor((x + scrollX.get()) / timeline.frameWidth));
+
+  const scrub = Gesture.Pan()
+    .runOnJS(true)
+    .hitSlop({ top: 2 * computeHitSlop(RULER_HEIGHT) })
+    .onBegin(seekToTouch)
+    .onUpdate(seekToTouch);
+
+  function renderLabel(index: number): ReactElement {
+    const isCurrent = index === frameIndex && !isPlaying;
+    return (
+      <View key={index} style={[styles.slot, { left: index * timeline.frameWidth }]}>
+        <View style={styles.number}>
+          {isCurrent && <SelectionGradient radius={PILL_RADIUS} />}
+          <AppText
+            variant={isCurrent ? "valueLabel" : "detailLabel"}
+            color={isCurrent ? "labelOnSelection" : "labelMuted"}
+            maxFontSizeMultiplier={1}
+          >
+            {index + 1}
+          </AppText>
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <GestureDetector gesture={scrub}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Playhead"
+        aria-valuetext={`Frame ${frameIndex + 1}`}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          playback.stepFrame(nativeEvent.actionName === "increment" ? 1 : -1)
+        }
+        style={styles.ruler}
+      >
+        <ScrollingLane timeline={timeline} scrollX={scrollX}>
+          {listLabeledIndexes(timeline).map(renderLabel)}
+        </ScrollingLane>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruler: { height: RULER_HEIGHT, marginLeft: LABEL_WIDTH + LABEL_GAP },
+  slot: { position: "absolute", top: 4, width: FULL_FRAME_WIDTH - CELL_GAP, alignItems: "center" },
+  number: {
+    minWidth: 30,
+    height: 20,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 6,
+  },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureDetector, ScrollView } from "react-native-gesture-handler";
+
+import { useFloatingMargins } from "@/components/floating-bars";
+import { listTracks } from "@/engine/animation/timeline";
+import { useTimelineScroll } from "@/features/timeline/hooks/use-timeline-scroll";
+import {
+  LABEL_GAP,
+  LABEL_WIDTH,
+  ROW_GAP,
+  ROW_HEIGHT,
+} from "@/features/timeline/services/timeline-layout";
+import type { TimelinePage } from "@/features/timeline/services/timeline-page";
+import { useDocument } from "@/store/editor-store";
+
+import { Ruler } from "./ruler";
+import { TrackRows } from "./track-rows";
+
+/** The cut-off row shows that the list scrolls. */
+const MAX_VISIBLE_ROW_COUNT = 4.2;
+
+interface TrackListProps {
+  readonly onOpenPage: (page: TimelinePage) => void;
+}
+
+/** The ruler, and the rows of all tracks with the top track first. */
+export function TrackList({ onOpenPage }: TrackListProps): ReactElement {
+  const tracks = useDocument((state) => listTracks(state.drawing));
+  const { left, right } = useFloatingMargins();
+  const viewWidth = useWindowDimensions().width - left - right - LABEL_WIDTH - LABEL_GAP;
+  const { timeline, scrollX, scrollGesture } = useTimelineScroll(viewWidth);
+
+  return (
+    <View>
+      <Ruler timeline={timeline} scrollX={scrollX} />
+      <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={styles.scrollView}>
+        <GestureDetector gesture={scrollGesture} touchAction="pan-y">
+          <View collapsable={false}>
+            {[...tracks].reverse().map((trackLayer) => (
+              <TrackRows
+                key={trackLayer.id}
+                trackLayer={trackLayer}
+                timeline={timeline}
+                scrollX={scrollX}
+                onOpenPage={onOpenPage}
+              />
+            ))}
+          </View>
+        </GestureDetector>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { maxHeight: MAX_VISIBLE_ROW_COUNT * (ROW_HEIGHT + ROW_GAP) },
+});

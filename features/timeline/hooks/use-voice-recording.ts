@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { createAnimationSource } from "@/engine/animation/frame-source";
+import { getPlayheadTimeMs } from "@/engine/animation/playhead";
+import { getMediaCache } from "@/features/timeline/services/editor-media";
+import { getMediaImportStore } from "@/features/timeline/store/media-import-store";
+import { usePlayback } from "@/features/timeline/store/playback-store";
+import { useEditorScope } from "@/store/editor-store";
+import { useShowNotice } from "@/store/notice-store";
+
+export type RecordingStatus = "idle" | "denied" | "starting" | "recording" | "saving";
+
+interface VoiceRecording {
+  readonly status: RecordingStatus;
+  getLevel(): number;
+  start(): void;
+  /** Adds the recording as a track, at the frame where it started. */
+  stop(): void;
+}
+
+/** Records a voice while the animation plays silently. Leaving the app keeps what was recorded. */
+export function useVoiceRecording(onSaved: () => void): VoiceRecording {
+  const scope = useEditorScope();
+  const { editor, services } = scope;
+  const { useRecorder } = services.audio;
+  const recorder = useRecorder();
+  const playback = usePlayback();
+  const showNotice = useShowNotice();
+  const [status, setStatus] = useState<RecordingStatus>("idle");
+  const [startIndex, setStartIndex] = useState(0);
+
+  function handleFailure(): void {
+    setStatus("idle");
+    showNotice({
+      title: "Your voice couldn’t be recorded",
+      message: "Another app may be using the microphone.",
+      isError: true,
+    });
+  }
+
+  async function start(): Promise<void> {
+    setStatus("starting");
+    if (!(await services.audio.requestMicrophone())) return setStatus("denied");
+    await recorder.start();
+    const { drawing, frameIndex } = editor.documentStore.getState();
+    const source = createAnimationSource(drawing, getMediaCache(scope));
+    if (frameIndex < source.frameCount - 1) void playback.start({ source, isSilent: true });
+    setStartIndex(frameIndex);
+    setStatus("recording");
+  }
+
+  async function stop(): Promise<void> {
+    setStatus("saving");
+    playback.seek(startIndex);
+    const offsetMs = getPlayheadTimeMs(editor.documentStore.getState());
+    await getMediaImportStore(scope)
+      .getState()
+      .addMedia(await recorder.stop(), offsetMs);
+    onSaved();
+  }
+
+  const stopInBackground = useEffectEvent(() => {
+    if (status === "recording") stop().catch(handleFailure);
+  });
+  useEffect(
+    () => services.lifecycle.subscribe((state) => state === "background" && stopInBackground()),
+    [services],
+  );
+
+  return {
+    status,
+    getLevel: recorder.getLevel,
+    start: () => void start().catch(handleFailure),
+    stop: () => void stop().catch(handleFailure),
+  };
+}
