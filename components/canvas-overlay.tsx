@@ -9,6 +9,7 @@ import Svg, { Path, type PathProps } from "react-native-svg";
 
 import { LIGHT_THEME } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";
+import { isAnimated } from "@/engine/animation/timeline";
 import { transformPoint } from "@/engine/geometry/matrix";
 import type { Point } from "@/engine/geometry/point";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
@@ -21,7 +22,7 @@ const DARK_COLOR = LIGHT_THEME.labelStrong;
 const LIGHT_COLOR = LIGHT_THEME.surfaceBackground;
 const HANDLE_RADII = { ring: 8, heldRing: 11, dot: 3, halo: 22 };
 
-/** In canvas coordinates. */
+/** In the coordinates of the overlay's `space`. */
 export interface OverlayGraphic {
   /** Polygons that are filled with the workspace color by the even-odd rule. */
   readonly coveredArea?: readonly (readonly Point[])[];
@@ -108,6 +109,8 @@ function OverlayPath({ paths, pathName, ...pathProps }: OverlayPathProps): React
 }
 
 interface CanvasOverlayProps {
+  /** The default, "layer", follows the keyframes of the active track. */
+  readonly space?: "layer" | "canvas";
   /** Must keep its identity between renders, unless its result changes. */
   readonly getGraphic: () => OverlayGraphic;
   /** The overlay is redrawn, without a React render, when this store or the viewport changes. */
@@ -115,22 +118,27 @@ interface CanvasOverlayProps {
 }
 
 /** Lines and handles that follow the canvas but keep their size on screen. It takes no touches. */
-export function CanvasOverlay({ getGraphic, store }: CanvasOverlayProps): ReactElement {
+export function CanvasOverlay({ getGraphic, store, space = "layer" }: CanvasOverlayProps): ReactElement {
   const editor = useEditor();
   const theme = useTheme();
-  const paths = useSharedValue(formatPaths({}, editor.getLayerViewport()));
+  const getViewport = space === "layer" ? editor.getLayerViewport : editor.getViewport;
+  const paths = useSharedValue(formatPaths({}, getViewport()));
 
   useEffect(() => {
-    const updatePaths = (): void => paths.set(formatPaths(getGraphic(), editor.getLayerViewport()));
+    const updatePaths = (): void => paths.set(formatPaths(getGraphic(), getViewport()));
     const unsubscribers = [
       store?.subscribe(updatePaths),
+      editor.documentStore.subscribe(({ drawing }) => {
+        // Keyframes move the active layer when the playhead, the layer or they themselves change.
+        if (isAnimated(drawing)) updatePaths();
+      }),
       editor.viewStore.subscribe(({ viewport }, previous) => {
         if (viewport !== previous.viewport) updatePaths();
       }),
     ];
     updatePaths();
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
-  }, [editor, getGraphic, paths, store]);
+  }, [editor, getGraphic, getViewport, paths, store]);
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>

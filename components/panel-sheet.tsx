@@ -30,7 +30,7 @@ export function PanelSheet(props: PanelSheetProps): ReactElement {
         onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
         style={styles.container}
       >
-        {isWideLayout ? (
+        {isWideLayout && !props.spansWindow ? (
           <SidePanel {...props} />
         ) : (
           <BottomPanel {...props} containerHeight={containerHeight} />

@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  side: { flexGrow: 1, flexBasis: 40, flexDirection: "row" },
+  side: { flexGrow: 1, minWidth: 40, flexDirection: "row" },
   trailingSide: { justifyContent: "flex-end" },
   titles: { flexShrink: 1 },
 });

@@ -22,22 +22,29 @@ export interface FilePicker {
   pickFiles(options?: FilePickerOptions): Promise<PickedFile[]>;
 }
 
-interface UriAccess {
+export interface UriAccess {
   readUri(uri: string): Promise<Uint8Array>;
   releaseUri(uri: string): void;
 }
 
-export function createFilePicker({ readUri, releaseUri }: UriAccess): FilePicker {
+export function createPickedFile(
+  { readUri, releaseUri }: UriAccess,
+  { name, uri, size }: { name: string; uri: string; size?: number },
+): PickedFile {
+  return {
+    name,
+    uri,
+    byteCount: size ?? 0,
+    readBytes: () => readUri(uri),
+    release: () => releaseUri(uri),
+  };
+}
+
+export function createFilePicker(uriAccess: UriAccess): FilePicker {
   return {
     async pickFiles({ mimeTypes = ["*/*"], allowsMultiple = false } = {}) {
       const { assets } = await getDocumentAsync({ type: mimeTypes, multiple: allowsMultiple });
-      return (assets ?? []).map(({ name, uri, size }) => ({
-        name,
-        uri,
-        byteCount: size ?? 0,
-        readBytes: () => readUri(uri),
-        release: () => releaseUri(uri),
-      }));
+      return (assets ?? []).map((asset) => createPickedFile(uriAccess, asset));
     },
   };
 }

@@ -2,6 +2,7 @@ import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { RenderContext } from "@/engine/render/render-context";
 
 import type { AppLifecycle, MemoryWarnings } from "./app-lifecycle";
+import type { Audio } from "./audio";
 import type { BackButton } from "./back-button";
 import type { Biometrics } from "./biometrics";
 import type { Diagnostics } from "./diagnostics";
@@ -18,6 +19,7 @@ import type { MediaCodec } from "./media-codec";
 import type { SettingsStorage } from "./settings-storage";
 import type { SystemUi } from "./system-ui";
 import type { ToolBehaviorUpdate } from "./tool-behavior";
+import type { Video } from "./video";
 
 /** Everything that app code needs from the device. Each entry point supplies the implementations. */
 export interface Services {
@@ -44,6 +46,8 @@ export interface Services {
   readonly toolBehaviorUpdates: readonly ToolBehaviorUpdate[];
   readonly imagePicker: ImagePicker;
   readonly mediaCodec: MediaCodec;
+  readonly audio: Audio;
+  readonly video: Video;
 }
 
 export interface Clock {

@@ -11,6 +11,7 @@ export function PanelHeader({
   onClose,
   onBack,
   headerAction,
+  headerControls,
 }: PanelSheetProps): ReactElement {
   return (
     <TitleBar
@@ -23,7 +24,7 @@ export function PanelHeader({
           <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
         )
       }
-      trailing={headerAction && <IconButton variant="primary" {...headerAction} />}
+      trailing={headerAction ? <IconButton variant="primary" {...headerAction} /> : headerControls}
     />
   );
 }

@@ -33,6 +33,10 @@ export interface PanelSheetProps {
   /** Replaces the close button with a back button. */
   readonly onBack?: () => void;
   readonly headerAction?: PanelHeaderAction;
+  /** Custom controls in place of `headerAction`. */
+  readonly headerControls?: ReactNode;
+  /** Keeps the bottom sheet in a wide window, for content that needs the width. */
+  readonly spansWindow?: boolean;
   /** Stays visible below the scrolling content. */
   readonly footer?: ReactNode;
   readonly children: ReactNode;

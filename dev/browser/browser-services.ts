@@ -3,25 +3,33 @@ import { Asset } from "expo-asset";
 import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
 import { SAMPLE_TOOL_UPDATE } from "@/dev/fakes/sample-tool-update";
 import type { SwitchableFakes } from "@/dev/fakes/switchable-fakes";
+import { createAudio } from "@/services/audio";
 import type { BackButton } from "@/services/back-button";
-import { createFilePicker } from "@/services/file-picker";
+import { createFilePicker, type UriAccess } from "@/services/file-picker";
 import { createImagePicker } from "@/services/image-picker";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
+import { createVideo } from "@/services/video";
 
 import { createBrowserFileExchange } from "./browser-file-exchange";
 import { createBrowserHardwareInput } from "./browser-hardware-input";
 import { createBrowserMediaCodec } from "./browser-media-codec";
+import { adaptVideoToBrowser } from "./browser-video";
 import type { PreviewOptions } from "./preview-options";
 
+const URI_ACCESS: UriAccess = { readUri: fetchBytes, releaseUri: URL.revokeObjectURL };
+
 export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOptions): Services {
+  const mediaCodec = createBrowserMediaCodec(fakes.fileSystem);
   return {
     ...createRuntimeServices(),
     ...fakes,
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
-    mediaCodec: createBrowserMediaCodec(fakes.fileSystem),
-    filePicker: createFilePicker({ readUri: fetchBytes, releaseUri: URL.revokeObjectURL }),
+    mediaCodec,
+    audio: createAudio(URI_ACCESS),
+    video: adaptVideoToBrowser(createVideo(fakes.fileSystem, URI_ACCESS), mediaCodec),
+    filePicker: createFilePicker(URI_ACCESS),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createBrowserHardwareInput(),

@@ -9,6 +9,7 @@ import { createFakeFilePicker, type FakeFilePicker } from "./fake-file-picker";
 import { createFakeImagePicker, type FakeImagePicker } from "./fake-image-picker";
 import { createFakeHardwareInput, type FakeHardwareInput } from "./fake-hardware-input";
 import { createFakeLifecycle, type FakeLifecycle } from "./fake-lifecycle";
+import { createFakeAudio, createFakeVideo, type FakeAudio } from "./fake-media";
 import { createFakeMediaCodec } from "./fake-media-codec";
 import { createFileSystemStore } from "./file-system-store";
 import { createMemoryFileSystem } from "./memory-file-system";
@@ -23,6 +24,7 @@ export interface FakeServices extends Omit<Services, keyof SwitchableFakes>, Swi
   readonly lifecycle: FakeLifecycle;
   readonly filePicker: FakeFilePicker;
   readonly imagePicker: FakeImagePicker;
+  readonly audio: FakeAudio;
   readonly backButton: FakeBackButton;
   readonly hardwareInput: FakeHardwareInput;
 }
@@ -33,6 +35,7 @@ export function createFakeServices(
   openRemoteStore: RemoteStoreFactory = createMemoryRemoteStores(),
 ): FakeServices {
   const fakes = createSwitchableFakes(createMemoryFileSystem(), openRemoteStore);
+  const filePicker = createFakeFilePicker();
   return {
     ...fakes,
     renderContext,
@@ -46,7 +49,9 @@ export function createFakeServices(
     },
     imagePicker: createFakeImagePicker(),
     mediaCodec: createFakeMediaCodec(fakes.fileSystem),
-    filePicker: createFakeFilePicker(),
+    filePicker,
+    audio: createFakeAudio(),
+    video: createFakeVideo(filePicker),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createFakeHardwareInput(),

@@ -1,3 +1,4 @@
+import { getAnimationDurationMs } from "@/engine/animation/timeline";
 import { concatenateBytes } from "@/engine/bytes";
 import { type Drawing, getCanvasSettings } from "@/engine/drawing/drawing";
 import { validateDrawing } from "@/engine/drawing/validation";
@@ -44,6 +45,7 @@ export function* encodeDrawingFile(drawing: Drawing, options: NewFileOptions): J
     deletedAtMs: null,
     thumbnail,
     isThumbnailStale: thumbnail === null,
+    durationMs: getAnimationDurationMs(drawing),
   });
   return concatenateBytes(log.unwrittenRecords);
 }

@@ -21,6 +21,7 @@ test("metadata has the id, dates, canvas settings and thumbnail", async () => {
     checksum: [expect.any(Number), expect.any(Number)],
     ...TEST_FILE_OPTIONS,
     modifiedAtMs: TEST_EDIT_TIME_MS,
+    durationMs: 0,
     deletedAtMs: null,
     width: 200,
     height: 200,

@@ -43,8 +43,12 @@ export function writeDeletedAt(file: DrawingFile, deletedAtMs: number | null): P
 }
 
 /** Appends a metadata record. `file` must have no open session. */
-export function writeThumbnail(file: DrawingFile, pngBytes: Uint8Array): Promise<void> {
-  return appendMetadata(file, { thumbnail: pngBytes, isThumbnailStale: false });
+export function writeThumbnail(
+  file: DrawingFile,
+  pngBytes: Uint8Array,
+  durationMs: number = 0,
+): Promise<void> {
+  return appendMetadata(file, { thumbnail: pngBytes, isThumbnailStale: false, durationMs });
 }
 
 async function appendMetadata(file: DrawingFile, changes: Partial<MetadataPayload>): Promise<void> {

@@ -1,3 +1,4 @@
+import type { ContentBlob } from "@/engine/content-blob";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { HistoryStep, Snapshot, StepLabel } from "@/engine/drawing/history-step";
 import type { Operation } from "@/engine/drawing/operation";
@@ -39,6 +40,8 @@ export interface DrawingSession {
   getThumbnail(): Uint8Array | null;
   /** Saves `changes` without adding a history step. */
   updateWorkspace(changes: Partial<Workspace>): void;
+  /** Saves `blob` ahead of the step that uses it, so that committing that step stays short. */
+  appendBlob(blob: ContentBlob): void;
   /** Rewrites the file without its oldest steps. On failure the file and the session are unchanged. */
   compactHistory(): Job;
   /** Writes all pending records now. Resolves with false if the write failed. */

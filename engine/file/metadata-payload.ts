@@ -13,6 +13,8 @@ export interface MetadataPayload extends CanvasSettings {
   readonly thumbnail: Uint8Array | null;
   /** True if there is no thumbnail, or if the drawing changed after it was rendered. */
   readonly isThumbnailStale: boolean;
+  /** The length of the animation when the thumbnail was rendered. 0 or absent for a still drawing. */
+  readonly durationMs?: number;
 }
 
 export function encodeMetadataPayload(metadata: MetadataPayload): Uint8Array {

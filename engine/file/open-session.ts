@@ -138,6 +138,10 @@ export async function openDrawingSession(
       appendRecord(log, { type: RECORD_TYPES.workspace }, { ...log.workspace, ...changes });
       saveRecords();
     },
+    appendBlob(blob) {
+      appendRecord(log, { type: RECORD_TYPES.sharedValue }, blob);
+      saveRecords();
+    },
     compactHistory,
     flush: writeQueue.flush,
     close() {

@@ -7,10 +7,14 @@ import {
 
 import type { Editor } from "./editor";
 
-function getCanvasInput({ documentStore, viewStore }: Editor): CanvasInput {
-  const { drawing, activeLayerId } = documentStore.getState();
-  const { previewDrawing, viewport, liveMark } = viewStore.getState();
-  return { drawing: previewDrawing ?? drawing, activeLayerId, viewport, liveMark };
+function getCanvasInput(editor: Editor): CanvasInput {
+  const { viewport, liveMark } = editor.viewStore.getState();
+  return {
+    drawing: editor.getCanvasDrawing(),
+    activeLayerId: editor.getActiveLayerId(),
+    viewport,
+    liveMark,
+  };
 }
 
 /** Renders every change of `editor` to `options.output` until the result is disposed of. */

@@ -2,3 +2,4 @@ export { CanvasView } from "./components/canvas-view";
 export { DrawingSurface } from "./components/drawing-surface";
 export { PointerSurface } from "./components/pointer-surface";
 export { animateViewport } from "./services/animate-viewport";
+export { createPictureSlot, type PictureSlot } from "./services/picture-slot";

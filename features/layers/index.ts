@@ -1,4 +1,5 @@
-export { LayerStepper } from "./components/layer-stepper";
+export { LayerStepper, ThumbnailStepper } from "./components/layer-stepper";
 export { LayerThumbnail } from "./components/layer-thumbnail";
 export { LayersPanel } from "./components/layers-panel";
-export { addLayerAboveActive, commitLayerEdit } from "./services/layer-commands";
+export { usePreviewCleanup } from "./hooks/use-preview-cleanup";
+export { addLayerAboveActive, commitLayerEdit, previewLayerEdit } from "./services/layer-commands";

@@ -1,10 +1,12 @@
 import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
 
-import { createFilePicker } from "@/services/file-picker";
+import { createAudio } from "@/services/audio";
+import { createFilePicker, type UriAccess } from "@/services/file-picker";
 import { createImagePicker } from "@/services/image-picker";
 import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
+import { createVideo } from "@/services/video";
 
 import { createDeviceBackButton } from "./device-back-button";
 import { createDeviceBiometrics } from "./device-biometrics";
@@ -20,6 +22,11 @@ import { createCloudLocation, createFolderLocation } from "./device-remote-locat
 import { createDeviceSettingsStorage } from "./device-settings-storage";
 import { createDeviceSystemUi } from "./device-system-ui";
 
+const URI_ACCESS: UriAccess = {
+  readUri: (uri) => new File(uri).bytes(),
+  releaseUri: (uri) => new File(uri).delete(),
+};
+
 export function createDeviceServices(): Services {
   const fileSystem = createDeviceFileSystem();
   return {
@@ -27,10 +34,9 @@ export function createDeviceServices(): Services {
     assets: { readAssetBytes },
     imagePicker: createImagePicker((uri) => new File(uri).bytes()),
     mediaCodec: createDeviceMediaCodec(fileSystem),
-    filePicker: createFilePicker({
-      readUri: (uri) => new File(uri).bytes(),
-      releaseUri: (uri) => new File(uri).delete(),
-    }),
+    filePicker: createFilePicker(URI_ACCESS),
+    audio: createAudio(URI_ACCESS),
+    video: createVideo(fileSystem, URI_ACCESS),
     haptics: createDeviceHaptics(),
     memoryWarnings: createDeviceMemoryWarnings(),
     hardwareInput: createDeviceHardwareInput(),

@@ -34,6 +34,7 @@ export const drawingSummarySchema = z.object({
   modifiedAtMs: z.number(),
   deletedAtMs: z.number().nullable(),
   isThumbnailStale: z.boolean(),
+  durationMs: z.number().optional(),
 });
 
 export type DrawingSummary = z.infer<typeof drawingSummarySchema>;

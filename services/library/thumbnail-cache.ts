@@ -1,3 +1,4 @@
+import { getAnimationDurationMs } from "@/engine/animation/timeline";
 import type { Drawing } from "@/engine/drawing/drawing";
 import { decodeDrawingFile } from "@/engine/file/decode-file";
 import { readDrawingMetadata, writeThumbnail } from "@/engine/file/drawing-metadata";
@@ -49,12 +50,16 @@ export function createThumbnailCache(
     return fileSystem.getFileUri(path);
   }
 
-  function appendToFile(entry: ReadableEntry, pngBytes: Uint8Array): Promise<void> {
+  function appendToFile(
+    entry: ReadableEntry,
+    pngBytes: Uint8Array,
+    durationMs: number,
+  ): Promise<void> {
     const catalog = catalogs[entry.location];
     return catalog.runExclusively(async () => {
       const isUnchanged = catalog.findEntry(entry.path)?.summary?.version === entry.summary.version;
       if (!isUnchanged || catalog.openSessions.has(entry.path)) return;
-      await writeThumbnail(catalog.files.openFile(entry.path), pngBytes);
+      await writeThumbnail(catalog.files.openFile(entry.path), pngBytes, durationMs);
       await catalog.reloadEntry(entry.path);
     });
   }
@@ -75,7 +80,7 @@ export function createThumbnailCache(
       const render = renderQueue.runJob(renderThumbnail(renderContext, drawing));
       rendersByVersion.set(entry.summary.version, render);
       try {
-        await appendToFile(entry, await render);
+        await appendToFile(entry, await render, getAnimationDurationMs(drawing));
       } finally {
         rendersByVersion.delete(entry.summary.version);
       }

@@ -1,4 +1,3 @@
-import type { SkPicture } from "@shopify/react-native-skia";
 import memoizeOne from "memoize-one";
 import { makeMutable, type SharedValue } from "react-native-reanimated";
 import { createStore, type StoreApi } from "zustand";
@@ -8,8 +7,8 @@ import type { CanvasOutput } from "@/engine/render/screen/canvas-renderer";
 import type { VectorFrame } from "@/engine/render/screen/vector-pass";
 import type { SkiaApi } from "@/engine/render/skia-api";
 
-/** The UI thread may still be drawing a replaced picture, so this many are kept alive. */
-const RETAINED_PICTURE_COUNT = 4;
+import { createPictureSlot, type PictureSlot } from "./picture-slot";
+
 const EMPTY_SVG_PATH = "M0 0";
 
 interface SurfaceState {
@@ -19,23 +18,13 @@ interface SurfaceState {
 }
 
 /** Connects the engine's renderer to the views. Values that change each frame cause no React render. */
-export interface CanvasSurfaces extends CanvasOutput {
+export interface CanvasSurfaces extends CanvasOutput, PictureSlot {
   readonly store: StoreApi<SurfaceState>;
-  readonly picture: SharedValue<SkPicture>;
   readonly vectorOpacity: SharedValue<number>;
   readonly liveFinishedPath: SharedValue<string>;
   readonly liveTailPath: SharedValue<string>;
   /** Reports that `frame` is on screen. */
   confirmVectorFrame(frame: VectorFrame): void;
-  disposePictures(): void;
-}
-
-function createEmptyPicture(skia: SkiaApi): SkPicture {
-  const recorder = skia.PictureRecorder();
-  recorder.beginRecording();
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
 }
 
 export function createCanvasSurfaces(skia: SkiaApi): CanvasSurfaces {
@@ -44,9 +33,7 @@ export function createCanvasSurfaces(skia: SkiaApi): CanvasSurfaces {
     liveColor: "none",
     isSettled: false,
   }));
-  const retainedPictures = [createEmptyPicture(skia)];
   const pendingFrames: { frame: VectorFrame; resolve: () => void }[] = [];
-  const picture = makeMutable(retainedPictures[0]);
   const vectorOpacity = makeMutable(0);
   const liveFinishedPath = makeMutable(EMPTY_SVG_PATH);
   const liveTailPath = makeMutable(EMPTY_SVG_PATH);
@@ -54,16 +41,11 @@ export function createCanvasSurfaces(skia: SkiaApi): CanvasSurfaces {
   const setFinishedPath = memoizeOne((path: string) => liveFinishedPath.set(path));
 
   return {
+    ...createPictureSlot(skia),
     store,
-    picture,
     vectorOpacity,
     liveFinishedPath,
     liveTailPath,
-    presentPicture(nextPicture) {
-      picture.set(nextPicture);
-      retainedPictures.push(nextPicture);
-      if (retainedPictures.length > RETAINED_PICTURE_COUNT) retainedPictures.shift()?.dispose();
-    },
     presentVectorFrame(frame) {
       store.setState({ vectorFrame: frame });
       return new Promise((resolve) => pendingFrames.push({ frame, resolve }));
@@ -79,6 +61,5 @@ export function createCanvasSurfaces(skia: SkiaApi): CanvasSurfaces {
     },
     setVectorVisible: (isVisible) => vectorOpacity.set(Number(isVisible)),
     setSettled: (isSettled) => store.setState({ isSettled }),
-    disposePictures: () => retainedPictures.splice(0).forEach((retained) => retained.dispose()),
   };
 }

@@ -11,6 +11,7 @@ import type { DrawingEntry, FileProblem } from "@/services/library/library-entry
 import { useShowNotice } from "@/store/notice-store";
 
 import { DrawingThumbnail } from "./drawing-thumbnail";
+import { DurationBadge } from "./duration-badge";
 import { GridCard, PICTURE_FRAME } from "./grid-card";
 
 const PROBLEM_LABELS: Record<FileProblem, string> = {
@@ -43,6 +44,7 @@ export function DrawingGridItem({
     children: (
       <View style={[PICTURE_FRAME, styles.outline, { borderColor: theme.dividerColor }]}>
         <DrawingThumbnail entry={entry} />
+        {entry.summary?.durationMs ? <DurationBadge durationMs={entry.summary.durationMs} /> : null}
       </View>
     ),
   };

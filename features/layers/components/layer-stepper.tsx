@@ -17,6 +17,7 @@ import { LayerThumbnail } from "./layer-thumbnail";
 import { LayersPanel } from "./layers-panel";
 
 const STEP_DISTANCE = 40;
+const STEPPER_WIDTH = 114;
 const NEIGHBOR_SIZE = 28;
 
 interface ThumbnailStepperProps {
@@ -25,6 +26,8 @@ interface ThumbnailStepperProps {
   readonly selectedIndex: number;
   readonly onSelect: (index: number) => void;
   readonly onPress: () => void;
+  /** If defined, the empty slot after the last layer is a button that calls it. */
+  readonly onAppend?: () => void;
 }
 
 /** Shows the selected one of `layers` between its neighbors. A sideways swipe steps through them. */
@@ -34,11 +37,14 @@ export function ThumbnailStepper({
   selectedIndex,
   onSelect,
   onPress,
+  onAppend,
 }: ThumbnailStepperProps): ReactElement {
   const theme = useTheme();
   const { haptics } = useServices();
   const startIndex = useSharedValue(0);
   const opacity = useSharedValue(1);
+
+  const appendAction = selectedIndex === layers.length - 1 ? onAppend : undefined;
 
   function selectIndex(requestedIndex: number): void {
     const index = clamp(requestedIndex, 0, layers.length - 1);
@@ -47,9 +53,13 @@ export function ThumbnailStepper({
     onSelect(index);
   }
 
-  function renderNeighbor(layer: Layer | undefined): ReactElement {
+  function renderNeighbor(layer: Layer | undefined, hasPlus: boolean = false): ReactElement {
     if (layer) return <LayerThumbnail layer={layer} size={NEIGHBOR_SIZE} />;
-    return <View style={[styles.emptySlot, { borderColor: theme.dividerColor }]} />;
+    return (
+      <View style={[styles.emptySlot, { borderColor: theme.dividerColor }]}>
+        {hasPlus && <Icon name="add" />}
+      </View>
+    );
   }
 
   const pan = Gesture.Pan()
@@ -65,7 +75,9 @@ export function ThumbnailStepper({
     .onFinalize(() => opacity.set(1));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onEnd(() => onPress());
+    .onEnd(({ x }) =>
+      appendAction && x > STEPPER_WIDTH - MIN_TOUCH_TARGET_SIZE ? appendAction() : onPress(),
+    );
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
@@ -88,7 +100,7 @@ export function ThumbnailStepper({
         <View style={[styles.selectionRing, { borderColor: theme.labelStrong }]}>
           <LayerThumbnail layer={layers[selectedIndex]} size={30} />
         </View>
-        {renderNeighbor(layers[selectedIndex + 1])}
+        {renderNeighbor(layers[selectedIndex + 1], appendAction !== undefined)}
       </Animated.View>
     </GestureDetector>
   );
@@ -117,7 +129,7 @@ export function LayerStepper(): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: {
-    width: 114,
+    width: STEPPER_WIDTH,
     minHeight: MIN_TOUCH_TARGET_SIZE,
     flexDirection: "row",
     alignItems: "center",
@@ -129,6 +141,8 @@ const styles = StyleSheet.create({
   emptySlot: {
     width: NEIGHBOR_SIZE,
     height: NEIGHBOR_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
     borderWidth: 1,
     borderStyle: "dashed",
     borderRadius: 7,

@@ -1,4 +1,5 @@
 import { applyOperation } from "@/engine/drawing/apply-operation";
+import type { StepLabel } from "@/engine/drawing/history-step";
 import { createAdjustmentLayer, createFilterLayer, type Layer } from "@/engine/drawing/layer";
 import { addPaintLayer, insertLayerAbove } from "@/engine/drawing/layer-edits/content-edits";
 import { type LayerEdit, locateLayer } from "@/engine/drawing/layer-edits/layer-edit";
@@ -21,11 +22,15 @@ function getEditedLayerName(editor: Editor, { operations }: LayerEdit): string {
     : "Background";
 }
 
-export function commitLayerEdit(editor: Editor, edit: LayerEdit): void {
+export function commitLayerEdit(
+  editor: Editor,
+  edit: LayerEdit,
+  category: StepLabel["category"] = "layer",
+): void {
   const { title, operations, activeLayerId } = edit;
   editor.commitOperation(
     { kind: "batch", operations },
-    { category: "layer", title, detail: getEditedLayerName(editor, edit) },
+    { category, title, detail: getEditedLayerName(editor, edit) },
   );
   if (activeLayerId !== undefined) editor.setActiveLayer(activeLayerId);
 }

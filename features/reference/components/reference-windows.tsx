@@ -40,8 +40,8 @@ function FloatingWindow({ referenceWindow, area }: FloatingWindowProps): ReactEl
   const { id, content } = referenceWindow;
   const editor = useEditor();
   const theme = useTheme();
-  const drawing = useDocument((state) =>
-    content.kind === "canvas" ? state.drawing : getReferenceDrawing(content),
+  const drawing = useDocument(() =>
+    content.kind === "canvas" ? editor.getVisibleDrawing() : getReferenceDrawing(content),
   );
   const [draggedLayout, setDraggedLayout] = useState<WindowLayout | null>(null);
   const frame = computeWindowFrame(draggedLayout ?? referenceWindow, area);
