@@ -118,7 +118,11 @@ interface CanvasOverlayProps {
 }
 
 /** Lines and handles that follow the canvas but keep their size on screen. It takes no touches. */
-export function CanvasOverlay({ getGraphic, store, space = "layer" }: CanvasOverlayProps): ReactElement {
+export function CanvasOverlay({
+  getGraphic,
+  store,
+  space = "layer",
+}: CanvasOverlayProps): ReactElement {
   const editor = useEditor();
   const theme = useTheme();
   const getViewport = space === "layer" ? editor.getLayerViewport : editor.getViewport;

@@ -18,7 +18,7 @@ interface TitleBarProps {
 export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps): ReactElement {
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>{leading}</View>
+      <View style={styles.side}>{leading ?? <View style={styles.spacer} />}</View>
       <View style={styles.titles}>
         <AppText role="heading" variant="panelTitle" align="center" numberOfLines={1}>
           {title}
@@ -29,7 +29,9 @@ export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps):
           </AppText>
         )}
       </View>
-      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+      <View style={[styles.side, styles.trailingSide]}>
+        {trailing ?? <View style={styles.spacer} />}
+      </View>
     </View>
   );
 }
@@ -42,7 +44,8 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
   },
-  side: { flexGrow: 1, minWidth: 40, flexDirection: "row" },
+  side: { flexGrow: 1, flexDirection: "row" },
+  spacer: { width: 40 },
   trailingSide: { justifyContent: "flex-end" },
   titles: { flexShrink: 1 },
 });

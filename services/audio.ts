@@ -40,6 +40,11 @@ async function createPlayer(uri: string): Promise<SoundPlayer> {
   const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
   let pendingSeek: { readonly positionMs: number } | null = null;
 
+  function pause(): void {
+    pendingSeek = null;
+    player.pause();
+  }
+
   return {
     async play(positionMs, volume) {
       const seek = (pendingSeek = { positionMs });
@@ -50,13 +55,10 @@ async function createPlayer(uri: string): Promise<SoundPlayer> {
       pendingSeek = null;
       player.play();
     },
-    pause() {
-      pendingSeek = null;
-      player.pause();
-    },
+    pause,
     getPositionMs: () => pendingSeek?.positionMs ?? player.currentTime * MS_PER_SECOND,
     dispose() {
-      this.pause();
+      pause();
       player.remove();
     },
   };

@@ -13,7 +13,7 @@ import { mapElementLists } from "./element-filter";
 import { evaluateDrawing } from "./evaluate-drawing";
 import type { FrameSource } from "./frame-source";
 import { findEditedFrameLayerId } from "./playhead";
-import { countFramesBefore, getLayerStartMs } from "./timeline";
+import { countFramesBefore, getLayerStartMs, isAnimated } from "./timeline";
 
 export const TIMELAPSE_FPS = 30;
 const STEP_DURATION_MS = 300;
@@ -79,8 +79,8 @@ export function* loadTimelapse(session: DrawingSession): Job<Timelapse> {
   return { operations, checkpoints, finalDrawing };
 }
 
-export function getFullDurationMs({ operations }: Timelapse): number {
-  return operations.length * STEP_DURATION_MS + FINAL_HOLD_MS;
+export function getTimelapseDurationMs({ operations }: Timelapse, speed: number = 1): number {
+  return (operations.length * STEP_DURATION_MS) / speed + FINAL_HOLD_MS;
 }
 
 function truncateStroke(element: DrawingElement, fraction: number): DrawingElement {
@@ -105,6 +105,15 @@ function truncateOperation(operation: Operation, fraction: number): Operation {
     ...operation,
     elements: operation.elements.map((element) => truncateStroke(element, fraction)),
   };
+}
+
+/** Returns the time of the animation frame that `operations` last drew on. */
+function findEditedTimeMs(drawing: Drawing, operations: readonly Operation[]): number {
+  if (!isAnimated(drawing)) return 0;
+  const layerId = operations
+    .flatMap((operation) => findEditedFrameLayerId(drawing, operation) ?? [])
+    .at(-1);
+  return layerId === undefined ? 0 : getLayerStartMs(drawing, layerId);
 }
 
 /** Spreads the steps evenly over `durationMs`. An animation shows the frame that each step changes. */
@@ -153,8 +162,11 @@ export function createTimelapseSource(
           truncateOperation(operation, position - stepIndex),
         ).drawing;
       }
-      const layerId = findEditedFrameLayerId(drawing, operation);
-      return evaluateDrawing(drawing, layerId === null ? 0 : getLayerStartMs(drawing, layerId));
+      const recentOperations = operations.slice(
+        Math.max(0, stepIndex - CHECKPOINT_INTERVAL_STEP_COUNT),
+        stepIndex + 1,
+      );
+      return evaluateDrawing(drawing, findEditedTimeMs(drawing, recentOperations));
     },
   };
 }

@@ -12,6 +12,7 @@ import { addLayerAboveActive, LayersPanel } from "@/features/layers";
 import { PagesSheet, ResizeSheet } from "@/features/pages";
 import { PosesSheet, ReferenceSheet } from "@/features/reference";
 import { SELECT_TOOL, SELECTION_ACTIONS } from "@/features/selection";
+import { TimelapseScreen } from "@/features/timelapse";
 import { TIMELINE_ACTIONS } from "@/features/timeline";
 import type { EditorAction, PanelProps, ToolDefinition } from "@/store/editor-store";
 
@@ -45,6 +46,7 @@ export const SHEET_ACTION_IDS: readonly string[] = [
   "history",
   "timeline",
   "pages",
+  "timelapse",
   "reference",
   "poses",
   "perspective",
@@ -177,6 +179,13 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     run: createPanelToggle(PagesSheet),
   },
   ...TIMELINE_ACTIONS,
+  {
+    id: "timelapse",
+    label: "Timelapse",
+    icon: "material:timelapse",
+    section: "Studios",
+    run: createPanelToggle(TimelapseScreen),
+  },
   {
     id: "reference",
     label: "Reference",

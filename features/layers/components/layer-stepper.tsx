@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useSharedValue } from "react-native-reanimated";
 
+import { Icon } from "@/components/icon";
 import { MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { PRESSED_OPACITY } from "@/constants/motion";
 import { useServices } from "@/context/services-context";

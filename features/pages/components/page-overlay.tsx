@@ -35,7 +35,7 @@ function createPageGraphic(layout: PageLayout): OverlayGraphic {
 
 function PageFrames({ layout }: { readonly layout: PageLayout }): ReactElement {
   const getGraphic = useCallback(() => createPageGraphic(layout), [layout]);
-  return <CanvasOverlay getGraphic={getGraphic} />;
+  return <CanvasOverlay space="canvas" getGraphic={getGraphic} />;
 }
 
 function PreviewedOverview(): ReactElement {

@@ -1,0 +1,83 @@
+import { type ReactElement, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { AppText } from "@/components/app-text";
+import { formatDuration } from "@/components/format-duration";
+import { StatusView } from "@/components/status-view";
+import { TransportControls } from "@/components/transport-controls";
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "@/constants/layout";
+import { useServices } from "@/context/services-context";
+import { getTimelapseDurationMs, type Timelapse } from "@/engine/animation/timelapse";
+import { createTimelapsePlayback } from "@/features/timelapse/services/timelapse-playback";
+
+import { SCRUBBER_SECTION_COUNT, TimelapseScrubber } from "./timelapse-scrubber";
+import { TimelapseStage } from "./timelapse-stage";
+
+interface TimelapsePlayerProps {
+  /** Must not change while the component is mounted. */
+  readonly timelapse: Timelapse;
+}
+
+export function TimelapsePlayer({ timelapse }: TimelapsePlayerProps): ReactElement {
+  const services = useServices();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom + 4, SCREEN_MARGIN);
+  const [playback] = useState(() => createTimelapsePlayback(services, timelapse));
+  const { isPlaying, isLooping, speed, elapsedMs, hasFailed } = useStore(
+    playback.store,
+    useShallow((state) => state),
+  );
+  useEffect(() => playback.disposePictures, [playback]);
+
+  if (hasFailed)
+    return (
+      <StatusView
+        icon="alert-circle"
+        title="This timelapse couldn’t be played"
+        message="Your drawing is not affected. Close the timelapse and try again."
+      />
+    );
+
+  return (
+    <View style={[styles.content, { paddingBottom }]}>
+      <TimelapseStage playback={playback} canvasSize={timelapse.finalDrawing} speed={speed} />
+      <View style={styles.controls}>
+        <TimelapseScrubber
+          timelapse={timelapse}
+          progress={playback.progress}
+          valueText={formatDuration(elapsedMs)}
+          onSeek={playback.seek}
+        />
+        <View style={styles.times}>
+          <AppText variant="valueLabel">{formatDuration(elapsedMs)}</AppText>
+          <AppText variant="detailLabel" color="labelMuted">
+            {formatDuration(getTimelapseDurationMs(timelapse, speed))}
+          </AppText>
+        </View>
+        <TransportControls
+          rateButton={{
+            label: `${speed}×`,
+            accessibilityLabel: `Speed, ${speed}×`,
+            onPress: playback.selectNextSpeed,
+          }}
+          stepName="section"
+          isPlaying={isPlaying}
+          isLooping={isLooping}
+          onTogglePlaying={playback.togglePlaying}
+          onToggleLooping={() => playback.store.setState({ isLooping: !isLooping })}
+          onStep={(direction) =>
+            playback.seek(playback.progress.get() + direction / SCRUBBER_SECTION_COUNT)
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: 22, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  controls: { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH, gap: 6 },
+  times: { flexDirection: "row", justifyContent: "space-between" },
+});

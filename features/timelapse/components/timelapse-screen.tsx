@@ -1,0 +1,62 @@
+import { type ReactElement, useCallback } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/icon-button";
+import { Screen } from "@/components/screen";
+import { StatusView } from "@/components/status-view";
+import { TitleBar } from "@/components/title-bar";
+import { useBackButton } from "@/components/use-back-button";
+import { useJobResult } from "@/components/use-job-result";
+import { useTheme } from "@/context/theme-context";
+import { loadTimelapse } from "@/engine/animation/timelapse";
+import { type PanelProps, useEditorScope } from "@/store/editor-store";
+
+import { TimelapsePlayer } from "./timelapse-player";
+
+/** Covers the editor with a replay of the open drawing. */
+export function TimelapseScreen({ onClose }: PanelProps): ReactElement {
+  const { editor, drawingName } = useEditorScope();
+  const theme = useTheme();
+  const timelapse = useJobResult(useCallback(() => loadTimelapse(editor.session), [editor]));
+  const stepCount = timelapse?.operations.length ?? 0;
+  const stepsText = `${stepCount.toLocaleString("en-US")} ${stepCount === 1 ? "step" : "steps"}`;
+  useBackButton(onClose);
+
+  function renderContent(): ReactElement {
+    if (!timelapse)
+      return (
+        <ActivityIndicator
+          aria-label="Loading"
+          size="large"
+          color={theme.labelMuted}
+          style={styles.spinner}
+        />
+      );
+    if (stepCount > 0) return <TimelapsePlayer timelapse={timelapse} />;
+    return (
+      <StatusView
+        icon="material:timelapse"
+        title="Nothing to replay yet"
+        message="Every stroke you make is recorded. Come back to watch your drawing take shape."
+        primaryAction={{ label: "Start Drawing", onPress: onClose }}
+      />
+    );
+  }
+
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      <Screen>
+        <TitleBar
+          title="Timelapse"
+          subtitle={stepCount > 0 ? `${drawingName} · ${stepsText}` : drawingName}
+          leading={<IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />}
+        />
+        {renderContent()}
+      </Screen>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flex: 1 },
+});

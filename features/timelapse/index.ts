@@ -1,0 +1,1 @@
+export { TimelapseScreen } from "./components/timelapse-screen";
