@@ -1,13 +1,23 @@
 import { z } from "zod";
 
+import { convertHeicWithLibheif } from "@/dev/heic-converter";
 import { buildRecordedDrawing, strokeRecordingSchema } from "@/dev/stroke-recording";
 import { decodeDrawingFile } from "@/engine/file/decode-file";
 import { DrawingFileError, type DrawingFileErrorReason } from "@/engine/file/drawing-file-error";
 import { hasDrawingFileSignature } from "@/engine/file/file-header";
+import { ImportError } from "@/engine/formats/import/import-error";
+import { importFile } from "@/engine/formats/import/import-file";
+import type { InputFile } from "@/engine/formats/import/importer";
 import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
+import {
+  BRUSH_FAILURE_TITLE,
+  FAILURE_CAUSES,
+  isBrushFileName,
+} from "@/features/import/services/import-text";
 
 import { type CliDocument, CliError } from "./cli-document";
+import { createContentDocument } from "./content-document";
 
 const TEXT_PROBE_BYTE_COUNT = 256;
 const FILE_ERROR_DESCRIPTIONS: Record<DrawingFileErrorReason, string> = {
@@ -15,11 +25,6 @@ const FILE_ERROR_DESCRIPTIONS: Record<DrawingFileErrorReason, string> = {
   newerVersion: "needs a newer version of Filbert.",
   damaged: "is damaged.",
 };
-
-export interface InputFile {
-  readonly name: string;
-  readonly bytes: Uint8Array;
-}
 
 interface Importer {
   canImport(file: InputFile): boolean;
@@ -60,11 +65,24 @@ const strokeRecordingImporter: Importer = {
   },
 };
 
-/** The first importer that recognizes a file reads it. */
+function* importWithApp(file: InputFile, renderContext: RenderContext): Job<CliDocument> {
+  try {
+    const content = yield* importFile(file, {
+      renderContext,
+      convertHeicToPng: (bytes) => convertHeicWithLibheif(renderContext.skia, bytes),
+    });
+    return yield* createContentDocument(renderContext, content);
+  } catch (error) {
+    if (!(error instanceof ImportError)) throw error;
+    const cause = `“${file.name}” ${FAILURE_CAUSES[error.reason]}`;
+    throw new CliError(isBrushFileName(file.name) ? `${BRUSH_FAILURE_TITLE} ${cause}` : cause);
+  }
+}
+
+/** The first importer that recognizes a file reads it. The app's importers read any other file. */
 const IMPORTERS: readonly Importer[] = [drawingFileImporter, strokeRecordingImporter];
 
 export function importDocument(file: InputFile, context: RenderContext): Job<CliDocument> {
   const importer = IMPORTERS.find((candidate) => candidate.canImport(file));
-  if (!importer) throw new CliError(`“${file.name}” isn’t a kind of file that Filbert can open.`);
-  return importer.importFile(file, context);
+  return importer ? importer.importFile(file, context) : importWithApp(file, context);
 }

@@ -2,13 +2,14 @@ import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import { loadNodeSkia } from "@/dev/node-skia";
+import type { InputFile } from "@/engine/formats/import/importer";
 import { createScheduler } from "@/engine/jobs/scheduler";
 import { createRenderContext } from "@/engine/render/render-context";
 
 import { CliError } from "./cli-document";
 import { describeDocument } from "./describe-document";
 import { getExporter } from "./exporters";
-import { importDocument, type InputFile } from "./importers";
+import { importDocument } from "./importers";
 import { parseCommand } from "./parse-command";
 
 async function readInputFile(inputPath: string): Promise<InputFile> {

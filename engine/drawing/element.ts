@@ -48,6 +48,8 @@ export interface ImageElement extends ElementBase {
   /** PNG, JPEG or WebP bytes. */
   readonly image: ContentBlob;
   readonly opacity: number;
+  /** Shared by the tiles of a bitmap that is split into several elements. */
+  readonly tileSetId?: string;
 }
 
 export type DrawingElement = Stroke | Fill | ImageElement;

@@ -15,13 +15,14 @@ export interface PixelImage<Samples extends Uint8Array | Uint16Array = Uint8Arra
 export function createImageFromPixels(
   skia: SkiaApi,
   { width, height, pixels }: PixelImage,
+  alphaType: AlphaType = AlphaType.Unpremul,
 ): SkImage {
   const data = skia.Data.fromBytes(pixels);
   const imageInfo = {
     width,
     height,
     colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
+    alphaType,
   };
   const image = skia.Image.MakeImage(imageInfo, data, width * CHANNEL_COUNT);
   data.dispose();

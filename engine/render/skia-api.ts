@@ -10,6 +10,8 @@ export {
   FilterMode,
   ImageFormat,
   MipmapMode,
+  PathOp,
+  PathVerb,
   SaveLayerFlag,
   TileMode,
   VertexMode,

@@ -20,28 +20,30 @@ import { drawWithMatrix } from "./canvas-helpers";
 import { getDecodedImage } from "./decoded-image";
 import { BYTES_PER_VERTEX } from "./stroke-vertices";
 
-const GRID_VERTEX_COUNT = 49;
+/** Per side. A tile spans only part of a warp, so it needs fewer. */
+const GRID_VERTEX_COUNTS = { image: 49, tile: 17 };
 
 function createWarpedGrid(
   skia: SkiaApi,
   image: SkImage,
   bounds: Bounds,
   deformations: readonly Modifier[],
+  sideVertexCount: number,
 ): SkVertices {
   const { positions, texturePoints, indices } = createTriangleMesh();
   const imageWidth = image.width();
   const imageHeight = image.height();
-  for (let row = 0; row < GRID_VERTEX_COUNT; row++) {
-    for (let column = 0; column < GRID_VERTEX_COUNT; column++) {
-      const fractionX = column / (GRID_VERTEX_COUNT - 1);
-      const fractionY = row / (GRID_VERTEX_COUNT - 1);
+  for (let row = 0; row < sideVertexCount; row++) {
+    for (let column = 0; column < sideVertexCount; column++) {
+      const fractionX = column / (sideVertexCount - 1);
+      const fractionY = row / (sideVertexCount - 1);
       const x = interpolateLinear(bounds.minX, bounds.maxX, fractionX);
       const y = interpolateLinear(bounds.minY, bounds.maxY, fractionY);
       positions.push(applyModifiersToPoint(deformations, { x, y }));
       texturePoints.push({ x: fractionX * imageWidth, y: fractionY * imageHeight });
     }
   }
-  appendGridIndices(indices, 0, GRID_VERTEX_COUNT, GRID_VERTEX_COUNT);
+  appendGridIndices(indices, 0, sideVertexCount, sideVertexCount);
   return skia.MakeVertices(VertexMode.Triangles, positions, texturePoints, undefined, indices);
 }
 
@@ -83,7 +85,11 @@ export function drawImage(
   const image = getDecodedImage(context, element.image);
   if (!image) return;
   const { deformations, matrix } = computePlacement(element.modifiers);
+  const isTile = element.tileSetId !== undefined;
+  const sideVertexCount = GRID_VERTEX_COUNTS[isTile ? "tile" : "image"];
   const paint = context.skia.Paint();
+  // Antialiased edges would show as seams between tiles.
+  paint.setAntiAlias(!isTile);
   paint.setAlphaf(element.opacity);
   paint.setBlendMode(blendMode);
   drawWithMatrix(canvas, matrix, () => {
@@ -91,8 +97,9 @@ export function drawImage(
       return drawStretchedImage(canvas, image, element.localBounds, paint);
     const grid = context.resources.getResource(
       getCacheKey(element.localBounds, [element.image, ...deformations]),
-      () => createWarpedGrid(context.skia, image, element.localBounds, deformations),
-      () => GRID_VERTEX_COUNT ** 2 * BYTES_PER_VERTEX,
+      () =>
+        createWarpedGrid(context.skia, image, element.localBounds, deformations, sideVertexCount),
+      () => sideVertexCount ** 2 * BYTES_PER_VERTEX,
     );
     drawTexturedGrid(canvas, image, grid, paint);
   });

@@ -3,14 +3,17 @@ import type { ColorProfile } from "@/engine/color/color";
 import { createColorMapSource, type ShaderProgram } from "./shader-program";
 
 /** sRGB and Display P3 share the transfer function of IEC 61966-2-1. */
-const CONVERSION_SKSL = createColorMapSource(`
-uniform float3x3 rowMajorMatrix;
+export const SRGB_GAMMA_SKSL = `
 float3 decodeGamma(float3 color) {
   return mix(color / 12.92, pow((color + 0.055) / 1.055, float3(2.4)), step(0.04045, color));
 }
 float3 encodeGamma(float3 color) {
   return mix(color * 12.92, 1.055 * pow(color, float3(1.0 / 2.4)) - 0.055, step(0.0031308, color));
-}
+}`;
+
+const CONVERSION_SKSL = createColorMapSource(`
+uniform float3x3 rowMajorMatrix;
+${SRGB_GAMMA_SKSL}
 float3 mapColor(float3 color, float2 position) {
   return encodeGamma(saturate(decodeGamma(color) * rowMajorMatrix));
 }`);
