@@ -1,0 +1,5 @@
+export { ImportDialog } from "./components/import-dialog";
+export { ImportSourceSheet } from "./components/import-source-sheet";
+export { importFiles, type ImportTarget } from "./services/import-files";
+export { BRUSH_FAILURE_TITLE } from "./services/import-text";
+export { createLoadedFile, pickImportFiles, type SourceFile } from "./services/source-files";
