@@ -12,6 +12,7 @@ import { FONT_SOURCES } from "@/constants/fonts";
 import { useServices } from "@/context/services-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
 import { PrivacyCover } from "@/features/gallery";
+import { ImportDialog } from "@/features/import";
 import { watchEntitlement } from "@/features/purchase";
 import { ToolUpdatePrompt, useApplySettings } from "@/features/settings";
 import { getLibrary } from "@/services/library/library";
@@ -61,6 +62,7 @@ function RootNavigator(): ReactElement {
         </Stack>
         <SnackbarHost />
       </PortalProvider>
+      <ImportDialog />
       <ToolUpdatePrompt />
       <PrivacyCover />
     </GestureHandlerRootView>

@@ -10,6 +10,8 @@ export interface MediaInfo {
 
 /** The system's codecs. Each `path` is a `FileSystem` path, and an undecodable file rejects. */
 export interface MediaCodec {
+  /** Resolves with the primary image, upright and with its color profile. */
+  convertHeicToPng(bytes: Uint8Array): Promise<Uint8Array>;
   probeMedia(path: string): Promise<MediaInfo>;
   /** A range that extends past the end of the sound is clamped. */
   decodeAudio(path: string, startMs: number, durationMs: number): Promise<PcmAudio>;

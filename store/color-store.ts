@@ -9,7 +9,7 @@ import { type EditorScope, useDocument } from "./editor-store";
 export const MAX_RECENT_COLOR_COUNT = 16;
 
 const channelSchema = z.number().min(0).max(1);
-const profiledColorSchema = z.object({
+export const profiledColorSchema = z.object({
   color: z.tuple([channelSchema, channelSchema, channelSchema, channelSchema]).readonly(),
   colorProfile: z.enum(["srgb", "p3"]),
 });

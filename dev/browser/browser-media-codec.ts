@@ -1,5 +1,7 @@
+import { Skia } from "@shopify/react-native-skia";
 import memoizeOne from "memoize-one";
 
+import { convertHeicWithLibheif } from "@/dev/heic-converter";
 import type { FileSystem } from "@/services/file-system";
 import type { MediaCodec } from "@/services/media-codec";
 
@@ -46,6 +48,7 @@ export function createBrowserMediaCodec(fileSystem: FileSystem): MediaCodec {
   }
 
   return {
+    convertHeicToPng: (bytes) => convertHeicWithLibheif(Skia, bytes),
     async probeMedia(path) {
       const { duration, videoWidth: width, videoHeight: height } = await loadVideo(path);
       const audio = await loadAudio(path).catch(() => null);

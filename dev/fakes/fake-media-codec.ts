@@ -35,6 +35,8 @@ export function createFakeMediaCodec(fileSystem: FileSystem): MediaCodec {
   }
 
   return {
+    convertHeicToPng: (bytes) =>
+      Promise.reject(new Error(`the fake codec cannot decode ${bytes.length} bytes of HEIC`)),
     probeMedia: readMedia,
 
     async decodeAudio(path, startMs, durationMs) {

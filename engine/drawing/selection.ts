@@ -1,10 +1,11 @@
 import type { Drawing } from "./drawing";
 import type { DrawingElement } from "./element";
-import { findElement } from "./element-list";
+import { findElement, listElements } from "./element-list";
 import type { StepLabel } from "./history-step";
 import type { LayerId } from "./layer";
 import { findLayer, flattenLayersAndMasks, getElementLayer, getLayerPath } from "./layer-tree";
 import { findPaintRefusal } from "./paint-target";
+import { getTileSetKey } from "./tile-sets";
 
 export interface LayerSelection {
   readonly layerId: LayerId;
@@ -31,6 +32,16 @@ export function mapSelection(
   return selection
     .map(({ layerId, elements }) => ({ layerId, elements: mapElements(elements, layerId) }))
     .filter(({ elements }) => elements.length > 0);
+}
+
+/** Adds the other tiles of each selected tile's bitmap, so that a bitmap is edited as a whole. */
+export function completeTileSets(drawing: Drawing, selection: Selection): Selection {
+  return mapSelection(selection, (elements, layerId) => {
+    if (!elements.some(({ kind }) => kind === "image")) return elements;
+    const keys = new Set(elements.map(getTileSetKey));
+    const layerElements = listElements(getElementLayer(drawing, layerId).elements);
+    return layerElements.filter((element) => keys.has(getTileSetKey(element)));
+  });
 }
 
 export function combineSelections(
@@ -80,7 +91,8 @@ export function describeElements(elements: readonly DrawingElement[]): string {
   const noun = elements.every(({ kind }) => kind === elements[0].kind)
     ? elements[0]?.kind
     : undefined;
-  return `${elements.length.toLocaleString("en-US")} ${noun ?? "item"}${elements.length === 1 ? "" : "s"}`;
+  const count = new Set(elements.map(getTileSetKey)).size;
+  return `${count.toLocaleString("en-US")} ${noun ?? "item"}${count === 1 ? "" : "s"}`;
 }
 
 /** `verb` is user-facing text, such as "Recolor". */

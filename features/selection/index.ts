@@ -1,1 +1,1 @@
-export { SELECT_TOOL, SELECTION_ACTIONS } from "./services/select-tool";
+export { SELECT_TOOL, SELECTION_ACTIONS, transformLayer } from "./services/select-tool";

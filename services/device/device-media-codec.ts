@@ -4,6 +4,7 @@ import type { MediaCodec } from "@/services/media-codec";
 
 export function createDeviceMediaCodec({ getFileUri }: FileSystem): MediaCodec {
   return {
+    convertHeicToPng: (bytes) => NativeMediaCodec.convertHeicToPng(bytes),
     probeMedia: async (path) => NativeMediaCodec.probeMedia(await getFileUri(path)),
 
     async decodeAudio(path, startMs, durationMs) {

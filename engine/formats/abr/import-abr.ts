@@ -71,12 +71,17 @@ function convertDynamics({ shapeDynamics, transfer, toolOptions }: AbrBrush): Br
   };
 }
 
+/** The other simulated tips are erodible, and have a height map. */
+function isAirbrushTip(shape: BrushShape): boolean {
+  return shape.type === "tips" && shape.tipsGridSize === undefined;
+}
+
 function* convertTip(context: RenderContext, abr: Abr, shape: BrushShape): Job<BrushSettings> {
   switch (shape.type) {
     case "computed":
       return { hardness: clampFraction(shape.hardness) };
     case "tips":
-      return { hardness: clampFraction(shape.tipsHardness) * 0.8 };
+      return isAirbrushTip(shape) ? { hardness: 0, flow: 0.15 } : { hardness: 0.7 };
     case "dynamic":
       return { geometry: "mesh", tipImage: getTexture("loadedBristles"), pressureSize: 0.5 };
     case "sampled": {
@@ -140,7 +145,8 @@ function* convertBrush(
     // Photoshop measures angles counterclockwise.
     tipAngleRad: (-shape.angle * Math.PI) / 180,
     spacing: (shape.spacingOn ? shape.spacing : DEFAULT_SPACING) / Math.max(1, scatter?.count ?? 1),
-    scatter: (scatter?.scatterDynamics.jitter ?? 0) / 2,
+    // The scatter of an airbrush moves its droplets, not the whole tip.
+    scatter: isAirbrushTip(shape) ? 0 : (scatter?.scatterDynamics.jitter ?? 0) / 2,
   };
   return { settings, changeDescriptions: describeChanges(abr, brush) };
 }

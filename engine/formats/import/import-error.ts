@@ -21,6 +21,7 @@ export type ImportErrorReason =
   | keyof typeof IMPORT_LIMITS
   | "unknownFormat"
   | "damaged"
+  | "newerVersion"
   | "labMode"
   | "duotoneMode"
   | "multichannelMode";

@@ -32,7 +32,7 @@ const SETTINGS_FILE_NAME = "Brush.archive";
 const SET_INDEX_PATH = "brushset.plist";
 /** Reset/ holds the original settings, and Sub01/ the second half of a dual brush. */
 const AUXILIARY_DIRECTORY_PATTERN = /(^|\/)(Reset|Sub\d+)\//;
-const GRAIN_REPEAT_WIDTH_PX = 400;
+const MAX_GRAIN_REPEAT_WIDTH_PX = 400;
 /** At full depth, a substitute grain would hide most of the stroke. */
 const SUBSTITUTE_GRAIN_DEPTH = 0.7;
 const SQUARE_TIP: PixelImage = { width: 1, height: 1, pixels: Uint8Array.of(255, 255, 255, 255) };
@@ -70,7 +70,7 @@ function* convertGrain(
 ): Job<BrushSettings> {
   const { bundledGrainPath, grainDepth, textureScale, textureInverted: isInverted } = brush;
   if (image) {
-    const repeatWidthPx = GRAIN_REPEAT_WIDTH_PX * textureScale;
+    const repeatWidthPx = Math.min(image.width, MAX_GRAIN_REPEAT_WIDTH_PX) * textureScale;
     return {
       ...(yield* convertGrainImage(context, image, repeatWidthPx, { isInverted })),
       grainDepth,

@@ -7,6 +7,10 @@ export interface BrushGroup {
   readonly brushes: readonly Brush[];
 }
 
+export function getCategoryKey(category: string): string {
+  return `category:${category}`;
+}
+
 /** Returns Recent, All, the user's categories and the built-in ones, without empty groups. */
 export function groupBrushes(
   allBrushes: readonly Brush[],
@@ -24,7 +28,7 @@ export function groupBrushes(
     { key: "recent", label: "Recent", brushes: recentBrushes },
     { key: "all", label: "All", brushes },
     ...categories.map((label) => ({
-      key: `category:${label}`,
+      key: getCategoryKey(label),
       label,
       brushes: brushes.filter(({ category }) => category === label),
     })),

@@ -5,6 +5,7 @@ import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { PanelSheet } from "@/components/panel-sheet";
+import { SegmentedControl } from "@/components/segmented-control";
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import type { Color } from "@/engine/color/color";
@@ -13,6 +14,7 @@ import {
   convertHsbToColor,
   type HsbColor,
 } from "@/engine/color/color-conversion";
+import { getPaletteStore, usePalettes } from "@/features/color/store/palette-store";
 import {
   addRecentColor,
   resolveColor,
@@ -24,7 +26,13 @@ import { useDocument, useEditorScope } from "@/store/editor-store";
 import { HexField } from "./hex-field";
 import { HsbSliders } from "./hsb-sliders";
 import { HueWheel } from "./hue-wheel";
+import { PaletteList } from "./palette-list";
 import { SwatchRow } from "./swatch-row";
+
+const TAB_OPTIONS = [
+  { value: "picker", label: "Picker" },
+  { value: "palettes", label: "Palettes" },
+] as const;
 
 /** Colors are in the profile of the open drawing. The callbacks receive opaque colors. */
 interface ColorPickerSheetProps {
@@ -53,6 +61,8 @@ export function ColorPickerSheet({
   const formatColor = useColorFormatter();
   const colorProfile = useDocument((state) => state.drawing.colorProfile);
   const recentColors = useColorState((state) => state.recentColors);
+  const tab = usePalettes((state) => state.colorSheetTab);
+  const showsWheel = hasWheel && tab === "picker";
   // The state is HSB, because RGB loses the hue of a gray and the saturation of black.
   const [hsbColor, setHsbColor] = useState(() => convertColorToHsb(initialColor));
   const color = convertHsbToColor(hsbColor);
@@ -78,7 +88,14 @@ export function ColorPickerSheet({
       onClose={onCancel}
       headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: confirmColor }}
     >
-      {hasWheel && <HueWheel value={hsbColor} onChange={changeComponents} />}
+      <SegmentedControl
+        accessibilityLabel="Color source"
+        options={TAB_OPTIONS}
+        value={tab}
+        onChange={(colorSheetTab) => getPaletteStore(scope.services).setState({ colorSheetTab })}
+        style={showsWheel && styles.tabsAboveWheel}
+      />
+      {showsWheel && <HueWheel value={hsbColor} onChange={changeComponents} />}
       <View style={styles.valueRow}>
         <View style={[styles.comparison, { borderColor: theme.dividerColor }]}>
           <AppPressable
@@ -98,7 +115,11 @@ export function ColorPickerSheet({
           />
         )}
       </View>
-      <HsbSliders value={hsbColor} onChange={changeComponents} />
+      {tab === "picker" ? (
+        <HsbSliders value={hsbColor} onChange={changeComponents} />
+      ) : (
+        <PaletteList selectedColor={color} onSelect={selectColor} />
+      )}
       <AppText variant="itemName" role="heading" style={styles.heading}>
         Recent
       </AppText>
@@ -112,6 +133,7 @@ export function ColorPickerSheet({
 }
 
 const styles = StyleSheet.create({
+  tabsAboveWheel: { marginBottom: 12 },
   valueRow: {
     flexDirection: "row",
     alignItems: "flex-start",

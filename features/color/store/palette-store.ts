@@ -14,8 +14,11 @@ export type Palette = z.infer<typeof paletteSchema>;
 
 export const { getStore: getPaletteStore, useSelector: usePalettes } = definePersistedStore(
   "palettes",
-  // Newest first.
-  z.object({ palettes: z.array(paletteSchema).catch([]) }),
+  z.object({
+    /** Newest first. */
+    palettes: z.array(paletteSchema).catch([]),
+    colorSheetTab: z.enum(["picker", "palettes"]).catch("picker"),
+  }),
 );
 
 export function addPalette(services: Services, { name, colors }: Omit<Palette, "id">): Palette {
@@ -24,9 +27,15 @@ export function addPalette(services: Services, { name, colors }: Omit<Palette, "
   return palette;
 }
 
-export function updatePalette(services: Services, paletteId: string, changes: Partial<Omit<Palette, "id">>): void {
+export function updatePalette(
+  services: Services,
+  paletteId: string,
+  changes: Partial<Omit<Palette, "id">>,
+): void {
   getPaletteStore(services).setState(({ palettes }) => ({
-    palettes: palettes.map((palette) => (palette.id === paletteId ? { ...palette, ...changes } : palette)),
+    palettes: palettes.map((palette) =>
+      palette.id === paletteId ? { ...palette, ...changes } : palette,
+    ),
   }));
 }
 

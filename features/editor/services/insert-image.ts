@@ -1,10 +1,15 @@
 import { createElementList, listElements } from "@/engine/drawing/element-list";
 import { createPaintLayer, isElementLayer, type PaintLayer } from "@/engine/drawing/layer";
-import { insertLayerAbove } from "@/engine/drawing/layer-edits/structure-edits";
+import { insertLayerAbove } from "@/engine/drawing/layer-edits/content-edits";
 import { getNextElementId, getNextLayerId } from "@/engine/drawing/layer-tree";
 import { appendModifier } from "@/engine/drawing/modifiers";
 import type { ImportedImage } from "@/engine/formats/import/importer";
-import { composeMatrices, createScaling, createTranslation, type Matrix } from "@/engine/geometry/matrix";
+import {
+  composeMatrices,
+  createScaling,
+  createTranslation,
+  type Matrix,
+} from "@/engine/geometry/matrix";
 import type { Size } from "@/engine/geometry/point";
 import type { Editor } from "@/engine/tools/editor";
 import { importFiles, type SourceFile } from "@/features/import";
@@ -31,14 +36,21 @@ function addImageLayer(editor: Editor, image: ImportedImage): PaintLayer {
   const elements = image.drawing.layers
     .flatMap((layer) => (isElementLayer(layer) ? listElements(layer.elements) : []))
     .map((element, index) => appendModifier({ ...element, id: firstId + index }, modifier));
-  const layer = createPaintLayer({ id: getNextLayerId(drawing), name: image.name, elements: createElementList(elements) });
+  const layer = createPaintLayer({
+    id: getNextLayerId(drawing),
+    name: image.name,
+    elements: createElementList(elements),
+  });
   const edit = insertLayerAbove(drawing, editor.getActiveLayerId(), layer);
   commitLayerEdit(editor, { ...edit, title: "Insert image" });
   return layer;
 }
 
 /** Adds each image as a layer above the active one, and starts transforming the last. */
-export async function insertImages(scope: EditorScope, files: readonly SourceFile[]): Promise<void> {
+export async function insertImages(
+  scope: EditorScope,
+  files: readonly SourceFile[],
+): Promise<void> {
   const { services, editor } = scope;
   const layers = await importFiles(services, files, {
     accepts: (content) => content.kind === "image",

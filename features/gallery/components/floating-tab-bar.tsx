@@ -9,6 +9,7 @@ import { SelectionGradient } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
 import { PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
+import { useImportSheet } from "@/features/gallery/hooks/use-import-sheet";
 import { useNewDrawingSheet } from "@/features/gallery/hooks/use-new-drawing-sheet";
 
 const NEW_BUTTON_SIZE = 52;
@@ -16,7 +17,6 @@ const NEW_BUTTON_ELEVATION = 22;
 
 const TABS = {
   gallery: { label: "Gallery", icon: "images", href: "/" },
-  search: { label: "Search", icon: "search", href: "/search" },
   deleted: { label: "Deleted", icon: "trash", href: "/deleted" },
   settings: { label: "Settings", icon: "settings", href: "/settings" },
 } as const;
@@ -30,6 +30,7 @@ interface FloatingTabBarProps {
 /** Each tab screen renders its own bar, so that the gallery can replace it while selecting. */
 export function FloatingTabBar({ currentTab }: FloatingTabBarProps): ReactElement {
   const theme = useTheme();
+  const importSheet = useImportSheet();
   const newDrawing = useNewDrawingSheet();
   const ringShadow = `0 0 0 3px ${theme.navigationGradient[0]}, ${theme.overlayShadow}`;
 
@@ -57,7 +58,12 @@ export function FloatingTabBar({ currentTab }: FloatingTabBarProps): ReactElemen
     <FloatingBar>
       <View role="tablist" style={styles.row}>
         {renderTab("gallery")}
-        {renderTab("search")}
+        <AppPressable aria-label="Import" onPress={importSheet.openSheet} style={styles.slot}>
+          <Icon name="download-outline" size={22} color="labelMuted" />
+          <AppText variant="iconCaption" color="labelMuted" maxFontSizeMultiplier={1}>
+            Import
+          </AppText>
+        </AppPressable>
         <AppPressable
           aria-label="New"
           onPress={newDrawing.openSheet}
@@ -74,6 +80,7 @@ export function FloatingTabBar({ currentTab }: FloatingTabBarProps): ReactElemen
         {renderTab("deleted")}
         {renderTab("settings")}
       </View>
+      {importSheet.sheet}
       {newDrawing.sheet}
     </FloatingBar>
   );

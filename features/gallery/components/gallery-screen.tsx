@@ -11,6 +11,7 @@ import {
   useLibrary,
   useOptionalMirrorState,
 } from "@/features/gallery/hooks/use-library";
+import { useImportSheet } from "@/features/gallery/hooks/use-import-sheet";
 import { useNewDrawingSheet } from "@/features/gallery/hooks/use-new-drawing-sheet";
 import { useSelection } from "@/features/gallery/hooks/use-selection";
 import { isLocationConnected } from "@/services/library/library";
@@ -35,6 +36,7 @@ export function GalleryScreen(): ReactElement {
   const { loadStatus, stacks } = useCatalogState(location);
   const drawings = useDirectoryDrawings({ ...TOP_LEVEL, location });
   const selection = useSelection(drawings);
+  const importSheet = useImportSheet();
   const newDrawing = useNewDrawingSheet();
   const isConnected = isLocationConnected(library, location);
 
@@ -74,6 +76,7 @@ export function GalleryScreen(): ReactElement {
               "Every stroke stays sharp at any size,\nand you can restyle it whenever you like."
             }
             primaryAction={{ label: "New Drawing", icon: "add", onPress: newDrawing.openSheet }}
+            secondaryAction={{ label: "Import a File", onPress: importSheet.openSheet }}
           />
         }
       />
@@ -102,6 +105,7 @@ export function GalleryScreen(): ReactElement {
       </View>
       {renderContent()}
       {!selection.isActive && <FloatingTabBar currentTab="gallery" />}
+      {importSheet.sheet}
       {newDrawing.sheet}
     </Screen>
   );

@@ -2,34 +2,30 @@ import { compareDrawingFiles } from "@/engine/file/compare-files";
 import { copyFileWithId } from "@/engine/file/copy-file";
 import { decodeHeader } from "@/engine/file/file-header";
 import { createMemoryDrawingFile } from "@/engine/file/memory-drawing-file";
-import type { IncomingFile } from "@/services/file-exchange";
+import type { ImportedDrawingFile } from "@/engine/formats/import/importer";
 import { restoreDrawing } from "@/services/library/drawing-commands";
 import { getLibrary, listAllDrawings, type Library } from "@/services/library/library";
 import type { DrawingEntry } from "@/services/library/library-entry";
-import { DRAWING_EXTENSION } from "@/services/library/library-path";
 import type { Services } from "@/services/services";
 
 import { addDrawingToGallery } from "./add-drawing";
 
 /**
- * Resolves with the library's drawing that `file` is, or else with a new copy of `file`. Resolves
+ * Resolves with the library's drawing that the file is, or else with a new copy of it. Resolves
  * with null at the free version's limit.
  */
 export async function receiveDrawingFile(
   services: Services,
-  file: IncomingFile,
+  { name, bytes }: ImportedDrawingFile,
 ): Promise<DrawingEntry | null> {
   const library = getLibrary(services);
-  const name = file.name.endsWith(DRAWING_EXTENSION)
-    ? file.name.slice(0, -DRAWING_EXTENSION.length)
-    : file.name;
-  const existingEntry = await findExistingDrawing(library, name, file.bytes);
+  const existingEntry = await findExistingDrawing(library, name, bytes);
   if (existingEntry) return existingEntry;
 
   const entry = await addDrawingToGallery(
     services,
     name,
-    copyFileWithId(file.bytes, services.ids.createUuid()),
+    copyFileWithId(bytes, services.ids.createUuid()),
   );
   return entry?.isDeleted ? restoreDrawing(library, entry) : entry;
 }

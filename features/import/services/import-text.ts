@@ -13,6 +13,7 @@ function describeColorMode(modeName: string): string {
 export const FAILURE_CAUSES: Record<ImportErrorReason, string> = {
   unknownFormat: "isn’t a kind of file that Filbert can open.",
   damaged: "is damaged or incomplete.",
+  newerVersion: "was made with a newer version of Filbert. Update the app to open it.",
   labMode: describeColorMode("Lab"),
   duotoneMode: describeColorMode("Duotone"),
   multichannelMode: describeColorMode("Multichannel"),

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect } from "react";
 
+import { listElements } from "@/engine/drawing/element-list";
+import type { ElementLayer } from "@/engine/drawing/layer";
 import { createSelectTool } from "@/engine/tools/selection/select-tool";
 import { createTransformTool } from "@/engine/tools/transform/transform-tool";
 import { SelectionControls } from "@/features/selection/components/selection-controls";
@@ -11,7 +13,12 @@ import {
   getTransformStore,
   useTransformSession,
 } from "@/features/selection/store/selection-store";
-import { type EditorAction, type ToolDefinition, useEditorScope } from "@/store/editor-store";
+import {
+  type EditorAction,
+  type EditorScope,
+  type ToolDefinition,
+  useEditorScope,
+} from "@/store/editor-store";
 
 import { clearSelection, commitTransform, SELECTION_COMMANDS } from "./selection-actions";
 
@@ -63,3 +70,13 @@ export const SELECTION_ACTIONS = Object.entries(SELECTION_COMMANDS).map(
     },
   }),
 );
+
+/** Selects everything on `layer` and shows the transform handles. */
+export function transformLayer(scope: EditorScope, layer: ElementLayer): void {
+  const elements = listElements(layer.elements);
+  if (elements.length === 0) return;
+  commitTransform(scope);
+  getSelectionModel(scope).setSelection([{ layerId: layer.id, elements }]);
+  SELECTION_COMMANDS.transform.run(scope);
+  scope.uiStore.getState().selectTool(SELECT_TOOL);
+}

@@ -23,6 +23,8 @@ interface BrushLibrarySheetProps {
   readonly size?: "half" | "tall";
   /** Selects the recent brushes and the usable ones. */
   readonly toolId?: PaintToolId;
+  /** The `key` of the group that shows first. The default is the first group. */
+  readonly initialGroupKey?: string;
   readonly header?: ReactNode;
   readonly footer?: ReactNode;
 }
@@ -36,13 +38,14 @@ export function BrushLibrarySheet({
   title = "Brushes",
   size = "tall",
   toolId = "brush",
+  initialGroupKey,
   header,
   footer,
 }: BrushLibrarySheetProps): ReactElement {
   const toolStore = usePaintToolStore();
   // Read once, so that rows do not move under the finger as they are chosen.
   const [recentBrushIds] = useState(() => toolStore.getState()[toolId].recentBrushIds);
-  const [groupKey, setGroupKey] = useState<string | null>(null);
+  const [groupKey, setGroupKey] = useState(initialGroupKey);
   const allBrushes = useBrushLibrary((library) => library.brushes);
   const groups = groupBrushes(allBrushes, recentBrushIds, toolId);
   const { key, brushes } = groups.find((group) => group.key === groupKey) ?? groups[0];
