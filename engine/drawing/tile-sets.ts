@@ -8,8 +8,12 @@ import type { DrawingElement } from "./element";
  */
 export function getTileSetKey(element: DrawingElement): string | DrawingElement {
   if (element.kind !== "image" || element.tileSetId === undefined) return element;
-  const matrices = element.modifiers.flatMap((modifier) => (modifier.kind === "transform" ? [modifier.matrix] : []));
+  const matrices = element.modifiers.flatMap((modifier) =>
+    modifier.kind === "transform" ? [modifier.matrix] : [],
+  );
   // An erasure on one tile splits its matrices, which changes the rounding of their product.
-  const entries = composeMatrices(IDENTITY_MATRIX, ...matrices).map((entry) => Math.round(entry * 1000));
+  const entries = composeMatrices(IDENTITY_MATRIX, ...matrices).map((entry) =>
+    Math.round(entry * 1000),
+  );
   return `${element.tileSetId}:${entries}`;
 }

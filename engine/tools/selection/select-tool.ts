@@ -1,6 +1,10 @@
 import simplify from "simplify-js";
 
-import { combineSelections, listSelectedElements } from "@/engine/drawing/selection";
+import {
+  combineSelections,
+  completeTileSets,
+  listSelectedElements,
+} from "@/engine/drawing/selection";
 import { selectAlongProbe, selectAtPoint, selectInLasso } from "@/engine/drawing/selection-queries";
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { getScreenScale } from "@/engine/geometry/viewport";
@@ -20,7 +24,10 @@ function convertToCanvasPx(model: SelectionModel, lengthPt: number): number {
 
 function applyTap(model: SelectionModel, point: Point, radiusPx: number): void {
   const { selection, method, lassoMode } = model.store.getState();
-  const tapped = selectAtPoint(model.listSelectableLayers(), point, radiusPx);
+  const tapped = completeTileSets(
+    model.editor.getDrawing(),
+    selectAtPoint(model.listSelectableLayers(), point, radiusPx),
+  );
   model.setSelection(combineSelections(selection, tapped, method === "tap" ? "toggle" : lassoMode));
 }
 
@@ -31,7 +38,7 @@ function* applyLasso(model: SelectionModel, points: Point[]): Job {
   model.lassoStore.setState({ points: [] });
   if (model.editor.getDrawing() !== drawing) return;
   const { selection, lassoMode } = model.store.getState();
-  model.setSelection(combineSelections(selection, enclosed, lassoMode));
+  model.setSelection(combineSelections(selection, completeTileSets(drawing, enclosed), lassoMode));
 }
 
 function startLasso(model: SelectionModel, startPoint: Point): ToolGesture {
@@ -59,7 +66,10 @@ function startSweep(model: SelectionModel, startPoint: Point): ToolGesture {
   return {
     addSamples(samples) {
       for (const end of samples) {
-        const crossed = selectAlongProbe(model.listSelectableLayers(), { start, end, radiusPx });
+        const crossed = completeTileSets(
+          model.editor.getDrawing(),
+          selectAlongProbe(model.listSelectableLayers(), { start, end, radiusPx }),
+        );
         const previousCount = selectedElements.size;
         listSelectedElements(crossed).forEach((element) => selectedElements.add(element));
         if (selectedElements.size > previousCount) {

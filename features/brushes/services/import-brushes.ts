@@ -5,7 +5,10 @@ import { BRUSH_FAILURE_TITLE, importFiles, pickImportFiles } from "@/features/im
 import type { Services } from "@/services/services";
 
 /** Adds the brushes in a category named after their file. If one write fails, none is kept. */
-export async function saveImportedBrushes(services: Services, content: ImportedBrushes): Promise<Brush[]> {
+export async function saveImportedBrushes(
+  services: Services,
+  content: ImportedBrushes,
+): Promise<Brush[]> {
   const { saveBrush, deleteBrush } = getBrushLibraryStore(services).getState();
   const savedBrushes: Brush[] = [];
   try {

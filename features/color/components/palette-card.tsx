@@ -46,7 +46,12 @@ export function PaletteCard({ palette, selectedColor, onSelect }: PaletteCardPro
       </View>
       <View style={styles.swatches}>
         {colors.map((color, index) => (
-          <SwatchButton key={index} color={color} selectedColor={selectedColor} onSelect={onSelect} />
+          <SwatchButton
+            key={index}
+            color={color}
+            selectedColor={selectedColor}
+            onSelect={onSelect}
+          />
         ))}
         <IconButton
           icon={hasSelectedColor ? "remove" : "add"}

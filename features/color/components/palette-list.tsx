@@ -51,11 +51,28 @@ export function PaletteList({ selectedColor, onSelect }: PaletteListProps): Reac
         </View>
       )}
       {palettes.map((palette) => (
-        <PaletteCard key={palette.id} palette={palette} selectedColor={selectedColor} onSelect={onSelect} />
+        <PaletteCard
+          key={palette.id}
+          palette={palette}
+          selectedColor={selectedColor}
+          onSelect={onSelect}
+        />
       ))}
       <View style={styles.buttons}>
-        <Button variant="secondary" icon="download-outline" label="Import" onPress={importPalettes} style={styles.button} />
-        <Button variant="secondary" icon="add" label="New Palette" onPress={() => setIsNaming(true)} style={styles.button} />
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label="Import"
+          onPress={importPalettes}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          icon="add"
+          label="New Palette"
+          onPress={() => setIsNaming(true)}
+          style={styles.button}
+        />
       </View>
       {isNaming && (
         <PromptDialog

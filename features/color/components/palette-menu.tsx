@@ -35,13 +35,24 @@ export function PaletteMenu({ palette }: PaletteMenuProps): ReactElement {
           title={palette.name}
           actions={[
             { label: "Rename", icon: "pencil-outline", onPress: () => setOverlay("rename") },
-            { label: "Delete", icon: "trash-outline", isDestructive: true, onPress: () => setOverlay("delete") },
+            {
+              label: "Delete",
+              icon: "trash-outline",
+              isDestructive: true,
+              onPress: () => setOverlay("delete"),
+            },
           ]}
           onClose={closeOverlay}
         />
       )}
       {overlay === "rename" && (
-        <PromptDialog title="Rename Palette" initialText={palette.name} submitLabel="Rename" onSubmit={renamePalette} onCancel={closeOverlay} />
+        <PromptDialog
+          title="Rename Palette"
+          initialText={palette.name}
+          submitLabel="Rename"
+          onSubmit={renamePalette}
+          onCancel={closeOverlay}
+        />
       )}
       {overlay === "delete" && (
         <ConfirmDialog

@@ -13,7 +13,11 @@ interface SwatchRowProps {
 
 export function SwatchRow({ colors, selectedColor, onSelect }: SwatchRowProps): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       {colors.map((color, index) => (
         <SwatchButton key={index} color={color} selectedColor={selectedColor} onSelect={onSelect} />
       ))}

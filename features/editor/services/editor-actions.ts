@@ -5,6 +5,7 @@ import { fitViewport, flipViewport, zoomViewport } from "@/engine/geometry/viewp
 import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL, stepBrushSize } from "@/features/brushes";
 import { animateViewport } from "@/features/canvas";
 import { ColorPanel, EYEDROPPER_TOOL } from "@/features/color";
+import { InsertImageSheet } from "@/features/editor/components/insert-image-sheet";
 import { FILL_TOOL } from "@/features/fill";
 import { GUIDES_TOOL } from "@/features/guides";
 import { HistoryPanel } from "@/features/history";
@@ -47,6 +48,7 @@ export const SHEET_ACTION_IDS: readonly string[] = [
   "timeline",
   "pages",
   "timelapse",
+  "insertImage",
   "reference",
   "poses",
   "perspective",
@@ -119,6 +121,13 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     icon: "material:layers-plus",
     section: "Canvas",
     run: ({ editor }) => addLayerAboveActive(editor),
+  },
+  {
+    id: "insertImage",
+    label: "Insert Image",
+    icon: "material:image-plus-outline",
+    section: "Canvas",
+    run: createPanelToggle(InsertImageSheet),
   },
   {
     id: "fitScreen",

@@ -22,7 +22,10 @@ function rethrowAsImportError(error: unknown): never {
 }
 
 /** Content that the gallery does not show resolves with a notice that says where it went. */
-async function saveContent(services: Services, content: ImportedContent): Promise<DrawingEntry | Notice | null> {
+async function saveContent(
+  services: Services,
+  content: ImportedContent,
+): Promise<DrawingEntry | Notice | null> {
   switch (content.kind) {
     case "drawing":
     case "image":
@@ -43,7 +46,10 @@ async function saveContent(services: Services, content: ImportedContent): Promis
 }
 
 /** Imports files of any kind. A drawing that is imported alone opens. */
-export async function importToGallery(services: Services, files: readonly SourceFile[]): Promise<void> {
+export async function importToGallery(
+  services: Services,
+  files: readonly SourceFile[],
+): Promise<void> {
   const results = await importFiles(services, files, {
     accepts: (content): content is ImportedContent => true,
     saveContent: (content) => saveContent(services, content),

@@ -25,9 +25,17 @@ export function ChangeReview({ changes, hasMergedPicture, choose }: ImportReview
 
   return (
     <>
-      <ScrollView nestedScrollEnabled persistentScrollbar style={[styles.list, { borderColor, backgroundColor }]}>
+      <ScrollView
+        nestedScrollEnabled
+        persistentScrollbar
+        style={[styles.list, { borderColor, backgroundColor }]}
+      >
         {mergeChanges(changes).map(({ subject, description }, index) => (
-          <View key={description} accessible style={[styles.row, index > 0 && styles.dividedRow, { borderColor }]}>
+          <View
+            key={description}
+            accessible
+            style={[styles.row, index > 0 && styles.dividedRow, { borderColor }]}
+          >
             <AppText variant="itemName">{subject}</AppText>
             <AppText variant="detailLabel" color="labelMuted">
               {description}
@@ -42,7 +50,11 @@ export function ChangeReview({ changes, hasMergedPicture, choose }: ImportReview
       )}
       <Button label="Import" onPress={() => choose("import")} />
       {hasMergedPicture && (
-        <Button label="Add Merged Picture" variant="secondary" onPress={() => choose("importWithMergedPicture")} />
+        <Button
+          label="Add Merged Picture"
+          variant="secondary"
+          onPress={() => choose("importWithMergedPicture")}
+        />
       )}
       <Button label="Cancel" variant="secondary" onPress={() => choose("cancel")} />
     </>

@@ -2,7 +2,11 @@ import type { ReactElement } from "react";
 
 import { ActionMenuSheet } from "@/components/action-menu-sheet";
 import { useServices } from "@/context/services-context";
-import { pickImportFiles, pickImportPhoto, type SourceFile } from "@/features/import/services/source-files";
+import {
+  pickImportFiles,
+  pickImportPhoto,
+  type SourceFile,
+} from "@/features/import/services/source-files";
 
 interface ImportSourceSheetProps {
   readonly title: string;
@@ -14,7 +18,11 @@ interface ImportSourceSheetProps {
   readonly onClose: () => void;
 }
 
-export function ImportSourceSheet({ mimeTypes, onPick, ...sheetProps }: ImportSourceSheetProps): ReactElement {
+export function ImportSourceSheet({
+  mimeTypes,
+  onPick,
+  ...sheetProps
+}: ImportSourceSheetProps): ReactElement {
   const services = useServices();
 
   return (

@@ -4,7 +4,11 @@ import { importFile } from "@/engine/formats/import/import-file";
 import type { ImportedContent } from "@/engine/formats/import/importer";
 import type { Job } from "@/engine/jobs/job";
 import { JobCancelledError } from "@/engine/jobs/scheduler";
-import { getImportStore, IDLE_IMPORT_STATE, type ReviewChoice } from "@/features/import/store/import-store";
+import {
+  getImportStore,
+  IDLE_IMPORT_STATE,
+  type ReviewChoice,
+} from "@/features/import/store/import-store";
 import { defineAppSingleton } from "@/services/app-singleton";
 import { createMutex } from "@/services/library/mutex";
 import type { Services } from "@/services/services";
@@ -39,7 +43,11 @@ interface ImportFailure {
   readonly error: unknown;
 }
 
-function runWithProgress<Result>(services: Services, job: Job<Result>, signal: AbortSignal): Promise<Result> {
+function runWithProgress<Result>(
+  services: Services,
+  job: Job<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
   const store = getImportStore(services);
   return services.scheduler.runJob(job, {
     signal,
@@ -96,11 +104,15 @@ function requireAccepted<Content extends ImportedContent>(
 
 function describeCause(error: unknown, { acceptedFilesText }: AnyTarget): string {
   if (!(error instanceof ImportError)) return "couldn’t be copied. Check your free storage.";
-  return error.reason === "unknownFormat" ? `isn’t ${acceptedFilesText}.` : FAILURE_CAUSES[error.reason];
+  return error.reason === "unknownFormat"
+    ? `isn’t ${acceptedFilesText}.`
+    : FAILURE_CAUSES[error.reason];
 }
 
 function describeFailures(failures: readonly ImportFailure[], target: AnyTarget): Notice {
-  const sentences = failures.map(({ fileName, error }) => `“${fileName}” ${describeCause(error, target)}`);
+  const sentences = failures.map(
+    ({ fileName, error }) => `“${fileName}” ${describeCause(error, target)}`,
+  );
   if (failures.length > 1) {
     const message = sentences.slice(0, MAX_LISTED_FAILURE_COUNT).join("\n");
     return { title: `${failures.length} files couldn’t be read`, message };
@@ -133,7 +145,11 @@ export async function importFiles<Content extends ImportedContent, Result>(
     const task = { fileName: file.name, fileIndex, fileCount: files.length, cancel };
     store.setState({ ...IDLE_IMPORT_STATE, task });
     const content = await readContent(services, file, target, controller.signal);
-    const reviewed = await reviewChanges(services, requireAccepted(target, content), controller.signal);
+    const reviewed = await reviewChanges(
+      services,
+      requireAccepted(target, content),
+      controller.signal,
+    );
     store.setState({ isSaving: true, progressPercent: 100 });
     return target.saveContent(requireAccepted(target, reviewed));
   }
@@ -153,7 +169,9 @@ export async function importFiles<Content extends ImportedContent, Result>(
     store.setState(IDLE_IMPORT_STATE);
   });
   if (failures.length > 0) {
-    getNoticeStore(services).getState().showNotice({ ...describeFailures(failures, target), isError: true });
+    getNoticeStore(services)
+      .getState()
+      .showNotice({ ...describeFailures(failures, target), isError: true });
   }
   files.forEach((file) => file.release());
   return results;

@@ -28,7 +28,12 @@ interface ImportState {
   readonly review: ImportReview | null;
 }
 
-export const IDLE_IMPORT_STATE: ImportState = { task: null, progressPercent: 0, isSaving: false, review: null };
+export const IDLE_IMPORT_STATE: ImportState = {
+  task: null,
+  progressPercent: 0,
+  isSaving: false,
+  review: null,
+};
 
 export const { getStore: getImportStore, useSelector: useImportState } = defineAppStore(() =>
   createStore<ImportState>(() => IDLE_IMPORT_STATE),
