@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,12 +17,22 @@ const NOTICE_TIMEOUT_MS = 4000;
 /** Clears the tab bar and the editor's two rows of controls. */
 const BOTTOM_CONTROLS_HEIGHT = 114;
 
+interface SnackbarHostProps {
+  /** Cards that stay below the notice, such as the progress of an export. */
+  readonly children: ReactNode;
+}
+
 /** Shows the current notice of the notice store. The root layout renders it once. */
-export function SnackbarHost(): ReactElement {
+export function SnackbarHost({ children }: SnackbarHostProps): ReactElement {
   const notice = useNotices((state) => state.notice);
   const bottom = Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN) + BOTTOM_CONTROLS_HEIGHT;
 
-  return <View style={[styles.host, { bottom }]}>{notice && <Snackbar notice={notice} />}</View>;
+  return (
+    <View style={[styles.host, { bottom }]}>
+      {notice && <Snackbar notice={notice} />}
+      {children}
+    </View>
+  );
 }
 
 interface SnackbarProps {
@@ -91,6 +101,7 @@ const styles = StyleSheet.create({
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
     alignItems: "center",
+    gap: 8,
     pointerEvents: "box-none",
   },
   card: {

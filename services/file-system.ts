@@ -48,6 +48,11 @@ export interface FileSystem {
   deleteFile(path: string): Promise<void>;
   /** Returns a URI from which native views, such as an image or a player, can load the file. */
   getFileUri(path: string): Promise<string>;
+  getFreeByteCount(): Promise<number>;
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf("/") + 1);
 }
 
 /** Leaves either the old or the new content at `path` if the app terminates during the write. */

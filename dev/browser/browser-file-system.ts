@@ -77,6 +77,10 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
     replaceFile,
     deleteFile: (path) => del(path, store),
     getFileUri: async (path) => URL.createObjectURL((await getExistingFile(path)).content),
+    async getFreeByteCount() {
+      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
   };
 }
 

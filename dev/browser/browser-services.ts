@@ -11,6 +11,10 @@ import { createRuntimeServices } from "@/services/runtime-services";
 import type { Services } from "@/services/services";
 import { createVideo } from "@/services/video";
 
+import {
+  createBrowserExternalDirectories,
+  createBrowserPhotoLibrary,
+} from "./browser-destinations";
 import { createBrowserFileExchange } from "./browser-file-exchange";
 import { createBrowserHardwareInput } from "./browser-hardware-input";
 import { createBrowserMediaCodec } from "./browser-media-codec";
@@ -36,12 +40,15 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     backButton: createEscapeKeyBackButton(),
     settingsStorage: localStorage,
     fileExchange: createBrowserFileExchange(fakes.fileSystem),
+    externalDirectories: createBrowserExternalDirectories(fakes.fileSystem),
+    photoLibrary: createBrowserPhotoLibrary(fakes.fileSystem, fakes.photoLibrary),
     systemUi: {
       setAppearance: () => undefined,
       setSnapshotProtection: async () => undefined,
       // Stands in for the user allowing biometrics in the system settings.
       openAppSettings() {
         fakes.biometrics.condition = "granted";
+        fakes.photoLibrary.condition = "granted";
       },
     },
     toolBehaviorUpdates: options.toolUpdate ? [SAMPLE_TOOL_UPDATE] : [],

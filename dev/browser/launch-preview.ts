@@ -29,6 +29,7 @@ function applyConditions(fakes: SwitchableFakes, options: PreviewOptions): void 
   fakes.remoteLocations.folder.condition = options.folder;
   fakes.remoteLocations.folder.pickedDirectoryName = options.folderName;
   fakes.biometrics.condition = options.biometrics;
+  fakes.photoLibrary.condition = options.photos;
   fakes.entitlements.condition = options.store;
   fakes.entitlements.isOwned = options.unlocked;
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { BIOMETRICS_CONDITIONS } from "@/dev/fakes/fake-biometrics";
 import { STORE_CONDITIONS } from "@/dev/fakes/fake-entitlements";
+import { PHOTO_LIBRARY_CONDITIONS } from "@/dev/fakes/fake-photo-library";
 import { REMOTE_CONDITIONS } from "@/dev/fakes/fake-remote-location";
 import { STORAGE_CONDITIONS } from "@/dev/fakes/faulty-file-system";
 
@@ -16,6 +17,7 @@ const previewOptionsSchema = z.object({
   folder: z.enum(REMOTE_CONDITIONS).default("available"),
   folderName: z.string().default("Sketchbook"),
   biometrics: z.enum(BIOMETRICS_CONDITIONS).default("granted"),
+  photos: z.enum(PHOTO_LIBRARY_CONDITIONS).default("granted"),
   store: z.enum(STORE_CONDITIONS).default("available"),
   unlocked: z.stringbool().default(false),
   toolUpdate: z.stringbool().default(false),

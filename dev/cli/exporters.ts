@@ -1,20 +1,22 @@
 import { randomUUID } from "node:crypto";
 
-import { PNG } from "pngjs";
-
+import { evaluateDrawing } from "@/engine/animation/evaluate-drawing";
 import type { Drawing } from "@/engine/drawing/drawing";
 import { encodeDrawingFile } from "@/engine/file/create-file";
+import { collectBytes } from "@/engine/formats/export/byte-sink";
+import { DEFAULT_STILL_OPTIONS, getOutputSize } from "@/engine/formats/export/export-source";
+import {
+  canExport16Bit,
+  canExportSize,
+  exportStill,
+  STILL_FORMATS,
+  type StillFormat,
+} from "@/engine/formats/export/still-formats";
 import type { Job } from "@/engine/jobs/job";
-import { MAX_CANVAS_SIDE_PX } from "@/engine/limits";
-import { CHANNEL_COUNT } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
-import { computeOutputSize, renderRegion } from "@/engine/render/render-region";
-import { TILE_SIZE_PX } from "@/engine/render/surface-pool";
 
 import { CliError } from "./cli-document";
 import type { ConvertOptions } from "./parse-command";
-
-const PNG_FILTER_UP = 2;
 
 export type Exporter = (
   context: RenderContext,
@@ -22,29 +24,36 @@ export type Exporter = (
   options: ConvertOptions,
 ) => Job<Uint8Array>;
 
-/** Renders in strips, because the image may exceed the limit of one `renderRegion` call. */
-function* exportPng(
-  context: RenderContext,
-  drawing: Drawing,
-  { scale, colorSpace, bitDepth }: ConvertOptions,
-): Job<Uint8Array> {
-  if (colorSpace !== "srgb" || bitDepth !== 8)
-    throw new CliError("PNG exports as 8-bit sRGB only.");
-  const { width, height } = computeOutputSize(drawing, scale);
-  if (Math.max(width, height) > MAX_CANVAS_SIDE_PX)
-    throw new CliError(`${width} × ${height} pixels is too large.`);
-  const png = new PNG({ width, height });
-  for (let row = 0; row < height; row += TILE_SIZE_PX) {
-    const maxY = Math.min(height, row + TILE_SIZE_PX) / scale;
-    const bounds = { minX: 0, minY: row / scale, maxX: drawing.width, maxY };
-    const strip = yield* renderRegion(context, drawing, { bounds, scale, colorProfile: "srgb" });
-    png.data.set(strip.pixels, row * width * CHANNEL_COUNT);
-  }
-  return PNG.sync.write(png, { filterType: PNG_FILTER_UP });
+/** An animated drawing exports its first frame. */
+function createStillExporter(format: StillFormat): Exporter {
+  return (context, drawing, options) => {
+    const { colorSpace, bitDepth } = options;
+    const source = {
+      ...DEFAULT_STILL_OPTIONS,
+      ...options,
+      context,
+      drawing: evaluateDrawing(drawing, 0),
+    };
+    const size = getOutputSize(source);
+    if (
+      !format.colorSpaces.includes(colorSpace) ||
+      (bitDepth === 16 && !canExport16Bit(format, colorSpace))
+    ) {
+      throw new CliError(`${format.label} can’t be exported as ${bitDepth}-bit ${colorSpace}.`);
+    }
+    if (!canExportSize(format, size)) {
+      throw new CliError(`${size.width} × ${size.height} pixels is too large for ${format.label}.`);
+    }
+    return collectBytes((sink) => exportStill(format, source, sink));
+  };
 }
 
+const STILL_EXPORTER_ENTRIES = Object.values(STILL_FORMATS).flatMap((format) =>
+  format.extensions.map((extension) => [extension, createStillExporter(format)] as const),
+);
+
 const EXPORTERS_BY_EXTENSION: Readonly<Record<string, Exporter | undefined>> = {
-  ".png": exportPng,
+  ...Object.fromEntries(STILL_EXPORTER_ENTRIES),
   ".filbert": (_context, drawing) =>
     encodeDrawingFile(drawing, { id: randomUUID(), createdAtMs: Date.now() }),
 };

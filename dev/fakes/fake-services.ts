@@ -5,6 +5,10 @@ import type { RenderContext } from "@/engine/render/render-context";
 import type { Services } from "@/services/services";
 
 import { createFakeBackButton, type FakeBackButton } from "./fake-back-button";
+import {
+  createFakeExternalDirectories,
+  type FakeExternalDirectories,
+} from "./fake-external-directories";
 import { createFakeFilePicker, type FakeFilePicker } from "./fake-file-picker";
 import { createFakeImagePicker, type FakeImagePicker } from "./fake-image-picker";
 import { createFakeHardwareInput, type FakeHardwareInput } from "./fake-hardware-input";
@@ -23,6 +27,7 @@ import {
 export interface FakeServices extends Omit<Services, keyof SwitchableFakes>, SwitchableFakes {
   readonly lifecycle: FakeLifecycle;
   readonly filePicker: FakeFilePicker;
+  readonly externalDirectories: FakeExternalDirectories;
   readonly imagePicker: FakeImagePicker;
   readonly audio: FakeAudio;
   readonly backButton: FakeBackButton;
@@ -52,6 +57,7 @@ export function createFakeServices(
     filePicker,
     audio: createFakeAudio(),
     video: createFakeVideo(filePicker),
+    externalDirectories: createFakeExternalDirectories(fakes.fileSystem),
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createFakeHardwareInput(),

@@ -25,6 +25,8 @@ export function createFaultyFileSystem(backingFileSystem: FileSystem): FaultyFil
         await new Promise((resolve) => setTimeout(resolve, SLOW_LISTING_DELAY_MS));
       return backingFileSystem.listFiles(directoryPath);
     },
+    getFreeByteCount: async () =>
+      fileSystem.condition === "full" ? 0 : backingFileSystem.getFreeByteCount(),
     async writeFile(path, bytes, options) {
       const { condition } = fileSystem;
       if (condition === "full" || (condition === "appendsFail" && options?.append)) {

@@ -63,6 +63,7 @@ export function createMemoryFileSystem(): FileSystem {
     replaceFile,
     deleteFile: async (path) => void files.delete(path),
     getFileUri: async (path) => `file:///${path}`,
+    getFreeByteCount: async () => Infinity,
   };
 }
 

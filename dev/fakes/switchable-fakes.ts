@@ -6,6 +6,7 @@ import { createFakeBiometrics, type FakeBiometrics } from "./fake-biometrics";
 import { createFakeClock, type FakeClock } from "./fake-clock";
 import { createFakeDiagnostics, type FakeDiagnostics } from "./fake-diagnostics";
 import { createFakeEntitlements, type FakeEntitlements } from "./fake-entitlements";
+import { createFakePhotoLibrary, type FakePhotoLibrary } from "./fake-photo-library";
 import {
   createFakeDirectory,
   createFakeRemoteLocation,
@@ -21,6 +22,7 @@ export interface SwitchableFakes {
   readonly fileSystem: FaultyFileSystem;
   readonly remoteLocations: Record<RemoteStorageLocation, FakeRemoteLocation>;
   readonly biometrics: FakeBiometrics;
+  readonly photoLibrary: FakePhotoLibrary;
   readonly entitlements: FakeEntitlements;
   readonly diagnostics: FakeDiagnostics;
 }
@@ -39,6 +41,7 @@ export function createSwitchableFakes(
       folder: createFakeRemoteLocation(null, openRemoteStore),
     },
     biometrics: createFakeBiometrics(),
+    photoLibrary: createFakePhotoLibrary(backingFileSystem),
     entitlements: createFakeEntitlements(),
     diagnostics: createFakeDiagnostics(),
   };

@@ -66,7 +66,10 @@ export function createScheduler(requestSlice: (runSlice: () => void) => void): S
     let awaited: PromiseSettledResult<unknown> | undefined;
     try {
       for (;;) {
-        if (performance.now() >= deadlineMs) deadlineMs = await waitForSlice(options);
+        // A suspension can begin within a slice, while the job awaits a promise.
+        const isSuspended = options.priority !== "interactive" && suspensions.size > 0;
+        if (isSuspended || performance.now() >= deadlineMs)
+          deadlineMs = await waitForSlice(options);
         if (options.signal?.aborted) throw new JobCancelledError("options.signal was aborted");
         const step =
           awaited?.status === "rejected" ? job.throw(awaited.reason) : job.next(awaited?.value);

@@ -71,6 +71,7 @@ export function createDeviceFileSystem(): FileSystem {
       deleteEmptyParent(path);
     },
     getFileUri: async (path) => resolveFile(path).uri,
+    getFreeByteCount: async () => Paths.availableDiskSpace,
   };
 }
 

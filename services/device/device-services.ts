@@ -12,12 +12,14 @@ import { createDeviceBackButton } from "./device-back-button";
 import { createDeviceBiometrics } from "./device-biometrics";
 import { createDeviceDiagnostics } from "./device-diagnostics";
 import { createDeviceEntitlements } from "./device-entitlements";
+import { createDeviceExternalDirectories } from "./device-external-directories";
 import { createDeviceFileExchange } from "./device-file-exchange";
 import { createDeviceFileSystem } from "./device-file-system";
 import { createDeviceHaptics } from "./device-haptics";
 import { createDeviceHardwareInput } from "./device-hardware-input";
 import { createDeviceMediaCodec } from "./device-media-codec";
 import { createDeviceMemoryWarnings } from "./device-memory-warnings";
+import { createDevicePhotoLibrary } from "./device-photo-library";
 import { createCloudLocation, createFolderLocation } from "./device-remote-locations";
 import { createDeviceSettingsStorage } from "./device-settings-storage";
 import { createDeviceSystemUi } from "./device-system-ui";
@@ -44,6 +46,8 @@ export function createDeviceServices(): Services {
     settingsStorage: createDeviceSettingsStorage(),
     fileSystem,
     fileExchange: createDeviceFileExchange(),
+    externalDirectories: createDeviceExternalDirectories(),
+    photoLibrary: createDevicePhotoLibrary(),
     remoteLocations: { cloud: createCloudLocation(), folder: createFolderLocation() },
     systemUi: createDeviceSystemUi(),
     biometrics: createDeviceBiometrics(),

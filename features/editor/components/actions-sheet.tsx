@@ -3,12 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
 import { Icon } from "@/components/icon";
 import { SwitchRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import { PanelSheet } from "@/components/panel-sheet";
 import { useTheme } from "@/context/theme-context";
 import { SHEET_ACTION_IDS } from "@/features/editor/services/editor-actions";
+import { ExportSheet } from "@/features/export";
 import { type PanelProps, useDocument, useEditorScope } from "@/store/editor-store";
 import { canFingerDraw, useSettings, useSettingsStore } from "@/store/settings-store";
 
@@ -52,7 +54,18 @@ export function ActionsSheet({ onClose }: PanelProps): ReactElement {
   );
 
   return (
-    <PanelSheet title="Actions" subtitle={`${scope.drawingName} · ${sizeText}`} onClose={onClose}>
+    <PanelSheet
+      title="Actions"
+      subtitle={`${scope.drawingName} · ${sizeText}`}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Export"
+          icon="share-outline"
+          onPress={() => scope.uiStore.getState().togglePanel(ExportSheet)}
+        />
+      }
+    >
       <View style={styles.grid}>
         {actions.map((action) => (
           <View key={action.id} style={styles.cell}>

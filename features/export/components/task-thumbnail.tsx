@@ -1,0 +1,62 @@
+import { Image } from "expo-image";
+import { type ReactElement, useCallback } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/icon";
+import { useJobResult } from "@/components/use-job-result";
+import { useTheme } from "@/context/theme-context";
+import type { Job } from "@/engine/jobs/job";
+import { encodePngDataUri } from "@/engine/render/pixel-image";
+import { updateThumbnail } from "@/engine/render/render-thumbnail";
+import type { ExportRequest } from "@/features/export/services/export-format";
+import { useEditorScope } from "@/store/editor-store";
+
+const THUMBNAIL_SIDE_PX = 240;
+
+function* renderThumbnailUri({ scope, stillDrawing }: ExportRequest): Job<string> {
+  const context = scope.services.renderContext;
+  const { image } = yield* updateThumbnail(context, stillDrawing, THUMBNAIL_SIDE_PX, null);
+  return encodePngDataUri(context.skia, image);
+}
+
+interface TaskThumbnailProps {
+  readonly request: ExportRequest;
+}
+
+function DrawingPicture({ request }: TaskThumbnailProps): ReactElement {
+  const uri = useJobResult(useCallback(() => renderThumbnailUri(request), [request]));
+  return <Image source={uri} cachePolicy="none" style={StyleSheet.absoluteFill} />;
+}
+
+/** Shows only the open drawing, because another one may be in a stack that is now locked. */
+export function TaskThumbnail({ request }: TaskThumbnailProps): ReactElement {
+  const scope = useEditorScope();
+  const theme = useTheme();
+
+  return (
+    <View
+      style={[
+        styles.thumbnail,
+        { backgroundColor: theme.controlBackground, borderColor: theme.dividerColor },
+      ]}
+    >
+      {request.scope === scope ? (
+        <DrawingPicture request={request} />
+      ) : (
+        <Icon name="share-outline" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: 56,
+    height: 56,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 12,
+    borderWidth: StyleSheet.hairlineWidth,
+    overflow: "hidden",
+  },
+});

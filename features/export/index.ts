@@ -1,0 +1,3 @@
+export { ExportProgress } from "./components/export-progress";
+export { ExportSheet } from "./components/export-sheet";
+export type { ExportFormat } from "./services/export-format";
