@@ -11,6 +11,7 @@ import { SnackbarHost } from "@/components/snackbar";
 import { FONT_SOURCES } from "@/constants/fonts";
 import { useServices } from "@/context/services-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
+import { ExportProgress } from "@/features/export";
 import { PrivacyCover } from "@/features/gallery";
 import { ImportDialog } from "@/features/import";
 import { watchEntitlement } from "@/features/purchase";
@@ -60,7 +61,9 @@ function RootNavigator(): ReactElement {
           <Stack.Screen name="drawing" options={{ gestureEnabled: false, animation: "fade" }} />
           <Stack.Screen name="unlock" options={{ animation: "slide_from_bottom" }} />
         </Stack>
-        <SnackbarHost />
+        <SnackbarHost>
+          <ExportProgress />
+        </SnackbarHost>
       </PortalProvider>
       <ImportDialog />
       <ToolUpdatePrompt />

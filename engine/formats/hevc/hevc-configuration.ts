@@ -116,13 +116,17 @@ function encodePictureParameterSet(): Uint8Array {
   ]);
 }
 
-/** Returns the payload of an `hvcC` box (ISO/IEC 14496-15, section 8.3.3.1). */
-export function encodeHevcConfiguration(format: HevcFormat): Uint8Array {
-  const parameterSets = [
+export function encodeParameterSets(format: HevcFormat): Uint8Array[] {
+  return [
     encodeVideoParameterSet(format),
     encodeSequenceParameterSet(format),
     encodePictureParameterSet(),
   ];
+}
+
+/** Returns the payload of an `hvcC` box (ISO/IEC 14496-15, section 8.3.3.1). */
+export function encodeHevcConfiguration(format: HevcFormat): Uint8Array {
+  const parameterSets = encodeParameterSets(format);
   return concatenateBytes([
     Uint8Array.of(1), // version
     packBits(encodeProfileTierLevel(format)),

@@ -6,6 +6,7 @@ import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL, stepBrushSize } from "@/features/b
 import { animateViewport } from "@/features/canvas";
 import { ColorPanel, EYEDROPPER_TOOL } from "@/features/color";
 import { InsertImageSheet } from "@/features/editor/components/insert-image-sheet";
+import { ExportSheet } from "@/features/export";
 import { FILL_TOOL } from "@/features/fill";
 import { GUIDES_TOOL } from "@/features/guides";
 import { HistoryPanel } from "@/features/history";
@@ -179,6 +180,13 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
     icon: "crop",
     section: "Canvas",
     run: createPanelToggle(ResizeSheet),
+  },
+  {
+    id: "export",
+    label: "Export",
+    icon: "share-outline",
+    section: "Canvas",
+    run: createPanelToggle(ExportSheet),
   },
   {
     id: "pages",
