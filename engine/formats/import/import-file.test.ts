@@ -35,7 +35,7 @@ import {
   RED_SWATCH,
 } from "@/test/support/import/procreate-files";
 
-import { ImportError } from "./import-error";
+import { IMPORT_LIMITS, ImportError } from "./import-error";
 
 const { importBytes, readPixel, getRenderContext } = createImportHarness();
 const MUTATION_COUNT = 40;
@@ -107,6 +107,14 @@ test.each([
   ],
 ])("refuses %s with reason %s", async (_, reason, createFile) => {
   await expect(importBytes(createFile())).rejects.toMatchObject({ reason });
+});
+
+test("refuses an archive that expands beyond the limit", async () => {
+  const loweredLimit = jest.replaceProperty(IMPORT_LIMITS, "expandedByteCount", 100);
+
+  const result = importBytes(createProcreateFile()).finally(loweredLimit.restore);
+
+  await expect(result).rejects.toMatchObject({ reason: "expandedByteCount" });
 });
 
 type Mutation = (bytes: Uint8Array) => Uint8Array;

@@ -69,6 +69,14 @@ function sliceRows(
   return [data.subarray(startRow * countSize, endRow * countSize), rows];
 }
 
+/** True if PackBits `packets` are all runs of zero. A run is a header above 128 and a value. */
+function hasOnlyZeroRuns(packets: Uint8Array): boolean {
+  for (let offset = 0; offset < packets.length; offset += 2) {
+    if (packets[offset] <= 128 || packets[offset + 1] !== 0) return false;
+  }
+  return true;
+}
+
 function encodeSrgbGamma(linear: number): number {
   return linear <= 0.0031308 ? linear * 12.92 : 1.055 * linear ** (1 / 2.4) - 0.055;
 }
@@ -102,11 +110,17 @@ export function* readChannels(
   const isDeflated = channels.some(({ compression }) => compression > RUN_LENGTH_ENCODED);
   const bandHeight = isDeflated ? layout.height : TILE_SIZE_PX;
   checkBitmapSize({ width: layout.width, height: bandHeight });
+  const alphaChannel = channels.find(({ id }) => id === ALPHA_CHANNEL_ID);
   const bandCount = Math.ceil(layout.height / bandHeight);
   const startRows = Array.from({ length: bandCount }, (_, index) => index * bandHeight);
 
   const tiles = yield* mapJob(startRows, function* (startRow) {
     const endRow = Math.min(layout.height, startRow + bandHeight);
+    // Many programs save every layer at the size of the canvas, so most bands are empty.
+    if (alphaChannel?.compression === RUN_LENGTH_ENCODED) {
+      const [, packets] = sliceRows(alphaChannel, layout, startRow, endRow);
+      if (hasOnlyZeroRuns(packets)) return [];
+    }
     const bandChannels = channels.map((channel) => ({
       ...channel,
       data: concatenateBytes(sliceRows(channel, layout, startRow, endRow)),

@@ -62,7 +62,8 @@ export function ChangeReview({ changes, hasMergedPicture, choose }: ImportReview
 }
 
 const styles = StyleSheet.create({
-  list: { maxHeight: 232, borderWidth: 1, borderRadius: 18 },
+  // Ends inside a row, which shows that the list scrolls.
+  list: { maxHeight: 256, borderWidth: 1, borderRadius: 18 },
   row: { gap: 2, marginHorizontal: 14, paddingVertical: 10 },
   dividedRow: { borderTopWidth: 1 },
 });

@@ -135,6 +135,8 @@ export async function importFiles<Content extends ImportedContent, Result>(
   files: readonly SourceFile[],
   target: ImportTarget<Content, Result>,
 ): Promise<Result[]> {
+  if (files.length === 0) return [];
+  const { showNotice, dismissNotice } = getNoticeStore(services).getState();
   const store = getImportStore(services);
   const controller = new AbortController();
   const cancel = (): void => controller.abort();
@@ -154,6 +156,7 @@ export async function importFiles<Content extends ImportedContent, Result>(
     return target.saveContent(requireAccepted(target, reviewed));
   }
 
+  dismissNotice();
   // Another app can open a file in Filbert while an import is running.
   await getImportMutex(services)(async () => {
     for (const [fileIndex, file] of files.entries()) {
@@ -169,9 +172,7 @@ export async function importFiles<Content extends ImportedContent, Result>(
     store.setState(IDLE_IMPORT_STATE);
   });
   if (failures.length > 0) {
-    getNoticeStore(services)
-      .getState()
-      .showNotice({ ...describeFailures(failures, target), isError: true });
+    showNotice({ ...describeFailures(failures, target), isError: true });
   }
   files.forEach((file) => file.release());
   return results;
