@@ -9,6 +9,10 @@ export interface FakeAudio extends Audio {
   isMicrophoneAllowed: boolean;
 }
 
+export interface FakeSoundPlayer extends SoundPlayer {
+  isAudible(): boolean;
+}
+
 interface FakePlayerOptions {
   /** The delay from `play` to the first sound. */
   readonly latencyMs?: number;
@@ -19,7 +23,7 @@ interface FakePlayerOptions {
 export function createFakeSoundPlayer(
   getTimeMs: () => number,
   { latencyMs = 0, rate = 1 }: FakePlayerOptions = {},
-): SoundPlayer {
+): FakeSoundPlayer {
   let startPositionMs = 0;
   let startTimeMs = Infinity;
   const getPositionMs = (): number =>
@@ -37,6 +41,7 @@ export function createFakeSoundPlayer(
     },
     pause,
     getPositionMs,
+    isAudible: () => getTimeMs() > startTimeMs,
     dispose: pause,
   };
 }
