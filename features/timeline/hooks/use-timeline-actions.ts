@@ -31,7 +31,7 @@ export function useTimelineActions(openPage: (page: TimelinePage) => void): Time
   async function addPickedMedia(
     pickFile: () => Promise<PickedFile | null | undefined>,
   ): Promise<void> {
-    playback.stop();
+    playback.rewindIfAtEnd();
     const file = await pickFile().catch(() =>
       showNotice({ title: "That file couldn’t be opened", isError: true }),
     );
@@ -39,6 +39,11 @@ export function useTimelineActions(openPage: (page: TimelinePage) => void): Time
     await getMediaImportStore(scope)
       .getState()
       .addMedia(file, getPlayheadTimeMs(editor.documentStore.getState()));
+  }
+
+  function openVoicePage(): void {
+    playback.rewindIfAtEnd();
+    openPage({ kind: "voice" });
   }
 
   function addFrame(): void {
@@ -49,7 +54,7 @@ export function useTimelineActions(openPage: (page: TimelinePage) => void): Time
   const pickSound = async (): Promise<PickedFile | undefined> =>
     (await services.filePicker.pickFiles({ mimeTypes: ["audio/*"] })).at(0);
   const mediaActions: IconAction[] = [
-    { label: "Voice", icon: "mic-outline", onPress: () => openPage({ kind: "voice" }) },
+    { label: "Voice", icon: "mic-outline", onPress: openVoicePage },
     {
       label: "Video",
       icon: "videocam-outline",

@@ -2,7 +2,7 @@ import { makeMutable, type SharedValue } from "react-native-reanimated";
 import { createStore, type StoreApi, useStore } from "zustand";
 
 import { createAnimationSource, type FrameSource } from "@/engine/animation/frame-source";
-import { isAnimated, listAudibleClips } from "@/engine/animation/timeline";
+import { getFrameCount, isAnimated, listAudibleClips } from "@/engine/animation/timeline";
 import type { Size } from "@/engine/geometry/point";
 import { memoizeByIdentity } from "@/engine/memoize";
 import { computePlaybackSize } from "@/engine/render/playback/playback-size";
@@ -48,6 +48,8 @@ export interface Playback {
   /** Stops, and moves the playhead. */
   seek(frameIndex: number): void;
   stepFrame(direction: 1 | -1): void;
+  /** Stops, and returns to the first frame if nothing follows the playhead. */
+  rewindIfAtEnd(): void;
 }
 
 function createPlayback(scope: EditorScope): Playback {
@@ -123,6 +125,10 @@ function createPlayback(scope: EditorScope): Playback {
     start: (pass) => start(pass).catch(handleFailure),
     stop,
     seek,
+    rewindIfAtEnd() {
+      stop();
+      if (getFrameIndex() === getFrameCount(editor.getDrawing()) - 1) seek(0);
+    },
     stepFrame(direction) {
       stop();
       if (isAnimated(editor.getDrawing())) seek(getFrameIndex() + direction);

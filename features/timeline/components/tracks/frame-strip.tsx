@@ -47,7 +47,7 @@ function TrackTail({
   if (width < ROW_HEIGHT / 2) return null;
 
   return (
-    <View style={[styles.tail, { left, width, borderColor: theme.dividerColor }]}>
+    <View style={[styles.tail, { left, width, borderColor: theme.controlBorder }]}>
       {width > 2 * ROW_HEIGHT && (
         <AppText variant="iconCaption" color="labelMuted" numberOfLines={1}>
           {trackLayer.track.repeats ? "Repeats" : "Last frame stays"}
