@@ -12,9 +12,10 @@ import type { RenderContext } from "@/engine/render/render-context";
 import { createFrameRenderer, LAYER_CACHE_BYTE_COUNT } from "./frame-renderer";
 
 /** For the cached frames, the frame being rendered and the renderer's layer cache together. */
-export const PLAYBACK_BUDGET_BYTE_COUNT = 192_000_000;
+const PLAYBACK_BUDGET_BYTE_COUNT = 192_000_000;
+export const FRAME_BUDGET_BYTE_COUNT = PLAYBACK_BUDGET_BYTE_COUNT - LAYER_CACHE_BYTE_COUNT;
 
-export interface FrameTile {
+interface FrameTile {
   readonly image: SkImage;
   readonly bounds: Bounds;
 }
@@ -36,6 +37,7 @@ export interface FrameCacheOptions {
 
 /** Renders the frames that follow the playhead, wrapping around at the end. */
 export interface FrameCache {
+  readonly frameSize: Size;
   /** `isPlaying` makes the cache skip the frames that would be finished too late. */
   setPlayhead(frameIndex: number, isPlaying: boolean): void;
   /** Returns the last cached frame at or before the playhead. */
@@ -54,8 +56,7 @@ export function createFrameCache(
   onFrameRendered: () => void,
 ): FrameCache {
   const frameByteCount = frameSize.width * frameSize.height * CHANNEL_COUNT;
-  const budgetFrameCount =
-    Math.floor((PLAYBACK_BUDGET_BYTE_COUNT - LAYER_CACHE_BYTE_COUNT) / frameByteCount) - 1;
+  const budgetFrameCount = Math.floor(FRAME_BUDGET_BYTE_COUNT / frameByteCount) - 1;
   const capacity = Math.max(1, Math.min(budgetFrameCount, maxFrameCount, source.frameCount));
   const renderer = createFrameRenderer(context, frameSize, WHITE);
   const frames = new Map<number, CachedFrame>();
@@ -119,6 +120,7 @@ export function createFrameCache(
   }
 
   return {
+    frameSize,
     setPlayhead(frameIndex, isPlaying) {
       if (isPlaying) playedCount += Math.max(0, frameIndex - playheadIndex);
       else playedCount = leadCount = 0;

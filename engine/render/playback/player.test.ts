@@ -1,5 +1,5 @@
 import { createFakeSoundPlayer } from "@/dev/fakes/fake-media";
-import { createAnimationSource } from "@/engine/animation/frame-source";
+import { createAnimationSource, type FrameSource } from "@/engine/animation/frame-source";
 import { convertTimeToIndex, getSourceTimeMs } from "@/engine/animation/timeline";
 import type { RenderContext } from "@/engine/render/render-context";
 import { createTestAnimation, createTestClip, UNUSED_DECODER } from "@/test/support/animation";
@@ -97,6 +97,35 @@ test("a cache smaller than the animation still supplies every frame", async () =
 
   expect(shownIndexes).toEqual(Array.from({ length: 2 * FPS }, (_, index) => index % FPS));
   expect(player.getCacheByteCount()).toBe(4 * 20 * 20 * 4);
+});
+
+test("an animation that renders too slowly plays every frame in a later loop", async () => {
+  const screen = createSimulatedScreen(context);
+  const shownIndexes: number[] = [];
+  let finishFrame = () => {};
+  const slowSource: FrameSource = {
+    ...ONE_SECOND_SOURCE,
+    *getFrame(...parameters) {
+      yield new Promise<void>((resolve) => (finishFrame = resolve));
+      return yield* ONE_SECOND_SOURCE.getFrame(...parameters);
+    },
+  };
+  // Only eight frames of this size fit the cache.
+  const frameSize = { width: 2000, height: 2000 };
+  screen
+    .createPlayer(slowSource, {
+      frameSize,
+      isLooping: () => true,
+      presentPicture: (_, frameIndex) => shownIndexes.push(frameIndex),
+    })
+    .play();
+
+  for (let renderCount = 0; renderCount < 2 * FPS; renderCount++) {
+    await screen.advanceTime(200);
+    finishFrame();
+  }
+
+  expect(new Set(shownIndexes.slice(-FPS)).size).toBe(FPS);
 });
 
 test("sound stays within one frame of the picture for 100 loops", async () => {

@@ -8,9 +8,11 @@ import { createSkiaRect } from "@/engine/render/raster/raster";
 import { FilterMode, MipmapMode } from "@/engine/render/skia-api";
 
 import { type CachedFrame, createFrameCache, type FrameCacheOptions } from "./frame-cache";
+import { computeReducedSize } from "./playback-size";
 
 /** Sound that is off by more than this fraction of a frame is restarted. */
 const SOUND_TOLERANCE_FRAMES = 0.5;
+const MAX_LATE_FRAME_COUNT = 8;
 
 export interface PlayerOptions extends FrameCacheOptions {
   /** The player takes ownership of them. */
@@ -39,7 +41,7 @@ export interface Player {
 export function createPlayer(options: PlayerOptions): Player {
   const { context, source, frameSize, clipPlayers, requestFrame } = options;
   const { fps, frameCount } = source;
-  const cache = createFrameCache(options, presentFrame);
+  let cache = createFrameCache(options, presentFrame);
   const clock = createPlaybackClock(clipPlayers, convertIndexToTimeMs(SOUND_TOLERANCE_FRAMES, fps));
   const recorder = context.skia.PictureRecorder();
   const tilePaint = context.skia.Paint();
@@ -47,12 +49,17 @@ export function createPlayer(options: PlayerOptions): Player {
   tilePaint.setAntiAlias(false);
   let frameIndex = 0;
   let presentedIndex = -1;
+  let lateFrameCount = 0;
   /** Identifies the current run of `play`, so that the callbacks of an earlier one stop. */
   let runToken: symbol | null = null;
 
   function recordFrame({ tiles }: CachedFrame): SkPicture {
     const canvas = recorder.beginRecording(
       createSkiaRect(context.skia, createSizeBounds(frameSize)),
+    );
+    canvas.scale(
+      frameSize.width / cache.frameSize.width,
+      frameSize.height / cache.frameSize.height,
     );
     for (const { image, bounds } of tiles) {
       canvas.drawImageOptions(
@@ -74,11 +81,21 @@ export function createPlayer(options: PlayerOptions): Player {
     options.presentPicture(recordFrame(frame), frame.frameIndex);
   }
 
+  /** If rendering cannot keep up, a lower resolution lets every frame stay cached for the later loops. */
+  function handleLateFrame(): void {
+    if (!options.isLooping() || ++lateFrameCount !== MAX_LATE_FRAME_COUNT) return;
+    const reducedSize = computeReducedSize(frameSize, frameCount);
+    if (!reducedSize) return;
+    cache.dispose();
+    cache = createFrameCache({ ...options, frameSize: reducedSize }, presentFrame);
+  }
+
   function movePlayhead(nextIndex: number, isPlaying: boolean): void {
     frameIndex = nextIndex;
     options.onFrameIndexChange(frameIndex);
     cache.setPlayhead(frameIndex, isPlaying);
     presentFrame();
+    if (isPlaying && presentedIndex < frameIndex) handleLateFrame();
   }
 
   function seek(requestedIndex: number): void {
@@ -130,7 +147,7 @@ export function createPlayer(options: PlayerOptions): Player {
     pause,
     seek,
     getFrameIndex: () => frameIndex,
-    getCacheByteCount: cache.getByteCount,
+    getCacheByteCount: () => cache.getByteCount(),
     dispose() {
       runToken = null;
       clipPlayers.forEach(({ player }) => player.dispose());
