@@ -6,10 +6,12 @@ const TRANSFORMED_PACKAGES = [
   "@shopify",
   "culori",
   "expo",
+  "potpack",
   "quickselect",
   "rbush",
   "react-native",
   "standard-navigation",
+  "three",
 ];
 
 const sharedConfig = {
@@ -17,6 +19,8 @@ const sharedConfig = {
     "^@/(.*)$": "<rootDir>/$1",
     // Metro also loads the source. In the CommonJS build, worklets capture all of react-native.
     "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+    // The CommonJS entry is deprecated, and Metro does not load it.
+    "^three$": "<rootDir>/node_modules/three/build/three.module.js",
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,

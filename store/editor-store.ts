@@ -3,6 +3,7 @@ import { createStore, type StoreApi, useStore } from "zustand";
 
 import type { IconName } from "@/components/icon";
 import type { DocumentState, Editor } from "@/engine/tools/editor";
+import type { StrokeSource } from "@/engine/tools/stroke-gesture";
 import type { Tool } from "@/engine/tools/tool";
 import type { Services } from "@/services/services";
 
@@ -16,6 +17,8 @@ export interface ToolDefinition {
   readonly icon: IconName;
   /** Called for each gesture, so state that outlives a gesture belongs in a store. */
   createTool(scope: EditorScope): Tool;
+  /** Defined by a tool that draws strokes, so that they can be projected onto a model. */
+  getStrokeSource?(scope: EditorScope): StrokeSource;
   /** If true, a long press on the canvas opens the Quick Menu instead of continuing the gesture. */
   readonly allowsQuickMenu?: boolean;
   /** Shown in the row above the toolbar. Each child should have `flex: 1`. */

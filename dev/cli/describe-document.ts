@@ -1,6 +1,7 @@
 import { listElements } from "@/engine/drawing/element-list";
 import { isElementLayer, type Layer } from "@/engine/drawing/layer";
 import { flattenLayersAndMasks } from "@/engine/drawing/layer-tree";
+import { decodeMesh } from "@/engine/drawing/model/mesh";
 
 import type { CliDocument } from "./cli-document";
 
@@ -30,6 +31,7 @@ export function describeDocument({
     historyStepCount,
     warnings,
     layers: describeLayers(drawing.layers),
+    ...(drawing.model && { triangleCount: decodeMesh(drawing.model.mesh).indexes.length / 3 }),
     ...details,
   };
 }

@@ -1,8 +1,9 @@
-import { readFile, writeFile } from "node:fs/promises";
+import { readdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import { loadNodeSkia } from "@/dev/node-skia";
 import type { InputFile } from "@/engine/formats/import/importer";
+import { isObjName, listObjCompanions } from "@/engine/formats/model/model-files";
 import { createScheduler } from "@/engine/jobs/scheduler";
 import { createRenderContext } from "@/engine/render/render-context";
 
@@ -19,6 +20,14 @@ async function readInputFile(inputPath: string): Promise<InputFile> {
   return { name: path.basename(inputPath), bytes: new Uint8Array(buffer) };
 }
 
+/** Stands in for picking an OBJ file together with the materials and images in its directory. */
+async function readCompanions(inputPath: string): Promise<InputFile[]> {
+  if (!isObjName(inputPath)) return [];
+  const directory = path.dirname(inputPath);
+  const entries = listObjCompanions(await readdir(directory, { withFileTypes: true }));
+  return Promise.all(entries.map(({ name }) => readInputFile(path.join(directory, name))));
+}
+
 async function writeOutputFile(outputPath: string, bytes: Uint8Array): Promise<void> {
   await writeFile(outputPath, bytes).catch((error: Error) => {
     throw new CliError(`“${outputPath}” couldn’t be written. ${error.message}`);
@@ -28,7 +37,10 @@ async function writeOutputFile(outputPath: string, bytes: Uint8Array): Promise<v
 /** Returns the text for standard output. Rejects with a CliError for a refusal. */
 export async function runCommand(args: string[]): Promise<string> {
   const command = parseCommand(args);
-  const inputFile = await readInputFile(command.inputPath);
+  const inputFile = {
+    ...(await readInputFile(command.inputPath)),
+    companions: await readCompanions(command.inputPath),
+  };
   const context = createRenderContext(await loadNodeSkia());
   const scheduler = createScheduler(setImmediate);
   const cliDocument = await scheduler.runJob(importDocument(inputFile, context));

@@ -29,6 +29,8 @@ export interface StrokeStyle {
   readonly toolBehaviorVersion: number;
   /** True for a snapped shape, which passes exactly through its points and does not taper. */
   readonly isGeometric?: boolean;
+  /** Even-odd polygons, as in a fill, outside which the stroke paints nothing. */
+  readonly clipPath?: readonly (readonly number[])[];
 }
 
 /** Everything that determines the geometry and color of a stroke. */

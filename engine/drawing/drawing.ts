@@ -2,6 +2,7 @@ import { type Color, type ColorProfile, WHITE } from "@/engine/color/color";
 import type { Size } from "@/engine/geometry/point";
 
 import { createPaintLayer, type Layer } from "./layer";
+import type { Model3D } from "./model/model";
 
 export interface CanvasSettings {
   readonly width: number;
@@ -22,6 +23,7 @@ export interface Drawing extends CanvasSettings {
   readonly backgroundColor: Color;
   readonly backgroundVisible: boolean;
   readonly pageLayout: PageLayout | null;
+  readonly model: Model3D | null;
   /** Bottom first. */
   readonly layers: readonly Layer[];
 }
@@ -43,6 +45,7 @@ export function createDrawing(canvasSettings: CanvasSettings): Drawing {
     backgroundColor: WHITE,
     backgroundVisible: true,
     pageLayout: null,
+    model: null,
     layers: [createPaintLayer({ id: 1, name: "Layer 1" })],
   };
 }

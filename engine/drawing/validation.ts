@@ -5,6 +5,7 @@ import type { CanvasSettings, Drawing } from "./drawing";
 import type { DrawingElement } from "./element";
 import type { Layer, LayerId, MaskLayer } from "./layer";
 import { flattenLayersAndMasks } from "./layer-tree";
+import { MAX_LIGHT_COUNT } from "./model/model";
 import { MAX_FPS, MIN_FPS } from "./track";
 
 function validateRange(name: string, value: number, minValue: number, maxValue: number): void {
@@ -64,6 +65,7 @@ export function validateLayerFields(layer: Layer | MaskLayer): void {
 export function validateDrawing(drawing: Drawing): void {
   validateCanvasSettings(drawing);
   validateRange("nestingDepth", computeNestingDepth(drawing.layers), 0, MAX_NESTING_DEPTH);
+  if (drawing.model) validateRange("lightCount", drawing.model.lights.length, 1, MAX_LIGHT_COUNT);
   const layerIds = new Set<LayerId>();
   for (const layer of flattenLayersAndMasks(drawing.layers)) {
     validateLayerFields(layer);

@@ -46,6 +46,7 @@ export function* encodeDrawingFile(drawing: Drawing, options: NewFileOptions): J
     thumbnail,
     isThumbnailStale: thumbnail === null,
     durationMs: getAnimationDurationMs(drawing),
+    ...(drawing.model && { hasModel: true }),
   });
   return concatenateBytes(log.unwrittenRecords);
 }

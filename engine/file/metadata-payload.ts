@@ -15,6 +15,7 @@ export interface MetadataPayload extends CanvasSettings {
   readonly isThumbnailStale: boolean;
   /** The length of the animation when the thumbnail was rendered. 0 or absent for a still drawing. */
   readonly durationMs?: number;
+  readonly hasModel?: boolean;
 }
 
 export function encodeMetadataPayload(metadata: MetadataPayload): Uint8Array {

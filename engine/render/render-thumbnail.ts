@@ -1,5 +1,7 @@
 import type { Drawing } from "@/engine/drawing/drawing";
-import type { Job } from "@/engine/jobs/job";
+import { DEFAULT_ORBIT } from "@/engine/drawing/model/model";
+import { createScaling } from "@/engine/geometry/matrix";
+import { awaitPromise, type Job } from "@/engine/jobs/job";
 
 import { encodePng } from "./pixel-image";
 import type { RenderContext } from "./render-context";
@@ -25,6 +27,18 @@ export function* renderThumbnail(
   drawing: Drawing,
   sidePx: number = FILE_THUMBNAIL_SIDE_PX,
 ): Job<Uint8Array> {
+  if (drawing.model) {
+    const { renderModelPicture } = yield* awaitPromise(import("./model/model-picture"));
+    const view = {
+      orbit: DEFAULT_ORBIT,
+      outputSize: { width: sidePx, height: sidePx },
+      canvasToOutput: createScaling(sidePx / drawing.width),
+    };
+    return encodePng(
+      context.skia,
+      yield* renderModelPicture(context, drawing, drawing.model, view),
+    );
+  }
   const { image } = yield* updateThumbnail(context, drawing, sidePx, null);
   return encodePng(context.skia, image);
 }

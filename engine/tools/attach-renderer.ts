@@ -7,7 +7,7 @@ import {
 
 import type { Editor } from "./editor";
 
-function getCanvasInput(editor: Editor): CanvasInput {
+export function getCanvasInput(editor: Editor): CanvasInput {
   const { viewport, liveMark } = editor.viewStore.getState();
   return {
     drawing: editor.getCanvasDrawing(),

@@ -63,6 +63,7 @@ export function createGestureGroup(host: ToolHost): GestureGroup {
         commitOperation(operation, label) {
           drawing = applyOperation(drawing, operation).drawing;
           steps.push({ operation, label });
+          host.setPreviewDrawing(drawing);
         },
       };
     },

@@ -9,7 +9,7 @@ import type { Point } from "@/engine/geometry/point";
 import { getScreenScale } from "@/engine/geometry/viewport";
 import type { LiveMark } from "@/engine/render/live-mark";
 
-import type { PointerType, ToolGesture, ToolHost } from "./tool";
+import type { PointerType, Tool, ToolGesture, ToolHost } from "./tool";
 
 export interface BrushToolSettings {
   readonly brush: Brush;
@@ -18,6 +18,7 @@ export interface BrushToolSettings {
   readonly diameterPx: number;
   readonly toolBehaviorVersion: number;
   readonly isGeometric?: boolean;
+  readonly clipPath?: StrokeStyle["clipPath"];
 }
 
 /** The string between the pointer and the tip that it pulls, in canvas coordinates. */
@@ -30,6 +31,16 @@ export interface LazyString {
 
 /** Receives null when the gesture ends. */
 export type LazyStringListener = (lazyString: LazyString | null) => void;
+
+/** The settings of a painting tool, and a way to make that tool with other settings. */
+export interface StrokeSource {
+  readonly settings: BrushToolSettings;
+  createTool(
+    host: ToolHost,
+    settings: BrushToolSettings,
+    onLazyStringChange?: LazyStringListener,
+  ): Tool;
+}
 
 interface StrokeGestureParts {
   readonly builder: StrokeBuilder;
@@ -47,6 +58,7 @@ export function createStrokeStyle(settings: BrushToolSettings): StrokeStyle {
     toolBehaviorVersion,
     randomSeed: createRandomSeed(),
     isGeometric: settings.isGeometric,
+    clipPath: settings.clipPath,
   };
 }
 

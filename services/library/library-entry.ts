@@ -35,6 +35,7 @@ export const drawingSummarySchema = z.object({
   deletedAtMs: z.number().nullable(),
   isThumbnailStale: z.boolean(),
   durationMs: z.number().optional(),
+  hasModel: z.boolean().optional(),
 });
 
 export type DrawingSummary = z.infer<typeof drawingSummarySchema>;

@@ -6,6 +6,7 @@ import {
   MAX_IMPORT_BYTE_COUNT,
   MAX_IMPORTED_LAYER_COUNT,
   MAX_NESTING_DEPTH,
+  MAX_TRIANGLE_COUNT,
 } from "@/engine/limits";
 
 export const IMPORT_LIMITS = {
@@ -15,6 +16,7 @@ export const IMPORT_LIMITS = {
   pixelCount: MAX_BITMAP_PIXEL_COUNT,
   layerCount: MAX_IMPORTED_LAYER_COUNT,
   nestingDepth: MAX_NESTING_DEPTH,
+  triangleCount: MAX_TRIANGLE_COUNT,
 };
 
 export type ImportErrorReason =

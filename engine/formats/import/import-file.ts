@@ -1,6 +1,7 @@
 import { validateDrawing } from "@/engine/drawing/validation";
 import { hasDrawingFileSignature } from "@/engine/file/file-header";
 import { detectImageFormat } from "@/engine/formats/image/detect-image-format";
+import { hasObjVertex, isObjName, isUsdLayerName } from "@/engine/formats/model/model-files";
 import { EMPTY_ARCHIVE, readZip } from "@/engine/formats/zip/read-zip";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 
@@ -65,12 +66,29 @@ const IMPORT_FORMATS: readonly ImportFormat[] = [
     matches: isAbrFile,
     loadImporter: async () => (await import("@/engine/formats/abr/import-abr")).importAbr,
   },
+  {
+    matches: ({ archive }) => archive.paths.some(isUsdLayerName),
+    loadImporter: async () => (await import("@/engine/formats/model/import-usdz")).importUsdz,
+  },
+  {
+    matches: ({ archive, bytes }) => archive.paths.some(isObjName) || hasObjVertex(bytes),
+    loadImporter: async () => (await import("@/engine/formats/model/import-obj")).importObj,
+  },
 ];
 
-function* readContent({ name, bytes }: InputFile, context: ImportContext): Job<ImportedContent> {
+function* readContent(
+  { name, bytes, companions }: InputFile,
+  context: ImportContext,
+): Job<ImportedContent> {
   checkLimit("fileByteCount", bytes.length);
   const archive = hasSignature(bytes, "PK\x03\x04") ? yield* readZip(bytes) : EMPTY_ARCHIVE;
-  const source = { name, baseName: name.replace(/\.[^.]*$/, "") || name, bytes, archive };
+  const source = {
+    name,
+    baseName: name.replace(/\.[^.]*$/, "") || name,
+    bytes,
+    companions,
+    archive,
+  };
   const format = IMPORT_FORMATS.find((candidate) => candidate.matches(source));
   if (!format) throw new ImportError("unknownFormat", `no format matches file "${name}"`);
   const importer = yield* awaitPromise(format.loadImporter());

@@ -9,6 +9,8 @@ import type { RenderContext } from "@/engine/render/render-context";
 export interface InputFile {
   readonly name: string;
   readonly bytes: Uint8Array;
+  /** The material and image files that were picked together with an OBJ file. */
+  readonly companions?: readonly InputFile[];
 }
 
 export interface ImportSource extends InputFile {

@@ -2,13 +2,15 @@ import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 
 import type { PathWriter } from "@/engine/brush/path-writer";
 import type { Fill, Modifier } from "@/engine/drawing/element";
-import { computePlacement } from "@/engine/drawing/placement";
+import { computePlacement, isGeometricModifier } from "@/engine/drawing/placement";
 import type { RenderContext } from "@/engine/render/render-context";
-import { FillType, type SkiaApi, type SkiaBlendMode } from "@/engine/render/skia-api";
+import { ClipOp, FillType, type SkiaApi, type SkiaBlendMode } from "@/engine/render/skia-api";
 
 import { getCacheKey } from "./cache-key";
 import { drawWithMatrix, getSolidPaint } from "./canvas-helpers";
 import { createPath, getPathByteCount } from "./skia-path";
+
+type Contours = Fill["contours"];
 
 function writePolygon(writer: PathWriter, coordinates: readonly number[]): void {
   if (coordinates.length === 0) return;
@@ -20,15 +22,50 @@ function writePolygon(writer: PathWriter, coordinates: readonly number[]): void 
   writer.lineTo(coordinates[0], coordinates[1]);
 }
 
-function createFillPath(skia: SkiaApi, fill: Fill, deformations: readonly Modifier[]): SkPath {
+function createFillPath(
+  skia: SkiaApi,
+  contours: Contours,
+  deformations: readonly Modifier[],
+): SkPath {
   const nonzeroPath = createPath(skia, deformations, (writer) =>
-    fill.contours.forEach((contour) => writePolygon(writer, contour)),
+    contours.forEach((contour) => writePolygon(writer, contour)),
   );
   const builder = skia.PathBuilder.MakeFromPath(nonzeroPath);
   const path = builder.setFillType(FillType.EvenOdd).build();
   builder.dispose();
   nonzeroPath.dispose();
   return path;
+}
+
+function getContourPath(
+  { skia, resources }: RenderContext,
+  contours: Contours,
+  deformations: readonly Modifier[],
+): SkPath {
+  return resources.getResource(
+    getCacheKey(contours, deformations),
+    () => createFillPath(skia, contours, deformations),
+    getPathByteCount,
+  );
+}
+
+/** Runs `draw` clipped to `contours` as moved by `modifiers`, or unclipped without `contours`. */
+export function drawClipped(
+  context: RenderContext,
+  canvas: SkCanvas,
+  contours: Contours | undefined,
+  modifiers: readonly Modifier[],
+  draw: () => void,
+): void {
+  if (!contours) return draw();
+  canvas.save();
+  canvas.clipPath(
+    getContourPath(context, contours, modifiers.filter(isGeometricModifier)),
+    ClipOp.Intersect,
+    false,
+  );
+  draw();
+  canvas.restore();
 }
 
 export function drawFill(
@@ -38,11 +75,7 @@ export function drawFill(
   blendMode: SkiaBlendMode,
 ): void {
   const { deformations, matrix } = computePlacement(fill.modifiers);
-  const path = context.resources.getResource(
-    getCacheKey(fill.contours, deformations),
-    () => createFillPath(context.skia, fill, deformations),
-    getPathByteCount,
-  );
+  const path = getContourPath(context, fill.contours, deformations);
   drawWithMatrix(canvas, matrix, () =>
     canvas.drawPath(path, getSolidPaint(context, fill.color, blendMode)),
   );

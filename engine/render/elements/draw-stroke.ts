@@ -19,6 +19,7 @@ import { SkiaBlendMode } from "@/engine/render/skia-api";
 import { getCacheKey } from "./cache-key";
 import { drawWithMatrix, getPixelScale, getSolidPaint } from "./canvas-helpers";
 import { compositeCoverage } from "./composite-coverage";
+import { drawClipped } from "./draw-fill";
 import { createPath, getPathByteCount } from "./skia-path";
 import { BYTES_PER_VERTEX, createStrokeVertices, type StrokeVertices } from "./stroke-vertices";
 
@@ -71,7 +72,7 @@ function getVertices(
   );
 }
 
-export function drawStroke(
+function drawUnclippedStroke(
   context: RenderContext,
   canvas: SkCanvas,
   modifiedStroke: ModifiedStroke,
@@ -110,5 +111,17 @@ export function drawStroke(
 
   compositeCoverage(context, canvas, stroke, options, () =>
     drawWithMatrix(canvas, matrix, drawCoverage),
+  );
+}
+
+export function drawStroke(
+  context: RenderContext,
+  canvas: SkCanvas,
+  modifiedStroke: ModifiedStroke,
+  blendMode: SkiaBlendMode,
+): void {
+  const { stroke, modifiers } = modifiedStroke;
+  drawClipped(context, canvas, stroke.clipPath, modifiers, () =>
+    drawUnclippedStroke(context, canvas, modifiedStroke, blendMode),
   );
 }

@@ -16,6 +16,7 @@ import { SkiaBlendMode } from "@/engine/render/skia-api";
 
 import { getPixelScale, getSolidPaint } from "./canvas-helpers";
 import { compositeCoverage } from "./composite-coverage";
+import { drawClipped } from "./draw-fill";
 import { createPath } from "./skia-path";
 import { createStrokeVertices } from "./stroke-vertices";
 
@@ -61,7 +62,10 @@ export function createStrokeMark(
     return {
       bounds: computePaintBounds(brush, segment.nodes),
       getSvgPath: isVector ? () => getOutlineSvgPath(brush, segment.nodes) : undefined,
-      draw: (canvas) => drawSegmentCoverage(context, canvas, style, segment),
+      draw: (canvas) =>
+        drawClipped(context, canvas, style.clipPath, [], () =>
+          drawSegmentCoverage(context, canvas, style, segment),
+        ),
     };
   }
 

@@ -10,6 +10,7 @@ import { SaveLayerFlag, type SkiaApi, SkiaBlendMode } from "@/engine/render/skia
 
 import {
   captureRaster,
+  createGainMatrix,
   fillWithShader,
   type ImageRaster,
   type Painter,
@@ -58,28 +59,7 @@ export interface PreciseRaster extends Raster {
 function createHalfFloatPainter(skia: SkiaApi, gain: number, painter: Painter): Painter {
   return function* (canvas) {
     const paint = skia.Paint();
-    const colorFilter = skia.ColorFilter.MakeMatrix([
-      gain,
-      0,
-      0,
-      0,
-      0,
-      0,
-      gain,
-      0,
-      0,
-      0,
-      0,
-      0,
-      gain,
-      0,
-      0,
-      0,
-      0,
-      0,
-      1,
-      0,
-    ]);
+    const colorFilter = skia.ColorFilter.MakeMatrix(createGainMatrix(gain));
     paint.setColorFilter(colorFilter);
     canvas.saveLayer(paint, null, null, SaveLayerFlag.SaveLayerF16ColorType);
     colorFilter.dispose();

@@ -35,6 +35,11 @@ export function createSkiaRect(skia: SkiaApi, bounds: Bounds): SkRect {
   return skia.XYWHRect(bounds.minX, bounds.minY, width, height);
 }
 
+/** Returns the color matrix that multiplies red, green and blue by `gain`. */
+export function createGainMatrix(gain: number): number[] {
+  return [gain, 0, 0, 0, 0, 0, gain, 0, 0, 0, 0, 0, gain, 0, 0, 0, 0, 0, 1, 0];
+}
+
 /** Fills `bounds` with `shader` and disposes of the shader. */
 export function fillWithShader(
   skia: SkiaApi,

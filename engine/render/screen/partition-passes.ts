@@ -28,6 +28,7 @@ function isVectorStroke(element: DrawingElement): element is Stroke {
     element.modifiers.length === 0 &&
     element.sampledColors === null &&
     !element.preservesAlpha &&
+    !element.clipPath &&
     isPlainOutlineBrush(element.brushSnapshot)
   );
 }

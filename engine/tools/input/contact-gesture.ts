@@ -9,7 +9,7 @@ const LONG_PRESS_DURATION_MS = 550;
 const LONG_PRESS_TOLERANCES: Record<PointerType, number> = { pen: 2, mouse: 2, touch: 8 };
 
 export interface ContactHandlers {
-  getTool(): Tool;
+  getTool(pointerType: PointerType): Tool;
   /** Returns the gesture that replaces the tool's, or null to let the tool continue. It gets screen coordinates. */
   startLongPress(screenPoint: Point): ToolGesture | null;
 }
@@ -24,7 +24,7 @@ export function startContactGesture(
   const screenToCanvas = invertMatrix(getCanvasToScreenMatrix(host.getLayerViewport()));
   let convertSample = (sample: StrokeSample): StrokeSample =>
     transformSample(screenToCanvas, sample);
-  let gesture = handlers.getTool().startGesture(convertSample(firstSample), pointerType);
+  let gesture = handlers.getTool(pointerType).startGesture(convertSample(firstSample), pointerType);
   const resumeBackgroundJobs = host.scheduler.suspendBackgroundJobs();
 
   const longPressTimer = setTimeout(() => {

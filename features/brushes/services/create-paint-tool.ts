@@ -1,12 +1,11 @@
 import { replaceAlpha } from "@/engine/color/color";
-import type { ShapeKind } from "@/engine/geometry/shapes/shape";
 import { createBlendTool } from "@/engine/tools/blend-tool";
 import { createBrushTool } from "@/engine/tools/brush-tool";
 import { createEraserTool } from "@/engine/tools/eraser/eraser-tool";
 import { addGuideSnapping } from "@/engine/tools/guides/guide-snapping";
 import { createSymmetricTool } from "@/engine/tools/guides/symmetry";
 import { addShapeSnapping } from "@/engine/tools/shape-tool";
-import type { BrushToolSettings } from "@/engine/tools/stroke-gesture";
+import type { BrushToolSettings, StrokeSource } from "@/engine/tools/stroke-gesture";
 import type { Tool, ToolHost } from "@/engine/tools/tool";
 import { getBrushLibraryStore } from "@/features/brushes/store/brush-library-store";
 import { createLazyStringListener } from "@/features/brushes/store/lazy-string-store";
@@ -20,6 +19,41 @@ import { getPaintColor } from "@/store/color-store";
 import type { EditorScope } from "@/store/editor-store";
 import { getSettingsStore } from "@/store/settings-store";
 
+function getToolSettings(toolId: PaintToolId, scope: EditorScope): BrushToolSettings {
+  const { services } = scope;
+  const { brushes } = getBrushLibraryStore(services).getState();
+  const { brush, diameterPx, opacity } = resolvePaintSettings(
+    toolId,
+    getPaintToolStore(services).getState()[toolId],
+    brushes,
+  );
+  const toolBehaviorVersion = getSettingsStore(services).getState().acceptedToolVersion;
+  return {
+    brush,
+    diameterPx,
+    color: replaceAlpha(getPaintColor(scope), opacity),
+    toolBehaviorVersion,
+  };
+}
+
+/** Returns the plain stroke tool with the current settings. For the eraser, that is its area mode. */
+export function getStrokeSource(toolId: PaintToolId, scope: EditorScope): StrokeSource {
+  const sampleBelow = getPaintToolStore(scope.services).getState().blendSamplesBelow;
+  return {
+    settings: getToolSettings(toolId, scope),
+    createTool(host, settings, onLazyStringChange) {
+      switch (toolId) {
+        case "brush":
+          return createBrushTool(host, () => settings, onLazyStringChange);
+        case "blend":
+          return createBlendTool(host, () => ({ ...settings, sampleBelow }), onLazyStringChange);
+        case "eraser":
+          return createEraserTool(host, () => ({ ...settings, mode: "area" }), onLazyStringChange);
+      }
+    },
+  };
+}
+
 /** A symmetric copy of a stroke shows no lazy string and no shape hint, so `showsFeedback` is false. */
 function createStrokeTool(
   toolId: PaintToolId,
@@ -28,61 +62,33 @@ function createStrokeTool(
   showsFeedback: boolean,
 ): Tool {
   const { services, editor } = scope;
-  const getTools = getPaintToolStore(services).getState;
-  const getLibrary = getBrushLibraryStore(services).getState;
+  const { settings, createTool } = getStrokeSource(toolId, scope);
+  const tool = createTool(
+    host,
+    settings,
+    showsFeedback ? createLazyStringListener(editor) : undefined,
+  );
+  // With a lazy string, a pause is how one turns a corner.
+  const hasLazyString = settings.brush.stabilization.lazyRadiusPx > 0;
+  if (toolId !== "brush" || hasLazyString || !getSettingsStore(services).getState().snapsToShapes)
+    return tool;
 
-  function getSettings(): BrushToolSettings {
-    const { brush, diameterPx, opacity } = resolvePaintSettings(
-      toolId,
-      getTools()[toolId],
-      getLibrary().brushes,
-    );
-    const toolBehaviorVersion = getSettingsStore(services).getState().acceptedToolVersion;
-    return {
-      brush,
-      diameterPx,
-      color: replaceAlpha(getPaintColor(scope), opacity),
-      toolBehaviorVersion,
-    };
-  }
-
-  function showSnappedShape(shapeKind: ShapeKind | null): void {
-    if (!showsFeedback) return;
-    if (shapeKind) services.haptics.playFeedback("selection");
-    getSnappedShapeStore(editor).setState({ shapeKind });
-  }
-
-  const showLazyString = showsFeedback ? createLazyStringListener(editor) : undefined;
-
-  switch (toolId) {
-    case "brush": {
-      const brushTool = createBrushTool(host, getSettings, showLazyString);
-      // With a lazy string, a pause is how one turns a corner.
-      const hasLazyString = getSettings().brush.stabilization.lazyRadiusPx > 0;
-      return getSettingsStore(services).getState().snapsToShapes && !hasLazyString
-        ? addShapeSnapping(host, brushTool, { getSettings, onShapeChange: showSnappedShape })
-        : brushTool;
-    }
-    case "blend":
-      return createBlendTool(
-        host,
-        () => ({ ...getSettings(), sampleBelow: getTools().blendSamplesBelow }),
-        showLazyString,
-      );
-    case "eraser":
-      return createEraserTool(
-        host,
-        () => ({ ...getSettings(), mode: getTools().eraserMode }),
-        showLazyString,
-      );
-  }
+  return addShapeSnapping(host, tool, {
+    getSettings: () => settings,
+    onShapeChange(shapeKind) {
+      if (!showsFeedback) return;
+      if (shapeKind) services.haptics.playFeedback("selection");
+      getSnappedShapeStore(editor).setState({ shapeKind });
+    },
+  });
 }
 
 /** Returns the tool for one gesture, with the current settings and guides. */
 export function createPaintTool(toolId: PaintToolId, scope: EditorScope): Tool {
   const { editor, services } = scope;
-  if (toolId === "eraser" && getPaintToolStore(services).getState().eraserMode !== "area") {
-    return createStrokeTool(toolId, scope, editor, true);
+  const mode = getPaintToolStore(services).getState().eraserMode;
+  if (toolId === "eraser" && mode !== "area") {
+    return createEraserTool(editor, () => ({ ...getToolSettings(toolId, scope), mode }));
   }
   const { guides } = editor.documentStore.getState().workspace;
   const tool = guides.symmetry

@@ -12,7 +12,7 @@ import { SnappedShapeHint } from "@/features/brushes/components/snapped-shape-hi
 import type { ReactElement } from "react";
 import { type EditorScope, type ToolDefinition, useEditor } from "@/store/editor-store";
 
-import { createPaintTool } from "./create-paint-tool";
+import { createPaintTool, getStrokeSource } from "./create-paint-tool";
 
 function PaintOverlay(): ReactElement {
   return (
@@ -29,6 +29,7 @@ function definePaintTool(toolId: PaintToolId, label: string, icon: IconName): To
     icon,
     allowsQuickMenu: true,
     createTool: (scope) => createPaintTool(toolId, scope),
+    getStrokeSource: (scope) => getStrokeSource(toolId, scope),
     Controls: () => <PaintControls toolId={toolId} />,
     SettingsPanel: ({ onClose }) => <PaintToolPanel toolId={toolId} onClose={onClose} />,
     Overlay: PaintOverlay,

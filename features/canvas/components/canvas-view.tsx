@@ -1,10 +1,11 @@
-import { memo, type ReactElement } from "react";
+import { type ComponentType, memo, type ReactElement } from "react";
 import { type LayoutChangeEvent, PixelRatio, StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
 import { resizeViewport } from "@/engine/geometry/viewport-navigation";
 import {
   type MenuOpener,
+  type ToolOverride,
   usePointerListeners,
 } from "@/features/canvas/hooks/use-pointer-listeners";
 import { useEditor } from "@/store/editor-store";
@@ -16,13 +17,20 @@ import { ViewIndicator } from "./view-indicator";
 interface CanvasViewProps {
   /** Called for a long press or a secondary click. */
   readonly openMenu: MenuOpener;
+  /** Shown instead of the flat drawing. */
+  readonly Surface?: ComponentType;
+  readonly overrideTool?: ToolOverride;
 }
 
 /** The full-screen drawing surface and its pointer input. */
-export const CanvasView = memo(function CanvasView({ openMenu }: CanvasViewProps): ReactElement {
+export const CanvasView = memo(function CanvasView({
+  openMenu,
+  Surface,
+  overrideTool,
+}: CanvasViewProps): ReactElement {
   const editor = useEditor();
   const theme = useTheme();
-  const pointerListeners = usePointerListeners(openMenu);
+  const pointerListeners = usePointerListeners(openMenu, overrideTool);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
@@ -39,7 +47,7 @@ export const CanvasView = memo(function CanvasView({ openMenu }: CanvasViewProps
       onLayout={handleLayout}
       style={[StyleSheet.absoluteFill, { backgroundColor: theme.workspaceBackground }]}
     >
-      <DrawingSurface editor={editor} />
+      {Surface ? <Surface /> : <DrawingSurface editor={editor} />}
       <PointerSurface accessibilityLabel="Canvas" {...pointerListeners} />
       <ViewIndicator />
     </View>

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from "react";
 import type { Point } from "@/engine/geometry/point";
 import { panViewport, zoomViewport } from "@/engine/geometry/viewport-navigation";
 import { createPointerRouter, type PointerRouter } from "@/engine/tools/input/pointer-router";
-import type { ToolGesture } from "@/engine/tools/tool";
+import type { Tool, ToolGesture } from "@/engine/tools/tool";
 import type { PointerListeners } from "@/features/canvas/components/pointer-surface";
 import { type EditorScope, useEditorScope } from "@/store/editor-store";
 import { getNoticeStore } from "@/store/notice-store";
@@ -11,6 +11,9 @@ import { canFingerDraw, getSettingsStore } from "@/store/settings-store";
 
 /** Opens a menu at `screenPoint`. The returned gesture follows the pointer, in screen coordinates. */
 export type MenuOpener = (scope: EditorScope, screenPoint: Point) => ToolGesture;
+
+/** Replaces the selected tool for every pointer. `canPaint` is false for a finger that may not draw. */
+export type ToolOverride = (scope: EditorScope, canPaint: boolean) => Tool;
 
 function recordStylusDetection({ services }: EditorScope): void {
   const settingsStore = getSettingsStore(services);
@@ -30,12 +33,21 @@ function recordStylusDetection({ services }: EditorScope): void {
     });
 }
 
-function createRouter(scope: EditorScope, openMenu: MenuOpener): PointerRouter {
+function createRouter(
+  scope: EditorScope,
+  openMenu: MenuOpener,
+  overrideTool?: ToolOverride,
+): PointerRouter {
   const { editor, services, uiStore } = scope;
   return createPointerRouter(editor, {
-    getTool: () => uiStore.getState().tool.createTool(scope),
+    getTool: (pointerType) =>
+      overrideTool?.(
+        scope,
+        pointerType !== "touch" || canFingerDraw(getSettingsStore(services).getState()),
+      ) ?? uiStore.getState().tool.createTool(scope),
     // A mode makes no mark by itself, so a finger can always operate it.
     isFingerDrawingEnabled: () =>
+      overrideTool !== undefined ||
       uiStore.getState().tool.ModeControls !== undefined ||
       canFingerDraw(getSettingsStore(services).getState()),
     startLongPress: (screenPoint) =>
@@ -43,9 +55,15 @@ function createRouter(scope: EditorScope, openMenu: MenuOpener): PointerRouter {
   });
 }
 
-export function usePointerListeners(openMenu: MenuOpener): PointerListeners {
+export function usePointerListeners(
+  openMenu: MenuOpener,
+  overrideTool?: ToolOverride,
+): PointerListeners {
   const scope = useEditorScope();
-  const router = useMemo(() => createRouter(scope, openMenu), [scope, openMenu]);
+  const router = useMemo(
+    () => createRouter(scope, openMenu, overrideTool),
+    [scope, openMenu, overrideTool],
+  );
 
   useEffect(() => {
     // A gesture refers to the layers it started on, which an undo by button or key may remove.

@@ -4,7 +4,15 @@ import { LabeledSlider } from "@/components/labeled-slider";
 import { convertHsbToColor, type HsbColor } from "@/engine/color/color-conversion";
 import { useColorFormatter } from "@/store/color-store";
 
-const HUE_STOPS_DEG = [0, 60, 120, 180, 240, 300, 360];
+export const HUE_TRACK_COLORS = [
+  "#FF0000",
+  "#FFFF00",
+  "#00FF00",
+  "#00FFFF",
+  "#0000FF",
+  "#FF00FF",
+  "#FF0000",
+];
 
 interface HsbSlidersProps {
   readonly value: HsbColor;
@@ -43,7 +51,7 @@ export function HsbSliders({ value, onChange }: HsbSlidersProps): ReactElement {
         max={360}
         value={value.hueDeg}
         formatValue={(hueDeg) => `${Math.round(hueDeg)}°`}
-        trackColors={HUE_STOPS_DEG.map(formatPureHue)}
+        trackColors={HUE_TRACK_COLORS}
         thumbColor={formatPureHue(value.hueDeg)}
         onChange={(hueDeg) => onChange({ hueDeg })}
       />

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/icon-button";
 import { UndoRedoButtons } from "@/components/undo-redo-buttons";
 import { useIsWideLayout } from "@/components/use-wide-layout";
 import { LayersPanel } from "@/features/layers";
+import { OrbitToggle, useShowsModel } from "@/features/model-painting";
 import { FrameCounter } from "@/features/timeline";
 import { useEditorScope, useEditorUi } from "@/store/editor-store";
 
@@ -17,6 +18,7 @@ interface EditorHeaderProps {
 
 export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
   const { drawingName } = useEditorScope();
+  const showsModel = useShowsModel();
   const isWideLayout = useIsWideLayout();
   const Panel = useEditorUi((state) => state.Panel);
   const togglePanel = useEditorUi((state) => state.togglePanel);
@@ -41,7 +43,7 @@ export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
           {isWideLayout && <FloatingLabel text={drawingName} style={styles.name} />}
         </>
       }
-      center={<FrameCounter />}
+      center={showsModel ? <OrbitToggle /> : <FrameCounter />}
       trailing={
         <>
           <UndoRedoButtons />

@@ -8,6 +8,12 @@ import { CanvasView } from "@/features/canvas";
 import { openQuickMenu, QuickMenu, useQuickMenu, useShortcuts } from "@/features/controls";
 import { GuideOverlay } from "@/features/guides";
 import { SnapshotLossDialog } from "@/features/history";
+import {
+  createModelTool,
+  ModelSurface,
+  ModelToolbar,
+  useShowsModel,
+} from "@/features/model-painting";
 import { PageOverlay } from "@/features/pages";
 import { ReferenceWindows } from "@/features/reference";
 import { PlaybackOverlay } from "@/features/timeline";
@@ -22,6 +28,7 @@ export function EditorWorkspace(): ReactElement {
   const { session } = useEditor();
   const { tool, Panel, closePanel } = useEditorUi((state) => state);
   const isQuickMenuOpen = useQuickMenu((state) => state.center !== null);
+  const showsModel = useShowsModel();
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
 
   async function saveAndLeave(): Promise<void> {
@@ -33,8 +40,11 @@ export function EditorWorkspace(): ReactElement {
 
   return (
     <View style={styles.workspace}>
-      <CanvasView openMenu={openQuickMenu} />
-      <GuideOverlay />
+      <CanvasView
+        openMenu={openQuickMenu}
+        {...(showsModel && { Surface: ModelSurface, overrideTool: createModelTool })}
+      />
+      {!showsModel && <GuideOverlay />}
       <PageOverlay />
       {tool.Overlay && <tool.Overlay />}
       <PlaybackOverlay />
@@ -43,6 +53,7 @@ export function EditorWorkspace(): ReactElement {
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.controls, isQuickMenuOpen && styles.hidden]}>
           <EditorHeader onLeave={saveAndLeave} />
+          <ModelToolbar />
           <EditorToolbar />
         </View>
       )}

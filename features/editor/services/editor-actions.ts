@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { Drawing } from "@/engine/drawing/drawing";
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import { fitViewport, flipViewport, zoomViewport } from "@/engine/geometry/viewport-navigation";
 import { BLEND_TOOL, BRUSH_TOOL, ERASER_TOOL, stepBrushSize } from "@/features/brushes";
@@ -219,3 +220,11 @@ export const EDITOR_ACTIONS: readonly EditorAction[] = [
   },
   { ...createToolAction("perspective", GUIDES_TOOL), section: "Studios" },
 ];
+
+/** The canvas of a model is its texture, which has a fixed size and no animation. */
+export function listEditorActions({ model }: Drawing): readonly EditorAction[] {
+  const excludedIds = model
+    ? ["resizeCanvas", "pages", ...TIMELINE_ACTIONS.map(({ id }) => id)]
+    : [];
+  return EDITOR_ACTIONS.filter(({ id }) => !excludedIds.includes(id));
+}

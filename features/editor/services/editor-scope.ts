@@ -10,7 +10,7 @@ import type { Services } from "@/services/services";
 import { createEditorUiStore, type EditorScope } from "@/store/editor-store";
 import { getNoticeStore, type Notice } from "@/store/notice-store";
 
-import { EDITOR_ACTIONS } from "./editor-actions";
+import { listEditorActions } from "./editor-actions";
 
 function describePaintRefusal({ reason, layerName }: PaintRefusal): Notice {
   switch (reason) {
@@ -49,7 +49,7 @@ export function createEditorScope(
     services,
     editor,
     uiStore: createEditorUiStore(BRUSH_TOOL),
-    actions: EDITOR_ACTIONS,
+    actions: listEditorActions(session.getState().drawing),
     drawingName,
   };
 }

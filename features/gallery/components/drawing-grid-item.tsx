@@ -11,8 +11,8 @@ import type { DrawingEntry, FileProblem } from "@/services/library/library-entry
 import { useShowNotice } from "@/store/notice-store";
 
 import { DrawingThumbnail } from "./drawing-thumbnail";
-import { DurationBadge } from "./duration-badge";
 import { GridCard, PICTURE_FRAME } from "./grid-card";
+import { PictureBadge } from "./picture-badge";
 
 const PROBLEM_LABELS: Record<FileProblem, string> = {
   damaged: "Damaged",
@@ -44,7 +44,7 @@ export function DrawingGridItem({
     children: (
       <View style={[PICTURE_FRAME, styles.outline, { borderColor: theme.dividerColor }]}>
         <DrawingThumbnail entry={entry} />
-        {entry.summary?.durationMs ? <DurationBadge durationMs={entry.summary.durationMs} /> : null}
+        {entry.summary && <PictureBadge summary={entry.summary} />}
       </View>
     ),
   };

@@ -14,7 +14,8 @@ import { SegmentedControl } from "@/components/segmented-control";
 import type { SelectOption } from "@/components/select-option";
 import { useServices } from "@/context/services-context";
 import type { ColorProfile } from "@/engine/color/color";
-import { createDrawing } from "@/engine/drawing/drawing";
+import { createDrawing, type Drawing } from "@/engine/drawing/drawing";
+import type { BuiltInModelName } from "@/engine/drawing/model/model";
 import { useRunCommand } from "@/features/gallery/hooks/use-run-command";
 import { addDrawingToGallery } from "@/features/gallery/services/add-drawing";
 import { DEFAULT_PRESET, listCanvasPresets } from "@/features/gallery/services/canvas-presets";
@@ -22,6 +23,7 @@ import { getDrawingHref } from "@/features/gallery/services/gallery-routes";
 import { DEFAULT_DRAWING_NAME } from "@/services/library/file-name";
 import type { LibraryDirectory } from "@/services/library/library-entry";
 
+import { ModelTiles } from "./model-tiles";
 import { PresetTile } from "./preset-tile";
 
 const PROFILE_OPTIONS: readonly SelectOption<ColorProfile>[] = [
@@ -41,12 +43,24 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
   const [colorProfile, setColorProfile] = useState<ColorProfile>("srgb");
   const size = canvasFormSchema.safeParse(form).data;
 
-  async function createAndOpenDrawing(): Promise<void> {
+  async function addAndOpenDrawing(name: string, drawing: Drawing): Promise<void> {
+    const entry = await addDrawingToGallery(services, name, drawing, directory);
+    if (entry) router.navigate(getDrawingHref(entry));
+  }
+
+  async function createCanvas(): Promise<void> {
     if (!size) return;
     onClose();
-    const drawing = createDrawing({ ...size, colorProfile });
-    const entry = await addDrawingToGallery(services, DEFAULT_DRAWING_NAME, drawing, directory);
-    if (entry) router.navigate(getDrawingHref(entry));
+    await addAndOpenDrawing(DEFAULT_DRAWING_NAME, createDrawing({ ...size, colorProfile }));
+  }
+
+  async function createModel(name: BuiltInModelName): Promise<void> {
+    onClose();
+    const { createBuiltInModelDrawing } = await import("@/engine/drawing/model/built-in-models");
+    await addAndOpenDrawing(
+      name,
+      await services.scheduler.runJob(createBuiltInModelDrawing(name), { priority: "interactive" }),
+    );
   }
 
   return (
@@ -58,7 +72,7 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
         <Button
           label="Create Drawing"
           isDisabled={!size}
-          onPress={() => runCommand(createAndOpenDrawing)}
+          onPress={() => runCommand(createCanvas)}
         />
       }
     >
@@ -86,8 +100,11 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
         options={PROFILE_OPTIONS}
         value={colorProfile}
         onChange={setColorProfile}
-        style={styles.profile}
       />
+      <AppText role="heading" variant="itemName" style={styles.heading}>
+        Or paint a 3D model
+      </AppText>
+      <ModelTiles onPress={(name) => runCommand(() => createModel(name))} />
     </PanelSheet>
   );
 }
@@ -95,5 +112,4 @@ export function NewDrawingSheet({ directory, onClose }: NewDrawingSheetProps): R
 const styles = StyleSheet.create({
   presets: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   heading: { marginTop: 16, marginBottom: 8 },
-  profile: { marginBottom: 8 },
 });

@@ -1,7 +1,8 @@
 import type { ColorProfile } from "@/engine/color/color";
 import { checkLimit, ImportError } from "@/engine/formats/import/import-error";
 import { importFile } from "@/engine/formats/import/import-file";
-import type { ImportedContent } from "@/engine/formats/import/importer";
+import type { ImportedContent, InputFile } from "@/engine/formats/import/importer";
+import { listObjCompanions } from "@/engine/formats/model/model-files";
 import type { Job } from "@/engine/jobs/job";
 import { JobCancelledError } from "@/engine/jobs/scheduler";
 import {
@@ -59,16 +60,20 @@ function runWithProgress<Result>(
   });
 }
 
+async function readInputFile(file: SourceFile): Promise<InputFile> {
+  checkLimit("fileByteCount", file.byteCount);
+  return { name: file.name, bytes: await file.readBytes() };
+}
+
 async function readContent(
   services: Services,
-  file: SourceFile,
+  [file, ...companions]: readonly InputFile[],
   { colorProfile }: AnyTarget,
   signal: AbortSignal,
 ): Promise<ImportedContent> {
-  checkLimit("fileByteCount", file.byteCount);
   const { renderContext, mediaCodec } = services;
   const job = importFile(
-    { name: file.name, bytes: await file.readBytes() },
+    { ...file, companions },
     { renderContext, colorProfile, convertHeicToPng: mediaCodec.convertHeicToPng },
   );
   return runWithProgress(services, job, signal);
@@ -140,13 +145,16 @@ export async function importFiles<Content extends ImportedContent, Result>(
   const store = getImportStore(services);
   const controller = new AbortController();
   const cancel = (): void => controller.abort();
+  const companions = listObjCompanions(files);
+  const mainFiles = files.filter((file) => !companions.includes(file));
   const results: Result[] = [];
   const failures: ImportFailure[] = [];
 
   async function importOneFile(file: SourceFile, fileIndex: number): Promise<Result | null> {
-    const task = { fileName: file.name, fileIndex, fileCount: files.length, cancel };
+    const task = { fileName: file.name, fileIndex, fileCount: mainFiles.length, cancel };
     store.setState({ ...IDLE_IMPORT_STATE, task });
-    const content = await readContent(services, file, target, controller.signal);
+    const inputFiles = await Promise.all([file, ...companions].map(readInputFile));
+    const content = await readContent(services, inputFiles, target, controller.signal);
     const reviewed = await reviewChanges(
       services,
       requireAccepted(target, content),
@@ -159,7 +167,7 @@ export async function importFiles<Content extends ImportedContent, Result>(
   dismissNotice();
   // Another app can open a file in Filbert while an import is running.
   await getImportMutex(services)(async () => {
-    for (const [fileIndex, file] of files.entries()) {
+    for (const [fileIndex, file] of mainFiles.entries()) {
       try {
         const result = await importOneFile(file, fileIndex);
         if (result === null) break;

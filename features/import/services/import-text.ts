@@ -22,6 +22,7 @@ export const FAILURE_CAUSES: Record<ImportErrorReason, string> = {
   sidePx: `is more than ${IMPORT_LIMITS.sidePx.toLocaleString("en-US")} pixels on a side.`,
   pixelCount: `has a picture of more than ${IMPORT_LIMITS.pixelCount / 2 ** 20} megapixels.`,
   layerCount: `has more than ${IMPORT_LIMITS.layerCount.toLocaleString("en-US")} layers.`,
+  triangleCount: `has more than ${IMPORT_LIMITS.triangleCount / 1e6} million triangles.`,
   nestingDepth: `has groups nested more than ${IMPORT_LIMITS.nestingDepth} deep.`,
 };
 

@@ -7,19 +7,23 @@ import { formatDuration } from "@/components/format-duration";
 import { Icon } from "@/components/icon";
 import { PILL_RADIUS } from "@/constants/layout";
 import { ThemeProvider } from "@/context/theme-context";
+import type { DrawingSummary } from "@/services/library/library-entry";
 
-interface DurationBadgeProps {
-  readonly durationMs: number;
+interface PictureBadgeProps {
+  readonly summary: DrawingSummary;
 }
 
-/** Marks the picture of an animation. */
-export function DurationBadge({ durationMs }: DurationBadgeProps): ReactElement {
+/** Marks the picture of an animation or a model. */
+export function PictureBadge({
+  summary: { durationMs = 0, hasModel },
+}: PictureBadgeProps): ReactElement | null {
+  if (!hasModel && durationMs === 0) return null;
   return (
     <ThemeProvider colorScheme="dark">
       <View style={styles.badge}>
-        <Icon name="play" size={11} />
+        <Icon name={hasModel ? "cube-outline" : "play"} size={11} />
         <AppText variant="iconCaption">
-          {formatDuration(Math.max(durationMs, millisecondsInSecond))}
+          {hasModel ? "3D" : formatDuration(Math.max(durationMs, millisecondsInSecond))}
         </AppText>
       </View>
     </ThemeProvider>

@@ -1,0 +1,79 @@
+import type { Job } from "@/engine/jobs/job";
+
+// A corner is one entry of a mesh's index list. It also stands for the edge to the next corner.
+
+export const NO_NEIGHBOR = -1;
+
+const ITERATIONS_PER_YIELD = 1024;
+const WELD_PRECISION = 1e5;
+
+export function getNextCorner(corner: number): number {
+  return corner % 3 === 2 ? corner - 2 : corner + 1;
+}
+
+/** Runs `visitIndex` for 0 to `count` − 1 as a job. */
+export function* iterateRange(count: number, visitIndex: (index: number) => void): Job {
+  for (let index = 0; index < count; index++) {
+    visitIndex(index);
+    if (index % ITERATIONS_PER_YIELD === 0) yield;
+  }
+}
+
+/** Returns a vertex index for each corner. Corners with equal `getValues` share one. */
+export function* weldCorners(
+  cornerCount: number,
+  getValues: (corner: number) => number[],
+): Job<{ indexes: Uint32Array; vertexCount: number }> {
+  const indexes = new Uint32Array(cornerCount);
+  const indexesByKey = new Map<string, number>();
+  yield* iterateRange(cornerCount, (corner) => {
+    const key = getValues(corner)
+      .map((value) => Math.round(value * WELD_PRECISION))
+      .join();
+    indexes[corner] = indexesByKey.get(key) ?? indexesByKey.size;
+    indexesByKey.set(key, indexes[corner]);
+  });
+  return { indexes, vertexCount: indexesByKey.size };
+}
+
+/** Returns, for the edge of each corner, the triangle on its other side or `NO_NEIGHBOR`. */
+export function* findNeighbors(indexes: Uint32Array): Job<Int32Array> {
+  const neighbors = new Int32Array(indexes.length).fill(NO_NEIGHBOR);
+  const unpairedCorners = new Map<number, number>();
+  yield* iterateRange(indexes.length, (corner) => {
+    const start = indexes[corner];
+    const end = indexes[getNextCorner(corner)];
+    const edgeKey = Math.min(start, end) * indexes.length + Math.max(start, end);
+    const otherCorner = unpairedCorners.get(edgeKey);
+    if (otherCorner === undefined) return void unpairedCorners.set(edgeKey, corner);
+    unpairedCorners.delete(edgeKey);
+    neighbors[corner] = Math.floor(otherCorner / 3);
+    neighbors[otherCorner] = Math.floor(corner / 3);
+  });
+  return neighbors;
+}
+
+/** Returns the triangles of each connected region. `canJoin` may exclude a triangle from the region of `seed`. */
+export function* findRegions(
+  neighbors: Int32Array,
+  canJoin: (seed: number, triangle: number) => boolean,
+): Job<number[][]> {
+  const isVisited = new Uint8Array(neighbors.length / 3);
+  const regions: number[][] = [];
+  for (let seed = 0; seed < isVisited.length; seed++) {
+    if (isVisited[seed]) continue;
+    const region = [seed];
+    isVisited[seed] = 1;
+    for (let index = 0; index < region.length; index++) {
+      for (let corner = region[index] * 3; corner < region[index] * 3 + 3; corner++) {
+        const neighbor = neighbors[corner];
+        if (neighbor === NO_NEIGHBOR || isVisited[neighbor] || !canJoin(seed, neighbor)) continue;
+        isVisited[neighbor] = 1;
+        region.push(neighbor);
+      }
+      if (index % ITERATIONS_PER_YIELD === 0) yield;
+    }
+    regions.push(region);
+  }
+  return regions;
+}

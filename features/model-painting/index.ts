@@ -1,0 +1,4 @@
+export { ModelToolbar, OrbitToggle } from "./components/model-controls";
+export { ModelSurface } from "./components/model-surface";
+export { createModelTool } from "./services/model-tools";
+export { getModelViewStore, useShowsModel } from "./store/model-view-store";
