@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { IconName } from "@/constants/icon-name";
 import { MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { DISABLED_OPACITY } from "@/constants/motion";
 
 import { AppPressable } from "./app-pressable";
 import { AppText } from "./app-text";
 import { SelectionGradient } from "./gradient-fill";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 
 export interface IconAction {
   readonly label: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
+import type { IconName } from "@/constants/icon-name";
 import { PILL_RADIUS } from "@/constants/layout";
 import type { LabelColor, Theme } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";
@@ -8,7 +9,7 @@ import { useTheme } from "@/context/theme-context";
 import { AppPressable, computeHitSlop } from "./app-pressable";
 import { AppText } from "./app-text";
 import { SelectionGradient } from "./gradient-fill";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 
 export type ButtonVariant = "primary" | "secondary" | "destructive" | "plain";
 

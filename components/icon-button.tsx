@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import type { IconName } from "@/constants/icon-name";
 import { PILL_RADIUS } from "@/constants/layout";
 import { DISABLED_OPACITY } from "@/constants/motion";
 import type { LabelColor, Theme } from "@/constants/theme";
@@ -8,7 +9,7 @@ import { useTheme } from "@/context/theme-context";
 
 import { AppPressable, computeHitSlop } from "./app-pressable";
 import { SelectionGradient } from "./gradient-fill";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 
 const FLOATING_RADIUS = 12;
 

@@ -2,16 +2,14 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ReactElement } from "react";
 
+import {
+  type IconName,
+  MATERIAL_PREFIX,
+  type MaterialGlyphName,
+  type MaterialIconName,
+} from "@/constants/icon-name";
 import type { LabelColor } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";
-
-const MATERIAL_PREFIX = "material:";
-
-type MaterialGlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
-type MaterialIconName = `${typeof MATERIAL_PREFIX}${MaterialGlyphName}`;
-
-/** An Ionicons glyph name, or a MaterialCommunityIcons glyph name prefixed with "material:". */
-export type IconName = keyof typeof Ionicons.glyphMap | MaterialIconName;
 
 /** Centers the glyphs that are drawn off-center in their font. Fractions of the icon size. */
 const VERTICAL_OFFSETS = new Map<IconName, number>([["material:format-color-fill", 0.135]]);

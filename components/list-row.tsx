@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { IconName } from "@/constants/icon-name";
 import { DISABLED_OPACITY } from "@/constants/motion";
 
 import { AppPressable } from "./app-pressable";
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 import { SwitchIndicator } from "./switch";
 
 interface RowLabelProps {

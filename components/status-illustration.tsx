@@ -4,12 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import bristleStroke from "@/assets/artwork/bristle-stroke.webp";
 import spatterStroke from "@/assets/artwork/spatter-stroke.webp";
 import washStroke from "@/assets/artwork/wash-stroke.webp";
+import type { IconName } from "@/constants/icon-name";
 import { SHORT_WINDOW_MAX_HEIGHT } from "@/constants/layout";
 
 import { CardFan } from "./card-fan";
 import { CoverImage } from "./cover-image";
 import { SelectionGradient } from "./gradient-fill";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 
 const SHORT_WINDOW_SCALE = 0.6;
 

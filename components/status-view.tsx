@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import type { IconName } from "@/constants/icon-name";
 import { SCREEN_MARGIN } from "@/constants/layout";
 
 import { AppText } from "./app-text";
 import { Button, type ButtonProps } from "./button";
-import type { IconName } from "./icon";
 import { StatusIllustration } from "./status-illustration";
 
 interface StatusViewProps {

@@ -9,12 +9,13 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import type { IconName } from "@/constants/icon-name";
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
 import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 
 interface TextFieldProps extends Omit<TextInputProps, "style"> {
   readonly label: string;

@@ -1,7 +1,7 @@
 import { type ComponentType, createContext, use } from "react";
 import { createStore, type StoreApi, useStore } from "zustand";
 
-import type { IconName } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 import type { DocumentState, Editor } from "@/engine/tools/editor";
 import type { StrokeSource } from "@/engine/tools/stroke-gesture";
 import type { Tool } from "@/engine/tools/tool";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import type { IconName } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 
 export const PANEL_RADIUS = 26;
 

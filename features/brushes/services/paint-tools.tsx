@@ -1,4 +1,4 @@
-import type { IconName } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 import { PaintControls } from "@/features/brushes/components/paint-controls";
 import { getBrushLibraryStore } from "@/features/brushes/store/brush-library-store";
 import {

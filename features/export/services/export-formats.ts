@@ -1,6 +1,7 @@
 import { STILL_FORMATS } from "@/engine/formats/export/still-formats";
 
 import type { ExportFormat } from "./export-format";
+import { MODEL_FORMATS } from "./model-formats";
 import { createStillPlan } from "./still-plan";
 
 function defineStillFormat(
@@ -21,4 +22,5 @@ function defineStillFormat(
 /** The Export sheet shows its tabs and chips in this order. */
 export const EXPORT_FORMATS: readonly ExportFormat[] = [
   defineStillFormat("png", { category: "Image", canSaveToPhotos: true }),
+  ...MODEL_FORMATS,
 ];

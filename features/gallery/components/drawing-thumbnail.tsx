@@ -2,7 +2,8 @@ import { Image } from "expo-image";
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon, type IconName } from "@/components/icon";
+import { Icon } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 import { useTheme } from "@/context/theme-context";
 import { useLibrary } from "@/features/gallery/hooks/use-library";
 import { isReadable, type DrawingEntry, type FileProblem } from "@/services/library/library-entry";

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 
 import { ActionMenuSheet, type MenuAction } from "@/components/action-menu-sheet";
 import { Button } from "@/components/button";
-import type { IconName } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { TabTitle } from "@/components/tab-title";
+import type { IconName } from "@/constants/icon-name";
 import { useOverlay } from "@/features/gallery/hooks/use-overlay";
 import type { StorageLocation } from "@/services/library/storage-location";
 import { useSettingsStore, type Settings } from "@/store/settings-store";

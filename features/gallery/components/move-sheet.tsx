@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { ChipRow } from "@/components/chip";
-import type { IconName } from "@/components/icon";
 import { ListRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import { PanelSheet } from "@/components/panel-sheet";
+import type { IconName } from "@/constants/icon-name";
 import { LOCATION_OPTIONS } from "@/constants/storage-labels";
 import { useCatalogState, useLibrary } from "@/features/gallery/hooks/use-library";
 import { describeDrawings } from "@/features/gallery/services/gallery-text";

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { Icon, type IconName } from "@/components/icon";
+import { Icon } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 import { PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import type { SyncStatus } from "@/services/library/sync/mirror";

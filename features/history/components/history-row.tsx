@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { SelectionGradient } from "@/components/gradient-fill";
-import { Icon, type IconName } from "@/components/icon";
+import { Icon } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 import { PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 

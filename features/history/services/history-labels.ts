@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 
-import type { IconName } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 import type { StepLabel } from "@/engine/drawing/history-step";
 
 export const CATEGORY_ICONS: Record<StepLabel["category"], IconName> = {

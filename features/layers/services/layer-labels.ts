@@ -1,4 +1,4 @@
-import type { IconName } from "@/components/icon";
+import type { IconName } from "@/constants/icon-name";
 import type { BlendMode } from "@/engine/drawing/blend-mode";
 import { isEffectLayer, type Layer } from "@/engine/drawing/layer";
 import type { EffectParams } from "@/engine/drawing/layer-effect";

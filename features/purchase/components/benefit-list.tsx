@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { Icon, type IconName } from "@/components/icon";
+import { Icon } from "@/components/icon";
 import { ListSection } from "@/components/list-section";
+import type { IconName } from "@/constants/icon-name";
 import { useTheme } from "@/context/theme-context";
 import { FREE_DRAWING_COUNT } from "@/features/purchase/services/drawing-limit";
 

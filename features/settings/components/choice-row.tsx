@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 
 import { ActionMenuSheet } from "@/components/action-menu-sheet";
-import type { IconName } from "@/components/icon";
 import { ListRow } from "@/components/list-row";
 import type { SelectOption } from "@/components/select-option";
+import type { IconName } from "@/constants/icon-name";
 
 export interface Choice<Value> extends SelectOption<Value> {
   readonly description?: string;

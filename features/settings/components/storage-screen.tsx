@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import type { IconName } from "@/components/icon";
 import { ListRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import { Screen, ScreenScrollView } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import type { IconName } from "@/constants/icon-name";
 import { LOCATION_LABELS } from "@/constants/storage-labels";
 import { useServices } from "@/context/services-context";
 import { useChooseDirectory, useMirrorState } from "@/features/gallery";
