@@ -1,21 +1,9 @@
 import type { SkCanvas, SkImage, SkPaint } from "@shopify/react-native-skia";
-import { Color as LinearColor, type PerspectiveCamera, SRGBColorSpace, Vector3 } from "three";
 
 import type { Drawing } from "@/engine/drawing/drawing";
-import { decodeMesh, type Mesh } from "@/engine/drawing/model/mesh";
-import { iterateRange } from "@/engine/drawing/model/mesh-topology";
-import {
-  AMBIENT_INTENSITY,
-  BACKDROP_COLOR,
-  type Light,
-  type Model3D,
-  type Orbit,
-} from "@/engine/drawing/model/model";
-import {
-  createOrbitCamera,
-  getLightDirection,
-  getPictureMatrix,
-} from "@/engine/drawing/model/model-camera";
+import { decodeMesh } from "@/engine/drawing/model/mesh";
+import { BACKDROP_COLOR, type Model3D, type Orbit } from "@/engine/drawing/model/model";
+import { createOrbitCamera, getPictureMatrix } from "@/engine/drawing/model/model-camera";
 import {
   type Bounds,
   computePointBounds,
@@ -27,9 +15,8 @@ import {
   createScaling,
   type Matrix,
   transformBounds,
-  transformPoint,
 } from "@/engine/geometry/matrix";
-import type { Point, Size } from "@/engine/geometry/point";
+import type { Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 import {
   CHANNEL_COUNT,
@@ -57,6 +44,8 @@ import {
   VertexMode,
 } from "@/engine/render/skia-api";
 
+import { type ShadedTriangle, shadeTriangles } from "./shade-triangles";
+
 // Skia draws the picture, so that thumbnails and exports need no GL view. Triangles are drawn from
 // back to front with the same diffuse lighting as the view.
 
@@ -71,68 +60,6 @@ export interface ModelPictureOptions {
   readonly outputSize: Size;
   readonly canvasToOutput: Matrix;
   readonly isTransparent?: boolean;
-}
-
-interface ShadedTriangle {
-  readonly points: readonly Point[];
-  readonly texturePoints: readonly Point[];
-  readonly colors: readonly Float32Array[];
-  readonly depth: number;
-}
-
-function createShading(
-  lights: readonly Light[],
-  camera: PerspectiveCamera,
-): (normal: Vector3) => Float32Array {
-  const sources = lights.map((light) => ({
-    direction: getLightDirection(light, camera),
-    color: new LinearColor()
-      .setRGB(light.color[0], light.color[1], light.color[2], SRGBColorSpace)
-      .multiplyScalar(light.intensity),
-  }));
-  return (normal) => {
-    const total = new LinearColor().setScalar(AMBIENT_INTENSITY);
-    for (const { direction, color } of sources)
-      total.add(color.clone().multiplyScalar(Math.max(0, normal.dot(direction))));
-    return Float32Array.of(
-      ...total
-        .convertLinearToSRGB()
-        .toArray()
-        .map((channel) => Math.min(1, channel / LIGHT_HEADROOM)),
-      1,
-    );
-  };
-}
-
-function* shadeTriangles(
-  mesh: Mesh,
-  lights: readonly Light[],
-  camera: PerspectiveCamera,
-  cameraToPixel: Matrix,
-  textureSize: Size,
-): Job<ShadedTriangle[]> {
-  const shadeNormal = createShading(lights, camera);
-  const triangles: ShadedTriangle[] = [];
-  yield* iterateRange(mesh.indexes.length / 3, (triangle) => {
-    const corners = [triangle * 3, triangle * 3 + 1, triangle * 3 + 2];
-    const vertices = corners.map((corner) => mesh.indexes[corner]);
-    const [a, b, c] = vertices.map((vertex) =>
-      new Vector3().fromArray(mesh.positions, vertex * 3).project(camera),
-    );
-    const facingSign = Math.sign((b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x));
-    triangles.push({
-      points: [a, b, c].map((point) => transformPoint(cameraToPixel, point)),
-      texturePoints: vertices.map((vertex) => ({
-        x: mesh.uvs[vertex * 2] * textureSize.width,
-        y: mesh.uvs[vertex * 2 + 1] * textureSize.height,
-      })),
-      colors: corners.map((corner) =>
-        shadeNormal(new Vector3().fromArray(mesh.normals, corner * 3).setLength(facingSign)),
-      ),
-      depth: Math.max(a.z, b.z, c.z),
-    });
-  });
-  return triangles.sort((first, second) => second.depth - first.depth);
 }
 
 function createTexturePaint(skia: SkiaApi, texture: SkImage): SkPaint {

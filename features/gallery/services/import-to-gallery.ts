@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { DrawingFileError } from "@/engine/file/drawing-file-error";
 import { ImportError } from "@/engine/formats/import/import-error";
 import type { ImportedContent } from "@/engine/formats/import/importer";
+import { listObjCompanions } from "@/engine/formats/model/model-files";
 import { saveImportedBrushes } from "@/features/brushes";
 import { addPalette } from "@/features/color";
 import { importFiles, type SourceFile } from "@/features/import";
@@ -56,8 +57,9 @@ export async function importToGallery(
     acceptedFilesText: "a kind of file that Filbert can open",
     destinationText: "gallery",
   });
+  const expectedCount = files.length - listObjCompanions(files).length;
   // After a failure, its notice must stay visible.
-  if (results.length === 0 || results.length < files.length) return;
+  if (results.length === 0 || results.length < expectedCount) return;
   const { showNotice } = getNoticeStore(services).getState();
   const [result] = results;
   if (results.length > 1) showNotice({ title: `Imported ${formatCount(results.length, "file")}` });

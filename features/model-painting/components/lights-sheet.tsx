@@ -1,10 +1,12 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { Button } from "@/components/button";
 import { ChipRow } from "@/components/chip";
+import { FLOATING_HEADER_HEIGHT, useFloatingMargins } from "@/components/floating-bars";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { PanelSheet } from "@/components/panel-sheet";
 import type { SliderProps } from "@/components/use-slider";
+import { useIsWideLayout } from "@/components/use-wide-layout";
 import {
   convertColorToHsb,
   convertHsbToColor,
@@ -12,6 +14,10 @@ import {
   type HsbColor,
 } from "@/engine/color/color-conversion";
 import { type Light, MAX_LIGHT_COUNT } from "@/engine/drawing/model/model";
+import { createSizeBounds } from "@/engine/geometry/bounds";
+import { fitViewport } from "@/engine/geometry/viewport-navigation";
+import type { Editor } from "@/engine/tools/editor";
+import { animateViewport } from "@/features/canvas";
 import { HUE_TRACK_COLORS } from "@/features/color";
 import {
   addLight,
@@ -24,11 +30,29 @@ import { type PanelProps, useDocument, useEditorScope } from "@/store/editor-sto
 
 const formatDegrees = (angleDeg: number): string => `${Math.round(angleDeg)}°`;
 
+/** Moves the model clear of the sheet while the component is mounted. */
+function useViewAboveSheet(editor: Editor): void {
+  const isWideLayout = useIsWideLayout();
+  const top = useFloatingMargins().top + FLOATING_HEADER_HEIGHT;
+  useEffect(() => {
+    if (isWideLayout) return;
+    const viewport = editor.getViewport();
+    const { width, height } = viewport.screenSize;
+    const area = { minX: 0, minY: top, maxX: width, maxY: height / 2 };
+    void animateViewport(
+      editor,
+      fitViewport(viewport, createSizeBounds(editor.getDrawing()), area),
+    );
+    return () => editor.setViewport({ ...viewport, screenSize: editor.getViewport().screenSize });
+  }, [editor, isWideLayout, top]);
+}
+
 export function LightsSheet({ onClose }: PanelProps): ReactElement | null {
   const scope = useEditorScope();
   const { editor } = scope;
   const lights = useDocument((state) => state.drawing.model?.lights);
   const storedIndex = useModelView((state) => state.selectedLightIndex);
+  useViewAboveSheet(editor);
   if (!lights) return null;
 
   const light = lights[Math.min(storedIndex, lights.length - 1)];

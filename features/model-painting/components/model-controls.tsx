@@ -9,13 +9,10 @@ import {
 } from "@/components/floating-bars";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
-import { useIsWideLayout } from "@/components/use-wide-layout";
+
 import { PILL_RADIUS } from "@/constants/layout";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
 import { formatHexColor } from "@/engine/color/color-conversion";
-import { createSizeBounds } from "@/engine/geometry/bounds";
-import { fitViewport } from "@/engine/geometry/viewport-navigation";
-import { animateViewport } from "@/features/canvas";
 import { selectLight } from "@/features/model-painting/services/light-commands";
 import { getModelViewStore, useModelView } from "@/features/model-painting/store/model-view-store";
 import { useDocument, useEditor, useEditorScope } from "@/store/editor-store";
@@ -46,7 +43,6 @@ export function OrbitToggle(): ReactElement {
 export function ModelToolbar(): ReactElement | null {
   const { editor, uiStore } = useEditorScope();
   const margins = useFloatingMargins();
-  const isWideLayout = useIsWideLayout();
   const lights = useDocument((state) => state.drawing.model?.lights);
   const showsTexture = useModelView((state) => state.showsTexture);
   const top = margins.top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP;
@@ -55,18 +51,6 @@ export function ModelToolbar(): ReactElement | null {
   function editLight(lightIndex: number): void {
     selectLight(editor, lightIndex);
     uiStore.setState({ Panel: LightsSheet });
-    if (isWideLayout) return;
-    const viewport = editor.getViewport();
-    const areaAboveSheet = {
-      minX: 0,
-      minY: top,
-      maxX: viewport.screenSize.width,
-      maxY: viewport.screenSize.height / 2,
-    };
-    void animateViewport(
-      editor,
-      fitViewport(viewport, createSizeBounds(editor.getDrawing()), areaAboveSheet),
-    );
   }
 
   return (
