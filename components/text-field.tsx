@@ -92,7 +92,13 @@ export function TextField({
 
 function Caption({ text }: { readonly text: string }): ReactElement {
   return (
-    <AppText aria-hidden variant="detailLabel" color="labelMuted" numberOfLines={1}>
+    <AppText
+      aria-hidden
+      variant="detailLabel"
+      color="labelMuted"
+      numberOfLines={1}
+      style={styles.caption}
+    >
       {text}
     </AppText>
   );
@@ -114,5 +120,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  caption: { flexShrink: 0 },
   error: { paddingTop: 4, paddingHorizontal: 4 },
 });

@@ -26,11 +26,11 @@ export function* generateUvs(positions: Float32Array): Job<Float32Array> {
     const [a, b, c] = [0, 1, 2].map((offset) => getPosition(triangle * 3 + offset));
     directions[triangle] = getDominantDirection(Triangle.getNormal(a, b, c, new Vector3()));
   });
-  const { indexes } = yield* weldCorners(cornerCount, (corner) => getPosition(corner).toArray());
-  const regions = yield* findRegions(
-    yield* findNeighbors(indexes),
-    (seed, triangle) => directions[seed] === directions[triangle],
-  );
+  const { indexes } = yield* weldCorners(cornerCount, (corner) => [
+    ...getPosition(corner),
+    directions[Math.floor(corner / 3)],
+  ]);
+  const regions = yield* findRegions(yield* findNeighbors(indexes));
 
   function projectCorner(corner: number): Vector2 {
     const axis = directions[Math.floor(corner / 3)] % 3;

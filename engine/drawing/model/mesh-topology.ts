@@ -53,11 +53,8 @@ export function* findNeighbors(indexes: Uint32Array): Job<Int32Array> {
   return neighbors;
 }
 
-/** Returns the triangles of each connected region. `canJoin` may exclude a triangle from the region of `seed`. */
-export function* findRegions(
-  neighbors: Int32Array,
-  canJoin: (seed: number, triangle: number) => boolean,
-): Job<number[][]> {
+/** Returns the triangles of each connected region. */
+export function* findRegions(neighbors: Int32Array): Job<number[][]> {
   const isVisited = new Uint8Array(neighbors.length / 3);
   const regions: number[][] = [];
   for (let seed = 0; seed < isVisited.length; seed++) {
@@ -67,7 +64,7 @@ export function* findRegions(
     for (let index = 0; index < region.length; index++) {
       for (let corner = region[index] * 3; corner < region[index] * 3 + 3; corner++) {
         const neighbor = neighbors[corner];
-        if (neighbor === NO_NEIGHBOR || isVisited[neighbor] || !canJoin(seed, neighbor)) continue;
+        if (neighbor === NO_NEIGHBOR || isVisited[neighbor]) continue;
         isVisited[neighbor] = 1;
         region.push(neighbor);
       }

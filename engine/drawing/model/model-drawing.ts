@@ -1,4 +1,4 @@
-import { Box2, BufferAttribute, BufferGeometry, Vector2 } from "three";
+import { Box2, BufferAttribute, BufferGeometry, Triangle, Vector2 } from "three";
 import { mergeGeometries } from "three/examples/jsm/utils/BufferGeometryUtils.js";
 
 import type { ContentBlob } from "@/engine/content-blob";
@@ -28,6 +28,7 @@ const MAX_REPEAT_COUNT = 256;
 /** Below this fraction of the texture, UVs are missing or too small to paint. */
 const MIN_UV_COVERAGE = 0.01;
 const MAX_UV_COVERAGE = 1.01;
+const MAX_COLLAPSED_FRACTION = 0.01;
 
 /** The triangles that share one texture, or that have none. */
 export interface ModelPart {
@@ -42,6 +43,8 @@ interface UvExtent {
   readonly repeatCount: number;
   /** The total area of the triangles in UV space. Above 1, they overlap. */
   readonly coverage: number;
+  /** The fraction of the surface that has no area in UV space. */
+  readonly collapsedFraction: number;
 }
 
 function readUv(geometry: BufferGeometry, corner: number): Vector2 {
@@ -51,11 +54,25 @@ function readUv(geometry: BufferGeometry, corner: number): Vector2 {
 
 function* measureUvs(geometry: BufferGeometry): Job<UvExtent> {
   const box = new Box2();
+  const surfaceTriangle = new Triangle();
   let coverage = 0;
+  let surfaceArea = 0;
+  let collapsedArea = 0;
   yield* iterateRange(geometry.attributes.uv.count / 3, (triangle) => {
     const [a, b, c] = [0, 1, 2].map((offset) => readUv(geometry, triangle * 3 + offset));
     box.expandByPoint(a).expandByPoint(b).expandByPoint(c);
-    coverage += Math.abs(b.sub(a).cross(c.sub(a))) / 2;
+    const uvArea = Math.abs(b.sub(a).cross(c.sub(a))) / 2;
+    const area = surfaceTriangle
+      .setFromAttributeAndIndices(
+        geometry.attributes.position,
+        triangle * 3,
+        triangle * 3 + 1,
+        triangle * 3 + 2,
+      )
+      .getArea();
+    coverage += uvArea;
+    surfaceArea += area;
+    if (uvArea === 0) collapsedArea += area;
   });
   const min = box.min.addScalar(UV_TOLERANCE).floor();
   const max = box.max.subScalar(UV_TOLERANCE).ceil().max(min.clone().addScalar(1));
@@ -63,14 +80,19 @@ function* measureUvs(geometry: BufferGeometry): Job<UvExtent> {
     repeatBounds: { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y },
     repeatCount: (max.x - min.x) * (max.y - min.y),
     coverage,
+    collapsedFraction: collapsedArea / surfaceArea,
   };
 }
 
 /** Keeps the UVs that a texture depends on. Replaces others if they are missing, repeat or overlap. */
 function* ensurePaintableUvs(part: ModelPart): Job<ModelPart> {
   const { geometry, texture } = part;
-  const { coverage, repeatCount } = yield* measureUvs(geometry);
-  const isUnique = repeatCount === 1 && coverage >= MIN_UV_COVERAGE && coverage <= MAX_UV_COVERAGE;
+  const { coverage, repeatCount, collapsedFraction } = yield* measureUvs(geometry);
+  const isUnique =
+    repeatCount === 1 &&
+    coverage >= MIN_UV_COVERAGE &&
+    coverage <= MAX_UV_COVERAGE &&
+    collapsedFraction <= MAX_COLLAPSED_FRACTION;
   if (isUnique || (texture && coverage > 0 && repeatCount <= MAX_REPEAT_COUNT)) return part;
   const uvs = yield* generateUvs(geometry.attributes.position.array as Float32Array);
   geometry.setAttribute(

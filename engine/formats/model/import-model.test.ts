@@ -122,3 +122,19 @@ test("an exported model imports with its triangles and texture", async () => {
   );
   expect(renderPixel(renderContext, drawing)).toEqual([0, 0, 255, 255]);
 });
+
+test("an OBJ model that stands on the plane z = 0 is turned upright", async () => {
+  const { positions } = await importMesh(
+    createTextFile("spike.obj", "v -1 -1 0\nv 1 1 0\nv 0 0 9\nf 1 2 3\n"),
+  );
+
+  const [, tipY] = positions.subarray(6);
+  expect(tipY).toBeGreaterThan(0.9);
+});
+
+test("UVs that give a face no area are replaced", async () => {
+  const { uvs } = await importMesh(createTextFile("quad.obj", QUAD_OBJ.replace("4/4", "4/3")));
+
+  const uvKeys = [0, 2, 4, 6].map((offset) => uvs.subarray(offset, offset + 2).join());
+  expect(new Set(uvKeys).size).toBe(4);
+});

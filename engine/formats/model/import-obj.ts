@@ -1,4 +1,4 @@
-import { Mesh, type Object3D } from "three";
+import { Box3, Mesh, type Object3D } from "three";
 import { OBJLoader } from "three/examples/jsm/loaders/OBJLoader.js";
 
 import type {
@@ -17,6 +17,9 @@ const SUPPORTED_STATEMENT = /^(?:v[tn]?|f|usemtl) .*/gm;
 /** Options such as `-s 1 1 1` may precede the file name, which may contain spaces. */
 const DIFFUSE_MAP_STATEMENT = /^map_Kd (?:-\w+ (?:(?:[-\d.]+|on|off) )+)*(.+)/im;
 
+/** As a fraction of the height of the model. */
+const GROUND_TOLERANCE = 0.05;
+
 /** Returns the text with one space between fields, no comments and no continued lines. */
 function readStatements(bytes: Uint8Array): string {
   return new TextDecoder()
@@ -27,13 +30,21 @@ function readStatements(bytes: Uint8Array): string {
     .replace(/(^| )#.*|^ | $/gm, "");
 }
 
+/** OBJ files name no up axis, so it is taken from the plane on which the model stands. */
+function isZUp(root: Object3D): boolean {
+  const { min, max } = new Box3().setFromObject(root);
+  const standsAtZero = (axis: "y" | "z"): boolean =>
+    Math.abs(min[axis]) < GROUND_TOLERANCE * max[axis];
+  return standsAtZero("z") && !standsAtZero("y");
+}
+
 function parseObj(text: string): Object3D {
   checkLimit("triangleCount", text.match(/^f /gm)?.length ?? 0);
   const root = new OBJLoader().parse(text.match(SUPPORTED_STATEMENT)?.join("\n") ?? "");
   // Without `vn` statements the loader makes flat normals, which would show every facet.
   if (!/^vn /m.test(text))
     root.traverse((object) => object instanceof Mesh && object.geometry.deleteAttribute("normal"));
-  return root;
+  return isZUp(root) ? root.rotateX(-Math.PI / 2) : root;
 }
 
 /** A map that precedes every `newmtl` statement has the material name "". */

@@ -44,7 +44,7 @@ import {
   VertexMode,
 } from "@/engine/render/skia-api";
 
-import { type ShadedTriangle, shadeTriangles } from "./shade-triangles";
+import { LIGHT_HEADROOM, type ShadedTriangle, shadeTriangles } from "./shade-triangles";
 
 // Skia draws the picture, so that thumbnails and exports need no GL view. Triangles are drawn from
 // back to front with the same diffuse lighting as the view.
@@ -52,8 +52,6 @@ import { type ShadedTriangle, shadeTriangles } from "./shade-triangles";
 /** `drawVertices` does not antialias. */
 const SUPERSAMPLING_FACTOR = 2;
 const TRIANGLES_PER_BATCH = 64;
-/** Vertex colors end at 1, so they hold the light divided by this, and a filter multiplies it back. */
-const LIGHT_HEADROOM = 1.5;
 
 export interface ModelPictureOptions {
   readonly orbit: Orbit;

@@ -14,6 +14,8 @@ import { type Matrix, transformPoint } from "@/engine/geometry/matrix";
 import type { Point, Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 
+/** Vertex colors end at 1, so they hold the light divided by this, and a filter multiplies it back. */
+export const LIGHT_HEADROOM = 1.5;
 /** Triangles are sorted by depth, so deeper ones are split. The model spans about 1.3. */
 const MAX_DEPTH_RANGE = 0.02;
 /** Splitting stops before it makes more triangles than this. */

@@ -2,6 +2,8 @@ import {
   BufferAttribute,
   BufferGeometry,
   DoubleSide,
+  FrontSide,
+  type Intersection,
   Line3,
   type Ray,
   Sphere,
@@ -26,6 +28,7 @@ import { getTexturePoint, traceChartOutline } from "./chart-outline";
 
 /** Two contacts on one chart are the same if they are within this many brush radii in the texture. */
 const SAME_CONTACT_RADII = 3;
+const COINCIDENT_DISTANCE = 1e-4;
 
 /** Where a brush is centered in one chart, a connected region of the texture. */
 export interface SurfaceContact {
@@ -58,10 +61,17 @@ function createBvh(positions: Float32Array, indexes: Uint32Array): MeshBVH {
   return new MeshBVH(geometry, { indirect: true });
 }
 
+/** A model may have two opposite faces in one place. The view shows the front one. */
+function findVisibleIntersection(bvh: MeshBVH, ray: Ray): Intersection | null {
+  const nearest = bvh.raycastFirst(ray, DoubleSide);
+  if (!nearest?.face || nearest.face.normal.dot(ray.direction) < 0) return nearest;
+  return bvh.raycastFirst(ray, FrontSide, 0, nearest.distance + COINCIDENT_DISTANCE) ?? nearest;
+}
+
 export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
   const { positions, uvs, indexes } = mesh;
   const neighbors = yield* findNeighbors(indexes);
-  const charts = yield* findRegions(neighbors, () => true);
+  const charts = yield* findRegions(neighbors);
   const chartIndexes = new Uint32Array(indexes.length / 3);
   charts.forEach((triangles, chartIndex) =>
     triangles.forEach((triangle) => (chartIndexes[triangle] = chartIndex)),
@@ -147,7 +157,7 @@ export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
 
   return {
     castRay(ray) {
-      const intersection = meshBvh.raycastFirst(ray, DoubleSide);
+      const intersection = findVisibleIntersection(meshBvh, ray);
       if (typeof intersection?.faceIndex !== "number") return null;
       const { point: position, distance } = intersection;
       const { triangle, texturePoints, density, chartIndex } = readTriangle(

@@ -1,11 +1,12 @@
 import type { ExpoWebGLRenderingContext } from "expo-gl";
 import {
   AmbientLight,
+  BackSide,
   BufferAttribute,
   BufferGeometry,
   DirectionalLight,
-  DoubleSide,
   ExternalTexture,
+  FrontSide,
   Matrix4,
   Mesh,
   MeshLambertMaterial,
@@ -91,19 +92,24 @@ export function createModelScene(
 ): ModelScene {
   const renderer = createRenderer(gl);
   const texture = createTexture(gl, renderer);
-  const mesh = new Mesh(
-    createGeometry(storedMesh),
-    new MeshLambertMaterial({ map: new ExternalTexture(texture), side: DoubleSide }),
+  const geometry = createGeometry(storedMesh);
+  const map = new ExternalTexture(texture);
+  const [front, back] = [FrontSide, BackSide].map(
+    (side) =>
+      new Mesh(
+        geometry,
+        new MeshLambertMaterial({ map, side, polygonOffsetFactor: 1, polygonOffsetUnits: 4 }),
+      ),
   );
   // A constant count of lights keeps three from compiling another shader when one is added.
   const sceneLights = Array.from({ length: MAX_LIGHT_COUNT }, () => new DirectionalLight());
   // three divides diffuse light by π.
   const scene = new Scene().add(
-    mesh,
+    front,
+    back,
     new AmbientLight("white", AMBIENT_INTENSITY * Math.PI),
     ...sceneLights,
   );
-  mesh.frustumCulled = false;
 
   return {
     uploadRegion({ width, height, pixels }, { x, y }) {
@@ -124,6 +130,9 @@ export function createModelScene(
           .copy(getLightDirection(light, camera))
           .multiplyScalar(viewport.flipped ? -1 : 1);
       });
+      // Of two faces in one place, the one that faces the viewer must win the depth test.
+      front.material.polygonOffset = viewport.flipped;
+      back.material.polygonOffset = !viewport.flipped;
       camera.projectionMatrix.premultiply(getViewportProjection(drawing, viewport));
       renderer.render(scene, camera);
       gl.endFrameEXP();
@@ -131,7 +140,8 @@ export function createModelScene(
 
     dispose() {
       gl.deleteTexture(texture);
-      for (const resource of [mesh.geometry, mesh.material, renderer]) resource.dispose();
+      for (const resource of [geometry, front.material, back.material, renderer])
+        resource.dispose();
     },
   };
 }
