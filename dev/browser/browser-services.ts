@@ -1,6 +1,8 @@
+import { Skia } from "@shopify/react-native-skia";
 import { Asset } from "expo-asset";
 
 import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
+import { createFakePrinter } from "@/dev/fakes/fake-printer";
 import { SAMPLE_TOOL_UPDATE } from "@/dev/fakes/sample-tool-update";
 import type { SwitchableFakes } from "@/dev/fakes/switchable-fakes";
 import { createAudio } from "@/services/audio";
@@ -42,6 +44,8 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     fileExchange: createBrowserFileExchange(fakes.fileSystem),
     externalDirectories: createBrowserExternalDirectories(fakes.fileSystem),
     photoLibrary: createBrowserPhotoLibrary(fakes.fileSystem, fakes.photoLibrary),
+    printer: createFakePrinter(Skia, fakes.fileSystem),
+    heicEncoder: { encodeToFile: async () => false },
     systemUi: {
       setAppearance: () => undefined,
       setSnapshotProtection: async () => undefined,

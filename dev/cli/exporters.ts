@@ -4,10 +4,11 @@ import { evaluateDrawing } from "@/engine/animation/evaluate-drawing";
 import type { Drawing } from "@/engine/drawing/drawing";
 import { encodeDrawingFile } from "@/engine/file/create-file";
 import { collectBytes } from "@/engine/formats/export/byte-sink";
-import { DEFAULT_STILL_OPTIONS, getOutputSize } from "@/engine/formats/export/export-source";
+import { DEFAULT_STILL_OPTIONS } from "@/engine/formats/export/export-source";
 import {
   canExport16Bit,
   canExportSize,
+  computeImageSize,
   exportStill,
   STILL_FORMATS,
   type StillFormat,
@@ -34,7 +35,7 @@ function createStillExporter(format: StillFormat): Exporter {
       context,
       drawing: evaluateDrawing(drawing, 0),
     };
-    const size = getOutputSize(source);
+    const size = computeImageSize(format, drawing, options.scale);
     if (
       !format.colorSpaces.includes(colorSpace) ||
       (bitDepth === 16 && !canExport16Bit(format, colorSpace))

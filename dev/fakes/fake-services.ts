@@ -15,6 +15,7 @@ import { createFakeHardwareInput, type FakeHardwareInput } from "./fake-hardware
 import { createFakeLifecycle, type FakeLifecycle } from "./fake-lifecycle";
 import { createFakeAudio, createFakeVideo, type FakeAudio } from "./fake-media";
 import { createFakeMediaCodec } from "./fake-media-codec";
+import { createFakePrinter } from "./fake-printer";
 import { createFileSystemStore } from "./file-system-store";
 import { createMemoryFileSystem } from "./memory-file-system";
 import { createMemorySettingsStorage } from "./memory-settings-storage";
@@ -58,6 +59,8 @@ export function createFakeServices(
     audio: createFakeAudio(),
     video: createFakeVideo(filePicker),
     externalDirectories: createFakeExternalDirectories(fakes.fileSystem),
+    printer: createFakePrinter(renderContext.skia, fakes.fileSystem),
+    heicEncoder: { encodeToFile: async () => false },
     haptics: { playFeedback: () => undefined },
     memoryWarnings: { subscribe: () => () => undefined },
     hardwareInput: createFakeHardwareInput(),

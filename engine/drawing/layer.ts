@@ -129,3 +129,14 @@ export function readsBackdrop(layer: Layer): boolean {
 export function isEffectLayer(layer: Layer): layer is AdjustmentLayer | FilterLayer {
   return layer.kind === "adjustment" || layer.kind === "filter";
 }
+
+/** Splits sibling `layers` into runs of one base layer and the layers that are clipped to it. */
+export function listClippingGroups(layers: readonly Layer[]): Layer[][] {
+  const clippingGroups: Layer[][] = [];
+  for (const layer of layers) {
+    const lastGroup = clippingGroups.at(-1);
+    if (layer.clipped && lastGroup) lastGroup.push(layer);
+    else clippingGroups.push([layer]);
+  }
+  return clippingGroups;
+}

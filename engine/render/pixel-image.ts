@@ -1,5 +1,6 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
+import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
 import type { Point, Size } from "@/engine/geometry/point";
 
 import { AlphaType, ColorType, ImageFormat, type SkiaApi } from "./skia-api";
@@ -60,6 +61,16 @@ export function encodePng(skia: SkiaApi, pixelImage: PixelImage): Uint8Array {
   return encodePixels(skia, pixelImage, (image) => image.encodeToBytes(ImageFormat.PNG));
 }
 
+export function encodeJpeg(
+  skia: SkiaApi,
+  pixelImage: PixelImage,
+  qualityPercent: number,
+): Uint8Array {
+  return encodePixels(skia, pixelImage, (image) =>
+    image.encodeToBytes(ImageFormat.JPEG, qualityPercent),
+  );
+}
+
 export function encodePngDataUri(skia: SkiaApi, pixelImage: PixelImage): string {
   return encodePixels(
     skia,
@@ -81,4 +92,15 @@ export function copyPixels<Samples extends Uint8Array | Uint16Array>(
       ((position.y + row) * target.width + position.x) * CHANNEL_COUNT,
     );
   }
+}
+
+export function cropPixels(source: PixelImage, bounds: Bounds): PixelImage {
+  const { width, height } = getBoundsSize(bounds);
+  const rowLength = width * CHANNEL_COUNT;
+  const pixels = new Uint8Array(height * rowLength);
+  for (let row = 0; row < height; row++) {
+    const offset = ((bounds.minY + row) * source.width + bounds.minX) * CHANNEL_COUNT;
+    pixels.set(source.pixels.subarray(offset, offset + rowLength), row * rowLength);
+  }
+  return { width, height, pixels };
 }

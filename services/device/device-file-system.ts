@@ -88,7 +88,8 @@ function runWithHandle<Result>(
   }
 }
 
-function prepareDestination(path: string): File {
+/** Like `resolveFile`, and also creates the parent directories. */
+export function prepareDestination(path: string): File {
   const file = resolveFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;

@@ -17,9 +17,11 @@ import { createDeviceFileExchange } from "./device-file-exchange";
 import { createDeviceFileSystem } from "./device-file-system";
 import { createDeviceHaptics } from "./device-haptics";
 import { createDeviceHardwareInput } from "./device-hardware-input";
+import { createDeviceHeicEncoder } from "./device-heic-encoder";
 import { createDeviceMediaCodec } from "./device-media-codec";
 import { createDeviceMemoryWarnings } from "./device-memory-warnings";
 import { createDevicePhotoLibrary } from "./device-photo-library";
+import { createDevicePrinter } from "./device-printer";
 import { createCloudLocation, createFolderLocation } from "./device-remote-locations";
 import { createDeviceSettingsStorage } from "./device-settings-storage";
 import { createDeviceSystemUi } from "./device-system-ui";
@@ -48,6 +50,8 @@ export function createDeviceServices(): Services {
     fileExchange: createDeviceFileExchange(),
     externalDirectories: createDeviceExternalDirectories(),
     photoLibrary: createDevicePhotoLibrary(),
+    printer: createDevicePrinter(),
+    heicEncoder: createDeviceHeicEncoder(),
     remoteLocations: { cloud: createCloudLocation(), folder: createFolderLocation() },
     systemUi: createDeviceSystemUi(),
     biometrics: createDeviceBiometrics(),

@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import type { Drawing } from "@/engine/drawing/drawing";
 import { collectBytes } from "@/engine/formats/export/byte-sink";
 import {
@@ -13,7 +15,12 @@ import type { RegionOptions } from "@/engine/render/render-region";
 import { renderDrawing } from "@/test/support/drawing-pixels";
 import { createTestRenderContext } from "@/test/support/render-context";
 
-import { writeTemporaryFile } from "./external-tools";
+import {
+  createTemporaryPath,
+  decodeWithImageMagick,
+  runTool,
+  writeTemporaryFile,
+} from "./external-tools";
 
 export type FormatId = keyof typeof STILL_FORMATS;
 
@@ -43,4 +50,27 @@ export async function exportFile(
     collectBytes((sink) => exportStill(format, createSource(drawing, options), sink)),
   );
   return writeTemporaryFile(format.extensions[0], bytes);
+}
+
+export const MIN_PSNR_DB = 38;
+
+export function flattenOverWhite(image: PixelImage): PixelImage {
+  const pixels = image.pixels.map((value, index) => {
+    const alpha = image.pixels[index - (index % 4) + 3] / 255;
+    return index % 4 === 3 ? 255 : value * alpha + 255 * (1 - alpha) + 0.5;
+  });
+  return { ...image, pixels };
+}
+
+/** Returns the path of a file that ImageMagick reads, using the reference decoder of a newer format. */
+export function convertForImageMagick(filePath: string): string {
+  const decoder = { ".jxl": "djxl", ".heic": "heif-convert" }[path.extname(filePath)];
+  if (!decoder) return filePath;
+  const pngPath = createTemporaryPath(".png");
+  runTool(decoder, [filePath, pngPath]);
+  return pngPath;
+}
+
+export function decodeStill(filePath: string): PixelImage {
+  return decodeWithImageMagick(convertForImageMagick(filePath));
 }

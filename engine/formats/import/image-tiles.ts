@@ -2,12 +2,13 @@
 import { getWords } from "@/engine/bytes";
 import { createContentBlob, type ContentBlob } from "@/engine/content-blob";
 import type { ImageElement } from "@/engine/drawing/element";
-import { type Bounds, createSizeBounds, getBoundsSize } from "@/engine/geometry/bounds";
+import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 import {
   CHANNEL_COUNT,
   createImageFromPixels,
+  cropPixels,
   encodePng,
   type PixelImage,
   readImagePixels,
@@ -31,17 +32,6 @@ export function expandGrayLevels(levels: Uint8Array): Uint8Array {
     words[index] = 0xff000000 | (levels[index] * 0x010101);
   }
   return pixels;
-}
-
-function cropPixels(source: PixelImage, bounds: Bounds): PixelImage {
-  const { width, height } = getBoundsSize(bounds);
-  const rowLength = width * CHANNEL_COUNT;
-  const pixels = new Uint8Array(height * rowLength);
-  for (let row = 0; row < height; row++) {
-    const offset = ((bounds.minY + row) * source.width + bounds.minX) * CHANNEL_COUNT;
-    pixels.set(source.pixels.subarray(offset, offset + rowLength), row * rowLength);
-  }
-  return { width, height, pixels };
 }
 
 function isTransparent({ pixels }: PixelImage): boolean {

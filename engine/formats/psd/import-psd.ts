@@ -26,6 +26,7 @@ import {
 import type { Job } from "@/engine/jobs/job";
 import { mapJob } from "@/engine/jobs/map-job";
 
+import { getPsdBlendMode } from "./blend-modes";
 import { convertAdjustment } from "./import-adjustment";
 import { describeLayerChanges } from "./import-changes";
 import { rasterizeFill } from "./import-fill";
@@ -35,10 +36,8 @@ import { type PsdImport, readPsdStructure } from "./read-psd";
 
 const CMYK_COLOR_MODE = 4;
 
-/** Apart from Linear Dodge, the names differ only in case and spaces. */
-function convertBlendMode({ blendMode = "normal" }: PsdLayer): BlendMode {
-  if (blendMode === "linear dodge") return "add";
-  return BLEND_MODES.find((mode) => mode.toLowerCase() === blendMode.replace(" ", "")) ?? "normal";
+function convertBlendMode({ blendMode }: PsdLayer): BlendMode {
+  return BLEND_MODES.find((mode) => getPsdBlendMode(mode) === blendMode) ?? "normal";
 }
 
 function* readElements(state: PsdImport, layer: PsdLayer): Job<DrawingElement[]> {

@@ -12,7 +12,7 @@ import { createPath, getPathByteCount } from "./skia-path";
 
 type Contours = Fill["contours"];
 
-function writePolygon(writer: PathWriter, coordinates: readonly number[]): void {
+export function writePolygon(writer: PathWriter, coordinates: readonly number[]): void {
   if (coordinates.length === 0) return;
   writer.moveTo(coordinates[0], coordinates[1]);
   for (let index = 2; index < coordinates.length; index += 2) {

@@ -8,6 +8,7 @@ import {
   isEffectLayer,
   type Layer,
   type LayerId,
+  listClippingGroups,
   type MaskLayer,
   type PaintLayer,
   readsBackdrop,
@@ -184,13 +185,7 @@ function compositeLayers(
   layers: readonly Layer[],
   context: BuildContext,
 ): Backdrop {
-  const clippingGroups: Layer[][] = [];
-  for (const layer of layers) {
-    const lastGroup = clippingGroups.at(-1);
-    if (layer.clipped && lastGroup) lastGroup.push(layer);
-    else clippingGroups.push([layer]);
-  }
-  return clippingGroups.reduce(
+  return listClippingGroups(layers).reduce(
     (nodes, group) => compositeClippingGroup(nodes, group, context),
     backdrop,
   );

@@ -10,10 +10,10 @@ import {
 import {
   canExport16Bit,
   canExportSize,
+  computeImageSize,
   type StillFormat,
 } from "@/engine/formats/export/still-formats";
 import type { Size } from "@/engine/geometry/point";
-import { computeOutputSize } from "@/engine/render/render-region";
 import type { ExportSettings } from "@/features/export/store/export-settings-store";
 
 import type { ExportChoice, ExportOption } from "./export-format";
@@ -56,8 +56,8 @@ export function createChoices<Key extends keyof ExportSettings, Value extends Ex
 }
 
 /** In ascending order. The smallest scale fits every format, even for the largest canvas. */
-export function listScales(format: StillFormat, size: Size): number[] {
-  return SCALES.filter((scale) => canExportSize(format, computeOutputSize(size, scale)));
+export function listScales(format: StillFormat, drawing: Drawing): number[] {
+  return SCALES.filter((scale) => canExportSize(format, computeImageSize(format, drawing, scale)));
 }
 
 export function listColorOptions(
@@ -101,7 +101,7 @@ export function createSizeOption(
 ): ExportOption {
   const choices = createChoices("scale", listScales(format, drawing), selectedScale, (scale) => ({
     label: `${scale}×`,
-    description: `${formatSize(computeOutputSize(drawing, scale))} · ${Math.round(drawing.dpi * scale)} DPI`,
+    description: `${formatSize(computeImageSize(format, drawing, scale))} · ${Math.round(drawing.dpi * scale)} DPI`,
   }));
   return { kind: "list", label: "Size", choices };
 }

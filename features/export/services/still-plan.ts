@@ -9,7 +9,6 @@ import {
   exportStill,
   type StillFormat,
 } from "@/engine/formats/export/still-formats";
-import type { Size } from "@/engine/geometry/point";
 
 import type { ExportPlan, ExportRequest } from "./export-format";
 import {
@@ -27,17 +26,16 @@ export interface StillPlan extends ExportPlan {
   readonly fileName: string;
 }
 
-/** Replaces each setting that `format` cannot use at `size` with the nearest one that it can. */
+/** Replaces each setting that `format` cannot use with the nearest one that it can. */
 export function resolveStillOptions(
   format: StillFormat,
   { drawing, settings }: ExportRequest,
-  size: Size,
 ): StillOptions {
   const preferredColorSpace = settings.colorSpace ?? drawing.colorProfile;
   const colorSpace = format.colorSpaces.includes(preferredColorSpace)
     ? preferredColorSpace
     : "srgb";
-  const scales = listScales(format, size);
+  const scales = listScales(format, drawing);
   return {
     ...DEFAULT_STILL_OPTIONS,
     scale: Math.max(scales[0], ...scales.filter((scale) => scale <= settings.scale)),
@@ -54,7 +52,7 @@ export function createStillPlan(
   qualityKey?: QualityKey,
 ): StillPlan {
   const { scope, stillDrawing, settings } = request;
-  const options = resolveStillOptions(format, request, stillDrawing);
+  const options = resolveStillOptions(format, request);
   const canHideBackground =
     format.supportsAlpha && options.colorSpace !== "cmyk" && stillDrawing.backgroundVisible;
   const source: ExportSource = {

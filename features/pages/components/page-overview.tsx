@@ -26,7 +26,7 @@ const MAX_PAGE_WIDTH = 150;
 const MAX_PAGE_HEIGHT = 204;
 const PAGE_GAP = 16;
 /** Lets the last row scroll above the sheet. */
-const SHEET_CLEARANCE = 340;
+const SHEET_CLEARANCE = 380;
 
 function* renderPage(
   context: RenderContext,

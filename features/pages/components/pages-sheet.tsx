@@ -7,6 +7,7 @@ import { PanelSheet } from "@/components/panel-sheet";
 import { PAPER_SIZES } from "@/constants/paper-sizes";
 import type { PageLayout } from "@/engine/drawing/drawing";
 import { getPageLayout } from "@/engine/drawing/pages";
+import { ExportPdfButton } from "@/features/export";
 import {
   commitResize,
   deletePage,
@@ -62,6 +63,7 @@ export function PagesSheet({ onClose }: PanelProps): ReactElement {
       subtitle={pageCount === 1 ? "1 page" : `${pageCount} pages`}
       onClose={onClose}
       headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: openPage }}
+      footer={<ExportPdfButton />}
     >
       <ChipRow
         accessibilityLabel="Page size"

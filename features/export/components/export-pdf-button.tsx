@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/button";
+import { PDF_FORMAT } from "@/features/export/services/still-formats";
+import { useExportSettingsStore } from "@/features/export/store/export-settings-store";
+import { useEditorUi } from "@/store/editor-store";
+
+import { ExportSheet } from "./export-sheet";
+
+export function ExportPdfButton(): ReactElement {
+  const settingsStore = useExportSettingsStore();
+  const togglePanel = useEditorUi((state) => state.togglePanel);
+
+  function openSheet(): void {
+    settingsStore.setState({ formatId: PDF_FORMAT.id });
+    togglePanel(ExportSheet);
+  }
+
+  return <Button label="Export PDF" icon="document-outline" onPress={openSheet} />;
+}
