@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  setupFiles: ["<rootDir>/test/support/dispose-symbol.js"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     // Metro also loads the source. In the CommonJS build, worklets capture all of react-native.
@@ -37,6 +38,7 @@ function createScreenProject(platform) {
     testEnvironment: "<rootDir>/test/support/screen-environment.js",
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: [
+      ...sharedConfig.setupFiles,
       "react-native-gesture-handler/jestSetup.js",
       "@shopify/react-native-skia/jestSetup.js",
     ],

@@ -37,6 +37,8 @@ export interface FileSystem {
   readFile(path: string, range?: ByteRange): Promise<Uint8Array>;
   /** Resolves when the bytes are durable. A failure may leave any prefix of `bytes` in the file. */
   writeFile(path: string, bytes: Uint8Array, options?: WriteOptions): Promise<void>;
+  /** Replaces a range within an existing file. */
+  overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void>;
   truncateFile(path: string, byteCount: number): Promise<void>;
   /** Rejects if `destinationPath` exists. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;

@@ -1,10 +1,11 @@
 import type { MediaDecoder } from "@/engine/animation/media-decoder";
 import type { MediaSource } from "@/engine/drawing/track";
 
-import { CACHE_DIRECTORY, type FileSystem } from "./file-system";
+import { STAGING_DIRECTORY } from "./library/local-store";
 import type { Services } from "./services";
 
-export const MEDIA_CACHE_DIRECTORY = `${CACHE_DIRECTORY}/media`;
+/** Each launch empties the staging directory, so nothing outlasts a force-quit. */
+export const MEDIA_CACHE_DIRECTORY = `${STAGING_DIRECTORY}/media`;
 
 type MediaContent = Pick<MediaSource, "chunks" | "fileExtension">;
 
@@ -14,13 +15,6 @@ export interface MediaCache extends MediaDecoder {
   getPath(content: MediaContent): Promise<string>;
   /** Deletes the files. A later use writes them again. */
   clear(): Promise<void>;
-}
-
-/** Removes what a force-quit left behind. Call it at launch. */
-export async function deleteCachedMedia(fileSystem: FileSystem): Promise<void> {
-  for (const { path } of await fileSystem.listFiles(MEDIA_CACHE_DIRECTORY)) {
-    await fileSystem.deleteFile(`${MEDIA_CACHE_DIRECTORY}/${path}`);
-  }
 }
 
 export function createMediaCache({

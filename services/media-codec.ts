@@ -1,4 +1,5 @@
 import type { PcmAudio } from "@/engine/animation/pcm-audio";
+import type { ClipFormat, FrameWriter } from "@/engine/formats/clip/frame-writer";
 import type { Size } from "@/engine/geometry/point";
 
 export interface MediaInfo {
@@ -6,6 +7,13 @@ export interface MediaInfo {
   readonly hasAudio: boolean;
   /** The displayed size, or null if the file has no video. */
   readonly videoSize: Size | null;
+}
+
+export interface VideoWriter extends FrameWriter {
+  /** False if the device has no HEVC encoder for the size, and so writes H.264. */
+  readonly isHevc: boolean;
+  /** Releases the encoder, whether or not the file is finished. */
+  dispose(): void;
 }
 
 /** The system's codecs. Each `path` is a `FileSystem` path, and an undecodable file rejects. */
@@ -17,4 +25,6 @@ export interface MediaCodec {
   decodeAudio(path: string, startMs: number, durationMs: number): Promise<PcmAudio>;
   /** Resolves with the frame that shows at `timeMs`, in a format that Skia decodes. */
   decodeVideoFrame(path: string, timeMs: number, maxSidePx: number): Promise<Uint8Array>;
+  /** Starts an MP4 file of opaque frames. Only one writer may be open at a time. */
+  openVideoWriter(path: string, format: ClipFormat): Promise<VideoWriter>;
 }

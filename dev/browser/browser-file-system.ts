@@ -63,6 +63,12 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
       const existingFile = options?.append ? await get<StoredFile>(path, store) : undefined;
       await putContent(path, new Blob([existingFile?.content ?? "", bytes.slice()]));
     },
+    async overwriteBytes(path, offset, bytes) {
+      const { content } = await getExistingFile(path);
+      const parts = [content.slice(0, offset), bytes.slice(), content.slice(offset + bytes.length)];
+      await putContent(path, new Blob(parts));
+    },
+
     async truncateFile(path, byteCount) {
       await putContent(path, (await getExistingFile(path)).content.slice(0, byteCount));
     },

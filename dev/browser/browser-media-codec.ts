@@ -2,6 +2,7 @@ import { Skia } from "@shopify/react-native-skia";
 import memoizeOne from "memoize-one";
 
 import { convertHeicWithLibheif } from "@/dev/heic-converter";
+import { openSoftwareVideoWriter } from "@/dev/software-video-writer";
 import type { FileSystem } from "@/services/file-system";
 import type { MediaCodec } from "@/services/media-codec";
 
@@ -49,6 +50,7 @@ export function createBrowserMediaCodec(fileSystem: FileSystem): MediaCodec {
 
   return {
     convertHeicToPng: (bytes) => convertHeicWithLibheif(Skia, bytes),
+    openVideoWriter: (path, format) => openSoftwareVideoWriter(fileSystem, path, format),
     async probeMedia(path) {
       const { duration, videoWidth: width, videoHeight: height } = await loadVideo(path);
       const audio = await loadAudio(path).catch(() => null);

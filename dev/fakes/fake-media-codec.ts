@@ -1,5 +1,6 @@
 import { PNG } from "pngjs";
 
+import { openSoftwareVideoWriter } from "@/dev/software-video-writer";
 import type { FileSystem } from "@/services/file-system";
 import type { MediaCodec, MediaInfo } from "@/services/media-codec";
 
@@ -37,6 +38,7 @@ export function createFakeMediaCodec(fileSystem: FileSystem): MediaCodec {
   return {
     convertHeicToPng: (bytes) =>
       Promise.reject(new Error(`the fake codec cannot decode ${bytes.length} bytes of HEIC`)),
+    openVideoWriter: (path, format) => openSoftwareVideoWriter(fileSystem, path, format),
     probeMedia: readMedia,
 
     async decodeAudio(path, startMs, durationMs) {

@@ -49,6 +49,12 @@ export function createMemoryFileSystem(): FileSystem {
       const existingFile = options?.append ? files.get(path) : undefined;
       putBytes(path, concatenateBytes([existingFile?.bytes ?? new Uint8Array(), bytes]));
     },
+    async overwriteBytes(path, offset, bytes) {
+      const content = getExistingFile(path).bytes.slice();
+      content.set(bytes, offset);
+      putBytes(path, content);
+    },
+
     async truncateFile(path, byteCount) {
       putBytes(path, getExistingFile(path).bytes.subarray(0, byteCount));
     },

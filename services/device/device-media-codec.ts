@@ -2,9 +2,12 @@ import { NativeMediaCodec } from "@/modules/media-codec";
 import type { FileSystem } from "@/services/file-system";
 import type { MediaCodec } from "@/services/media-codec";
 
+import { openDeviceVideoWriter } from "./device-video-writer";
+
 export function createDeviceMediaCodec({ getFileUri }: FileSystem): MediaCodec {
   return {
     convertHeicToPng: (bytes) => NativeMediaCodec.convertHeicToPng(bytes),
+    openVideoWriter: async (path, format) => openDeviceVideoWriter(await getFileUri(path), format),
     probeMedia: async (path) => NativeMediaCodec.probeMedia(await getFileUri(path)),
 
     async decodeAudio(path, startMs, durationMs) {

@@ -7,12 +7,21 @@ export interface ByteSink {
   write(bytes: Uint8Array): Job;
 }
 
+export interface SeekableByteSink extends ByteSink {
+  /** Replaces bytes that were already written. */
+  overwrite(offset: number, bytes: Uint8Array): Job;
+}
+
 /** Runs an exporter in memory and returns what it wrote. */
-export function* collectBytes(writeBytes: (sink: ByteSink) => Job): Job<Uint8Array> {
-  const parts: Uint8Array[] = [];
+export function* collectBytes(writeBytes: (sink: SeekableByteSink) => Job): Job<Uint8Array> {
+  let parts: Uint8Array[] = [];
   yield* writeBytes({
     *write(bytes) {
       parts.push(bytes);
+    },
+    *overwrite(offset, bytes) {
+      parts = [concatenateBytes(parts)];
+      parts[0].set(bytes, offset);
     },
   });
   return concatenateBytes(parts);

@@ -7,7 +7,6 @@ import {
   createSizeBounds,
   getBoundsSize,
   isEmptyBounds,
-  roundBoundsOutward,
 } from "@/engine/geometry/bounds";
 import { fitCenteredBounds } from "@/engine/geometry/fit-bounds";
 import {
@@ -46,6 +45,7 @@ import { PROFILE_CONVERSION_PROGRAMS } from "@/engine/render/shaders/color-profi
 import { TILE_BYTE_COUNT } from "@/engine/render/surface-pool";
 
 export const LAYER_CACHE_BYTE_COUNT = 40 * TILE_BYTE_COUNT;
+const MAX_SIZE_ROUNDING_PX = 2;
 
 /** Renders successive drawings in sRGB at one size, and reuses the layers that stay the same. */
 export interface FrameRenderer {
@@ -86,7 +86,9 @@ function insertCaches(
 
 /** A drawing with another aspect ratio, as before a canvas was resized, is centered. */
 function computeCanvasToPixel(drawing: Drawing, size: Size): Matrix {
-  const bounds = roundBoundsOutward(fitCenteredBounds(drawing, size));
+  const aspectError = Math.abs(size.width * drawing.height - size.height * drawing.width);
+  const isSameShape = aspectError / Math.max(drawing.width, drawing.height) <= MAX_SIZE_ROUNDING_PX;
+  const bounds = isSameShape ? createSizeBounds(size) : fitCenteredBounds(drawing, size);
   const { width, height } = getBoundsSize(bounds);
   return composeMatrices(
     createScaling(width / drawing.width, height / drawing.height),

@@ -1,5 +1,5 @@
 import { concatenateBytes } from "@/engine/bytes";
-import type { ByteSink } from "@/engine/formats/export/byte-sink";
+import type { SeekableByteSink } from "@/engine/formats/export/byte-sink";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 import { STAGING_DIRECTORY } from "@/services/library/local-store";
 import type { Services } from "@/services/services";
@@ -15,7 +15,7 @@ export class LowStorageError extends Error {
 /** Every file that is in this directory when the job ends is delivered. */
 export interface OutputDirectory {
   /** Also completes the file that was created before, whose sink must not be used again. */
-  createFile(fileName: string): Job<ByteSink>;
+  createFile(fileName: string): Job<SeekableByteSink>;
   /** Returns the `FileSystem` path at which a native encoder can write `fileName` itself. */
   getPath(fileName: string): string;
 }
@@ -62,6 +62,11 @@ export function createOutputDirectory(services: Services): StagedOutputDirectory
     }
   }
 
+  function* overwrite(offset: number, bytes: Uint8Array): Job {
+    yield* flush();
+    yield* awaitPromise(fileSystem.overwriteBytes(currentPath, offset, bytes));
+  }
+
   async function listPaths(): Promise<string[]> {
     const files = await fileSystem.listFiles(directoryPath);
     return files.map(({ path }) => getPath(path)).sort();
@@ -74,7 +79,7 @@ export function createOutputDirectory(services: Services): StagedOutputDirectory
     *createFile(fileName) {
       yield* flush();
       currentPath = getPath(fileName);
-      return { write };
+      return { write, overwrite };
     },
     async deleteFiles() {
       for (const path of await listPaths()) await fileSystem.deleteFile(path);

@@ -17,6 +17,21 @@ const exportSettingsSchema = z.object({
   jpegQuality: z.enum(EXPORT_QUALITIES).catch("maximum"),
   heicQuality: z.enum(EXPORT_QUALITIES).catch("high"),
   isTransparent: z.boolean().catch(false),
+  /** The longer side. */
+  videoSidePx: z.number().positive().catch(1920),
+  animatedImageSidePx: z.number().positive().catch(720),
+  proresProfile: z.enum(["422", "4444"]).catch("422"),
+  timelapseLength: z.enum(["full", "short"]).catch("full"),
+  /** Frame numbers start at 1. */
+  frameRange: z
+    .object({
+      drawingName: z.string(),
+      frameCount: z.int(),
+      firstNumber: z.int(),
+      lastNumber: z.int(),
+    })
+    .nullable()
+    .catch(null),
 });
 
 /** The user's last choices. A format replaces the values that it cannot use. */

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
 import { formatDuration } from "@/components/format-duration";
 import { StatusView } from "@/components/status-view";
 import { TransportControls } from "@/components/transport-controls";
@@ -19,9 +20,10 @@ import { TimelapseStage } from "./timelapse-stage";
 interface TimelapsePlayerProps {
   /** Must not change while the component is mounted. */
   readonly timelapse: Timelapse;
+  readonly onExport: () => void;
 }
 
-export function TimelapsePlayer({ timelapse }: TimelapsePlayerProps): ReactElement {
+export function TimelapsePlayer({ timelapse, onExport }: TimelapsePlayerProps): ReactElement {
   const services = useServices();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + 4, SCREEN_MARGIN);
   const [playback] = useState(() => createTimelapsePlayback(services, timelapse));
@@ -30,6 +32,11 @@ export function TimelapsePlayer({ timelapse }: TimelapsePlayerProps): ReactEleme
     useShallow((state) => state),
   );
   useEffect(() => playback.disposePictures, [playback]);
+
+  function pauseAndExport(): void {
+    if (isPlaying) playback.togglePlaying();
+    onExport();
+  }
 
   if (hasFailed)
     return (
@@ -71,6 +78,12 @@ export function TimelapsePlayer({ timelapse }: TimelapsePlayerProps): ReactEleme
             playback.seek(playback.progress.get() + direction / SCRUBBER_SECTION_COUNT)
           }
         />
+        <Button
+          label="Export Video"
+          icon="share-outline"
+          onPress={pauseAndExport}
+          style={styles.exportButton}
+        />
       </View>
     </View>
   );
@@ -79,5 +92,6 @@ export function TimelapsePlayer({ timelapse }: TimelapsePlayerProps): ReactEleme
 const styles = StyleSheet.create({
   content: { flex: 1, gap: 22, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
   controls: { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH, gap: 6 },
+  exportButton: { marginTop: 14 },
   times: { flexDirection: "row", justifyContent: "space-between" },
 });

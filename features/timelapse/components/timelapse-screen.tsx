@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/icon-button";
@@ -9,6 +9,7 @@ import { useBackButton } from "@/components/use-back-button";
 import { useJobResult } from "@/components/use-job-result";
 import { useTheme } from "@/context/theme-context";
 import { loadTimelapse } from "@/engine/animation/timelapse";
+import { createTimelapseFormat, ExportSheet } from "@/features/export";
 import { type PanelProps, useEditorScope } from "@/store/editor-store";
 
 import { TimelapsePlayer } from "./timelapse-player";
@@ -20,6 +21,7 @@ export function TimelapseScreen({ onClose }: PanelProps): ReactElement {
   const timelapse = useJobResult(useCallback(() => loadTimelapse(editor.session), [editor]));
   const stepCount = timelapse?.operations.length ?? 0;
   const stepsText = `${stepCount.toLocaleString("en-US")} ${stepCount === 1 ? "step" : "steps"}`;
+  const [isExporting, setIsExporting] = useState(false);
   useBackButton(onClose);
 
   function renderContent(): ReactElement {
@@ -32,7 +34,8 @@ export function TimelapseScreen({ onClose }: PanelProps): ReactElement {
           style={styles.spinner}
         />
       );
-    if (stepCount > 0) return <TimelapsePlayer timelapse={timelapse} />;
+    if (stepCount > 0)
+      return <TimelapsePlayer timelapse={timelapse} onExport={() => setIsExporting(true)} />;
     return (
       <StatusView
         icon="material:timelapse"
@@ -53,6 +56,13 @@ export function TimelapseScreen({ onClose }: PanelProps): ReactElement {
         />
         {renderContent()}
       </Screen>
+      {timelapse && isExporting && (
+        <ExportSheet
+          title="Export Timelapse"
+          formats={[createTimelapseFormat(timelapse)]}
+          onClose={() => setIsExporting(false)}
+        />
+      )}
     </View>
   );
 }
