@@ -14,7 +14,7 @@ import { convertTimeToIndex, findChildIndexAt, getFrameStartMs, getHoldCount } f
 function createEmptyFrame(drawing: Drawing, { children }: TrackLayer): Layer {
   return createPaintLayer({
     id: getNextLayerId(drawing),
-    name: createLayerName({ ...drawing, layers: children }, "Frame"),
+    name: createLayerName({ ...drawing, layers: children }, "Frame", children.length + 1),
   });
 }
 

@@ -40,9 +40,9 @@ export function findClippingBaseIndex({ siblings, index }: LayerLocation): numbe
 }
 
 /** Returns `prefix` with the lowest number that no layer name has yet. */
-export function createLayerName(drawing: Drawing, prefix: string): string {
+export function createLayerName(drawing: Drawing, prefix: string, minNumber: number = 1): string {
   const names = new Set(flattenLayers(drawing.layers).map((layer) => layer.name));
-  let number = 1;
+  let number = minNumber;
   while (names.has(`${prefix} ${number}`)) number++;
   return `${prefix} ${number}`;
 }

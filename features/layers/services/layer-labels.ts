@@ -1,6 +1,6 @@
 import type { IconName } from "@/constants/icon-name";
 import type { BlendMode } from "@/engine/drawing/blend-mode";
-import { isEffectLayer, type Layer } from "@/engine/drawing/layer";
+import { type GroupLayer, isEffectLayer, type Layer } from "@/engine/drawing/layer";
 import type { EffectParams } from "@/engine/drawing/layer-effect";
 
 export type BlendChoice = BlendMode | "passThrough";
@@ -36,8 +36,13 @@ export function describeLayer(layer: Layer, isMaskActive: boolean): string | nul
     const kindLabel = layer.kind === "filter" ? "Filter" : "Adjustment";
     return layer.name === label ? kindLabel : `${label} ${layer.kind}`;
   }
-  if (layer.kind === "group")
-    return layer.children.length === 1 ? "1 layer" : `${layer.children.length} layers`;
+  if (layer.kind === "group") return describeGroup(layer);
   if (!layer.mask) return null;
   return layer.mask.enabled ? "Masked" : "Mask off";
+}
+
+function describeGroup({ children, track }: GroupLayer): string {
+  if (track?.clip) return track.clip.source.video ? "Video" : "Sound";
+  const noun = track ? "frame" : "layer";
+  return children.length === 1 ? `1 ${noun}` : `${children.length} ${noun}s`;
 }
