@@ -17,6 +17,7 @@ import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 
 import { CliError } from "./cli-document";
+import { CLIP_EXPORTERS } from "./clip-exporters";
 import type { ConvertOptions } from "./parse-command";
 
 export type Exporter = (
@@ -55,6 +56,7 @@ const STILL_EXPORTER_ENTRIES = Object.values(STILL_FORMATS).flatMap((format) =>
 
 const EXPORTERS_BY_EXTENSION: Readonly<Record<string, Exporter | undefined>> = {
   ...Object.fromEntries(STILL_EXPORTER_ENTRIES),
+  ...CLIP_EXPORTERS,
   ".filbert": (_context, drawing) =>
     encodeDrawingFile(drawing, { id: randomUUID(), createdAtMs: Date.now() }),
 };

@@ -51,6 +51,13 @@ export function createDeviceFileSystem(): FileSystem {
       runWithHandle(file, mode, (handle) => handle.writeBytes(bytes));
       await FileStorage.syncFile(file.uri);
     },
+    async overwriteBytes(path, offset, bytes) {
+      runWithHandle(resolveFile(path), FileMode.ReadWrite, (handle) => {
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+      });
+    },
+
     truncateFile: (path, byteCount) => FileStorage.truncateFile(resolveFile(path).uri, byteCount),
     async copyFile(sourcePath, destinationPath) {
       const destination = prepareDestination(destinationPath);

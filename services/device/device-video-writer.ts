@@ -27,7 +27,12 @@ export async function openDeviceVideoWriter(
   return {
     isHevc,
     writeFrame: ({ pixels }, _frameIndex, soundSamples) =>
-      awaitPromise(NativeMediaCodec.appendVideoFrame(pixels, new Uint8Array(soundSamples.buffer))),
+      awaitPromise(
+        NativeMediaCodec.appendVideoFrame(
+          pixels,
+          hasSound ? new Uint8Array(soundSamples.buffer) : null,
+        ),
+      ),
     finish: () => awaitPromise(NativeMediaCodec.finishVideoWriter()),
     dispose: () => NativeMediaCodec.closeVideoWriter(),
   };

@@ -46,8 +46,8 @@ export function createLittleEndianBitWriter(): BitWriter {
   return { writeBits, takeBytes, padToByte: () => writeBits(0, (8 - pendingCount) % 8) };
 }
 
-/** Writes the most significant bit first, stuffs a zero after each 0xFF, and pads with ones. */
-export function createJpegBitWriter(): BitWriter {
+/** Writes the most significant bit first. JPEG stuffs a zero after each 0xFF, and pads with ones. */
+export function createBigEndianBitWriter({ isJpeg = false } = {}): BitWriter {
   const { appendByte, takeBytes } = createByteBuffer();
   let pendingBits = 0;
   let pendingCount = 0;
@@ -57,13 +57,17 @@ export function createJpegBitWriter(): BitWriter {
     for (pendingCount += bitCount; pendingCount >= 8; pendingCount -= 8) {
       const byte = (pendingBits >>> (pendingCount - 8)) & 0xff;
       appendByte(byte);
-      if (byte === 0xff) appendByte(0);
+      if (isJpeg && byte === 0xff) appendByte(0);
     }
   }
 
   function padToByte(): void {
-    if (pendingCount > 0) writeBits(0xff >> pendingCount, 8 - pendingCount);
+    if (pendingCount > 0) writeBits(isJpeg ? 0xff >> pendingCount : 0, 8 - pendingCount);
   }
 
   return { writeBits, takeBytes, padToByte };
+}
+
+export function createJpegBitWriter(): BitWriter {
+  return createBigEndianBitWriter({ isJpeg: true });
 }

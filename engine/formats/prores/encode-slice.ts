@@ -1,10 +1,11 @@
 import { concatenateBytes } from "@/engine/bytes";
 import { encodeUint16BigEndian } from "@/engine/formats/export/binary-fields";
+import { applyForwardDct, BLOCK_SIDE, getDctGain } from "@/engine/formats/jpeg/forward-dct";
 
 import { encodeAlpha, encodeCoefficients } from "./entropy-coding";
-import { applyForwardDct, BLOCK_LENGTH, BLOCK_SIDE } from "./forward-dct";
 
 export const MACROBLOCK_SIDE_PX = 16;
+const BLOCK_LENGTH = BLOCK_SIDE ** 2;
 
 export type ProresProfile = "422" | "4444";
 
@@ -22,6 +23,7 @@ const SCAN_ORDER = [
   22, 15, 23, 30, 31, 32, 33, 40, 48, 41, 34, 35, 42, 49, 56, 57, 50, 43, 36, 37, 44, 51, 58, 59,
   52, 45, 38, 39, 46, 53, 60, 61, 54, 47, 55, 62, 63,
 ];
+const SCAN_GAINS = SCAN_ORDER.map(getDctGain);
 
 /** Returns the column and row of a block, counted in blocks. */
 type BlockLocator = (blockIndex: number) => readonly [number, number];
@@ -35,11 +37,11 @@ function convertToPlane(
   pixelWords: Int32Array,
   weights: readonly number[],
   pixelsPerSample: number,
-): Float64Array {
+): Float32Array {
   const [redWeight, greenWeight, blueWeight, offset] = weights.map(
     (weight) => weight / pixelsPerSample,
   );
-  const plane = new Float64Array(pixelWords.length / pixelsPerSample);
+  const plane = new Float32Array(pixelWords.length / pixelsPerSample);
   const indexShift = Math.log2(pixelsPerSample);
   for (let index = 0, pixelCount = pixelWords.length; index < pixelCount; index++) {
     const word = pixelWords[index];
@@ -53,14 +55,14 @@ function convertToPlane(
 }
 
 function encodePlane(
-  plane: Float64Array,
+  plane: Float32Array,
   locateBlock: BlockLocator,
   quantizationStep: number,
 ): Uint8Array {
   const planeWidth = plane.length / MACROBLOCK_SIDE_PX;
   const blockCount = plane.length / BLOCK_LENGTH;
   const coefficients = new Int16Array(plane.length);
-  const block = new Float64Array(BLOCK_LENGTH);
+  const block = new Float32Array(BLOCK_LENGTH);
 
   for (let blockIndex = 0; blockIndex < blockCount; blockIndex++) {
     const [column, row] = locateBlock(blockIndex);
@@ -71,7 +73,7 @@ function encodePlane(
     applyForwardDct(block);
     for (let position = 0; position < BLOCK_LENGTH; position++) {
       coefficients[position * blockCount + blockIndex] = Math.round(
-        block[SCAN_ORDER[position]] / quantizationStep,
+        block[SCAN_ORDER[position]] / (SCAN_GAINS[position] * quantizationStep),
       );
     }
   }

@@ -1,3 +1,5 @@
+import { type BitWriter, createBigEndianBitWriter } from "@/engine/formats/export/bit-writer";
+
 /**
  * A Rice code for values whose prefix has at most `maxRicePrefix` zeros, and an exponential Golomb
  * code for greater ones.
@@ -39,38 +41,8 @@ const INITIAL_LEVEL_SYMBOL = 1;
 const ALPHA_BIT_COUNT = 8;
 const MAX_ALPHA = 255;
 const MAX_SHORT_ALPHA_REPEAT_COUNT = 15;
-/** Exceeds the longest codes of one coefficient or alpha value. */
-const MAX_BYTES_PER_VALUE = 8;
 
-interface BitPacker {
-  /** Appends at most 24 bits, most significant first. */
-  writeBits(value: number, bitCount: number): void;
-  finish(): Uint8Array;
-}
-
-function createBitPacker(valueCount: number): BitPacker {
-  const bytes = new Uint8Array(valueCount * MAX_BYTES_PER_VALUE);
-  let byteCount = 0;
-  let pendingBits = 0;
-  let pendingCount = 0;
-
-  function writeBits(value: number, bitCount: number): void {
-    pendingBits = (pendingBits << bitCount) | value;
-    for (pendingCount += bitCount; pendingCount >= 8; pendingCount -= 8) {
-      bytes[byteCount++] = pendingBits >>> (pendingCount - 8);
-    }
-  }
-
-  return {
-    writeBits,
-    finish() {
-      writeBits(0, (8 - pendingCount) % 8);
-      return bytes.subarray(0, byteCount);
-    },
-  };
-}
-
-function writeSymbol({ writeBits }: BitPacker, symbol: number, codebook: Codebook): void {
+function writeSymbol({ writeBits }: BitWriter, symbol: number, codebook: Codebook): void {
   // Indexing is several times faster than destructuring without a JIT.
   const maxRicePrefix = codebook[0];
   const riceOrder = codebook[1];
@@ -97,17 +69,17 @@ function convertToSymbol(value: number): number {
 
 /** The sign of each difference is relative to that of the one before. */
 function writeDcCoefficients(
-  packer: BitPacker,
+  writer: BitWriter,
   coefficients: Int16Array,
   blockCount: number,
 ): void {
-  writeSymbol(packer, convertToSymbol(coefficients[0]), FIRST_DC_CODEBOOK);
+  writeSymbol(writer, convertToSymbol(coefficients[0]), FIRST_DC_CODEBOOK);
   let previousSymbol = INITIAL_DC_SYMBOL;
   let previousDifference = 0;
   for (let index = 1; index < blockCount; index++) {
     const difference = coefficients[index] - coefficients[index - 1];
     const symbol = convertToSymbol(previousDifference < 0 ? -difference : difference);
-    writeSymbol(packer, symbol, selectCodebook(DC_CODEBOOKS, previousSymbol));
+    writeSymbol(writer, symbol, selectCodebook(DC_CODEBOOKS, previousSymbol));
     previousSymbol = symbol;
     previousDifference = difference;
   }
@@ -115,7 +87,7 @@ function writeDcCoefficients(
 
 /** Writes a run of zeros, a level and a sign for each coefficient that is not zero. */
 function writeAcCoefficients(
-  packer: BitPacker,
+  writer: BitWriter,
   coefficients: Int16Array,
   blockCount: number,
 ): void {
@@ -127,9 +99,9 @@ function writeAcCoefficients(
     if (coefficient === 0) continue;
     const run = index - previousIndex - 1;
     const levelSymbol = Math.abs(coefficient) - 1;
-    writeSymbol(packer, run, selectCodebook(RUN_CODEBOOKS, previousRun));
-    writeSymbol(packer, levelSymbol, selectCodebook(LEVEL_CODEBOOKS, previousLevelSymbol));
-    packer.writeBits(coefficient < 0 ? 1 : 0, 1);
+    writeSymbol(writer, run, selectCodebook(RUN_CODEBOOKS, previousRun));
+    writeSymbol(writer, levelSymbol, selectCodebook(LEVEL_CODEBOOKS, previousLevelSymbol));
+    writer.writeBits(coefficient < 0 ? 1 : 0, 1);
     previousRun = run;
     previousLevelSymbol = levelSymbol;
     previousIndex = index;
@@ -138,26 +110,28 @@ function writeAcCoefficients(
 
 /** `coefficients` is ordered by scan position, and within each position by block. */
 export function encodeCoefficients(coefficients: Int16Array, blockCount: number): Uint8Array {
-  const packer = createBitPacker(coefficients.length);
-  writeDcCoefficients(packer, coefficients, blockCount);
-  writeAcCoefficients(packer, coefficients, blockCount);
-  return packer.finish();
+  const writer = createBigEndianBitWriter();
+  writeDcCoefficients(writer, coefficients, blockCount);
+  writeAcCoefficients(writer, coefficients, blockCount);
+  writer.padToByte();
+  return writer.takeBytes();
 }
 
 /** Codes alpha losslessly, as runs of equal values that each start with a full-size difference. */
 export function encodeAlpha(values: Uint8Array): Uint8Array {
-  const { writeBits, finish } = createBitPacker(values.length);
+  const { writeBits, padToByte, takeBytes } = createBigEndianBitWriter();
   let previousValue = MAX_ALPHA;
   for (let index = 0; index < values.length;) {
     const value = values[index];
     let repeatCount = 0;
     while (values[++index] === value) repeatCount++;
 
-    writeBits(1, 1);
+    writeBits(1, 1); // a full-size difference follows
     writeBits((value - previousValue) & MAX_ALPHA, ALPHA_BIT_COUNT);
     if (repeatCount === 0) writeBits(1, 1);
     else writeBits(repeatCount, repeatCount <= MAX_SHORT_ALPHA_REPEAT_COUNT ? 5 : 16);
     previousValue = value;
   }
-  return finish();
+  padToByte();
+  return takeBytes();
 }

@@ -1,3 +1,4 @@
+import { ANIMATION_FORMATS } from "./animation-formats";
 import type { ExportFormat } from "./export-format";
 import { MODEL_FORMATS } from "./model-formats";
 import { IMAGE_FORMATS, LAYERED_FORMATS, PDF_FORMAT } from "./still-formats";
@@ -6,6 +7,7 @@ import { IMAGE_FORMATS, LAYERED_FORMATS, PDF_FORMAT } from "./still-formats";
 export const EXPORT_FORMATS: readonly ExportFormat[] = [
   ...IMAGE_FORMATS,
   ...LAYERED_FORMATS,
+  ...ANIMATION_FORMATS,
   ...MODEL_FORMATS,
   PDF_FORMAT,
 ];
