@@ -3,7 +3,14 @@ import { Box2, Triangle, Vector2, Vector3 } from "three";
 
 import type { Job } from "@/engine/jobs/job";
 
-import { findNeighbors, findRegions, iterateRange, weldCorners } from "./mesh-topology";
+import {
+  findDistinctTriangles,
+  NO_NEIGHBOR,
+  findNeighbors,
+  findRegions,
+  iterateRange,
+  weldCorners,
+} from "./mesh-topology";
 
 /** The gap around each chart, as a fraction of the side of a square with the area of all charts. */
 const PADDING_FRACTION = 0.004;
@@ -21,19 +28,28 @@ function getDominantDirection(normal: Vector3): number {
 export function* generateUvs(positions: Float32Array): Job<Float32Array> {
   const cornerCount = positions.length / 3;
   const getPosition = (corner: number): Vector3 => new Vector3().fromArray(positions, corner * 3);
-  const directions = new Uint8Array(cornerCount / 3);
+  const { indexes } = yield* weldCorners(cornerCount, (corner) => getPosition(corner).toArray());
+  const vertexPositions: Vector3[] = [];
+  yield* iterateRange(
+    cornerCount,
+    (corner) => (vertexPositions[indexes[corner]] ??= getPosition(corner)),
+  );
+  const { distinctIndexes, distinctTriangles } = yield* findDistinctTriangles(indexes);
+  const directions = new Uint8Array(distinctIndexes.length / 3);
   yield* iterateRange(directions.length, (triangle) => {
-    const [a, b, c] = [0, 1, 2].map((offset) => getPosition(triangle * 3 + offset));
+    const [a, b, c] = [0, 1, 2].map(
+      (offset) => vertexPositions[distinctIndexes[triangle * 3 + offset]],
+    );
     directions[triangle] = getDominantDirection(Triangle.getNormal(a, b, c, new Vector3()));
   });
-  const { indexes } = yield* weldCorners(cornerCount, (corner) => [
-    ...getPosition(corner),
-    directions[Math.floor(corner / 3)],
-  ]);
-  const regions = yield* findRegions(yield* findNeighbors(indexes));
+  const neighbors = (yield* findNeighbors(distinctIndexes)).map((neighbor, corner) =>
+    directions[neighbor] === directions[Math.floor(corner / 3)] ? neighbor : NO_NEIGHBOR,
+  );
+  const regions = yield* findRegions(neighbors);
+  const getTriangle = (corner: number): number => distinctTriangles[Math.floor(corner / 3)];
 
   function projectCorner(corner: number): Vector2 {
-    const axis = directions[Math.floor(corner / 3)] % 3;
+    const axis = directions[getTriangle(corner)] % 3;
     return new Vector2(
       positions[corner * 3 + (axis === 0 ? 2 : 0)],
       -positions[corner * 3 + (axis === 1 ? 2 : 1)],
@@ -44,7 +60,7 @@ export function* generateUvs(positions: Float32Array): Job<Float32Array> {
   regions.forEach((region, chartIndex) =>
     region.forEach((triangle) => (chartIndexes[triangle] = chartIndex)),
   );
-  const getChartIndex = (corner: number): number => chartIndexes[Math.floor(corner / 3)];
+  const getChartIndex = (corner: number): number => chartIndexes[getTriangle(corner)];
   const chartBounds = regions.map(() => new Box2());
   yield* iterateRange(cornerCount, (corner) =>
     chartBounds[getChartIndex(corner)].expandByPoint(projectCorner(corner)),

@@ -36,6 +36,26 @@ export function* weldCorners(
   return { indexes, vertexCount: indexesByKey.size };
 }
 
+/**
+ * Some programs store each triangle twice, once for each side. Returns the vertex indexes of the
+ * distinct triangles, and the index among them of each triangle of `indexes`.
+ */
+export function* findDistinctTriangles(
+  indexes: Uint32Array,
+): Job<{ distinctIndexes: Uint32Array; distinctTriangles: Uint32Array }> {
+  const distinctIndexes: number[] = [];
+  const distinctTriangles = new Uint32Array(indexes.length / 3);
+  const trianglesByKey = new Map<string, number>();
+  yield* iterateRange(distinctTriangles.length, (triangle) => {
+    const vertices = indexes.subarray(triangle * 3, triangle * 3 + 3);
+    const key = vertices.slice().sort().join();
+    if (!trianglesByKey.has(key)) distinctIndexes.push(...vertices);
+    distinctTriangles[triangle] = trianglesByKey.get(key) ?? trianglesByKey.size;
+    trianglesByKey.set(key, distinctTriangles[triangle]);
+  });
+  return { distinctIndexes: Uint32Array.from(distinctIndexes), distinctTriangles };
+}
+
 /** Returns, for the edge of each corner, the triangle on its other side or `NO_NEIGHBOR`. */
 export function* findNeighbors(indexes: Uint32Array): Job<Int32Array> {
   const neighbors = new Int32Array(indexes.length).fill(NO_NEIGHBOR);

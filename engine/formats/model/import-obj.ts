@@ -32,7 +32,7 @@ function readStatements(bytes: Uint8Array): string {
 
 /** OBJ files name no up axis, so it is taken from the plane on which the model stands. */
 function isZUp(root: Object3D): boolean {
-  const { min, max } = new Box3().setFromObject(root);
+  const { min, max } = new Box3().setFromObject(root, true);
   const standsAtZero = (axis: "y" | "z"): boolean =>
     Math.abs(min[axis]) < GROUND_TOLERANCE * max[axis];
   return standsAtZero("z") && !standsAtZero("y");

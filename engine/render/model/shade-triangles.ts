@@ -19,7 +19,7 @@ export const LIGHT_HEADROOM = 1.5;
 /** Triangles are sorted by depth, so deeper ones are split. The model spans about 1.3. */
 const MAX_DEPTH_RANGE = 0.02;
 /** Splitting stops before it makes more triangles than this. */
-const MAX_SPLIT_TRIANGLE_COUNT = 40_000;
+const MAX_SPLIT_TRIANGLE_COUNT = 200_000;
 
 interface Corner {
   readonly position: Vector3;

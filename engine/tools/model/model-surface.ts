@@ -15,6 +15,7 @@ import { MeshBVH } from "three-mesh-bvh";
 
 import type { Mesh } from "@/engine/drawing/model/mesh";
 import {
+  findDistinctTriangles,
   findNeighbors,
   findRegions,
   getNextCorner,
@@ -69,7 +70,8 @@ function findVisibleIntersection(bvh: MeshBVH, ray: Ray): Intersection | null {
 }
 
 export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
-  const { positions, uvs, indexes } = mesh;
+  const { positions, uvs } = mesh;
+  const { distinctIndexes: indexes } = yield* findDistinctTriangles(mesh.indexes);
   const neighbors = yield* findNeighbors(indexes);
   const charts = yield* findRegions(neighbors);
   const chartIndexes = new Uint32Array(indexes.length / 3);
@@ -91,7 +93,9 @@ export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
   const seamBvh = createBvh(positions, Uint32Array.from(seamCorners.flatMap(listVertices)));
   yield;
   const meshBvh = createBvh(positions, indexes);
-  const getOutline = memoizeByIdentity((corners: number[]) => traceChartOutline(mesh, corners));
+  const getOutline = memoizeByIdentity((corners: number[]) =>
+    traceChartOutline({ ...mesh, indexes }, corners),
+  );
 
   /** Returns the triangle that starts at `corner`, on the model and in the texture. */
   function readTriangle(corner: number): {

@@ -88,6 +88,20 @@ test("a stroke over an edge between two generated charts is continuous", async (
   expect(measureWidthError(await paintLine(cube, orbit), orbit)).toBeLessThanOrEqual(2);
 });
 
+test("a stroke is split only at seams on a model that stores both sides of each face", async () => {
+  const orbit = { yawRad: Math.PI / 4, pitchRad: 0 };
+  const box = new BoxGeometry();
+  box.setIndex([...box.index.array, ...box.index.array.slice().reverse()]);
+  const cube = runJobSync(createModelDrawing([{ geometry: box.toNonIndexed(), texture: null }]));
+  const editor = await paintLine(cube, orbit);
+
+  expect(
+    getLayerElements(editor.getDrawing()).filter(
+      ({ localBounds }) => localBounds.maxX - localBounds.minX > 200,
+    ),
+  ).toHaveLength(2);
+});
+
 test("a stroke beside the model adds no step", async () => {
   const editor = await paintLine(runJobSync(createBuiltInModelDrawing("Sphere")), BACK_ORBIT, 5);
 

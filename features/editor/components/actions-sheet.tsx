@@ -92,7 +92,7 @@ export function ActionsSheet({ onClose }: PanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -CELL_PADDING },
-  cell: { flexBasis: "25%", flexGrow: 1, padding: CELL_PADDING },
+  cell: { width: "25%", padding: CELL_PADDING },
   button: {
     flexGrow: 1,
     minHeight: 80,
