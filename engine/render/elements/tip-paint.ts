@@ -21,14 +21,18 @@ uniform float relief;
 uniform float squareness;
 `;
 
+/** The branch is uniform. It saves three of the four texture reads for a brush without relief. */
 const RIBBON_SKSL = `${UNIFORMS_SKSL}
 half4 main(float2 point) {
   float2 texel = float2(point.x / stretch, 0.5 + 0.5 * point.y) * tipSize;
   float height = tip.eval(texel).r;
-  float slope = tip.eval(texel + float2(0, 2.5)).r - height;
-  float2 hairTexel = texel * float2(2, 5);
-  float hairSlope = tip.eval(hairTexel + float2(0, 1)).r - tip.eval(hairTexel).r;
-  float light = 1 + relief * clamp(1.2 * slope + 1.1 * hairSlope, -0.3, 0.4);
+  float light = 1;
+  if (relief > 0) {
+    float slope = tip.eval(texel + float2(0, 2.5)).r - height;
+    float2 hairTexel = texel * float2(2, 5);
+    float hairSlope = tip.eval(hairTexel + float2(0, 1)).r - tip.eval(hairTexel).r;
+    light += relief * clamp(1.2 * slope + 1.1 * hairSlope, -0.3, 0.4);
+  }
   float coverage = height * (1 - smoothstep(hardness, 1, abs(point.y)));
   return half4(half3(light), 1) * coverage;
 }`;
