@@ -7,12 +7,16 @@ import {
   type MaskLayer,
 } from "@/engine/drawing/layer";
 import { DEFAULT_EFFECT_PARAMS } from "@/engine/drawing/layer-effect";
+import { getBoundsSize } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import { memoizeByIdentity } from "@/engine/memoize";
 import { encodePngDataUri } from "@/engine/render/pixel-image";
-import type { RenderedDrawing } from "@/engine/render/render-region";
-import { updateThumbnail } from "@/engine/render/render-thumbnail";
+import { type RenderedDrawing, updateRegion } from "@/engine/render/render-region";
+import { buildScene } from "@/engine/render/scene/build-scene";
+import { getSceneBounds } from "@/engine/render/scene/scene-bounds";
 import type { Editor } from "@/engine/tools/editor";
+
+import { computeThumbnailBounds } from "./thumbnail-bounds";
 
 const THUMBNAIL_SIDE_PX = 128;
 /** The pixels of this many layers are kept, so that their next change is drawn incrementally. */
@@ -20,7 +24,7 @@ const MAX_RETAINED_RENDER_COUNT = 32;
 
 const getThumbnailCache = memoizeByIdentity((_editor: Editor) => ({
   uris: new WeakMap<Layer | MaskLayer, { uri: string; canvasSizeKey: string }>(),
-  renders: new Map<LayerId, RenderedDrawing>(),
+  renders: new Map<LayerId, RenderedDrawing & { boundsKey: string }>(),
 }));
 
 export function getCanvasSizeKey({ width, height }: Drawing): string {
@@ -67,14 +71,17 @@ export function* renderLayerThumbnail(
 
   const { uris, renders } = getThumbnailCache(editor);
   const drawing = isolateLayer(editor.getDrawing(), layer);
-  const rendered = yield* updateThumbnail(
+  const bounds = computeThumbnailBounds(drawing, getSceneBounds(buildScene(drawing)));
+  const boundsKey = JSON.stringify(bounds);
+  const previous = renders.get(layer.id);
+  const rendered = yield* updateRegion(
     editor.renderContext,
     drawing,
-    THUMBNAIL_SIDE_PX,
-    renders.get(layer.id) ?? null,
+    { bounds, scale: THUMBNAIL_SIDE_PX / getBoundsSize(bounds).width, colorProfile: "srgb" },
+    previous?.boundsKey === boundsKey ? previous : null,
   );
   renders.delete(layer.id);
-  renders.set(layer.id, rendered);
+  renders.set(layer.id, { ...rendered, boundsKey });
   const [oldestLayerId] = renders.keys();
   if (renders.size > MAX_RETAINED_RENDER_COUNT) renders.delete(oldestLayerId);
 
