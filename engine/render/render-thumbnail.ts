@@ -1,14 +1,17 @@
 import type { Drawing } from "@/engine/drawing/drawing";
 import { DEFAULT_ORBIT } from "@/engine/drawing/model/model";
-import { createScaling } from "@/engine/geometry/matrix";
+import { getPageFrames } from "@/engine/drawing/pages";
+import { composeMatrices, createScaling, createTranslation } from "@/engine/geometry/matrix";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 
 import { encodePng } from "./pixel-image";
 import type { RenderContext } from "./render-context";
-import { type RenderedDrawing, updateRegion } from "./render-region";
+import { type RenderedDrawing, renderRegion, updateRegion } from "./render-region";
 
 /** The longer side of the thumbnail that a drawing file stores. */
 export const FILE_THUMBNAIL_SIDE_PX = 512;
+/** A gallery card crops its thumbnail. This margin keeps the whole model visible. */
+const MODEL_MARGIN_FRACTION = 0.06;
 
 /** Renders the whole drawing in sRGB with a longer side of `sidePx`, reusing `previous`. */
 export function updateThumbnail(
@@ -29,10 +32,14 @@ export function* renderThumbnail(
 ): Job<Uint8Array> {
   if (drawing.model) {
     const { renderModelPicture } = yield* awaitPromise(import("./model/model-picture"));
+    const marginPx = sidePx * MODEL_MARGIN_FRACTION;
     const view = {
       orbit: DEFAULT_ORBIT,
       outputSize: { width: sidePx, height: sidePx },
-      canvasToOutput: createScaling(sidePx / drawing.width),
+      canvasToOutput: composeMatrices(
+        createScaling((sidePx - 2 * marginPx) / drawing.width),
+        createTranslation(marginPx, marginPx),
+      ),
     };
     return encodePng(
       context.skia,
@@ -40,5 +47,17 @@ export function* renderThumbnail(
     );
   }
   const { image } = yield* updateThumbnail(context, drawing, sidePx, null);
+  return encodePng(context.skia, image);
+}
+
+/** Returns the PNG that the gallery shows. For a drawing with pages, it is the first page. */
+export function* renderGalleryThumbnail(context: RenderContext, drawing: Drawing): Job<Uint8Array> {
+  if (!drawing.pageLayout) return yield* renderThumbnail(context, drawing);
+  const { width, height } = drawing.pageLayout.pageSize;
+  const image = yield* renderRegion(context, drawing, {
+    bounds: getPageFrames(drawing)[0],
+    scale: FILE_THUMBNAIL_SIDE_PX / Math.max(width, height),
+    colorProfile: "srgb",
+  });
   return encodePng(context.skia, image);
 }

@@ -4,7 +4,7 @@ import { decodeDrawingFile } from "@/engine/file/decode-file";
 import { readDrawingMetadata, writeThumbnail } from "@/engine/file/drawing-metadata";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 import { createJobQueue } from "@/engine/jobs/job-queue";
-import { renderThumbnail } from "@/engine/render/render-thumbnail";
+import { renderGalleryThumbnail } from "@/engine/render/render-thumbnail";
 import { CACHE_DIRECTORY, writeFileAtomically } from "@/services/file-system";
 import type { Services } from "@/services/services";
 
@@ -33,7 +33,7 @@ export function createThumbnailCache(
 
   function* renderFile({ location, path }: ReadableEntry): Job<Uint8Array> {
     const bytes = yield* awaitPromise(catalogs[location].files.read(path));
-    return yield* renderThumbnail(renderContext, decodeDrawingFile(bytes).drawing);
+    return yield* renderGalleryThumbnail(renderContext, decodeDrawingFile(bytes).drawing);
   }
 
   async function loadPngBytes(entry: ReadableEntry): Promise<Uint8Array> {
@@ -77,7 +77,7 @@ export function createThumbnailCache(
       });
     },
     async embedThumbnail(entry, drawing) {
-      const render = renderQueue.runJob(renderThumbnail(renderContext, drawing));
+      const render = renderQueue.runJob(renderGalleryThumbnail(renderContext, drawing));
       rendersByVersion.set(entry.summary.version, render);
       try {
         await appendToFile(entry, await render, getAnimationDurationMs(drawing));
