@@ -36,6 +36,7 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.tsx"],
     testEnvironment: "<rootDir>/test/support/screen-environment.js",
+    transform: { "\\.filbert$": "<rootDir>/test/support/asset-path-transformer.js" },
     resolver: "react-native-worklets/jest/resolver.js",
     setupFiles: [
       ...sharedConfig.setupFiles,

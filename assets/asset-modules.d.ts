@@ -19,3 +19,8 @@ declare module "*.wasm" {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module "*.filbert" {
+  const moduleId: number;
+  export default moduleId;
+}

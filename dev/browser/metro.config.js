@@ -3,6 +3,6 @@ const path = require("node:path");
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, "../..")];
-config.resolver.assetExts.push("wasm");
+config.resolver.assetExts.push("filbert", "wasm");
 
 module.exports = config;

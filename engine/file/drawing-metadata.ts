@@ -51,12 +51,26 @@ export function writeThumbnail(
   return appendMetadata(file, { thumbnail: pngBytes, isThumbnailStale: false, durationMs });
 }
 
-async function appendMetadata(file: DrawingFile, changes: Partial<MetadataPayload>): Promise<void> {
+/** Sets both `createdAtMs` and `modifiedAtMs` to `timeMs`. `file` must have no open session. */
+export function resetDates(file: DrawingFile, timeMs: number): Promise<void> {
+  return appendMetadata(file, { createdAtMs: timeMs }, timeMs);
+}
+
+async function appendMetadata(
+  file: DrawingFile,
+  changes: Partial<MetadataPayload>,
+  modifiedAtMs?: number,
+): Promise<void> {
   const { lastRecord, byteCount } = await readFileSummary(file);
   const payload = await readLatestPayload(file, lastRecord);
   const { bytes } = encodeRecord(
     lastRecord,
-    { ...lastRecord, type: RECORD_TYPES.metadata, metadataOffset: lastRecord.endOffset },
+    {
+      ...lastRecord,
+      type: RECORD_TYPES.metadata,
+      metadataOffset: lastRecord.endOffset,
+      modifiedAtMs: modifiedAtMs ?? lastRecord.modifiedAtMs,
+    },
     encodeMetadataPayload({ ...payload, ...changes }),
   );
   if (byteCount > lastRecord.endOffset) await file.truncate(lastRecord.endOffset);

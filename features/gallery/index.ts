@@ -6,6 +6,7 @@ export { PrivacyCover } from "./components/privacy-cover";
 export { RecentlyDeletedScreen } from "./components/recently-deleted-screen";
 export { SearchScreen } from "./components/search-screen";
 export { StackScreen } from "./components/stack-screen";
+export { useAddSamples } from "./hooks/use-add-samples";
 export { useChooseDirectory } from "./hooks/use-choose-directory";
 export { useMirrorState } from "./hooks/use-library";
 export { addDrawingToGallery } from "./services/add-drawing";

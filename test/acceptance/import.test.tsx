@@ -18,7 +18,7 @@ const DISSOLVE_FILE = createPsdFile([
 async function importFromGallery(bytes: Uint8Array) {
   const services = await launchApp();
   services.filePicker.setPickedFiles([{ name: "Harbor.psd", bytes }]);
-  await pressControl("Import a File");
+  await pressControl("Import");
   await pressControl("Choose Files");
   return services;
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { Skia } from "@shopify/react-native-skia";
+import { readFileSync } from "node:fs";
 import type { PropsWithChildren } from "react";
 
 import { ServicesProvider } from "@/context/services-context";
@@ -10,7 +11,10 @@ import { createRenderContext } from "@/engine/render/render-context";
 
 /** Returns the services of a device on which the app was never launched. */
 export function createTestServices(openRemoteStore?: RemoteStoreFactory): FakeServices {
-  return createFakeServices(createRenderContext(Skia), openRemoteStore);
+  return {
+    ...createFakeServices(createRenderContext(Skia), openRemoteStore),
+    assets: { readAssetBytes: async (moduleId) => new Uint8Array(readFileSync(String(moduleId))) },
+  };
 }
 
 /** Renders every route on `services`, with Jest's fake timers. */

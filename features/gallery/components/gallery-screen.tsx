@@ -5,13 +5,13 @@ import { ChipRow } from "@/components/chip";
 import { Screen } from "@/components/screen";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { LOCATION_OPTIONS } from "@/constants/storage-labels";
+import { useAddSamples } from "@/features/gallery/hooks/use-add-samples";
 import { useDirectoryDrawings } from "@/features/gallery/hooks/use-directory-drawings";
 import {
   useCatalogState,
   useLibrary,
   useOptionalMirrorState,
 } from "@/features/gallery/hooks/use-library";
-import { useImportSheet } from "@/features/gallery/hooks/use-import-sheet";
 import { useNewDrawingSheet } from "@/features/gallery/hooks/use-new-drawing-sheet";
 import { useSelection } from "@/features/gallery/hooks/use-selection";
 import { isLocationConnected } from "@/services/library/library";
@@ -36,7 +36,7 @@ export function GalleryScreen(): ReactElement {
   const { loadStatus, stacks } = useCatalogState(location);
   const drawings = useDirectoryDrawings({ ...TOP_LEVEL, location });
   const selection = useSelection(drawings);
-  const importSheet = useImportSheet();
+  const { isAdding, addSamples } = useAddSamples();
   const newDrawing = useNewDrawingSheet();
   const isConnected = isLocationConnected(library, location);
 
@@ -76,7 +76,11 @@ export function GalleryScreen(): ReactElement {
               "Every stroke stays sharp at any size,\nand you can restyle it whenever you like."
             }
             primaryAction={{ label: "New Drawing", icon: "add", onPress: newDrawing.openSheet }}
-            secondaryAction={{ label: "Import a File", onPress: importSheet.openSheet }}
+            secondaryAction={{
+              label: "Add Sample Drawings",
+              isBusy: isAdding,
+              onPress: addSamples,
+            }}
           />
         }
       />
@@ -105,7 +109,6 @@ export function GalleryScreen(): ReactElement {
       </View>
       {renderContent()}
       {!selection.isActive && <FloatingTabBar currentTab="gallery" />}
-      {importSheet.sheet}
       {newDrawing.sheet}
     </Screen>
   );

@@ -25,7 +25,7 @@ export async function addDrawingToGallery(
 }
 
 /** Switches the gallery to the device if its current location cannot show drawings. */
-function selectDefaultDirectory(services: Services): LibraryDirectory {
+export function selectDefaultDirectory(services: Services): LibraryDirectory {
   const settingsStore = getSettingsStore(services);
   if (!isLocationConnected(getLibrary(services), settingsStore.getState().storageLocation)) {
     settingsStore.setState({ storageLocation: "device" });

@@ -14,6 +14,7 @@ import { FloatingTabBar } from "@/features/gallery";
 import { UnlockBanner } from "@/features/purchase";
 import { useSettings, useSettingsStore, type Settings } from "@/store/settings-store";
 
+import { AddSamplesRow } from "./add-samples-row";
 import { ChoiceRow, type Choice } from "./choice-row";
 
 const APPEARANCE_CHOICES: readonly Choice<Settings["appearance"]>[] = [
@@ -90,6 +91,7 @@ export function SettingsScreen(): ReactElement {
             value={settings.appearance}
             onChange={(appearance) => updateSettings({ appearance })}
           />
+          <AddSamplesRow />
           <ListRow
             label="Open-Source Licenses"
             icon="document-text-outline"
