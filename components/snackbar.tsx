@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
-import { useNotices, type Notice } from "@/store/notice-store";
+import { useNotices, useNoticeStore, type Notice } from "@/store/notice-store";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
@@ -24,7 +24,7 @@ interface SnackbarHostProps {
 
 /** Shows the current notice of the notice store. The root layout renders it once. */
 export function SnackbarHost({ children }: SnackbarHostProps): ReactElement {
-  const notice = useNotices((state) => state.notice);
+  const notice = useNotices((state) => (state.isShownInline ? null : state.notice));
   const bottom = Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN) + BOTTOM_CONTROLS_HEIGHT;
 
   return (
@@ -33,6 +33,18 @@ export function SnackbarHost({ children }: SnackbarHostProps): ReactElement {
       {children}
     </View>
   );
+}
+
+/** While it is mounted, it shows the notice in place of `SnackbarHost`, which would cover a sheet's controls. */
+export function InlineSnackbar(): ReactElement | null {
+  const noticeStore = useNoticeStore();
+  const notice = useNotices((state) => state.notice);
+  useEffect(() => {
+    noticeStore.setState({ isShownInline: true });
+    return () => noticeStore.setState({ isShownInline: false });
+  }, [noticeStore]);
+
+  return notice && <Snackbar notice={notice} />;
 }
 
 interface SnackbarProps {

@@ -12,14 +12,21 @@ export interface Notice {
 
 interface NoticeState {
   readonly notice: Notice | null;
+  /** True while a sheet shows the notice among its own content. */
+  readonly isShownInline: boolean;
   /** Replaces the visible notice. */
   readonly showNotice: (notice: Notice) => void;
   readonly dismissNotice: () => void;
 }
 
-export const { getStore: getNoticeStore, useSelector: useNotices } = defineAppStore(() =>
+export const {
+  getStore: getNoticeStore,
+  useStore: useNoticeStore,
+  useSelector: useNotices,
+} = defineAppStore(() =>
   createStore<NoticeState>((setState) => ({
     notice: null,
+    isShownInline: false,
     showNotice: (notice) => setState({ notice }),
     dismissNotice: () => setState({ notice: null }),
   })),

@@ -1,6 +1,6 @@
 import type { Job } from "./job";
 
-const SLICE_DURATION_MS = 8;
+export const SLICE_DURATION_MS = 8;
 
 export class JobCancelledError extends Error {
   override name = "JobCancelledError";

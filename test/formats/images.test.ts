@@ -1,6 +1,8 @@
+import { readFileSync } from "node:fs";
+
 import { createNoiseDrawing, createPainting } from "@/test/support/export-drawings";
 
-import { computePsnrDb, expectEqualImages, runTool } from "./external-tools";
+import { computePsnrDb, expectEqualImages, runTool, writeTemporaryFile } from "./external-tools";
 import {
   decodeStill,
   exportFile,
@@ -113,4 +115,12 @@ test.each([
     `${filePath}[0]`,
   ]);
   expect(parseFloat(resolution.toString())).toBeCloseTo(150, 1);
+});
+
+test.each(["heic", "jxl"] as const)("%s stores its resolution as Exif", async (formatId) => {
+  const bytes = readFileSync(await exportFile(formatId, createPainting({ dpi: 300 })));
+
+  const exifPath = writeTemporaryFile(".tiff", bytes.subarray(bytes.indexOf("II*\0")));
+
+  expect(runTool("tiffdump", [exifPath]).toString()).toMatch(/XResolution.*<300>/);
 });

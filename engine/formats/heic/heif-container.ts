@@ -4,6 +4,7 @@ import {
   encodeUint16BigEndian,
   encodeUint32BigEndian,
 } from "@/engine/formats/export/binary-fields";
+import { BOX_HEADER_BYTE_COUNT, encodeBox, encodeBoxHeader } from "@/engine/formats/export/iso-box";
 import { getHevcPictureByteCount } from "@/engine/formats/hevc/encode-hevc-picture";
 import {
   encodeHevcConfiguration,
@@ -16,7 +17,6 @@ import type { Size } from "@/engine/geometry/point";
 
 // The boxes are those of ISO/IEC 23008-12 and ISO/IEC 14496-12.
 
-const BOX_HEADER_BYTE_COUNT = 8;
 const GRID_ITEM_ID = 1;
 const EXIF_ITEM_ID = 2;
 const FIRST_TILE_ITEM_ID = 3;
@@ -40,15 +40,6 @@ interface Item {
   /** From the start of the media data. */
   readonly offset: number;
   readonly byteCount: number;
-}
-
-function encodeBox(type: string, ...fields: Uint8Array[]): Uint8Array {
-  const payload = concatenateBytes(fields);
-  return concatenateBytes([
-    encodeUint32BigEndian(BOX_HEADER_BYTE_COUNT + payload.length),
-    encodeText(type),
-    payload,
-  ]);
 }
 
 /** The version and the flags are 0. */
@@ -167,8 +158,7 @@ export function encodeHeifHeader(grid: TileGrid, dpi: number): Uint8Array {
   return concatenateBytes([
     fileType,
     encodeMetadata(fileType.length + encodeMetadata(0).length + BOX_HEADER_BYTE_COUNT),
-    encodeUint32BigEndian(BOX_HEADER_BYTE_COUNT + getTileOffset(tileIds.length)),
-    encodeText("mdat"),
+    encodeBoxHeader("mdat", getTileOffset(tileIds.length)),
     gridData,
     exifData,
   ]);

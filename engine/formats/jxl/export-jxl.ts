@@ -2,6 +2,7 @@ import { createLittleEndianBitWriter } from "@/engine/formats/export/bit-writer"
 import type { ByteSink } from "@/engine/formats/export/byte-sink";
 import {
   type ExportSource,
+  getOutputDpi,
   getOutputSize,
   hasOpaqueBackground,
 } from "@/engine/formats/export/export-source";
@@ -10,7 +11,7 @@ import { createSizeBounds } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import type { PixelImage } from "@/engine/render/pixel-image";
 
-import { encodeJxlHeaders, GROUP_SIDE_PX } from "./jxl-headers";
+import { encodeJxlContainer, encodeJxlHeaders, GROUP_SIDE_PX } from "./jxl-headers";
 import {
   type ChannelTokens,
   tokenizeGroup,
@@ -86,6 +87,11 @@ function* encodeSections(source: ExportSource, hasAlpha: boolean): Job<Uint8Arra
 export function* exportJxl(source: ExportSource, sink: ByteSink): Job {
   const hasAlpha = !hasOpaqueBackground(source.drawing);
   const sections = yield* encodeSections(source, hasAlpha);
-  yield* sink.write(encodeJxlHeaders(getOutputSize(source), hasAlpha, sections));
-  for (const section of sections) yield* sink.write(section);
+  const codestreamParts = [
+    encodeJxlHeaders(getOutputSize(source), hasAlpha, sections),
+    ...sections,
+  ];
+  const codestreamByteCount = codestreamParts.reduce((sum, part) => sum + part.length, 0);
+  yield* sink.write(encodeJxlContainer(getOutputDpi(source), codestreamByteCount));
+  for (const part of codestreamParts) yield* sink.write(part);
 }

@@ -1,4 +1,8 @@
+import { concatenateBytes } from "@/engine/bytes";
+import { encodeText, encodeUint32BigEndian } from "@/engine/formats/export/binary-fields";
 import { type BitWriter, createLittleEndianBitWriter } from "@/engine/formats/export/bit-writer";
+import { encodeBox, encodeBoxHeader } from "@/engine/formats/export/iso-box";
+import { createResolutionFields, encodeTiffDirectory } from "@/engine/formats/tiff/tiff-directory";
 import type { Size } from "@/engine/geometry/point";
 
 // The bundles and their field names are those of ISO/IEC 18181-1.
@@ -7,6 +11,7 @@ import type { Size } from "@/engine/geometry/point";
 type U32Distribution = readonly (readonly [offset: number, bitCount: number])[];
 
 const SIGNATURE = 0x0aff;
+const CONTAINER_SIGNATURE = 0x0d0a870a;
 const DIMENSION_DISTRIBUTION: U32Distribution = [
   [1, 9],
   [1, 13],
@@ -77,4 +82,14 @@ export function encodeJxlHeaders(
   for (const section of sections) writeU32(writer, section.length, SECTION_SIZE_DISTRIBUTION);
   writer.padToByte();
   return writer.takeBytes();
+}
+
+/** Returns the boxes of ISO/IEC 18181-2 that precede the codestream, which cannot hold a resolution. */
+export function encodeJxlContainer(dpi: number, codestreamByteCount: number): Uint8Array {
+  return concatenateBytes([
+    encodeBox("JXL ", encodeUint32BigEndian(CONTAINER_SIGNATURE)),
+    encodeBox("ftyp", encodeText("jxl \0\0\0\0jxl ")),
+    encodeBox("Exif", encodeUint32BigEndian(0), encodeTiffDirectory(createResolutionFields(dpi))),
+    encodeBoxHeader("jxlc", codestreamByteCount),
+  ]);
 }

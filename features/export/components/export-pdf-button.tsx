@@ -2,7 +2,10 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
 import { PDF_FORMAT } from "@/features/export/services/still-formats";
-import { useExportSettingsStore } from "@/features/export/store/export-settings-store";
+import {
+  createTabChanges,
+  useExportSettingsStore,
+} from "@/features/export/store/export-settings-store";
 import { useEditorUi } from "@/store/editor-store";
 
 import { ExportSheet } from "./export-sheet";
@@ -12,7 +15,8 @@ export function ExportPdfButton(): ReactElement {
   const togglePanel = useEditorUi((state) => state.togglePanel);
 
   function openSheet(): void {
-    settingsStore.setState({ formatId: PDF_FORMAT.id });
+    if (settingsStore.getState().formatId !== PDF_FORMAT.id)
+      settingsStore.setState(createTabChanges(PDF_FORMAT.id));
     togglePanel(ExportSheet);
   }
 

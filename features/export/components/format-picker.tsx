@@ -2,7 +2,10 @@ import type { ReactElement } from "react";
 
 import { SegmentedControl } from "@/components/segmented-control";
 import type { ExportFormat } from "@/features/export/services/export-format";
-import { useExportSettingsStore } from "@/features/export/store/export-settings-store";
+import {
+  createTabChanges,
+  useExportSettingsStore,
+} from "@/features/export/store/export-settings-store";
 
 import { ChoiceChips } from "./export-options";
 
@@ -29,7 +32,9 @@ export function FormatPicker({ formats, selectedFormat }: FormatPickerProps): Re
           accessibilityLabel="Export as"
           options={categories.map((category) => ({ value: category, label: category }))}
           value={selectedFormat.category}
-          onChange={(category) => settingsStore.setState({ formatId: listFormats(category)[0].id })}
+          onChange={(category) =>
+            settingsStore.setState(createTabChanges(listFormats(category)[0].id))
+          }
         />
       )}
       {choices.length > 1 && <ChoiceChips label="Format" choices={choices} />}

@@ -20,7 +20,7 @@ async function openPhotos(services: Services): Promise<ExportDestination | null>
     getNoticeStore(services)
       .getState()
       .showNotice({
-        title: "Filbert can’t add to Photos",
+        title: "No access to Photos",
         message: "Allow it in Settings, or save to a folder.",
         isError: true,
         action: { label: "Settings", onPress: () => systemUi.openAppSettings() },

@@ -15,6 +15,7 @@ import {
 import type { ExportFormat, ExportRequest } from "./export-format";
 import { createOutputDirectory, isStorageLow, LowStorageError } from "./output-directory";
 import { pauseInBackground } from "./pause-in-background";
+import { captureStackAccess } from "./stack-access";
 
 const getJobQueue = defineAppSingleton(({ scheduler }) => createJobQueue(scheduler));
 
@@ -50,6 +51,7 @@ async function runExport(
   const plan = format.createPlan(request);
   const outputDirectory = createOutputDirectory(services);
   const controller = new AbortController();
+  const confirmAccess = captureStackAccess(services);
   let progressPercent = 0;
 
   function* writeFiles(): Job<string | void> {
@@ -82,6 +84,10 @@ async function runExport(
     await services.fileExchange.shareFiles(await outputDirectory.listPaths(), format.mimeType);
   }
 
+  async function shareReadyFiles(): Promise<void> {
+    if (await confirmAccess()) await shareFiles();
+  }
+
   async function deliverFiles(message: string | undefined): Promise<void> {
     if (destination.kind === "share") {
       if (message) showNotice({ title: message });
@@ -100,7 +106,7 @@ async function runExport(
     request,
     status: "queued",
     progressPercent,
-    share: () => void shareFiles().catch(failTask),
+    share: () => void shareReadyFiles().catch(failTask),
     cancel() {
       controller.abort();
       void discardTask();
@@ -122,6 +128,7 @@ export async function startExport(
   destinationKind: DestinationKind,
 ): Promise<void> {
   const { services } = request.scope;
+  getNoticeStore(services).getState().dismissNotice();
   try {
     const destination = await openDestination(services, destinationKind);
     if (destination) await runExport(format, request, destination);

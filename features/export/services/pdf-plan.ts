@@ -27,10 +27,7 @@ export function createPdfPlan(request: ExportRequest): ExportPlan {
 
   return {
     summary: pageCount === 1 ? "1 page" : `${pageCount} pages`,
-    options: [
-      ...listColorOptions(format, source),
-      { ...createSizeOption(format, drawing, source.scale), label: "Resolution" },
-    ],
+    options: [...listColorOptions(format, source), createSizeOption(format, drawing, source.scale)],
     note:
       pageCount === 1 ? `The page is ${sizeText}. Add more in Pages.` : `Each page is ${sizeText}.`,
     refusal:

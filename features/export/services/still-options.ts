@@ -99,11 +99,14 @@ export function createSizeOption(
   drawing: Drawing,
   selectedScale: number,
 ): ExportOption {
-  const choices = createChoices("scale", listScales(format, drawing), selectedScale, (scale) => ({
-    label: `${scale}×`,
-    description: `${formatSize(computeImageSize(format, drawing, scale))} · ${Math.round(drawing.dpi * scale)} DPI`,
-  }));
-  return { kind: "list", label: "Size", choices };
+  const choices = createChoices("scale", listScales(format, drawing), selectedScale, (scale) => {
+    const sizeText = formatSize(computeImageSize(format, drawing, scale));
+    const dpiText = `${Math.round(drawing.dpi * scale)} DPI`;
+    return format.hasPages
+      ? { label: dpiText, description: sizeText }
+      : { label: `${scale}×`, description: `${sizeText} · ${dpiText}` };
+  });
+  return { kind: "list", label: format.hasPages ? "Resolution" : "Size", choices };
 }
 
 export function createTransparencyOption({ isTransparent }: ExportSettings): ExportOption {

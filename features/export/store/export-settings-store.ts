@@ -42,3 +42,8 @@ export const {
   useStore: useExportSettingsStore,
   useSelector: useExportSettings,
 } = definePersistedStore("export", exportSettingsSchema);
+
+/** Returns the changes that open another tab. A size or color space chosen for an image rarely suits a document. */
+export function createTabChanges(formatId: string): Partial<ExportSettings> {
+  return { formatId, scale: 1, colorSpace: null };
+}
