@@ -6,6 +6,7 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { encodeFakeMedia } from "@/dev/fakes/fake-media-codec";
 import type { FakeServices } from "@/dev/fakes/fake-services";
 import { listTracks } from "@/engine/animation/timeline";
+import { MAX_MEDIA_BYTE_COUNT } from "@/engine/limits";
 import { MEDIA_CACHE_DIRECTORY } from "@/services/media-cache";
 import { drawWithFinger } from "@/test/support/canvas-input";
 import { createRectangleFill } from "@/test/support/drawing-builders";
@@ -123,6 +124,23 @@ test("a damaged video is refused by name", async () => {
 
   expect(await screen.findByText("“Dance.mp4” couldn’t be added")).toBeOnTheScreen();
   expect(await readSavedTracks(services)).toHaveLength(1);
+});
+
+test("a video over the size limit is refused without being read", async () => {
+  const services = await launchTimeline();
+  const file = {
+    name: "Film.mov",
+    uri: "",
+    byteCount: MAX_MEDIA_BYTE_COUNT + 1,
+    readBytes: jest.fn(),
+    release: jest.fn(),
+  };
+  jest.spyOn(services.video, "pickVideo").mockResolvedValue(file);
+
+  await pressControl("Video");
+
+  expect(await screen.findByText("“Film.mov” is too large")).toBeOnTheScreen();
+  expect(file.readBytes).not.toHaveBeenCalled();
 });
 
 test("closing the drawing deletes its cached media", async () => {

@@ -6,6 +6,7 @@ import { loadVideoFrames } from "@/engine/animation/media-decoder";
 import { getPlayheadTimeMs } from "@/engine/animation/playhead";
 import { listTracks } from "@/engine/animation/timeline";
 import type { DocumentState } from "@/engine/tools/editor";
+import { TimelinePanel } from "@/features/timeline/components/timeline-panel";
 import { getMediaCache, reportMediaFailure } from "@/features/timeline/services/editor-media";
 import { getMediaImportStore } from "@/features/timeline/store/media-import-store";
 import { useOnionSkins } from "@/features/timeline/store/onion-skin-store";
@@ -58,6 +59,10 @@ function startAnimationServices(scope: EditorScope): () => void {
     scope.editor.documentStore.subscribe(({ drawing }, previous) => {
       if (drawing !== previous.drawing) playback.stop();
     }),
+    scope.uiStore.subscribe(({ Panel, tool }, previous) => {
+      if ((Panel && Panel !== TimelinePanel) || tool !== previous.tool) playback.stop();
+    }),
+    scope.services.memoryWarnings.subscribe(playback.stop),
     scope.services.lifecycle.subscribe((state) => {
       if (state === "background") playback.stop();
     }),
