@@ -18,22 +18,43 @@ import type { ElementList } from "@/engine/drawing/element-list";
 import { createPaintLayer, type LayerId } from "@/engine/drawing/layer";
 import { getElementLayer, getLayerPath, selectLayersUpTo } from "@/engine/drawing/layer-tree";
 import { applyModifiersToPoint, computeLocalScale } from "@/engine/drawing/placement";
-import { getBoundsCenter } from "@/engine/geometry/bounds";
+import { type Bounds, getBoundsCenter } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 import { type Job, runJobSync } from "@/engine/jobs/job";
 
 import { CHANNEL_COUNT } from "./pixel-image";
 import type { RenderContext } from "./render-context";
-import { renderRegion } from "./render-region";
+import { type RenderedDrawing, updateRegion } from "./render-region";
+import type { NativeResource } from "./resource-cache";
 
 const TILE_TEXEL_COUNT = 128;
 const MIN_TEXELS_PER_DIAMETER = 10;
+
+interface CachedTile extends NativeResource {
+  rendered: RenderedDrawing | null;
+}
 
 /** A low-resolution copy of a drawing. Each tile is rendered and read back once. */
 interface SampleTiles {
   /** Renders the tile that contains `point`, so that `sampleColor` does not block on it. */
   loadTile(point: Point): Job<DataView>;
   readonly sampleColor: ColorSampler;
+}
+
+/** Draws only what changed since the last stroke sampled `bounds`, so repainting an area stays fast. */
+function* renderTilePixels(
+  context: RenderContext,
+  drawing: Drawing,
+  bounds: Bounds,
+): Job<Uint8Array> {
+  const entry = context.resources.getResource<CachedTile>(
+    ["sampleTile", drawing.colorProfile, bounds.minX, bounds.minY, bounds.maxX].join(),
+    () => ({ rendered: null, dispose: () => undefined }),
+    () => TILE_TEXEL_COUNT ** 2 * CHANNEL_COUNT,
+  );
+  const scale = TILE_TEXEL_COUNT / (bounds.maxX - bounds.minX);
+  entry.rendered = yield* updateRegion(context, drawing, { bounds, scale }, entry.rendered);
+  return entry.rendered.image.pixels;
 }
 
 function createSampleTiles(
@@ -52,13 +73,7 @@ function createSampleTiles(
     let tile = tiles.get(`${minX},${minY}`);
     if (!tile) {
       const bounds = { minX, minY, maxX: minX + tilePx, maxY: minY + tilePx };
-      const { colorProfile } = drawing;
-      const image = yield* renderRegion(context, drawing, {
-        bounds,
-        scale: 1 / texelPx,
-        colorProfile,
-      });
-      tile = createDataView(image.pixels);
+      tile = createDataView(yield* renderTilePixels(context, drawing, bounds));
       tiles.set(`${minX},${minY}`, tile);
     }
     return tile;

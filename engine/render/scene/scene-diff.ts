@@ -84,6 +84,17 @@ function diffChildren(previous: readonly SceneNode[], next: readonly SceneNode[]
   return uniteBounds(uniteSceneBounds(inserted), diffChildren(shorter, paired));
 }
 
+/** A sequence or a clip draws its last child last, so what is appended to that child is appended to it. */
+function findAppendedNode(previous: SceneNode, next: SceneNode): SceneNode | null {
+  const drawsInOrder = next.kind === "sequence" || next.kind === "clip";
+  if (!drawsInOrder || previous.children.length !== next.children.length) return null;
+  const changes = next.children.map((child, index) => diffScenes(previous.children[index], child));
+  const appendedNode = changes.pop()?.appendedNode;
+  return appendedNode && changes.every(({ dirtyBounds }) => isEmptyBounds(dirtyBounds))
+    ? { ...next, children: [appendedNode] }
+    : null;
+}
+
 function computeChange(previous: SceneNode, next: SceneNode): SceneChange {
   if (previous.kind === "elements" && next.kind === "elements") {
     return previous.elements === next.elements
@@ -98,7 +109,7 @@ function computeChange(previous: SceneNode, next: SceneNode): SceneChange {
   const dirtyBounds = hasSameOperation
     ? mapChildBounds(next, diffChildren(previous.children, next.children))
     : uniteSceneBounds([previous, next]);
-  return { dirtyBounds, appendedNode: null };
+  return { dirtyBounds, appendedNode: hasSameOperation ? findAppendedNode(previous, next) : null };
 }
 
 const getChangeFunction = memoizeByIdentity((next: SceneNode) =>
