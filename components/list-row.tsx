@@ -7,7 +7,7 @@ import { DISABLED_OPACITY } from "@/constants/motion";
 import { AppPressable } from "./app-pressable";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
-import { SwitchIndicator } from "./switch";
+import { SwitchIndicator } from "./switch-indicator";
 
 interface RowLabelProps {
   readonly label: string;

@@ -1,5 +1,6 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 
+import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import { getStrokeSvgPath } from "@/engine/brush/stroke-outline";
 import type { Color } from "@/engine/color/color";
 import { getCanvasToScreenMatrix } from "@/engine/geometry/viewport";
@@ -102,8 +103,7 @@ export function createHeadlessScreen(editor: Editor, onFrame?: () => void): Head
   return {
     state,
     async waitUntilIdle() {
-      // A background job starts only after every interactive job has ended.
-      do await editor.scheduler.runJob((function* () {})());
+      do await waitForInteractiveJobs(editor);
       while (pendingTaskCount > 0);
     },
     capturePixels: () => captureScreen(editor, state),

@@ -1,4 +1,4 @@
-const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_CANVAS_SIDE_PX = 32_768;
 /** Applies to a bitmap that is held in memory whole. Tiled and streamed images may be larger. */

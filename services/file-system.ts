@@ -40,8 +40,6 @@ export interface FileSystem {
   /** Replaces a range within an existing file. */
   overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void>;
   truncateFile(path: string, byteCount: number): Promise<void>;
-  /** Rejects if `destinationPath` exists. */
-  copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Renames atomically. Rejects if `destinationPath` exists. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Renames atomically, overwriting `destinationPath` if it exists. */

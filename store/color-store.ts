@@ -6,7 +6,7 @@ import { convertColorProfile, formatHexColor } from "@/engine/color/color-conver
 import { definePersistedStore } from "./define-store";
 import { type EditorScope, useDocument } from "./editor-store";
 
-export const MAX_RECENT_COLOR_COUNT = 16;
+const MAX_RECENT_COLOR_COUNT = 16;
 
 const channelSchema = z.number().min(0).max(1);
 export const profiledColorSchema = z.object({

@@ -72,10 +72,6 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
     async truncateFile(path, byteCount) {
       await putContent(path, (await getExistingFile(path)).content.slice(0, byteCount));
     },
-    async copyFile(sourcePath, destinationPath) {
-      await assertMissing(destinationPath);
-      await putContent(destinationPath, (await getExistingFile(sourcePath)).content);
-    },
     async moveFile(sourcePath, destinationPath) {
       await assertMissing(destinationPath);
       await replaceFile(sourcePath, destinationPath);

@@ -18,7 +18,7 @@ export interface FakeEntitlements extends Entitlements {
 }
 
 export function createFakeEntitlements(): FakeEntitlements {
-  async function contactStore(): Promise<void> {
+  async function sendStoreRequest(): Promise<void> {
     const { condition } = entitlements;
     if (condition === "available" || condition === "restorable") return;
     if (condition !== "slow") throw new EntitlementsError(condition);
@@ -30,11 +30,11 @@ export function createFakeEntitlements(): FakeEntitlements {
     isOwned: false,
     isUnlocked: async () => entitlements.isOwned,
     async purchase() {
-      await contactStore();
+      await sendStoreRequest();
       entitlements.isOwned = true;
     },
     async restore() {
-      await contactStore();
+      await sendStoreRequest();
       entitlements.isOwned ||= entitlements.condition === "restorable";
       return entitlements.isOwned;
     },

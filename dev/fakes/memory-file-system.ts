@@ -58,10 +58,6 @@ export function createMemoryFileSystem(): FileSystem {
     async truncateFile(path, byteCount) {
       putBytes(path, getExistingFile(path).bytes.subarray(0, byteCount));
     },
-    async copyFile(sourcePath, destinationPath) {
-      assertMissing(destinationPath);
-      putBytes(destinationPath, getExistingFile(sourcePath).bytes);
-    },
     async moveFile(sourcePath, destinationPath) {
       assertMissing(destinationPath);
       await replaceFile(sourcePath, destinationPath);

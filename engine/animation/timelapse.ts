@@ -15,7 +15,7 @@ import type { FrameSource } from "./frame-source";
 import { findEditedFrameLayerId } from "./playhead";
 import { countFramesBefore, getLayerStartMs, isAnimated } from "./timeline";
 
-export const TIMELAPSE_FPS = 30;
+const TIMELAPSE_FPS = 30;
 const STEP_DURATION_MS = 300;
 /** The finished drawing stays this long. */
 const FINAL_HOLD_MS = 1000;

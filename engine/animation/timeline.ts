@@ -6,7 +6,7 @@ import { getLayerPath } from "@/engine/drawing/layer-tree";
 import type { MediaClip } from "@/engine/drawing/track";
 import { memoizeByIdentity } from "@/engine/memoize";
 
-export const DEFAULT_FPS = 12;
+const DEFAULT_FPS = 12;
 export const MS_PER_SECOND = 1000;
 /** Absorbs the rounding error of converting an index to a time and back. */
 const INDEX_EPSILON = 1e-6;

@@ -88,10 +88,6 @@ export function listElements(list: ElementList): DrawingElement[] {
   return list.flat();
 }
 
-export function countElements(list: ElementList): number {
-  return list.reduce((elementCount, chunk) => elementCount + chunk.length, 0);
-}
-
 export function findElement(list: ElementList, elementId: ElementId): DrawingElement | null {
   const chunk = list[findChunkIndex(list, elementId)] ?? [];
   const element = chunk[findLowerBound(chunk, elementId)];

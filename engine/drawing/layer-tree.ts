@@ -58,13 +58,6 @@ export function getElementLayer(drawing: Drawing, layerId: LayerId): ElementLaye
   return layer;
 }
 
-/** Returns the enclosing groups, outermost first. A mask has the ancestors of its owner. */
-export function getLayerAncestors(drawing: Drawing, layerId: LayerId): GroupLayer[] {
-  return getLayerPath(drawing, layerId)
-    .slice(0, -1)
-    .filter((layer) => layer.kind === "group");
-}
-
 /** A mask has the position of its owner. */
 export function getLayerPosition(drawing: Drawing, layerId: LayerId): LayerPosition {
   const path = getLayerPath(drawing, layerId);

@@ -9,8 +9,8 @@ import {
 import { clamp, interpolateLinear, normalizeAngle } from "./scalar";
 import { convertCanvasToScreen, convertScreenToCanvas, type Viewport } from "./viewport";
 
-export const MIN_ZOOM = 0.05;
-export const MAX_ZOOM = 64;
+const MIN_ZOOM = 0.05;
+const MAX_ZOOM = 64;
 
 const RIGHT_ANGLE_RAD = Math.PI / 2;
 const ROTATION_SNAP_RAD = (7 * Math.PI) / 180;
@@ -19,7 +19,7 @@ const MIN_VISIBLE_LENGTH = 48;
 
 export type TouchPair = readonly [Point, Point];
 
-export function getScreenCenter({ screenSize }: Viewport): Point {
+function getScreenCenter({ screenSize }: Viewport): Point {
   return getBoundsCenter(createSizeBounds(screenSize));
 }
 

@@ -102,18 +102,19 @@ function createTipHeights(levels: Uint8Array, { width, height }: Size): HeightFu
 function createGrainHeights(levels: Uint8Array): HeightFunction {
   const [darkest, brightest] = findLevelRange(levels);
   const fadeWidthPx = IMAGE_SIDE_PX / 8;
-  const shift = (position: number): number => (position + IMAGE_SIDE_PX / 2) % IMAGE_SIDE_PX;
+  const shiftPosition = (position: number): number =>
+    (position + IMAGE_SIDE_PX / 2) % IMAGE_SIDE_PX;
   const getWeight = (position: number): number =>
     Math.min(1, Math.min(position, IMAGE_SIDE_PX - 1 - position) / fadeWidthPx);
   const readRow = (x: number, y: number): number =>
     interpolateLinear(
-      levels[y * IMAGE_SIDE_PX + shift(x)],
+      levels[y * IMAGE_SIDE_PX + shiftPosition(x)],
       levels[y * IMAGE_SIDE_PX + x],
       getWeight(x),
     );
   return (x, y) =>
     normalizeLevel(
-      interpolateLinear(readRow(x, shift(y)), readRow(x, y), getWeight(y)),
+      interpolateLinear(readRow(x, shiftPosition(y)), readRow(x, y), getWeight(y)),
       darkest,
       brightest,
     );

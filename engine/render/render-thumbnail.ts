@@ -9,7 +9,7 @@ import type { RenderContext } from "./render-context";
 import { type RenderedDrawing, renderRegion, updateRegion } from "./render-region";
 
 /** The longer side of the thumbnail that a drawing file stores. */
-export const FILE_THUMBNAIL_SIDE_PX = 512;
+const FILE_THUMBNAIL_SIDE_PX = 512;
 /** A gallery card crops its thumbnail. This margin keeps the whole model visible. */
 const MODEL_MARGIN_FRACTION = 0.06;
 

@@ -13,7 +13,7 @@ export interface BlendToolSettings extends BrushToolSettings {
 }
 
 /** Returns `brush` with no paint of its own. Results are shared, so that a file stores each once. */
-export const getBlendingBrush = memoizeByIdentity((brush: Brush): Brush => {
+const getBlendingBrush = memoizeByIdentity((brush: Brush): Brush => {
   if (isWetBrush(brush) && brush.paintLoad === 0) return brush;
   return {
     ...convertToMeshBrush(brush),

@@ -59,11 +59,6 @@ export function createDeviceFileSystem(): FileSystem {
     },
 
     truncateFile: (path, byteCount) => FileStorage.truncateFile(resolveFile(path).uri, byteCount),
-    async copyFile(sourcePath, destinationPath) {
-      const destination = prepareDestination(destinationPath);
-      await resolveFile(sourcePath).copy(destination);
-      await FileStorage.syncFile(destination.uri);
-    },
     async moveFile(sourcePath, destinationPath) {
       if (resolveFile(destinationPath).exists) {
         throw new Error(`destinationPath "${destinationPath}" exists`);

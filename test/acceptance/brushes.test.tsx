@@ -51,7 +51,7 @@ function measureWobblePx(stroke: Stroke): number {
   return getBoundsSize(computePointBounds(decodeSamples(stroke))).height;
 }
 
-test("editing a brush changes new strokes and leaves old ones unchanged", async () => {
+test("check 5: editing a brush changes new strokes and leaves old ones unchanged", async () => {
   const services = await launchEditor();
   await drawWithFinger(LINE);
   const [originalStroke] = await readSavedStrokes(services);
@@ -67,7 +67,7 @@ test("editing a brush changes new strokes and leaves old ones unchanged", async 
   expect(newStroke.brushSnapshot.grainImage?.hash).toBe(getTexture("roughPaper").hash);
 });
 
-test("a 30 px lazy string smooths a wobbly line, whose points survive a relaunch", async () => {
+test("check 6: a 30 px lazy string smooths a wobbly line, whose points survive a relaunch", async () => {
   const services = await launchEditor();
   await drawWithFinger(WOBBLY_LINE);
   await openBrushEditor("Studio Ink");

@@ -31,7 +31,7 @@ async function previewBlue() {
   await advanceTime(0);
 }
 
-test("a selected red stroke turns blue, and undo restores red", async () => {
+test("check 2: a selected red stroke turns blue, and undo restores red", async () => {
   const services = await launchWithSelectedStroke();
 
   await previewBlue();

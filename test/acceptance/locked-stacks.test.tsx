@@ -34,7 +34,7 @@ async function launchAndUnlockStack() {
   return services;
 }
 
-test("a locked stack stays hidden when biometrics are denied", async () => {
+test("check 11: a locked stack stays hidden when biometrics are denied", async () => {
   const services = await launchWithVisibleStack();
   await chooseCardAction("Journal", "Lock Stack");
   services.biometrics.condition = "denied";

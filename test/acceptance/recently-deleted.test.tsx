@@ -9,7 +9,7 @@ async function launchAndDeleteDrawing() {
   return services;
 }
 
-test("a deleted drawing appears in Recently Deleted with 30 days left", async () => {
+test("check 4: a deleted drawing appears in Recently Deleted with 30 days left", async () => {
   await launchAndDeleteDrawing();
 
   await pressControl("Deleted", "tab");
@@ -18,7 +18,7 @@ test("a deleted drawing appears in Recently Deleted with 30 days left", async ()
   expect(screen.getByText("30 days left")).toBeOnTheScreen();
 });
 
-test("a launch 31 days after the deletion erases the drawing", async () => {
+test("check 4: a launch 31 days after the deletion erases the drawing", async () => {
   const services = await launchAndDeleteDrawing();
   services.clock.advanceDays(31);
 

@@ -28,7 +28,7 @@ async function editCloudDrawingOffline() {
   return services;
 }
 
-test("an offline edit is saved, and the gallery shows the offline badge", async () => {
+test("check 12: an offline edit is saved, and the gallery shows the offline badge", async () => {
   const services = await relaunchApp(await editCloudDrawingOffline());
 
   expect(await screen.findByText(OFFLINE_BADGE)).toBeOnTheScreen();

@@ -84,8 +84,3 @@ export function startPenDrag(tool: Tool, path: readonly Position[]) {
 export function dragPen(tool: Tool, ...path: Position[]): void {
   startPenDrag(tool, path)?.finish();
 }
-
-/** A background job starts only after every interactive job has ended. */
-export function waitForInteractiveJobs(editor: Editor): Promise<void> {
-  return editor.scheduler.runJob((function* () {})());
-}

@@ -16,7 +16,7 @@ import {
   TEST_LABEL,
 } from "./drawing-builders";
 
-export const DEVICE: LibraryDirectory = { ...TOP_LEVEL, location: "device" };
+const DEVICE: LibraryDirectory = { ...TOP_LEVEL, location: "device" };
 export const CLOUD: LibraryDirectory = { ...TOP_LEVEL, location: "cloud" };
 export const FOLDER: LibraryDirectory = { ...TOP_LEVEL, location: "folder" };
 

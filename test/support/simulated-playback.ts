@@ -1,5 +1,6 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 
+import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import type { FrameSource } from "@/engine/animation/frame-source";
 import type { Size } from "@/engine/geometry/point";
 import { createScheduler } from "@/engine/jobs/scheduler";
@@ -16,7 +17,7 @@ export function createSimulatedScreen(context: RenderContext) {
   let nowMs = 0;
 
   async function refresh() {
-    await scheduler.runJob((function* () {})());
+    await waitForInteractiveJobs({ scheduler });
     nowMs += REFRESH_INTERVAL_MS;
     callbacks.splice(0).forEach((callback) => callback(nowMs));
   }

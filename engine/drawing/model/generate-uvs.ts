@@ -1,6 +1,7 @@
 import packBoxes from "potpack";
 import { Box2, Triangle, Vector2, Vector3 } from "three";
 
+import { iterateRange } from "@/engine/jobs/iterate-range";
 import type { Job } from "@/engine/jobs/job";
 
 import {
@@ -8,7 +9,6 @@ import {
   NO_NEIGHBOR,
   findNeighbors,
   findRegions,
-  iterateRange,
   weldCorners,
 } from "./mesh-topology";
 

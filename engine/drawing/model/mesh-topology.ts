@@ -1,22 +1,14 @@
+import { iterateRange, ITERATIONS_PER_YIELD } from "@/engine/jobs/iterate-range";
 import type { Job } from "@/engine/jobs/job";
 
 // A corner is one entry of a mesh's index list. It also stands for the edge to the next corner.
 
 export const NO_NEIGHBOR = -1;
 
-const ITERATIONS_PER_YIELD = 1024;
 const WELD_PRECISION = 1e5;
 
 export function getNextCorner(corner: number): number {
   return corner % 3 === 2 ? corner - 2 : corner + 1;
-}
-
-/** Runs `visitIndex` for 0 to `count` − 1 as a job. */
-export function* iterateRange(count: number, visitIndex: (index: number) => void): Job {
-  for (let index = 0; index < count; index++) {
-    visitIndex(index);
-    if (index % ITERATIONS_PER_YIELD === 0) yield;
-  }
 }
 
 /** Returns a vertex index for each corner. Corners with equal `getValues` share one. */

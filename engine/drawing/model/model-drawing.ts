@@ -15,11 +15,12 @@ import {
   transformBounds,
   transformPoint,
 } from "@/engine/geometry/matrix";
+import { iterateRange } from "@/engine/jobs/iterate-range";
 import type { Job } from "@/engine/jobs/job";
 
 import { generateUvs } from "./generate-uvs";
 import { encodeMesh, type Mesh, NORMAL_SCALE } from "./mesh";
-import { iterateRange, weldCorners } from "./mesh-topology";
+import { weldCorners } from "./mesh-topology";
 import { LIGHT_PRESETS, TEXTURE_SIDE_PX } from "./model";
 
 /** UVs may exceed a repeat of the texture by this much without counting as another repeat. */

@@ -2,8 +2,8 @@ import JSZip from "jszip";
 
 import type { Drawing } from "@/engine/drawing/drawing";
 import { decodeMesh, type Mesh, NORMAL_SCALE } from "@/engine/drawing/model/mesh";
-import { iterateRange } from "@/engine/drawing/model/mesh-topology";
 import type { Model3D } from "@/engine/drawing/model/model";
+import { iterateRange } from "@/engine/jobs/iterate-range";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 import { encodePng } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";

@@ -7,11 +7,11 @@ import {
 } from "three";
 
 import { type Mesh } from "@/engine/drawing/model/mesh";
-import { iterateRange } from "@/engine/drawing/model/mesh-topology";
 import { AMBIENT_INTENSITY, type Light } from "@/engine/drawing/model/model";
 import { getLightDirection } from "@/engine/drawing/model/model-camera";
 import { type Matrix, transformPoint } from "@/engine/geometry/matrix";
 import type { Point, Size } from "@/engine/geometry/point";
+import { iterateRange } from "@/engine/jobs/iterate-range";
 import type { Job } from "@/engine/jobs/job";
 
 /** Vertex colors end at 1, so they hold the light divided by this, and a filter multiplies it back. */

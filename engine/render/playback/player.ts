@@ -110,7 +110,7 @@ export function createPlayer(options: PlayerOptions): Player {
     seek(frameIndex);
   }
 
-  function advance(elapsedMs: number): void {
+  function advancePlayhead(elapsedMs: number): void {
     const nextIndex = convertTimeToIndex(clock.advance(elapsedMs), fps);
     if (nextIndex < frameCount) {
       if (nextIndex > frameIndex) movePlayhead(nextIndex, true);
@@ -134,7 +134,7 @@ export function createPlayer(options: PlayerOptions): Player {
       requestFrame(handleRefresh);
       prerollEndMs ??= nowMs + options.prerollTimeoutMs;
       if (previousMs === null && !cache.isFilled() && nowMs < prerollEndMs) return;
-      advance(nowMs - (previousMs ?? nowMs));
+      advancePlayhead(nowMs - (previousMs ?? nowMs));
       previousMs = nowMs;
     }
 

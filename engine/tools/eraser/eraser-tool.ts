@@ -25,7 +25,7 @@ export interface EraserToolSettings extends BrushToolSettings {
 }
 
 /** Returns `brush` without its wet behavior. Results are shared, so that a file stores each once. */
-export const getErasingBrush = memoizeByIdentity((brush: Brush): Brush =>
+const getErasingBrush = memoizeByIdentity((brush: Brush): Brush =>
   isWetBrush(brush) ? { ...brush, mixing: 0 } : brush,
 );
 

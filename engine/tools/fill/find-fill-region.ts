@@ -2,6 +2,7 @@ import type { Drawing } from "@/engine/drawing/drawing";
 import { findPageFrame } from "@/engine/drawing/pages";
 import {
   type Bounds,
+  containsBounds,
   computePointBounds,
   expandBounds,
   getBoundsSize,
@@ -64,15 +65,6 @@ function* findContours(
       x: bounds.minX + (extendPastEdge(x, image.width) / image.width) * width,
       y: bounds.minY + (extendPastEdge(y, image.height) / image.height) * height,
     })),
-  );
-}
-
-function containsBounds(outer: Bounds, inner: Bounds): boolean {
-  return (
-    outer.minX <= inner.minX &&
-    outer.minY <= inner.minY &&
-    outer.maxX >= inner.maxX &&
-    outer.maxY >= inner.maxY
   );
 }
 

@@ -19,9 +19,9 @@ import {
   findNeighbors,
   findRegions,
   getNextCorner,
-  iterateRange,
   NO_NEIGHBOR,
 } from "@/engine/drawing/model/mesh-topology";
+import { iterateRange } from "@/engine/jobs/iterate-range";
 import type { Job } from "@/engine/jobs/job";
 import { memoizeByIdentity } from "@/engine/memoize";
 

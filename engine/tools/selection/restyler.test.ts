@@ -1,3 +1,4 @@
+import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import type { Brush } from "@/engine/brush/brush";
 import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
 import { WHITE } from "@/engine/color/color";
@@ -9,12 +10,7 @@ import {
   RED,
 } from "@/test/support/drawing-builders";
 import { renderPixel } from "@/test/support/drawing-pixels";
-import {
-  createPathStroke,
-  dragPen,
-  openWithSelection,
-  waitForInteractiveJobs,
-} from "@/test/support/editing";
+import { createPathStroke, dragPen, openWithSelection } from "@/test/support/editing";
 
 const RED_STROKE = createPathStroke(
   1,

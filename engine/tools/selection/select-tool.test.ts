@@ -1,3 +1,4 @@
+import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import type { Layer } from "@/engine/drawing/layer";
 import { selectSimilar } from "@/engine/drawing/selection-queries";
 import {
@@ -12,7 +13,6 @@ import {
   getSelectedIds,
   openHeadlessEditor,
   startPenDrag,
-  waitForInteractiveJobs,
 } from "@/test/support/editing";
 
 import { createSelectTool } from "./select-tool";

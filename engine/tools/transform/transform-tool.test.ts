@@ -1,3 +1,4 @@
+import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import { createContentBlob } from "@/engine/content-blob";
 import type { DrawingElement } from "@/engine/drawing/element";
 import { appendModifier } from "@/engine/drawing/modifiers";
@@ -17,13 +18,7 @@ import {
   TEST_LABEL,
 } from "@/test/support/drawing-builders";
 import { computeMaxDifference, renderDrawing, renderPixel } from "@/test/support/drawing-pixels";
-import {
-  createPathStroke,
-  dragPen,
-  openWithSelection,
-  startPenDrag,
-  waitForInteractiveJobs,
-} from "@/test/support/editing";
+import { createPathStroke, dragPen, openWithSelection, startPenDrag } from "@/test/support/editing";
 import { createTestRenderContext } from "@/test/support/render-context";
 
 import { getBoxRotationRad, listTransformHandles, type TransformMode } from "./transform-handles";

@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS, type ImportErrorReason } from "@/engine/formats/import/import-error";
+import { BYTES_PER_MEGABYTE } from "@/engine/limits";
 
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 const BRUSH_FILE_PATTERN = /\.(abr|brush|brushset)$/i;
 
 export const BRUSH_FAILURE_TITLE = "This brush file couldn't be read.";

@@ -2,7 +2,7 @@ import type { Layer, LayerId } from "@/engine/drawing/layer";
 import type { LayerPosition } from "@/engine/drawing/operation";
 
 export const LAYER_ROW_HEIGHT = 54;
-export const GROUP_INDENT = 18;
+const GROUP_INDENT = 18;
 /** Deeper rows are not indented further, so that their names stay readable. */
 const MAX_INDENT_DEPTH = 5;
 

@@ -29,7 +29,7 @@ export const { useSelector: usePurchase } = defineAppStore((services) =>
     async sendRequest(request) {
       if (getState().pendingRequest) return;
       setState({ pendingRequest: request, failure: null });
-      const reason = await contactStore(services, request);
+      const reason = await sendStoreRequest(services, request);
       if (reason === null) getUnlockStore(services).setState({ isUnlocked: true });
       setState({ pendingRequest: null, failure: reason && { request, reason } });
     },
@@ -53,7 +53,7 @@ export function watchEntitlement(services: Services): () => void {
   });
 }
 
-async function contactStore(
+async function sendStoreRequest(
   { entitlements }: Services,
   request: StoreRequest,
 ): Promise<PurchaseFailure | null> {

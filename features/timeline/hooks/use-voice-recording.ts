@@ -38,7 +38,7 @@ export function useVoiceRecording(onSaved: () => void): VoiceRecording {
     });
   }
 
-  async function start(): Promise<void> {
+  async function startRecording(): Promise<void> {
     setStatus("starting");
     if (!(await services.audio.requestMicrophone())) return setStatus("denied");
     await recorder.start();
@@ -49,7 +49,7 @@ export function useVoiceRecording(onSaved: () => void): VoiceRecording {
     setStatus("recording");
   }
 
-  async function stop(): Promise<void> {
+  async function stopRecording(): Promise<void> {
     setStatus("saving");
     playback.seek(startIndex);
     const offsetMs = getPlayheadTimeMs(editor.documentStore.getState());
@@ -60,7 +60,7 @@ export function useVoiceRecording(onSaved: () => void): VoiceRecording {
   }
 
   const stopInBackground = useEffectEvent(() => {
-    if (status === "recording") stop().catch(handleFailure);
+    if (status === "recording") stopRecording().catch(handleFailure);
   });
   useEffect(
     () => services.lifecycle.subscribe((state) => state === "background" && stopInBackground()),
@@ -70,7 +70,7 @@ export function useVoiceRecording(onSaved: () => void): VoiceRecording {
   return {
     status,
     getLevel: recorder.getLevel,
-    start: () => void start().catch(handleFailure),
-    stop: () => void stop().catch(handleFailure),
+    start: () => void startRecording().catch(handleFailure),
+    stop: () => void stopRecording().catch(handleFailure),
   };
 }

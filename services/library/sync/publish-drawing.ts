@@ -26,7 +26,7 @@ export async function publishDrawing(
   const { id, version } = local.summary;
   const path = choosePath(pass, local, remote, targetParts);
   if (path !== local.path) {
-    if (catalog.openSessions.has(local.path) || !(await vacateLocalPath(pass, path, id))) return;
+    if (catalog.openSessions.has(local.path) || !(await releaseLocalPath(pass, path, id))) return;
   }
   const published = assertReadable(await catalog.moveDrawingToPath(local, path));
   if (path !== remote?.path || version !== remote.summary.version) {
@@ -44,7 +44,7 @@ export async function publishDrawing(
  * Moves a local file other than drawing `id` from `path` to a numbered name, which its own sync does
  * not mistake for a rename by the user. Resolves with false if that file is open.
  */
-export async function vacateLocalPath(pass: SyncPass, path: string, id: string): Promise<boolean> {
+export async function releaseLocalPath(pass: SyncPass, path: string, id: string): Promise<boolean> {
   const { catalog, remoteEntries, state } = pass;
   const localEntries = catalog.listEntries();
   const collisionKey = getCollisionKey(path);

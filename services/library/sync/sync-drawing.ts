@@ -7,7 +7,7 @@ import { formatDrawingPath, type DrawingPathParts } from "@/services/library/lib
 
 import { compareLineages, readLineage, type LoadedFile } from "./lineage";
 import { listPartialUploads } from "./partial-uploads";
-import { publishDrawing, vacateLocalPath } from "./publish-drawing";
+import { publishDrawing, releaseLocalPath } from "./publish-drawing";
 import { findEntriesById, hasUnavailableFiles, loadRemoteFile, type SyncPass } from "./sync-pass";
 import {
   deletePublishedTombstones,
@@ -92,7 +92,7 @@ async function downloadFile(
   remote: LoadedFile,
   parts: DrawingPathParts,
 ): Promise<void> {
-  await vacateLocalPath(pass, formatDrawingPath(parts), remote.entry.summary.id);
+  await releaseLocalPath(pass, formatDrawingPath(parts), remote.entry.summary.id);
   const local = assertReadable(await pass.catalog.addDrawing(parts, remote.bytes));
   // If an open file occupies `parts`, the numbered name must not count as a rename by the user.
   pass.state.drawings.set(local.summary.id, { path: local.path, version: local.summary.version });

@@ -10,7 +10,7 @@ const ZIP_OPTIONS = { mtime: new Date(2020, 0) };
 type Entries = Record<string, Uint8Array>;
 
 /** Archives `root` as NSKeyedArchiver does. It may contain cycles. */
-export function createKeyedArchive(root: object) {
+function createKeyedArchive(root: object) {
   const objects: unknown[] = ["$null"];
   const indexes = new Map<unknown, number>([[null, 0]]);
 

@@ -6,7 +6,6 @@ import { PILL_RADIUS } from "@/constants/layout";
 import { SELECTION_TIMING } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
 
-import { AppPressable, computeHitSlop } from "./app-pressable";
 import { SelectionGradient } from "./gradient-fill";
 
 const TRACK_WIDTH = 50;
@@ -14,28 +13,12 @@ const TRACK_HEIGHT = 30;
 const THUMB_SIZE = 24;
 const OFF_THUMB_SCALE = 0.75;
 
-interface SwitchProps {
-  readonly accessibilityLabel: string;
+interface SwitchIndicatorProps {
   readonly value: boolean;
-  readonly onChange: (value: boolean) => void;
-}
-
-export function Switch({ accessibilityLabel, value, onChange }: SwitchProps): ReactElement {
-  return (
-    <AppPressable
-      role="switch"
-      aria-label={accessibilityLabel}
-      aria-checked={value}
-      hitSlop={computeHitSlop(TRACK_HEIGHT)}
-      onPress={() => onChange(!value)}
-    >
-      <SwitchIndicator value={value} />
-    </AppPressable>
-  );
 }
 
 /** The track and thumb alone, for a row that handles the press. */
-export function SwitchIndicator({ value }: Pick<SwitchProps, "value">): ReactElement {
+export function SwitchIndicator({ value }: SwitchIndicatorProps): ReactElement {
   const theme = useTheme();
   const offColors = { backgroundColor: theme.controlBackground, borderColor: theme.controlBorder };
   const thumbColor = value ? theme.labelOnSelection : theme.controlBorder;
