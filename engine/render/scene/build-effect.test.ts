@@ -142,6 +142,12 @@ test("a blur does not fade the edge of the canvas", () => {
   expect(computeMaxDifference(cornerPixel, [77, 77, 77, 255])).toBeLessThanOrEqual(3);
 });
 
+test("a blur far wider than the canvas leaves it opaque", () => {
+  const drawing = { ...createFilteredEdge({ kind: "blur", radiusPx: 100 }), height: 1 };
+
+  expect(renderPixel(context, drawing, 200, 0)[3]).toBe(255);
+});
+
 describe.each([
   { kind: "blur", radiusPx: 12 },
   { kind: "sharpen", radiusPx: 12, amount: 1 },

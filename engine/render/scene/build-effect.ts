@@ -1,6 +1,6 @@
 import { WHITE } from "@/engine/color/color";
 import type { AdjustmentParams, FilterParams } from "@/engine/drawing/layer-effect";
-import type { Bounds } from "@/engine/geometry/bounds";
+import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
 import {
   createNoiseProgram,
   createSharpenProgram,
@@ -11,11 +11,17 @@ import { getToneProgram } from "@/engine/render/shaders/tone-program";
 
 import { createClipNode, createColorNode, createShaderNode, type SceneNode } from "./scene-node";
 
+/** Limits `sigmaPx`, because a blur much wider than the canvas would thin its coverage below 8 bits. */
+function limitSigma(sigmaPx: number, canvasBounds: Bounds): number {
+  const { width, height } = getBoundsSize(canvasBounds);
+  return Math.min(sigmaPx, Math.sqrt(width * height), 4 * Math.min(width, height));
+}
+
 /** Averages only pixels inside `canvasBounds`, so that the edges of the canvas do not fade. */
 function buildBlur(input: SceneNode, sigmaPx: number, canvasBounds: Bounds): SceneNode {
   const blurNode = (node: SceneNode): SceneNode => ({
     kind: "blur",
-    sigmaPx,
+    sigmaPx: limitSigma(sigmaPx, canvasBounds),
     children: [createClipNode(node, canvasBounds)],
   });
   return createShaderNode(NORMALIZE_BLUR_PROGRAM, [
