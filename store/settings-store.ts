@@ -10,6 +10,7 @@ const settingsSchema = z.object({
   /** With "automatic", a finger draws until `hasDetectedStylus` is set, then only navigates. */
   fingerDrawing: z.enum(["automatic", "always", "never"]).catch("automatic"),
   hasDetectedStylus: z.boolean().catch(false),
+  hasSeenGestureHint: z.boolean().catch(false),
   /** If true, holding still at the end of a stroke snaps it to a shape. */
   snapsToShapes: z.boolean().catch(true),
   /** The `toolBehaviorVersion` of new strokes. */

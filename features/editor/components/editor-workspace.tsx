@@ -18,9 +18,11 @@ import { PageOverlay } from "@/features/pages";
 import { ReferenceWindows } from "@/features/reference";
 import { PlaybackOverlay } from "@/features/timeline";
 import { useEditor, useEditorUi } from "@/store/editor-store";
+import { useSettings } from "@/store/settings-store";
 
 import { EditorHeader } from "./editor-header";
 import { EditorToolbar } from "./editor-toolbar";
+import { GestureHint } from "./gesture-hint";
 import { SaveFailureBanner } from "./save-failure-banner";
 
 /** The canvas of the open drawing and everything that floats over it. */
@@ -29,6 +31,7 @@ export function EditorWorkspace(): ReactElement {
   const { tool, Panel, closePanel } = useEditorUi((state) => state);
   const isQuickMenuOpen = useQuickMenu((state) => state.center !== null);
   const showsModel = useShowsModel();
+  const hasSeenGestureHint = useSettings((settings) => settings.hasSeenGestureHint);
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
 
   async function saveAndLeave(): Promise<void> {
@@ -53,6 +56,7 @@ export function EditorWorkspace(): ReactElement {
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.controls, isQuickMenuOpen && styles.hidden]}>
           <EditorHeader onLeave={saveAndLeave} />
+          {!hasSeenGestureHint && !Panel && !showsModel && <GestureHint />}
           <ModelToolbar />
           <EditorToolbar />
         </View>

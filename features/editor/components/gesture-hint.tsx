@@ -1,0 +1,103 @@
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { AppText } from "@/components/app-text";
+import {
+  FLOATING_CONTROL_GAP,
+  FLOATING_HEADER_HEIGHT,
+  useFloatingMargins,
+} from "@/components/floating-bars";
+import { Icon } from "@/components/icon";
+import { IconButton } from "@/components/icon-button";
+import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import { useTheme } from "@/context/theme-context";
+import { useEditor } from "@/store/editor-store";
+import { useSettingsStore } from "@/store/settings-store";
+
+const MAX_HINT_FONT_SCALE = 1.2;
+const GESTURES = [
+  { icon: "material:gesture-spread", effect: "Zoom and turn", input: "Pinch" },
+  { icon: "material:gesture-tap-hold", effect: "Quick Menu", input: "Touch and hold" },
+  { icon: "arrow-undo-outline", effect: "Undo", input: "Two-finger tap" },
+  { icon: "arrow-redo-outline", effect: "Redo", input: "Three-finger tap" },
+] as const;
+
+/**
+ * Lists the canvas gestures. Touches pass through it, except on its close button. That button and
+ * the start of a stroke both set `hasSeenGestureHint`.
+ */
+export function GestureHint(): ReactElement {
+  const { viewStore } = useEditor();
+  const settingsStore = useSettingsStore();
+  const theme = useTheme();
+  const { top, left, right } = useFloatingMargins();
+  const position = { top: top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP, left, right };
+  const colors = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
+
+  useEffect(
+    () =>
+      viewStore.subscribe(({ liveMark }, previous) => {
+        if (liveMark && !previous.liveMark) settingsStore.setState({ hasSeenGestureHint: true });
+      }),
+    [viewStore, settingsStore],
+  );
+
+  return (
+    <Animated.View
+      entering={CONTROL_FADE_IN}
+      exiting={CONTROL_FADE_OUT}
+      pointerEvents="box-none"
+      style={[styles.container, position]}
+    >
+      <View style={styles.frame}>
+        <View style={[styles.card, colors]}>
+          {GESTURES.map(({ icon, effect, input }) => (
+            <View key={effect} accessible style={styles.gesture}>
+              <Icon name={icon} size={22} />
+              <View style={styles.texts}>
+                <AppText variant="valueLabel" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}>
+                  {input}
+                </AppText>
+                <AppText
+                  variant="detailLabel"
+                  color="labelMuted"
+                  maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+                >
+                  {effect}
+                </AppText>
+              </View>
+            </View>
+          ))}
+        </View>
+        <View style={styles.closeButton}>
+          <IconButton
+            icon="close"
+            accessibilityLabel="Dismiss gesture tips"
+            variant="plain"
+            color="labelMuted"
+            size={44}
+            onPress={() => settingsStore.setState({ hasSeenGestureHint: true })}
+          />
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: "absolute", alignItems: "center" },
+  frame: { width: "100%", maxWidth: 358, pointerEvents: "box-none" },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: 10,
+    padding: 14,
+    paddingRight: 32,
+    borderRadius: 18,
+    pointerEvents: "none",
+  },
+  gesture: { width: "50%", flexDirection: "row", alignItems: "center", gap: 8 },
+  texts: { flexShrink: 1 },
+  closeButton: { position: "absolute", top: 0, right: 0 },
+});
