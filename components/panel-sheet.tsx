@@ -5,6 +5,7 @@ import { BottomPanel } from "./panel/bottom-panel";
 import type { PanelSheetProps } from "./panel/panel-props";
 import { SidePanel } from "./panel/side-panel";
 import { Scrim } from "./scrim";
+import { useSnackbarAboveSheet } from "./snackbar";
 import { useBackButton } from "./use-back-button";
 import { useIsWideLayout } from "./use-wide-layout";
 
@@ -18,6 +19,7 @@ export function PanelSheet(props: PanelSheetProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   useBackButton(onBack ?? onClose);
+  useSnackbarAboveSheet();
 
   return (
     <KeyboardAvoidingView

@@ -1,17 +1,18 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SCREEN_MARGIN } from "@/constants/layout";
+import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
 import { useNotices, useNoticeStore, type Notice } from "@/store/notice-store";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
+import { FLOATING_CONTROL_GAP, FLOATING_HEADER_HEIGHT, useFloatingMargins } from "./floating-bars";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
+import { useIsWideLayout } from "./use-wide-layout";
 
 const NOTICE_TIMEOUT_MS = 4000;
 /** Clears the tab bar and the editor's two rows of controls. */
@@ -25,17 +26,36 @@ interface SnackbarHostProps {
 /** Shows the current notice of the notice store. The root layout renders it once. */
 export function SnackbarHost({ children }: SnackbarHostProps): ReactElement {
   const notice = useNotices((state) => (state.isShownInline ? null : state.notice));
-  const bottom = Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN) + BOTTOM_CONTROLS_HEIGHT;
+  const isSheetOpen = useNotices((state) => state.openSheetCount > 0);
+  const { top, right, bottom, left } = useFloatingMargins();
+  const sidePanelWidth = useIsWideLayout() ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0;
+  const position = isSheetOpen
+    ? {
+        top: top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP,
+        left,
+        right: right + sidePanelWidth,
+      }
+    : { bottom: bottom + BOTTOM_CONTROLS_HEIGHT, left, right };
 
   return (
-    <View style={[styles.host, { bottom }]}>
+    <View testID="snackbar-host" style={[styles.host, position]}>
       {notice && <Snackbar notice={notice} />}
       {children}
     </View>
   );
 }
 
-/** While it is mounted, it shows the notice in place of `SnackbarHost`, which would cover a sheet's controls. */
+/** Moves `SnackbarHost` to the top of the window, clear of a sheet, while the calling component is mounted. */
+export function useSnackbarAboveSheet(): void {
+  const noticeStore = useNoticeStore();
+  useEffect(() => {
+    noticeStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1 }));
+    return () =>
+      noticeStore.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
+  }, [noticeStore]);
+}
+
+/** While it is mounted, it shows the notice in place of `SnackbarHost`, for a sheet that may fill the window. */
 export function InlineSnackbar(): ReactElement | null {
   const noticeStore = useNoticeStore();
   const notice = useNotices((state) => state.notice);
@@ -110,8 +130,6 @@ function Snackbar({ notice }: SnackbarProps): ReactElement {
 const styles = StyleSheet.create({
   host: {
     position: "absolute",
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
     alignItems: "center",
     gap: 8,
     pointerEvents: "box-none",

@@ -14,6 +14,7 @@ interface NoticeState {
   readonly notice: Notice | null;
   /** True while a sheet shows the notice among its own content. */
   readonly isShownInline: boolean;
+  readonly openSheetCount: number;
   /** Replaces the visible notice. */
   readonly showNotice: (notice: Notice) => void;
   readonly dismissNotice: () => void;
@@ -27,6 +28,7 @@ export const {
   createStore<NoticeState>((setState) => ({
     notice: null,
     isShownInline: false,
+    openSheetCount: 0,
     showNotice: (notice) => setState({ notice }),
     dismissNotice: () => setState({ notice: null }),
   })),
