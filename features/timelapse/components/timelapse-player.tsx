@@ -7,13 +7,13 @@ import { useShallow } from "zustand/react/shallow";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { formatDuration } from "@/components/format-duration";
-import { StatusView } from "@/components/status-view";
 import { TransportControls } from "@/components/transport-controls";
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "@/constants/layout";
 import { useServices } from "@/context/services-context";
 import { getTimelapseDurationMs, type Timelapse } from "@/engine/animation/timelapse";
 import { createTimelapsePlayback } from "@/features/timelapse/services/timelapse-playback";
 
+import { TimelapseFailure } from "./timelapse-failure";
 import { SCRUBBER_SECTION_COUNT, TimelapseScrubber } from "./timelapse-scrubber";
 import { TimelapseStage } from "./timelapse-stage";
 
@@ -38,14 +38,7 @@ export function TimelapsePlayer({ timelapse, onExport }: TimelapsePlayerProps): 
     onExport();
   }
 
-  if (hasFailed)
-    return (
-      <StatusView
-        icon="alert-circle"
-        title="This timelapse couldn’t be played"
-        message="Your drawing is not affected. Close the timelapse and try again."
-      />
-    );
+  if (hasFailed) return <TimelapseFailure />;
 
   return (
     <View style={[styles.content, { paddingBottom }]}>

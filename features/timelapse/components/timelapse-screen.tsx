@@ -8,23 +8,37 @@ import { TitleBar } from "@/components/title-bar";
 import { useBackButton } from "@/components/use-back-button";
 import { useJobResult } from "@/components/use-job-result";
 import { useTheme } from "@/context/theme-context";
-import { loadTimelapse } from "@/engine/animation/timelapse";
+import { loadTimelapse, type Timelapse } from "@/engine/animation/timelapse";
+import type { DrawingSession } from "@/engine/file/drawing-session";
+import type { Job } from "@/engine/jobs/job";
 import { createTimelapseFormat, ExportSheet } from "@/features/export";
 import { type PanelProps, useEditorScope } from "@/store/editor-store";
 
+import { TimelapseFailure } from "./timelapse-failure";
 import { TimelapsePlayer } from "./timelapse-player";
+
+/** Old history steps are decoded on first use, so a damaged one may not be found until now. */
+function* tryLoadTimelapse(session: DrawingSession): Job<Timelapse | "failed"> {
+  try {
+    return yield* loadTimelapse(session);
+  } catch {
+    return "failed";
+  }
+}
 
 /** Covers the editor with a replay of the open drawing. */
 export function TimelapseScreen({ onClose }: PanelProps): ReactElement {
   const { editor, drawingName } = useEditorScope();
   const theme = useTheme();
-  const timelapse = useJobResult(useCallback(() => loadTimelapse(editor.session), [editor]));
+  const loadResult = useJobResult(useCallback(() => tryLoadTimelapse(editor.session), [editor]));
+  const timelapse = loadResult === "failed" ? null : loadResult;
   const stepCount = timelapse?.operations.length ?? 0;
   const stepsText = `${stepCount.toLocaleString("en-US")} ${stepCount === 1 ? "step" : "steps"}`;
   const [isExporting, setIsExporting] = useState(false);
   useBackButton(onClose);
 
   function renderContent(): ReactElement {
+    if (loadResult === "failed") return <TimelapseFailure />;
     if (!timelapse)
       return (
         <ActivityIndicator
