@@ -1,4 +1,5 @@
 import { copyFileWithId, copyFileWithoutHistory } from "@/engine/file/copy-file";
+import { runSystemDialog } from "@/services/system-dialogs";
 
 import { runWithClosedDrawing } from "./drawing-commands";
 import type { Library } from "./library";
@@ -30,5 +31,7 @@ export async function shareDrawings(
     await fileSystem.writeFile(sharedPath, sharedBytes);
     sharedPaths.push(sharedPath);
   }
-  await fileExchange.shareFiles(sharedPaths, DRAWING_MIME_TYPE);
+  await runSystemDialog(library.services, () =>
+    fileExchange.shareFiles(sharedPaths, DRAWING_MIME_TYPE),
+  );
 }

@@ -1,4 +1,5 @@
 import type { LifecycleState } from "@/services/app-lifecycle";
+import { isSystemDialogOpen } from "@/services/system-dialogs";
 
 import type { Catalog } from "./catalog";
 import { listAllDrawings, type Library } from "./library";
@@ -9,6 +10,8 @@ import { REMOTE_LOCATIONS } from "./storage-location";
 
 const SYNC_DEBOUNCE_MS = 1000;
 const POLL_INTERVAL_MS = 15_000;
+/** Stacks relock after this long behind a system dialog, from which the user may have left the app. */
+export const SYSTEM_DIALOG_TIMEOUT_MS = 120_000;
 
 /** Loads the library and keeps it current and synced until the returned function is called. */
 export function startLibrary(library: Library): () => void {
@@ -25,6 +28,7 @@ export function startLibrary(library: Library): () => void {
     if (lifecycle.getState() === "active" && !isEditing) void refreshLibrary(library);
   }, POLL_INTERVAL_MS);
   const unsubscribers = [
+    lifecycle.subscribe(createRelockListener(library)),
     lifecycle.subscribe((state) => handleLifecycleChange(library, state)),
     ...REMOTE_LOCATIONS.map((location) =>
       library.catalogs[location].stateStore.subscribe(scheduleSync),
@@ -65,16 +69,36 @@ async function loadLibrary(library: Library): Promise<void> {
     await fileSystem.deleteFile(`${STAGING_DIRECTORY}/${path}`);
 }
 
+/** The biometric prompt itself makes the app inactive, so only the background state relocks. */
+function createRelockListener({ locks, services }: Library): (state: LifecycleState) => void {
+  let relockTimeMs = Infinity;
+  return (state) => {
+    const timeMs = services.clock.getTimeMs();
+    if (state === "background") {
+      if (isSystemDialogOpen(services)) relockTimeMs = timeMs + SYSTEM_DIALOG_TIMEOUT_MS;
+      else locks.relockStacks();
+    } else if (state === "active") {
+      if (timeMs >= relockTimeMs) locks.relockStacks();
+      relockTimeMs = Infinity;
+    }
+  };
+}
+
 function handleLifecycleChange(library: Library, state: LifecycleState): void {
   const { locks, services } = library;
-  // The biometric prompt itself makes the app inactive, so that state cannot relock.
   if (state === "inactive") return;
-  if (state === "background") locks.relockStacks();
+  if (state === "background") flushOpenSessions(library);
   // Protection outlasts the relock, because the system may take its snapshot before the next render.
   if (state === "active" && locks.stateStore.getState().unlockedStackIds.size === 0) {
     void services.systemUi.setSnapshotProtection(false);
   }
   void refreshLibrary(library);
+}
+
+/** Retries a failed write at once, because the system may end the app before its retry timer fires. */
+function flushOpenSessions(library: Library): void {
+  for (const { openSessions } of listCatalogs(library))
+    for (const { session } of openSessions.values()) void session.flush();
 }
 
 async function refreshCatalog(catalog: Catalog): Promise<void> {

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useServices } from "@/context/services-context";
 import type { ContentBlob } from "@/engine/content-blob";
 import { type BrushImageKind, createBrushImage } from "@/engine/render/brush-image";
+import { runSystemDialog } from "@/services/system-dialogs";
 import { useShowNotice } from "@/store/notice-store";
 
 const FAILURE_NOTICE = {
@@ -20,13 +21,14 @@ export function useBrushImagePicker(
   kind: BrushImageKind,
   onPicked: (image: ContentBlob) => void,
 ): BrushImagePicker {
-  const { imagePicker, renderContext, scheduler } = useServices();
+  const services = useServices();
+  const { imagePicker, renderContext, scheduler } = services;
   const showNotice = useShowNotice();
   const [isConverting, setIsConverting] = useState(false);
 
   async function pickImage(): Promise<void> {
     try {
-      const picked = await imagePicker.pickImage();
+      const picked = await runSystemDialog(services, () => imagePicker.pickImage());
       if (!picked) return;
       setIsConverting(true);
       const image = await scheduler.runJob(createBrushImage(renderContext, picked.bytes, kind));

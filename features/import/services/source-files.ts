@@ -1,6 +1,7 @@
 import type { InputFile } from "@/engine/formats/import/importer";
 import type { PickedFile } from "@/services/file-picker";
 import type { Services } from "@/services/services";
+import { runSystemDialog } from "@/services/system-dialogs";
 import { getNoticeStore } from "@/store/notice-store";
 
 export type SourceFile = Omit<PickedFile, "uri">;
@@ -20,14 +21,14 @@ function reportPickerFailure(services: Services): SourceFile[] {
 
 /** Resolves with no files if the user cancels or the picker fails. */
 export function pickImportFiles(services: Services, mimeTypes?: string[]): Promise<SourceFile[]> {
-  return services.filePicker
-    .pickFiles({ mimeTypes, allowsMultiple: true })
-    .catch(() => reportPickerFailure(services));
+  return runSystemDialog(services, () =>
+    services.filePicker.pickFiles({ mimeTypes, allowsMultiple: true }),
+  ).catch(() => reportPickerFailure(services));
 }
 
 /** Like `pickImportFiles`, from the photo library. */
 export function pickImportPhoto(services: Services): Promise<SourceFile[]> {
-  return services.imagePicker.pickImage().then(
+  return runSystemDialog(services, () => services.imagePicker.pickImage()).then(
     (image) => (image ? [createLoadedFile({ ...image, name: image.name ?? "Photo" })] : []),
     () => reportPickerFailure(services),
   );

@@ -3,6 +3,7 @@ import type { ReferenceContent, ReferenceWindow } from "@/engine/drawing/workspa
 import { MAX_BITMAP_PIXEL_COUNT } from "@/engine/limits";
 import { decodeImage } from "@/engine/render/elements/decoded-image";
 import type { Editor } from "@/engine/tools/editor";
+import { runSystemDialog } from "@/services/system-dialogs";
 import type { EditorScope } from "@/store/editor-store";
 import { getNoticeStore } from "@/store/notice-store";
 
@@ -52,7 +53,7 @@ export function showReference(editor: Editor, content: ReferenceContent): void {
 }
 
 export async function pickReferenceImage({ editor, services }: EditorScope): Promise<void> {
-  const pickedImage = await services.imagePicker.pickImage();
+  const pickedImage = await runSystemDialog(services, () => services.imagePicker.pickImage());
   if (!pickedImage) return;
   const image = decodeImage(editor.renderContext.skia, pickedImage.bytes);
   const size = image && { width: image.width(), height: image.height() };

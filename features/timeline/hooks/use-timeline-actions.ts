@@ -12,6 +12,7 @@ import type { TimelinePage } from "@/features/timeline/services/timeline-page";
 import { getMediaImportStore } from "@/features/timeline/store/media-import-store";
 import { usePlayback } from "@/features/timeline/store/playback-store";
 import type { PickedFile } from "@/services/file-picker";
+import { runSystemDialog } from "@/services/system-dialogs";
 import { useDocument, useEditorScope } from "@/store/editor-store";
 import { useShowNotice } from "@/store/notice-store";
 
@@ -32,7 +33,7 @@ export function useTimelineActions(openPage: (page: TimelinePage) => void): Time
     pickFile: () => Promise<PickedFile | null | undefined>,
   ): Promise<void> {
     playback.rewindIfAtEnd();
-    const file = await pickFile().catch(() =>
+    const file = await runSystemDialog(services, pickFile).catch(() =>
       showNotice({ title: "That file couldn’t be opened", isError: true }),
     );
     if (!file) return;
