@@ -1,4 +1,5 @@
 import type { Services } from "@/services/services";
+import { runSystemDialog } from "@/services/system-dialogs";
 import { getNoticeStore } from "@/store/notice-store";
 
 import { saveToDirectory } from "./save-to-directory";
@@ -16,7 +17,7 @@ export type DestinationKind = ExportDestination["kind"];
 
 async function openPhotos(services: Services): Promise<ExportDestination | null> {
   const { photoLibrary, systemUi } = services;
-  if (!(await photoLibrary.requestPermission())) {
+  if (!(await runSystemDialog(services, () => photoLibrary.requestPermission()))) {
     getNoticeStore(services)
       .getState()
       .showNotice({
@@ -37,7 +38,9 @@ async function openPhotos(services: Services): Promise<ExportDestination | null>
 }
 
 async function openDirectory(services: Services): Promise<ExportDestination | null> {
-  const directory = await services.externalDirectories.pickDirectory();
+  const directory = await runSystemDialog(services, () =>
+    services.externalDirectories.pickDirectory(),
+  );
   if (!directory) return null;
   return {
     kind: "directory",

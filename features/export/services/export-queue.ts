@@ -5,6 +5,7 @@ import { LimitExceededError } from "@/engine/limits";
 import { getExportQueueStore } from "@/features/export/store/export-queue-store";
 import { defineAppSingleton } from "@/services/app-singleton";
 import type { Services } from "@/services/services";
+import { runSystemDialog } from "@/services/system-dialogs";
 import { getNoticeStore } from "@/store/notice-store";
 
 import {
@@ -81,7 +82,8 @@ async function runExport(
   /** The files stay until the next launch, because the receiving app may read them late. */
   async function shareFiles(): Promise<void> {
     removeTask(id);
-    await services.fileExchange.shareFiles(await outputDirectory.listPaths(), format.mimeType);
+    const paths = await outputDirectory.listPaths();
+    await runSystemDialog(services, () => services.fileExchange.shareFiles(paths, format.mimeType));
   }
 
   async function shareReadyFiles(): Promise<void> {

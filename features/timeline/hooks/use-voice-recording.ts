@@ -5,6 +5,7 @@ import { getPlayheadTimeMs } from "@/engine/animation/playhead";
 import { getMediaCache } from "@/features/timeline/services/editor-media";
 import { getMediaImportStore } from "@/features/timeline/store/media-import-store";
 import { usePlayback } from "@/features/timeline/store/playback-store";
+import { runSystemDialog } from "@/services/system-dialogs";
 import { useEditorScope } from "@/store/editor-store";
 import { useShowNotice } from "@/store/notice-store";
 
@@ -40,7 +41,8 @@ export function useVoiceRecording(onSaved: () => void): VoiceRecording {
 
   async function startRecording(): Promise<void> {
     setStatus("starting");
-    if (!(await services.audio.requestMicrophone())) return setStatus("denied");
+    const isAllowed = await runSystemDialog(services, () => services.audio.requestMicrophone());
+    if (!isAllowed) return setStatus("denied");
     await recorder.start();
     const { drawing, frameIndex } = editor.documentStore.getState();
     const source = createAnimationSource(drawing, getMediaCache(scope));
