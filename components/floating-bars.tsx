@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SCREEN_MARGIN } from "@/constants/layout";
+import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
+import { useEditorUi } from "@/store/editor-store";
 
 import { AppText } from "./app-text";
+import { useHasFullHeightPanels } from "./use-compact-height";
 
 export const FLOATING_CONTROL_GAP = 8;
 export const FLOATING_HEADER_HEIGHT = 40;
@@ -29,8 +31,10 @@ interface FloatingHeaderProps {
 
 export function FloatingHeader({ leading, center, trailing }: FloatingHeaderProps): ReactElement {
   const { top, left, right } = useFloatingMargins();
+  const hasPanel = useEditorUi((state) => state.Panel !== null);
+  const panelWidth = useHasFullHeightPanels() && hasPanel ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0;
   return (
-    <View style={[styles.header, { top, left, right }]}>
+    <View style={[styles.header, { top, left, right: right + panelWidth }]}>
       <View style={styles.side}>{leading}</View>
       {center}
       <View style={[styles.side, styles.trailing]}>

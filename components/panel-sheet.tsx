@@ -7,6 +7,7 @@ import { SidePanel } from "./panel/side-panel";
 import { Scrim } from "./scrim";
 import { useSnackbarAboveSheet } from "./snackbar";
 import { useBackButton } from "./use-back-button";
+import { useHasFullHeightPanels } from "./use-compact-height";
 import { useIsWideLayout } from "./use-wide-layout";
 
 /**
@@ -16,6 +17,7 @@ import { useIsWideLayout } from "./use-wide-layout";
 export function PanelSheet(props: PanelSheetProps): ReactElement {
   const { hasScrim = false, onBack, onClose } = props;
   const isWideLayout = useIsWideLayout();
+  const hasFullHeightPanels = useHasFullHeightPanels();
   const windowHeight = useWindowDimensions().height;
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   useBackButton(onBack ?? onClose);
@@ -32,7 +34,7 @@ export function PanelSheet(props: PanelSheetProps): ReactElement {
         onLayout={({ nativeEvent }) => setContainerHeight(nativeEvent.layout.height)}
         style={styles.container}
       >
-        {isWideLayout && !props.spansWindow ? (
+        {hasFullHeightPanels || (isWideLayout && !props.spansWindow) ? (
           <SidePanel {...props} />
         ) : (
           <BottomPanel {...props} containerHeight={containerHeight} />

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { BOTTOM_CONTROLS_HEIGHT, SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
 import { useNotices, useNoticeStore, type Notice } from "@/store/notice-store";
@@ -15,8 +15,6 @@ import { IconButton } from "./icon-button";
 import { useIsWideLayout } from "./use-wide-layout";
 
 const NOTICE_TIMEOUT_MS = 4000;
-/** Clears the tab bar and the editor's two rows of controls. */
-const BOTTOM_CONTROLS_HEIGHT = 114;
 
 interface SnackbarHostProps {
   /** Cards that stay below the notice, such as the progress of an export. */

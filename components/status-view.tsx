@@ -7,6 +7,7 @@ import { SCREEN_MARGIN } from "@/constants/layout";
 import { AppText } from "./app-text";
 import { Button, type ButtonProps } from "./button";
 import { StatusIllustration } from "./status-illustration";
+import { useIsCompactHeight } from "./use-compact-height";
 
 interface StatusViewProps {
   /** The icon of the front card. Without it, that card shows a brush stroke. */
@@ -28,20 +29,22 @@ export function StatusView({
   primaryAction,
   secondaryAction,
 }: StatusViewProps): ReactElement {
+  const isCompactHeight = useIsCompactHeight();
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      {illustration}
-      <AppText role="heading" variant="statusTitle" align="center" style={styles.title}>
+      {!isCompactHeight && <View style={styles.illustration}>{illustration}</View>}
+      <AppText role="heading" variant="statusTitle" align="center">
         {title}
       </AppText>
       <AppText variant="controlLabel" color="labelMuted" align="center" style={styles.message}>
         {message}
       </AppText>
-      <View style={styles.actions}>
+      <View style={[styles.actions, isCompactHeight && styles.actionRow]}>
         {primaryAction && <Button {...primaryAction} />}
         {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
       </View>
@@ -51,7 +54,8 @@ export function StatusView({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: SCREEN_MARGIN },
-  title: { marginTop: 32 },
+  illustration: { alignItems: "center", marginBottom: 32 },
   message: { maxWidth: 310, marginTop: 6 },
   actions: { minWidth: 232, gap: 10, marginTop: 24 },
+  actionRow: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", marginTop: 12 },
 });

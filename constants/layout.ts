@@ -6,9 +6,13 @@ export const MIN_TOUCH_TARGET_SIZE = 44;
 export const PILL_RADIUS = 999;
 /** Limits the width of lists and forms in a wide window. */
 export const MAX_CONTENT_WIDTH = 640;
+/** Clears the tab bar and the editor's two rows of controls. */
+export const BOTTOM_CONTROLS_HEIGHT = 114;
 
 /** From this window width, a side panel replaces the bottom sheet. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const SIDE_PANEL_WIDTH = 340;
 /** Up to this window height, illustrations shrink to leave room for controls. */
 export const SHORT_WINDOW_MAX_HEIGHT = 700;
+/** Up to this window height, as on a phone in landscape, content sits side by side. */
+export const COMPACT_WINDOW_MAX_HEIGHT = 480;

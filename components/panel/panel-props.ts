@@ -35,7 +35,7 @@ export interface PanelSheetProps {
   readonly headerAction?: PanelHeaderAction;
   /** Custom controls in place of `headerAction`. */
   readonly headerControls?: ReactNode;
-  /** Keeps the bottom sheet in a wide window, for content that needs the width. */
+  /** Keeps the bottom sheet in a window that is both wide and tall, for content that needs the width. */
   readonly spansWindow?: boolean;
   /** Stays visible below the scrolling content. */
   readonly footer?: ReactNode;

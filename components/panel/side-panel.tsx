@@ -4,6 +4,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TITLE_BAR_HEIGHT } from "@/components/title-bar";
+import { useIsCompactHeight } from "@/components/use-compact-height";
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
@@ -13,14 +14,16 @@ import { PanelHeader } from "./panel-header";
 import { PANEL_RADIUS, type PanelSheetProps } from "./panel-props";
 
 const MODAL_PANEL_WIDTH = 420;
+const TOP_MARGIN = 12;
 
 /** The wide-window form of `PanelSheet`. With a scrim it is modal, so it is centered. */
 export function SidePanel(props: PanelSheetProps): ReactElement {
   const { size = "fit", hasScrim = false } = props;
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const clearsHeader = !useIsCompactHeight() && !hasScrim;
   const insetStyle = {
-    paddingTop: insets.top + (hasScrim ? SCREEN_MARGIN : TITLE_BAR_HEIGHT),
+    paddingTop: insets.top + (clearsHeader ? TITLE_BAR_HEIGHT : TOP_MARGIN),
     paddingRight: insets.right + SCREEN_MARGIN,
     paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN),
     paddingLeft: insets.left + SCREEN_MARGIN,

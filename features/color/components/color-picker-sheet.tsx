@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { PanelSheet } from "@/components/panel-sheet";
 import { SegmentedControl } from "@/components/segmented-control";
+import { useIsCompactHeight } from "@/components/use-compact-height";
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import type { Color } from "@/engine/color/color";
@@ -63,6 +64,7 @@ export function ColorPickerSheet({
   const recentColors = useColorState((state) => state.recentColors);
   const tab = usePalettes((state) => state.colorSheetTab);
   const showsWheel = hasWheel && tab === "picker";
+  const isCompactHeight = useIsCompactHeight();
   // The state is HSB, because RGB loses the hue of a gray and the saturation of black.
   const [hsbColor, setHsbColor] = useState(() => convertColorToHsb(initialColor));
   const color = convertHsbToColor(hsbColor);
@@ -82,20 +84,22 @@ export function ColorPickerSheet({
     onConfirm(color);
   }
 
+  const wheel = showsWheel && <HueWheel value={hsbColor} onChange={changeComponents} />;
   return (
     <PanelSheet
       title={title}
       onClose={onCancel}
       headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: confirmColor }}
     >
+      {isCompactHeight && wheel}
       <SegmentedControl
         accessibilityLabel="Color source"
         options={TAB_OPTIONS}
         value={tab}
         onChange={(colorSheetTab) => getPaletteStore(scope.services).setState({ colorSheetTab })}
-        style={showsWheel && styles.tabsAboveWheel}
+        style={showsWheel && (isCompactHeight ? styles.tabsBelowWheel : styles.tabsAboveWheel)}
       />
-      {showsWheel && <HueWheel value={hsbColor} onChange={changeComponents} />}
+      {!isCompactHeight && wheel}
       <View style={styles.valueRow}>
         <View style={[styles.comparison, { borderColor: theme.dividerColor }]}>
           <AppPressable
@@ -134,6 +138,7 @@ export function ColorPickerSheet({
 
 const styles = StyleSheet.create({
   tabsAboveWheel: { marginBottom: 12 },
+  tabsBelowWheel: { marginTop: 8 },
   valueRow: {
     flexDirection: "row",
     alignItems: "flex-start",

@@ -10,7 +10,7 @@ interface ColorSwatchProps {
 
 export function ColorSwatch({ hexColor, size }: ColorSwatchProps): ReactElement {
   // The outline separates a color that is close to the surface behind it.
-  const boxShadow = `inset 0 0 0 1px ${useTheme().labelStrong}4D`;
+  const boxShadow = `inset 0 0 0 1px ${useTheme().controlBorder}`;
   return (
     <View
       style={{

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { FloatingHeader, FloatingLabel } from "@/components/floating-bars";
 import { IconButton } from "@/components/icon-button";
 import { UndoRedoButtons } from "@/components/undo-redo-buttons";
+import { useIsCompactHeight } from "@/components/use-compact-height";
 import { useIsWideLayout } from "@/components/use-wide-layout";
 import { LayersPanel } from "@/features/layers";
 import { OrbitToggle, useShowsModel } from "@/features/model-painting";
@@ -20,6 +21,7 @@ export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
   const { drawingName } = useEditorScope();
   const showsModel = useShowsModel();
   const isWideLayout = useIsWideLayout();
+  const isCompactHeight = useIsCompactHeight();
   const Panel = useEditorUi((state) => state.Panel);
   const togglePanel = useEditorUi((state) => state.togglePanel);
 
@@ -40,7 +42,9 @@ export function EditorHeader({ onLeave }: EditorHeaderProps): ReactElement {
             isSelected={Panel === ActionsSheet}
             onPress={() => togglePanel(ActionsSheet)}
           />
-          {isWideLayout && <FloatingLabel text={drawingName} style={styles.name} />}
+          {isWideLayout && !isCompactHeight && (
+            <FloatingLabel text={drawingName} style={styles.name} />
+          )}
         </>
       }
       center={showsModel ? <OrbitToggle /> : <FrameCounter />}

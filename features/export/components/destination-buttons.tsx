@@ -49,5 +49,5 @@ export function DestinationButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  button: { flexGrow: 1, paddingHorizontal: 10 },
+  button: { flexGrow: 1, paddingHorizontal: 6 },
 });

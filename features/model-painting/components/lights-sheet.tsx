@@ -7,6 +7,7 @@ import { LabeledSlider } from "@/components/labeled-slider";
 import { PanelSheet } from "@/components/panel-sheet";
 import type { SliderProps } from "@/components/use-slider";
 import { useIsWideLayout } from "@/components/use-wide-layout";
+import { BOTTOM_CONTROLS_HEIGHT, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import {
   convertColorToHsb,
   convertHsbToColor,
@@ -31,14 +32,20 @@ import { type PanelProps, useDocument, useEditorScope } from "@/store/editor-sto
 const formatDegrees = (angleDeg: number): string => `${Math.round(angleDeg)}°`;
 
 /** Moves the model clear of the sheet while the component is mounted. */
-function useViewAboveSheet(editor: Editor): void {
+function useViewClearOfSheet(editor: Editor): void {
   const isWideLayout = useIsWideLayout();
   const top = useFloatingMargins().top + FLOATING_HEADER_HEIGHT;
   useEffect(() => {
-    if (isWideLayout) return;
     const viewport = editor.getViewport();
     const { width, height } = viewport.screenSize;
-    const area = { minX: 0, minY: top, maxX: width, maxY: height / 2 };
+    const area = isWideLayout
+      ? {
+          minX: 0,
+          minY: top,
+          maxX: width - SIDE_PANEL_WIDTH,
+          maxY: height - BOTTOM_CONTROLS_HEIGHT,
+        }
+      : { minX: 0, minY: top, maxX: width, maxY: height / 2 };
     void animateViewport(
       editor,
       fitViewport(viewport, createSizeBounds(editor.getDrawing()), area),
@@ -52,7 +59,7 @@ export function LightsSheet({ onClose }: PanelProps): ReactElement | null {
   const { editor } = scope;
   const lights = useDocument((state) => state.drawing.model?.lights);
   const storedIndex = useModelView((state) => state.selectedLightIndex);
-  useViewAboveSheet(editor);
+  useViewClearOfSheet(editor);
   if (!lights) return null;
 
   const light = lights[Math.min(storedIndex, lights.length - 1)];

@@ -8,7 +8,8 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { formatDuration } from "@/components/format-duration";
 import { TransportControls } from "@/components/transport-controls";
-import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "@/constants/layout";
+import { useIsCompactHeight } from "@/components/use-compact-height";
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { useServices } from "@/context/services-context";
 import { getTimelapseDurationMs, type Timelapse } from "@/engine/animation/timelapse";
 import { createTimelapsePlayback } from "@/features/timelapse/services/timelapse-playback";
@@ -26,6 +27,7 @@ interface TimelapsePlayerProps {
 export function TimelapsePlayer({ timelapse, onExport }: TimelapsePlayerProps): ReactElement {
   const services = useServices();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + 4, SCREEN_MARGIN);
+  const isCompactHeight = useIsCompactHeight();
   const [playback] = useState(() => createTimelapsePlayback(services, timelapse));
   const { isPlaying, isLooping, speed, elapsedMs, hasFailed } = useStore(
     playback.store,
@@ -41,9 +43,9 @@ export function TimelapsePlayer({ timelapse, onExport }: TimelapsePlayerProps): 
   if (hasFailed) return <TimelapseFailure />;
 
   return (
-    <View style={[styles.content, { paddingBottom }]}>
+    <View style={[styles.content, isCompactHeight && styles.row, { paddingBottom }]}>
       <TimelapseStage playback={playback} canvasSize={timelapse.finalDrawing} speed={speed} />
-      <View style={styles.controls}>
+      <View style={[styles.controls, isCompactHeight && styles.sideControls]}>
         <TimelapseScrubber
           timelapse={timelapse}
           progress={playback.progress}
@@ -85,6 +87,8 @@ export function TimelapsePlayer({ timelapse, onExport }: TimelapsePlayerProps): 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: 22, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
   controls: { alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH, gap: 6 },
+  row: { flexDirection: "row" },
+  sideControls: { width: SIDE_PANEL_WIDTH },
   exportButton: { marginTop: 14 },
   times: { flexDirection: "row", justifyContent: "space-between" },
 });

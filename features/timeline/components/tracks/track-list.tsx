@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, ScrollView } from "react-native-gesture-handler";
 
 import { useFloatingMargins } from "@/components/floating-bars";
+import { useHasFullHeightPanels } from "@/components/use-compact-height";
+import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { listTracks } from "@/engine/animation/timeline";
 import { useTimelineScroll } from "@/features/timeline/hooks/use-timeline-scroll";
 import {
@@ -28,7 +30,11 @@ interface TrackListProps {
 export function TrackList({ onOpenPage }: TrackListProps): ReactElement {
   const tracks = useDocument((state) => listTracks(state.drawing));
   const { left, right } = useFloatingMargins();
-  const viewWidth = useWindowDimensions().width - left - right - LABEL_WIDTH - LABEL_GAP;
+  const windowWidth = useWindowDimensions().width;
+  const contentWidth = useHasFullHeightPanels()
+    ? SIDE_PANEL_WIDTH - 2 * SCREEN_MARGIN
+    : windowWidth - left - right;
+  const viewWidth = contentWidth - LABEL_WIDTH - LABEL_GAP;
   const { timeline, scrollX, scrollGesture } = useTimelineScroll(viewWidth);
 
   return (
