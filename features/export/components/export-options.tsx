@@ -107,5 +107,5 @@ export function ExportOptions({ options, onOpenList }: ExportOptionsProps): Reac
 const styles = StyleSheet.create({
   section: { gap: 8 },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
-  chip: { flexGrow: 1, paddingHorizontal: 10 },
+  chip: { flexGrow: 1, paddingHorizontal: 7 },
 });
