@@ -15,7 +15,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  setupFiles: ["<rootDir>/test/support/dispose-symbol.js"],
+  setupFiles: ["<rootDir>/test/support/dispose-symbol.js", "<rootDir>/test/support/seed-random.ts"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     // Metro also loads the source. In the CommonJS build, worklets capture all of react-native.

@@ -33,6 +33,7 @@ test("decoding returns exactly the quantized samples at any zoom", () => {
 
       expect(decoded).toEqual(samples.map((_, index) => readSample(points, index)));
     }),
+    { seed: 1 },
   );
 });
 

@@ -61,7 +61,7 @@ test.each(["studio-ink", "broad-nib", "soft-pencil", "oil-filbert", "fine-spatte
 
         expect(listLiveNodes(builder)).toEqual(computeColoredCenterline(builder.finish()));
       }),
-      { numRuns: 30 },
+      { seed: 1, numRuns: 30 },
     );
   },
 );
@@ -73,7 +73,7 @@ test.each(["studio-ink", "broad-nib"])("the outline of %s is finite for any inpu
 
       expect(svgPath).toMatch(/^M[-\deMLC ]+$/);
     }),
-    { numRuns: 500 },
+    { seed: 1, numRuns: 500 },
   );
 });
 

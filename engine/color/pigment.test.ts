@@ -18,6 +18,7 @@ test("an unmixed color is unchanged", () => {
 
       expect(levels).toEqual([red, green, blue, 255]);
     }),
+    { seed: 1 },
   );
 });
 

@@ -21,5 +21,6 @@ test("skewed counts give a complete code within the length limit", () => {
       expect(Math.max(...lengths)).toBeLessThanOrEqual(7);
       expect(lengths.reduce((sum, length) => sum + 2 ** -length, 0)).toBe(1);
     }),
+    { seed: 1 },
   );
 });

@@ -48,7 +48,7 @@ function describeFill(
 
 function describeStroke(stroke: Stroke, colorProfile: ColorProfile): Attributes | null {
   const { brushSnapshot: brush, color, modifiers } = stroke;
-  if (brush.geometry !== "outline" || brush.grainImage) return null;
+  if (brush.geometry !== "outline" || brush.grainImage || stroke.clipPath) return null;
   const cuts = modifiers.filter((modifier) => modifier.kind === "cut");
   const parts = cutCenterline(computeCenterline(stroke), cuts);
   return {

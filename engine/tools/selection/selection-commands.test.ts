@@ -25,7 +25,7 @@ const DRAWING = createTestDrawing({ layers: [createTestLayer(2), createTestLayer
 async function copyFillInto(drawing: Drawing) {
   const content = copySelection(await openWithSelection(DRAWING));
   const model = await openWithSelection(drawing);
-  if (content) pasteClipboard(model, content);
+  if (content) await pasteClipboard(model, content);
   return getLayerElements(model.editor.getDrawing())[0];
 }
 

@@ -1,5 +1,4 @@
 import type { ColorProfile } from "@/engine/color/color";
-import { convertColorProfile } from "@/engine/color/color-conversion";
 import type { DrawingElement } from "@/engine/drawing/element";
 import { getElementBounds } from "@/engine/drawing/element-bounds";
 import type { LayerId } from "@/engine/drawing/layer";
@@ -31,8 +30,10 @@ import {
   convertScreenToCanvas,
   getScreenScale,
 } from "@/engine/geometry/viewport";
+import { mapJob } from "@/engine/jobs/map-job";
 import type { ToolHost } from "@/engine/tools/tool";
 
+import { convertElementProfile } from "./convert-element-profile";
 import type { SelectionModel } from "./selection-model";
 
 const DUPLICATE_OFFSET_PT = 16;
@@ -96,10 +97,16 @@ export function duplicateSelection(model: SelectionModel): void {
   if (shifted.length > 0) commitCopies(model, shifted, "Duplicate");
 }
 
-export function moveSelectionToLayer(model: SelectionModel, layerId: LayerId): void {
+/** `layerOperations` create the layer, if it is new, in the same history step. */
+export function moveSelectionToLayer(
+  model: SelectionModel,
+  layerId: LayerId,
+  layerOperations: readonly Operation[] = [],
+): void {
   const elements = listElementsInPaintOrder(model);
   if (elements.length === 0) return;
   commitCopies(model, [{ layerId, elements }], "Move", [
+    ...layerOperations,
     createRemoveOperation(model.getSelection()),
   ]);
 }
@@ -135,18 +142,17 @@ function moveIntoView(
 }
 
 /** Pastes onto the active layer and selects the result. */
-export function pasteClipboard(model: SelectionModel, content: ClipboardContent): void {
-  const layer = model.editor.requestPaintTarget();
-  if (!layer) return;
-  const { colorProfile } = model.editor.getDrawing();
-  const elements = content.elements.map((element) =>
-    element.kind === "image"
-      ? element
-      : {
-          ...element,
-          color: convertColorProfile(element.color, content.colorProfile, colorProfile),
-        },
+export async function pasteClipboard(
+  model: SelectionModel,
+  content: ClipboardContent,
+): Promise<void> {
+  const { renderContext, scheduler, getDrawing, requestPaintTarget } = model.editor;
+  const conversion = mapJob(content.elements, (element) =>
+    convertElementProfile(renderContext, element, content.colorProfile, getDrawing().colorProfile),
   );
+  const elements = await scheduler.runJob(conversion, { priority: "interactive" });
+  const layer = requestPaintTarget();
+  if (!layer) return;
   commitCopies(
     model,
     [{ layerId: layer.id, elements: moveIntoView(model.editor, elements) }],

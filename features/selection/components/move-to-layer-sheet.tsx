@@ -4,9 +4,11 @@ import { ListRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import { PanelSheet } from "@/components/panel-sheet";
 import type { LayerId } from "@/engine/drawing/layer";
+import { addPaintLayer } from "@/engine/drawing/layer-edits/content-edits";
+import type { Operation } from "@/engine/drawing/operation";
 import { listEditablePaintLayers } from "@/engine/drawing/selection-queries";
 import { moveSelectionToLayer } from "@/engine/tools/selection/selection-commands";
-import { addLayerAboveActive, LayerThumbnail } from "@/features/layers";
+import { LayerThumbnail } from "@/features/layers";
 import { useSelectionModel, useSelectionState } from "@/features/selection/store/selection-store";
 import { useDocument } from "@/store/editor-store";
 
@@ -20,15 +22,18 @@ export function MoveToLayerSheet({ onBack, onClose }: MoveToLayerSheetProps): Re
   const selection = useSelectionState((state) => state.selection);
   const layers = listEditablePaintLayers(useDocument((state) => state.drawing.layers)).reverse();
 
-  function moveToLayer(layerId: LayerId): void {
-    moveSelectionToLayer(model, layerId);
+  function moveToLayer(layerId: LayerId, layerOperations?: readonly Operation[]): void {
+    moveSelectionToLayer(model, layerId, layerOperations);
     model.editor.setActiveLayer(layerId);
     onClose();
   }
 
   function moveToNewLayer(): void {
-    addLayerAboveActive(model.editor);
-    moveToLayer(model.editor.getActiveLayerId());
+    const { operations, activeLayerId } = addPaintLayer(
+      model.editor.getDrawing(),
+      model.editor.getActiveLayerId(),
+    );
+    if (activeLayerId !== undefined) moveToLayer(activeLayerId, operations);
   }
 
   return (

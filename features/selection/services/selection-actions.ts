@@ -60,7 +60,7 @@ function cutToClipboard(scope: EditorScope): void {
 
 function pasteFromClipboard(scope: EditorScope): void {
   const { content } = getClipboardStore(scope.services).getState();
-  if (content) pasteClipboard(getSelectionModel(scope), content);
+  if (content) void pasteClipboard(getSelectionModel(scope), content);
 }
 
 /** With nothing selected, transforms everything that can be selected. */
