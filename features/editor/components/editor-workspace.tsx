@@ -12,12 +12,13 @@ import {
   createModelTool,
   ModelSurface,
   ModelToolbar,
+  SeamOverlay,
   useShowsModel,
 } from "@/features/model-painting";
 import { PageOverlay } from "@/features/pages";
 import { ReferenceWindows } from "@/features/reference";
 import { PlaybackOverlay } from "@/features/timeline";
-import { useEditor, useEditorUi } from "@/store/editor-store";
+import { useDocument, useEditor, useEditorUi } from "@/store/editor-store";
 import { useSettings } from "@/store/settings-store";
 
 import { EditorHeader } from "./editor-header";
@@ -31,6 +32,7 @@ export function EditorWorkspace(): ReactElement {
   const { tool, Panel, closePanel } = useEditorUi((state) => state);
   const isQuickMenuOpen = useQuickMenu((state) => state.center !== null);
   const showsModel = useShowsModel();
+  const mesh = useDocument((state) => state.drawing.model?.mesh);
   const hasSeenGestureHint = useSettings((settings) => settings.hasSeenGestureHint);
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
 
@@ -48,6 +50,7 @@ export function EditorWorkspace(): ReactElement {
         {...(showsModel && { Surface: ModelSurface, overrideTool: createModelTool })}
       />
       {!showsModel && <GuideOverlay />}
+      {!showsModel && mesh && <SeamOverlay mesh={mesh} />}
       <PageOverlay />
       {tool.Overlay && <tool.Overlay />}
       <PlaybackOverlay />
