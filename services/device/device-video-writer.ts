@@ -3,17 +3,21 @@ import type { ClipFormat } from "@/engine/formats/clip/frame-writer";
 import { clamp } from "@/engine/geometry/scalar";
 import { awaitPromise } from "@/engine/jobs/job";
 import { NativeMediaCodec } from "@/modules/media-codec";
+import { createMutex } from "@/services/library/mutex";
 import type { VideoWriter } from "@/services/media-codec";
 
 const BITS_PER_PIXEL = 0.25;
 const MIN_BITS_PER_SECOND = 1_000_000;
 const MAX_BITS_PER_SECOND = 40_000_000;
 
+/** Neither AVAssetWriter nor MediaCodec may be closed while another thread appends to it. */
+const runExclusively = createMutex();
+
 export async function openDeviceVideoWriter(
   uri: string,
   { width, height, fps, hasSound }: ClipFormat,
 ): Promise<VideoWriter> {
-  const isHevc = await NativeMediaCodec.openVideoWriter(uri, {
+  const options = {
     width,
     height,
     fps,
@@ -22,18 +26,18 @@ export async function openDeviceVideoWriter(
     ),
     sampleRateHz: MIX_SAMPLE_RATE_HZ,
     channelCount: hasSound ? MIX_CHANNEL_COUNT : 0,
-  });
+  };
+  const isHevc = await runExclusively(() => NativeMediaCodec.openVideoWriter(uri, options));
 
   return {
     isHevc,
-    writeFrame: ({ pixels }, _frameIndex, soundSamples) =>
-      awaitPromise(
-        NativeMediaCodec.appendVideoFrame(
-          pixels,
-          hasSound ? new Uint8Array(soundSamples.buffer) : null,
-        ),
-      ),
-    finish: () => awaitPromise(NativeMediaCodec.finishVideoWriter()),
-    dispose: () => NativeMediaCodec.closeVideoWriter(),
+    writeFrame({ pixels }, _frameIndex, soundSamples) {
+      const pcmBytes = hasSound ? new Uint8Array(soundSamples.buffer) : null;
+      return awaitPromise(
+        runExclusively(() => NativeMediaCodec.appendVideoFrame(pixels, pcmBytes)),
+      );
+    },
+    finish: () => awaitPromise(runExclusively(() => NativeMediaCodec.finishVideoWriter())),
+    dispose: () => void runExclusively(() => NativeMediaCodec.closeVideoWriter()),
   };
 }
