@@ -59,7 +59,9 @@ async function createPlayer(uri: string): Promise<SoundPlayer> {
     getPositionMs: () => pendingSeek?.positionMs ?? player.currentTime * MS_PER_SECOND,
     dispose() {
       pause();
+      // `remove` only unregisters the player. `release` frees its decoder and its media session.
       player.remove();
+      player.release();
     },
   };
 }
