@@ -1,6 +1,6 @@
 import type { ImageProps } from "expo-image";
 import { launchImageLibraryAsync } from "expo-image-picker";
-import { createVideoPlayer, useVideoPlayer, VideoView } from "expo-video";
+import { createVideoPlayer, useVideoPlayer, type VideoPlayer, VideoView } from "expo-video";
 import type { ComponentType, ReactElement } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
@@ -55,6 +55,14 @@ async function createPlayer(uri: string): Promise<SoundPlayer> {
   };
 }
 
+function waitForSource(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve) => {
+    player.addListener("sourceChange", ({ source }) => {
+      if (source) resolve();
+    });
+  });
+}
+
 export function createVideo(fileSystem: FileSystem, uriAccess: UriAccess): Video {
   return {
     createPlayer,
@@ -70,7 +78,10 @@ export function createVideo(fileSystem: FileSystem, uriAccess: UriAccess): Video
     async createThumbnails(path, timesMs) {
       const player = createVideoPlayer(null);
       try {
+        // On iOS, `replaceAsync` can resolve before the player has the item, which gives no thumbnails.
+        const sourceChange = waitForSource(player);
         await player.replaceAsync(await fileSystem.getFileUri(path));
+        await sourceChange;
         return await player.generateThumbnailsAsync(
           timesMs.map((timeMs) => timeMs / MS_PER_SECOND),
           { maxWidth: VIDEO_THUMBNAIL_SIDE_PX, maxHeight: VIDEO_THUMBNAIL_SIDE_PX },
