@@ -52,6 +52,8 @@ function createGradientShader(
     .map((stop) => (reverse ? { ...stop, location: 1 - stop.location } : stop))
     .sort((first, second) => first.location - second.location);
   const colors = orderedStops.map(({ color }) => Float32Array.from(color));
+  // The native gradient factories throw for fewer than 2 colors.
+  if (colors.length === 1) return skia.Shader.MakeColor(colors[0]);
   const locations = orderedStops.map(({ location }) => location);
   const cosine = Math.cos((angle * Math.PI) / 180);
   const sine = Math.sin((angle * Math.PI) / 180);
