@@ -1,13 +1,10 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
 import { ChipRow } from "@/components/chip";
-import { FLOATING_HEADER_HEIGHT, useFloatingMargins } from "@/components/floating-bars";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { PanelSheet } from "@/components/panel-sheet";
 import type { SliderProps } from "@/components/use-slider";
-import { useIsWideLayout } from "@/components/use-wide-layout";
-import { BOTTOM_CONTROLS_HEIGHT, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import {
   convertColorToHsb,
   convertHsbToColor,
@@ -15,10 +12,7 @@ import {
   type HsbColor,
 } from "@/engine/color/color-conversion";
 import { type Light, MAX_LIGHT_COUNT } from "@/engine/drawing/model/model";
-import { createSizeBounds } from "@/engine/geometry/bounds";
-import { fitViewport } from "@/engine/geometry/viewport-navigation";
-import type { Editor } from "@/engine/tools/editor";
-import { animateViewport } from "@/features/canvas";
+import { useCanvasClearOfSheet } from "@/features/canvas";
 import { HUE_TRACK_COLORS } from "@/features/color";
 import {
   addLight,
@@ -29,37 +23,16 @@ import {
 import { useModelView } from "@/features/model-painting/store/model-view-store";
 import { type PanelProps, useDocument, useEditorScope } from "@/store/editor-store";
 
-const formatDegrees = (angleDeg: number): string => `${Math.round(angleDeg)}°`;
+const SHEET_HEIGHT = 388;
 
-/** Moves the model clear of the sheet while the component is mounted. */
-function useViewClearOfSheet(editor: Editor): void {
-  const isWideLayout = useIsWideLayout();
-  const top = useFloatingMargins().top + FLOATING_HEADER_HEIGHT;
-  useEffect(() => {
-    const viewport = editor.getViewport();
-    const { width, height } = viewport.screenSize;
-    const area = isWideLayout
-      ? {
-          minX: 0,
-          minY: top,
-          maxX: width - SIDE_PANEL_WIDTH,
-          maxY: height - BOTTOM_CONTROLS_HEIGHT,
-        }
-      : { minX: 0, minY: top, maxX: width, maxY: height / 2 };
-    void animateViewport(
-      editor,
-      fitViewport(viewport, createSizeBounds(editor.getDrawing()), area),
-    );
-    return () => editor.setViewport({ ...viewport, screenSize: editor.getViewport().screenSize });
-  }, [editor, isWideLayout, top]);
-}
+const formatDegrees = (angleDeg: number): string => `${Math.round(angleDeg)}°`;
 
 export function LightsSheet({ onClose }: PanelProps): ReactElement | null {
   const scope = useEditorScope();
   const { editor } = scope;
   const lights = useDocument((state) => state.drawing.model?.lights);
   const storedIndex = useModelView((state) => state.selectedLightIndex);
-  useViewClearOfSheet(editor);
+  useCanvasClearOfSheet(SHEET_HEIGHT);
   if (!lights) return null;
 
   const light = lights[Math.min(storedIndex, lights.length - 1)];

@@ -14,10 +14,12 @@ import { createToneFunction, type ToneChannel } from "@/engine/drawing/tone-func
 import { createCubicSpline } from "@/engine/geometry/cubic-spline";
 import type { Point } from "@/engine/geometry/point";
 import { computeInputHistogram } from "@/engine/render/histogram";
+import { useCanvasClearOfSheet } from "@/features/canvas";
 import { useEditor } from "@/store/editor-store";
 
 import { bindControl, type EffectControlsProps } from "./effect-controls-props";
 
+const SHEET_HEIGHT = 480;
 const CHANNEL_OPTIONS: readonly SelectOption<ToneChannel>[] = [
   { value: "composite", label: "All" },
   { value: "red", label: "Red" },
@@ -69,6 +71,7 @@ export function ToneControls({
     ),
   );
   const histogram = histograms?.[channel];
+  useCanvasClearOfSheet(SHEET_HEIGHT);
 
   return (
     <>

@@ -1,0 +1,49 @@
+import { useEffect } from "react";
+import { useWindowDimensions } from "react-native";
+
+import {
+  FLOATING_CONTROL_GAP,
+  FLOATING_HEADER_HEIGHT,
+  useFloatingMargins,
+} from "@/components/floating-bars";
+import { useIsWideLayout } from "@/components/use-wide-layout";
+import { BOTTOM_CONTROLS_HEIGHT, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
+import { fitViewport, resizeViewport } from "@/engine/geometry/viewport-navigation";
+import { animateViewport } from "@/features/canvas/services/animate-viewport";
+import { useEditor } from "@/store/editor-store";
+
+const MIN_CANVAS_HEIGHT = 100;
+
+/** Fits the canvas into a screen area while the calling component is mounted, unless the area is too short. */
+export function useCanvasInArea({ minX, minY, maxX, maxY }: Bounds): void {
+  const editor = useEditor();
+
+  useEffect(() => {
+    if (maxY - minY < MIN_CANVAS_HEIGHT) return;
+    const initialViewport = editor.getViewport();
+    const canvasBounds = createSizeBounds(editor.getDrawing());
+    void animateViewport(
+      editor,
+      fitViewport(initialViewport, canvasBounds, { minX, minY, maxX, maxY }),
+    );
+    return () => {
+      const { screenSize, pixelRatio } = editor.getViewport();
+      void animateViewport(editor, resizeViewport(initialViewport, screenSize, pixelRatio));
+    };
+  }, [editor, minX, minY, maxX, maxY]);
+}
+
+/** Fits the canvas above a sheet, or beside its side panel. `sheetHeight` excludes the bottom margin. */
+export function useCanvasClearOfSheet(sheetHeight: number): void {
+  const isWideLayout = useIsWideLayout();
+  const { width, height } = useWindowDimensions();
+  const { top, right, bottom } = useFloatingMargins();
+
+  useCanvasInArea({
+    minX: 0,
+    minY: top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP,
+    maxX: isWideLayout ? width - right - SIDE_PANEL_WIDTH : width,
+    maxY: height - bottom - (isWideLayout ? BOTTOM_CONTROLS_HEIGHT : sheetHeight),
+  });
+}
