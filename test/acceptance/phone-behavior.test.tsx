@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import * as timelapseModule from "@/engine/animation/timelapse";
+import * as snapshotStripModule from "@/features/history/components/snapshot-strip";
 import { SYSTEM_DIALOG_TIMEOUT_MS } from "@/services/library/start-library";
 import { getNoticeStore } from "@/store/notice-store";
 import { drawWithFinger } from "@/test/support/canvas-input";
@@ -108,4 +109,32 @@ test("the timelapse reports a history step that cannot be decoded", async () => 
   await pressControl("Timelapse");
 
   expect(await screen.findByText("This timelapse couldn’t be played")).toBeOnTheScreen();
+});
+
+test("a transform plays haptic feedback when its rotation reaches a snap angle", async () => {
+  const services = await launchEditor();
+  await drawWithFinger(LINE);
+  for (const name of ["Select", "Select All", "Transform"]) await pressControl(name);
+  const playFeedback = jest.spyOn(services.haptics, "playFeedback");
+
+  await pressControl("Rotate 90°");
+
+  expect(playFeedback).toHaveBeenCalledTimes(1);
+});
+
+test("an editor that throws reopens with its strokes", async () => {
+  const services = await launchEditor();
+  await drawWithFinger(LINE);
+  const consoleError = jest.spyOn(console, "error").mockImplementation(() => undefined);
+  const renderStrip = jest.spyOn(snapshotStripModule, "SnapshotStrip").mockImplementation(() => {
+    throw new Error("SnapshotStrip failed to render");
+  });
+  for (const name of ["Actions", "History"]) await pressControl(name);
+  renderStrip.mockRestore();
+  consoleError.mockRestore();
+
+  await pressControl("Try Again");
+
+  expect(await screen.findByLabelText("Canvas")).toBeOnTheScreen();
+  expect(await readSavedElements(services)).toHaveLength(1);
 });

@@ -26,6 +26,7 @@ import { WARP_GRID_SIZE } from "@/engine/geometry/warp-mesh";
 
 const ROTATION_HANDLE_OFFSET_PT = 40;
 const SNAP_STEP_RAD = Math.PI / 12;
+const SNAP_INDEX_EPSILON = 1e-6;
 const SNAP_TOLERANCE_RAD = Math.PI / 72;
 const MIN_SCALE_FACTOR = 0.002;
 
@@ -87,6 +88,13 @@ export function getBoxRotationRad(transform: BoxTransform): number {
     computeDirectionRad(getBoxCenter(transform), getBoxPoint(transform, TOP_EDGE_FRACTIONS)) +
     Math.PI / 2
   );
+}
+
+/** Returns the rotation as a whole number of snap steps, or null if it is between two steps. */
+export function getRotationSnapIndex(transform: BoxTransform): number | null {
+  const stepCount = getBoxRotationRad(transform) / SNAP_STEP_RAD;
+  const snapIndex = Math.round(stepCount);
+  return Math.abs(stepCount - snapIndex) < SNAP_INDEX_EPSILON ? snapIndex : null;
 }
 
 function createRotationHandle(transform: BoxTransform, screenScale: number): TransformHandle {

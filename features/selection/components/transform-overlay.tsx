@@ -1,6 +1,7 @@
-import { type ReactElement, useCallback } from "react";
+import { type ReactElement, useCallback, useEffect } from "react";
 
 import { CanvasOverlay, type OverlayGraphic } from "@/components/canvas-overlay";
+import { useServices } from "@/context/services-context";
 import {
   type BoxTransform,
   getBoxCorners,
@@ -12,6 +13,7 @@ import type { Point } from "@/engine/geometry/point";
 import { getScreenScale } from "@/engine/geometry/viewport";
 import { WARP_GRID_SIZE } from "@/engine/geometry/warp-mesh";
 import {
+  getRotationSnapIndex,
   listTransformHandles,
   TOP_EDGE_FRACTIONS,
   type TransformHandle,
@@ -52,11 +54,25 @@ function getTransformGraphic({ store, editor }: TransformSession): OverlayGraphi
   };
 }
 
+function useRotationSnapFeedback({ store }: TransformSession): void {
+  const { haptics } = useServices();
+  useEffect(
+    () =>
+      store.subscribe(({ transform }, previous) => {
+        const snapIndex = getRotationSnapIndex(transform);
+        if (snapIndex !== null && snapIndex !== getRotationSnapIndex(previous.transform))
+          haptics.playFeedback("selection");
+      }),
+    [store, haptics],
+  );
+}
+
 interface TransformOverlayProps {
   readonly session: TransformSession;
 }
 
 export function TransformOverlay({ session }: TransformOverlayProps): ReactElement {
   const getGraphic = useCallback(() => getTransformGraphic(session), [session]);
+  useRotationSnapFeedback(session);
   return <CanvasOverlay getGraphic={getGraphic} store={session.store} />;
 }
