@@ -38,4 +38,8 @@ export const LAYERED_FORMATS: readonly ExportFormat[] = [
   defineStillFormat("svg", { category: "Layers", createPlan: createSvgPlan }),
 ];
 
-export const PDF_FORMAT = defineStillFormat("pdf", { category: "PDF", createPlan: createPdfPlan });
+export const PDF_FORMAT = defineStillFormat("pdf", {
+  category: "PDF",
+  isAvailable: ({ model }) => model === null,
+  createPlan: createPdfPlan,
+});
