@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 import type { IconName } from "@/constants/icon-name";
 import { PILL_RADIUS } from "@/constants/layout";
 import type { LabelColor, Theme } from "@/constants/theme";
+import { MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 
 import { AppPressable, computeHitSlop } from "./app-pressable";
@@ -68,7 +69,14 @@ export function Button({
       {variant === "primary" && !isDisabled && <SelectionGradient radius={PILL_RADIUS} />}
       {isBusy && <ActivityIndicator color={theme[color]} />}
       {icon && !isBusy && <Icon name={icon} size={iconSize} color={color} />}
-      <AppText variant={textVariant} color={color} numberOfLines={1} style={styles.label}>
+      <AppText
+        variant={textVariant}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={1 / MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={iconSize} color={color} />}

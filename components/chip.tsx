@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import {
   ScrollView,
   StyleSheet,
@@ -16,7 +16,7 @@ import { SelectionGradient } from "./gradient-fill";
 import type { SelectProps } from "./select-option";
 
 const CHIP_HEIGHT = 36;
-const NARROW_WINDOW_MAX_WIDTH = 389;
+const NARROW_ROW_MAX_WIDTH = 389;
 const CHIP_HIT_SLOP = computeHitSlop(CHIP_HEIGHT);
 
 interface ChipProps {
@@ -45,6 +45,7 @@ export function Chip({ label, isSelected, onPress, isDisabled, style }: ChipProp
         variant={isSelected ? "itemName" : "controlLabel"}
         color={isSelected ? "labelOnSelection" : restingColor}
         numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {label}
       </AppText>
@@ -59,7 +60,7 @@ export function ChipRow<Value extends string | number>({
   value,
   onChange,
 }: SelectProps<Value>): ReactElement {
-  const isNarrowWindow = useWindowDimensions().width <= NARROW_WINDOW_MAX_WIDTH;
+  const [rowWidth, setRowWidth] = useState(useWindowDimensions().width);
 
   return (
     <ScrollView
@@ -68,6 +69,7 @@ export function ChipRow<Value extends string | number>({
       aria-label={accessibilityLabel}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
@@ -77,7 +79,7 @@ export function ChipRow<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={isNarrowWindow && styles.narrowChip}
+          style={rowWidth <= NARROW_ROW_MAX_WIDTH && styles.narrowChip}
         />
       ))}
     </ScrollView>

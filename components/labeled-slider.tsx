@@ -1,9 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
 import { LIGHT_THEME } from "@/constants/theme";
+import { MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 
 import { AppText } from "./app-text";
@@ -12,6 +19,7 @@ import { ProgressTrack } from "./progress-track";
 import { useSlider, type SliderProps } from "./use-slider";
 
 const THUMB_SIZE = 24;
+const LABEL_WIDTH = 92;
 
 interface LabeledSliderProps extends SliderProps {
   /** Gradient stops that replace the plain track. */
@@ -30,12 +38,13 @@ export function LabeledSlider({
 }: LabeledSliderProps): ReactElement {
   const theme = useTheme();
   const slider = useSlider(sliderProps, { isRelative: false, trackInset: THUMB_SIZE / 2 });
+  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const thumbStyle = { left: slider.thumbPosition, backgroundColor: thumbColor };
 
   return (
     <View style={[styles.row, style]}>
       {!isLabelHidden && (
-        <AppText aria-hidden variant="controlLabel" numberOfLines={2} style={styles.label}>
+        <AppText aria-hidden variant="controlLabel" numberOfLines={2} style={{ width: labelWidth }}>
           {sliderProps.label}
         </AppText>
       )}
@@ -62,7 +71,6 @@ export function LabeledSlider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 8 },
-  label: { width: 92 },
   value: { minWidth: 50 },
   touchArea: { flex: 1, height: MIN_TOUCH_TARGET_SIZE, justifyContent: "center" },
   gradientTrack: { height: 12, borderRadius: PILL_RADIUS },

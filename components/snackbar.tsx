@@ -73,7 +73,12 @@ function Snackbar({ notice }: SnackbarProps): ReactElement {
   const { title, message, isError, action } = notice;
   const theme = useTheme();
   const dismissNotice = useNotices((state) => state.dismissNotice);
-  const colors = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
+  const colors = {
+    backgroundColor: theme.surfaceBackground,
+    // A shadow alone does not separate the card from a dark sheet.
+    borderColor: theme.colorScheme === "dark" ? theme.controlBorder : theme.surfaceBackground,
+    boxShadow: theme.overlayShadow,
+  };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(notice.title);
@@ -141,6 +146,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingLeft: 16,
     paddingRight: 8,
+    borderWidth: 1,
     borderRadius: 18,
   },
   texts: { flex: 1, paddingVertical: 12 },

@@ -41,7 +41,7 @@ export function DisconnectedStatus({ location }: DisconnectedStatusProps): React
     <GalleryStatus
       icon="material:folder-alert-outline"
       title="Filbert can’t open this folder"
-      message={`Access to “${directory.name}” was lost.\nReconnect it to see your drawings.`}
+      message={`Access to “${directory.name}” was lost. Reconnect it to see your drawings.`}
       primaryAction={{ label: "Reconnect folder", onPress }}
       secondaryAction={{ label: "Choose Another", onPress }}
     />

@@ -72,9 +72,7 @@ export function GalleryScreen(): ReactElement {
         emptyState={
           <GalleryStatus
             title="No drawings yet"
-            message={
-              "Every stroke stays sharp at any size,\nand you can restyle it whenever you like."
-            }
+            message="Every stroke stays sharp at any size, and you can restyle it whenever you like."
             primaryAction={{ label: "New Drawing", icon: "add", onPress: newDrawing.openSheet }}
             secondaryAction={{
               label: "Add Sample Drawings",

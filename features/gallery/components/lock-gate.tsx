@@ -12,7 +12,7 @@ import { GalleryStatus } from "./gallery-status";
 import { LockedFan } from "./locked-fan";
 
 const DENIAL_MESSAGE =
-  "Biometric unlock is turned off for Filbert.\nAllow it in Settings to open this stack.";
+  "Biometric unlock is turned off for Filbert. Allow it in Settings to open this stack.";
 
 interface LockGateProps {
   readonly directory: LibraryDirectory;

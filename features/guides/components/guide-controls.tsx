@@ -78,6 +78,11 @@ export function GuideControls(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: "row", gap: FLOATING_CONTROL_GAP, pointerEvents: "box-none" },
-  tab: { paddingHorizontal: 14 },
+  tabs: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    gap: FLOATING_CONTROL_GAP,
+    pointerEvents: "box-none",
+  },
+  tab: { flexShrink: 1, paddingHorizontal: 14 },
 });

@@ -67,7 +67,7 @@ function PoseCell({ label, isSelected, onPress, children }: PoseCellProps): Reac
     >
       <ThemeProvider colorScheme="light">
         <View style={styles.picture}>{children}</View>
-        <AppText variant="valueLabel" align="center" numberOfLines={1}>
+        <AppText variant="valueLabel" align="center" numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </AppText>
       </ThemeProvider>
