@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { chooseCardAction, getCardPattern, launchWithDrawings } from "@/test/support/gallery";
-import { pressControl, relaunchApp } from "@/test/support/launch-app";
+import {
+  createTestServices,
+  launchApp,
+  pressControl,
+  relaunchApp,
+} from "@/test/support/launch-app";
 
 async function launchAndDeleteDrawing() {
   const services = await launchWithDrawings("Sketch");
@@ -54,4 +59,13 @@ test("Delete Now erases the file after a confirmation", async () => {
   await pressControl("Delete Forever");
 
   expect(await services.fileSystem.listFiles("documents")).toEqual([]);
+});
+
+test("Recently Deleted reports unreadable storage instead of an empty list", async () => {
+  const services = createTestServices();
+  services.fileSystem.condition = "unreadable";
+
+  await launchApp(services, "/deleted");
+
+  expect(await screen.findByText("Your drawings couldn’t be loaded")).toBeOnTheScreen();
 });

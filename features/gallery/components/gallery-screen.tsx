@@ -25,6 +25,7 @@ import { FloatingTabBar } from "./floating-tab-bar";
 import { GalleryHeader } from "./gallery-header";
 import { GalleryStatus } from "./gallery-status";
 import { LibraryGrid } from "./library-grid";
+import { LoadFailureStatus } from "./load-failure-status";
 import { SelectionHeader } from "./selection-header";
 import { SyncBadge } from "./sync-badge";
 
@@ -48,16 +49,7 @@ export function GalleryScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (location !== "device" && !isConnected) return <DisconnectedStatus location={location} />;
-    if (loadStatus === "failed") {
-      return (
-        <GalleryStatus
-          icon="alert-circle-outline"
-          title="Your drawings couldn’t be loaded"
-          message="Filbert can’t read its storage right now. Nothing has been changed."
-          primaryAction={{ label: "Try Again", onPress: () => void refreshLibrary(library) }}
-        />
-      );
-    }
+    if (loadStatus === "failed") return <LoadFailureStatus />;
     const unreadableEntries = mirror?.unreadableEntries.filter(
       (entry) => !entry.isLocked && !entry.isDeleted,
     );

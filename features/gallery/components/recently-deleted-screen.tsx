@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/app-text";
@@ -9,9 +9,15 @@ import { Screen } from "@/components/screen";
 import { TabTitle } from "@/components/tab-title";
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from "@/constants/layout";
 import { LOCATION_LABELS } from "@/constants/storage-labels";
+import { useTheme } from "@/context/theme-context";
 import { useBiometrics } from "@/features/gallery/hooks/use-biometrics";
 import { useCurrentTimeMs } from "@/features/gallery/hooks/use-current-time";
-import { useAllCatalogs, useLibrary, useLockState } from "@/features/gallery/hooks/use-library";
+import {
+  useAllCatalogs,
+  useCatalogState,
+  useLibrary,
+  useLockState,
+} from "@/features/gallery/hooks/use-library";
 import { useOverlay } from "@/features/gallery/hooks/use-overlay";
 import { useRunCommand } from "@/features/gallery/hooks/use-run-command";
 import { restoreDrawing } from "@/services/library/drawing-commands";
@@ -24,10 +30,13 @@ import { DeletedDrawingRow } from "./deleted-drawing-row";
 import { FloatingTabBar } from "./floating-tab-bar";
 import { GalleryStatus } from "./gallery-status";
 import { GRID_GAP } from "./grid-card";
+import { LoadFailureStatus } from "./load-failure-status";
 import { PurgeDialog } from "./purge-dialog";
 
 export function RecentlyDeletedScreen(): ReactElement {
   const library = useLibrary();
+  const { loadStatus } = useCatalogState("device");
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const nowMs = useCurrentTimeMs();
   const lockState = useLockState();
@@ -56,6 +65,22 @@ export function RecentlyDeletedScreen(): ReactElement {
     showNotice({ title: `Restored to ${stackName ?? LOCATION_LABELS[location]}` });
   }
 
+  function renderStatus(): ReactElement {
+    if (loadStatus === "failed") return <LoadFailureStatus />;
+    if (loadStatus === "loading")
+      return (
+        <ActivityIndicator aria-label="Loading" color={theme.labelMuted} style={styles.spinner} />
+      );
+    return (
+      <GalleryStatus
+        icon="trash-outline"
+        title="Nothing here"
+        message={`Drawings you delete stay here for ${RETENTION_DAY_COUNT} days, in case you change your mind.`}
+        primaryAction={hasHiddenEntries ? unlockAction : undefined}
+      />
+    );
+  }
+
   return (
     <Screen>
       <TabTitle title="Recently Deleted" maxWidth={MAX_CONTENT_WIDTH}>
@@ -69,12 +94,7 @@ export function RecentlyDeletedScreen(): ReactElement {
         )}
       </TabTitle>
       {visibleEntries.length === 0 ? (
-        <GalleryStatus
-          icon="trash-outline"
-          title="Nothing here"
-          message={`Drawings you delete stay here for ${RETENTION_DAY_COUNT} days, in case you change your mind.`}
-          primaryAction={hasHiddenEntries ? unlockAction : undefined}
-        />
+        renderStatus()
       ) : (
         <View style={styles.column}>
           <AppText variant="controlLabel" color="labelMuted" style={styles.subtitle}>
@@ -112,6 +132,7 @@ function compareByDeletionTime(first: DrawingEntry, second: DrawingEntry): numbe
 }
 
 const styles = StyleSheet.create({
+  spinner: { flex: 1 },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: MAX_CONTENT_WIDTH },
   subtitle: { marginTop: -6, marginBottom: 8, paddingHorizontal: SCREEN_MARGIN + 2 },
   footer: { margin: GRID_GAP / 2 },
