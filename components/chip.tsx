@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { PILL_RADIUS, SCREEN_MARGIN } from "@/constants/layout";
+import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS, SCREEN_MARGIN } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 
 import { AppPressable, computeHitSlop } from "./app-pressable";
@@ -88,6 +88,7 @@ export function ChipRow<Value extends string | number>({
 
 const styles = StyleSheet.create({
   chip: {
+    minWidth: MIN_TOUCH_TARGET_SIZE,
     minHeight: CHIP_HEIGHT,
     alignItems: "center",
     justifyContent: "center",

@@ -147,12 +147,11 @@ const styles = StyleSheet.create({
     marginBottom: 6,
   },
   comparison: {
-    height: MIN_TOUCH_TARGET_SIZE,
     flexDirection: "row",
     borderWidth: 1,
     borderRadius: PILL_RADIUS,
     overflow: "hidden",
   },
-  comparisonHalf: { width: MIN_TOUCH_TARGET_SIZE },
+  comparisonHalf: { width: MIN_TOUCH_TARGET_SIZE, height: MIN_TOUCH_TARGET_SIZE },
   heading: { marginVertical: 6 },
 });
