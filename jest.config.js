@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedConfig = {
   setupFiles: ["<rootDir>/test/support/dispose-symbol.js", "<rootDir>/test/support/seed-random.ts"],
+  // Looking up a global in the sandbox is slow, and numeric code calls `Math` for every sample.
+  sandboxInjectedGlobals: ["Math"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/$1",
     // Metro also loads the source. In the CommonJS build, worklets capture all of react-native.

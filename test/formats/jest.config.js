@@ -6,7 +6,5 @@ module.exports = {
   rootDir: "../..",
   testMatch: ["<rootDir>/test/formats/*.test.ts"],
   testPathIgnorePatterns: [],
-  // Looking up a global in the sandbox is slow, and the encoders call `Math` for every sample.
-  sandboxInjectedGlobals: ["Math"],
   testTimeout,
 };

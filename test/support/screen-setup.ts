@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 // expo-router's testing library installs Reanimated's mock, with which the bottom sheet throws.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
@@ -12,3 +13,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 configure({ asyncUtilTimeout: 3000 });
+
+// Tiles are rasterized on the CPU here, and a pixel ratio of 1 needs a third as many.
+const windowSize = { ...Dimensions.get("window"), scale: 1 };
+Dimensions.set({ window: windowSize, screen: windowSize });
