@@ -31,7 +31,7 @@ import {
 import type { ToolHost } from "@/engine/tools/tool";
 
 const MAX_IMAGE_SIDE_PX = 1536;
-const WARPED_SIDE_VERTEX_COUNT = 13;
+const WARPED_SIDE_VERTEX_COUNT = 10;
 const FLAT_SIDE_VERTEX_COUNT = 2;
 
 /** The selection rasterized once, so that the cost of a drag frame is independent of its size. */
