@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { AppText } from "@/components/app-text";
+import { useFloatingMargins } from "@/components/floating-bars";
 import { SelectionGradient } from "@/components/gradient-fill";
 import { PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
@@ -12,6 +13,8 @@ import { convertCanvasToScreen, type Viewport } from "@/engine/geometry/viewport
 import { useEditor } from "@/store/editor-store";
 
 const ANCHOR_WIDTH = 240;
+/** The height of the mode panel and of the badge above it. */
+const MIN_BOTTOM_DISTANCE = 144;
 
 interface SelectionBadgeProps {
   readonly text: string;
@@ -30,9 +33,10 @@ function computeAnchor(outline: readonly Point[], viewport: Viewport): Point {
 export function SelectionBadge({ text, outline }: SelectionBadgeProps): ReactElement {
   const editor = useEditor();
   const theme = useTheme();
+  const maxY = useWindowDimensions().height - useFloatingMargins().bottom - MIN_BOTTOM_DISTANCE;
   const anchor = useSharedValue(computeAnchor(outline, editor.getLayerViewport()));
   const anchorStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: anchor.get().x }, { translateY: anchor.get().y }],
+    transform: [{ translateX: anchor.get().x }, { translateY: Math.min(anchor.get().y, maxY) }],
   }));
   const boxShadow = `0 0 0 1.5px ${theme.surfaceBackground}, ${theme.overlayShadow}`;
 
