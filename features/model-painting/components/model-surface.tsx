@@ -5,6 +5,8 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { useTheme } from "@/context/theme-context";
 import { useDocument } from "@/store/editor-store";
 
+import { LoadingIndicator } from "./loading-indicator";
+
 // three is evaluated only when a model is first shown.
 const ModelView = lazy(() => import("./model-view"));
 
@@ -26,7 +28,7 @@ export function ModelSurface(): ReactElement {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#model-glow)" />
       </Svg>
-      <Suspense>{mesh && <ModelView mesh={mesh} />}</Suspense>
+      <Suspense fallback={<LoadingIndicator />}>{mesh && <ModelView mesh={mesh} />}</Suspense>
     </View>
   );
 }

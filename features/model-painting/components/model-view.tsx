@@ -1,9 +1,8 @@
 import { type ExpoWebGLRenderingContext, GLView } from "expo-gl";
 import { type ReactElement, useCallback, useEffect, useState, useSyncExternalStore } from "react";
-import { ActivityIndicator, StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { useJobResult } from "@/components/use-job-result";
-import { useTheme } from "@/context/theme-context";
 import { decodeMesh } from "@/engine/drawing/model/mesh";
 import type { StoredMesh } from "@/engine/drawing/model/model";
 import type { Job } from "@/engine/jobs/job";
@@ -12,6 +11,8 @@ import { createSurfacePaintTool, createSurfaceTapTool } from "@/engine/tools/mod
 import { attachModelScene } from "@/features/model-painting/services/attach-model-scene";
 import { getModelViewStore } from "@/features/model-painting/store/model-view-store";
 import { useEditor, useEditorScope } from "@/store/editor-store";
+
+import { LoadingIndicator } from "./loading-indicator";
 
 const surfacesByMesh = new WeakMap<StoredMesh, ModelSurface>();
 
@@ -50,7 +51,6 @@ function useSurfaceTools(mesh: StoredMesh): boolean {
 
 function SceneView({ mesh }: ModelViewProps): ReactElement {
   const editor = useEditor();
-  const theme = useTheme();
   const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
   const [isPresented, setIsPresented] = useState(false);
   const isReady = useSurfaceTools(mesh) && isPresented;
@@ -63,13 +63,7 @@ function SceneView({ mesh }: ModelViewProps): ReactElement {
   return (
     <>
       <GLView onContextCreate={setGl} style={StyleSheet.absoluteFill} />
-      {!isReady && (
-        <ActivityIndicator
-          aria-label="Loading the model"
-          color={theme.labelMuted}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {!isReady && <LoadingIndicator />}
     </>
   );
 }

@@ -13,8 +13,8 @@ import { convertCanvasToScreen, type Viewport } from "@/engine/geometry/viewport
 import { useEditor } from "@/store/editor-store";
 
 const ANCHOR_WIDTH = 240;
-/** The height of the mode panel and of the badge above it. */
-const MIN_BOTTOM_DISTANCE = 144;
+/** Clears the mode panel and the lasso modes above it. */
+const MIN_BOTTOM_DISTANCE = 196;
 
 interface SelectionBadgeProps {
   readonly text: string;
