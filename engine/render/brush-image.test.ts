@@ -1,6 +1,6 @@
 import { runJobSync } from "@/engine/jobs/job";
 import { createTestRenderContext } from "@/test/support/render-context";
-import { getPixel } from "@/test/support/strokes";
+import { getPixel } from "@/test/support/drawing-pixels";
 
 import { type BrushImageKind, createBrushImage } from "./brush-image";
 import { getDecodedImage } from "./elements/decoded-image";

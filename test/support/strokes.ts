@@ -10,6 +10,8 @@ import { drawElement } from "@/engine/render/elements/draw-element";
 import { type PixelImage, readImagePixels } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
 
+import { getPixel } from "./drawing-pixels";
+
 const IMAGE_SIDE_PX = 200;
 
 /** `getSample` receives a fraction from 0 to 1. The pen is upright and at full pressure by default. */
@@ -90,11 +92,6 @@ export function captureElements(
     canvas.translate(-origin.x, -origin.y);
     elements.forEach((element) => drawElement(context, canvas, element));
   });
-}
-
-export function getPixel({ width, pixels }: PixelImage, x: number, y: number): number[] {
-  const offset = (y * width + x) * 4;
-  return [...pixels.subarray(offset, offset + 4)];
 }
 
 export function getAlpha(image: PixelImage, x: number, y: number): number {

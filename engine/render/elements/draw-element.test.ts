@@ -5,6 +5,7 @@ import { encodePng } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
 import { BLUE, createRectangleFill } from "@/test/support/drawing-builders";
 import { createTestRenderContext } from "@/test/support/render-context";
+import { getPixel } from "@/test/support/drawing-pixels";
 import {
   ARCH_WARP,
   captureElements,
@@ -13,7 +14,6 @@ import {
   createStroke,
   createStyle,
   getAlpha,
-  getPixel,
   listColumnAlphas,
 } from "@/test/support/strokes";
 

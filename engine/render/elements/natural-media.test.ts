@@ -5,7 +5,7 @@ import { convertColorToHsb } from "@/engine/color/color-conversion";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 import { createDrawingWithElements } from "@/test/support/drawing-builders";
-import { renderDrawing } from "@/test/support/drawing-pixels";
+import { renderDrawing, getPixel } from "@/test/support/drawing-pixels";
 import { createTestRenderContext } from "@/test/support/render-context";
 import {
   captureCanvas,
@@ -14,7 +14,6 @@ import {
   createSamples,
   createStroke,
   createStyle,
-  getPixel,
   listAlphas,
   listColumnAlphas,
   LOOP_SAMPLES,

@@ -59,7 +59,7 @@ export function EditorWorkspace(): ReactElement {
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.controls, isQuickMenuOpen && styles.hidden]}>
           <EditorHeader onLeave={saveAndLeave} />
-          {!hasSeenGestureHint && !Panel && !showsModel && <GestureHint />}
+          {!hasSeenGestureHint && !Panel && !mesh && <GestureHint />}
           <ModelToolbar />
           <EditorToolbar />
         </View>
