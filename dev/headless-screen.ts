@@ -1,6 +1,7 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 
 import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { SVG_PATH_UNIT_PX } from "@/engine/brush/path-writer";
 import { getStrokeSvgPath } from "@/engine/brush/stroke-outline";
 import type { Color } from "@/engine/color/color";
 import { getCanvasToScreenMatrix } from "@/engine/geometry/viewport";
@@ -47,6 +48,7 @@ function captureScreen(editor: Editor, state: ScreenState): PixelImage {
   if (state.picture) canvas.drawPicture(state.picture);
   if (state.vectorFrame && state.isVectorVisible) {
     canvas.concat([...getCanvasToScreenMatrix(state.vectorFrame.viewport)]);
+    canvas.scale(SVG_PATH_UNIT_PX, SVG_PATH_UNIT_PX);
     for (const [svgPath, color] of listVectorPaths(state)) {
       const path = skia.Path.MakeFromSVGString(svgPath);
       paint.setColor(Float32Array.from(color));

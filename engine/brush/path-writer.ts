@@ -6,23 +6,27 @@ export interface PathWriter {
 }
 
 export interface SvgPathWriter extends PathWriter {
+  /** Returns path data that must be scaled by `SVG_PATH_UNIT_PX`. */
   getSvgPath(): string;
 }
 
-/** Writes thousandths of a pixel as "1234e-3", because integers format faster than fractions. */
+/** Path data holds integers in this unit, which Skia parses five times faster than fractions. */
+export const SVG_PATH_UNIT_PX = 1 / 1024;
+
 export function createSvgPathWriter(): SvgPathWriter {
   const { round } = Math;
+  const scale = 1 / SVG_PATH_UNIT_PX;
   let svgPath = "";
 
   return {
     moveTo(x, y) {
-      svgPath += `M${round(x * 1e3)}e-3 ${round(y * 1e3)}e-3`;
+      svgPath += `M${round(x * scale)} ${round(y * scale)}`;
     },
     lineTo(x, y) {
-      svgPath += `L${round(x * 1e3)}e-3 ${round(y * 1e3)}e-3`;
+      svgPath += `L${round(x * scale)} ${round(y * scale)}`;
     },
     cubicTo(x1, y1, x2, y2, x, y) {
-      svgPath += `C${round(x1 * 1e3)}e-3 ${round(y1 * 1e3)}e-3 ${round(x2 * 1e3)}e-3 ${round(y2 * 1e3)}e-3 ${round(x * 1e3)}e-3 ${round(y * 1e3)}e-3`;
+      svgPath += `C${round(x1 * scale)} ${round(y1 * scale)} ${round(x2 * scale)} ${round(y2 * scale)} ${round(x * scale)} ${round(y * scale)}`;
     },
     getSvgPath: () => svgPath,
   };

@@ -32,7 +32,7 @@ function createNode(
 ): CenterlineNode {
   const { x, y, radiusPx } = tip;
   const tangentLength = Math.sqrt(tangentX * tangentX + tangentY * tangentY);
-  const stepPx = previous ? Math.hypot(x - previous.x, y - previous.y) : 0;
+  const stepPx = previous ? computeDistance(previous, tip) : 0;
   return {
     x,
     y,

@@ -27,14 +27,9 @@ function createFillPath(
   contours: Contours,
   deformations: readonly Modifier[],
 ): SkPath {
-  const nonzeroPath = createPath(skia, deformations, (writer) =>
-    contours.forEach((contour) => writePolygon(writer, contour)),
-  );
-  const builder = skia.PathBuilder.MakeFromPath(nonzeroPath);
-  const path = builder.setFillType(FillType.EvenOdd).build();
-  builder.dispose();
-  nonzeroPath.dispose();
-  return path;
+  const writeContours = (writer: PathWriter): void =>
+    contours.forEach((contour) => writePolygon(writer, contour));
+  return createPath(skia, deformations, writeContours, FillType.EvenOdd);
 }
 
 function getContourPath(

@@ -4,6 +4,7 @@ import Animated, { type SharedValue, useAnimatedProps } from "react-native-reani
 import Svg, { ClipPath, Defs, G, Path, Rect } from "react-native-svg";
 import { useStore } from "zustand";
 
+import { SVG_PATH_UNIT_PX } from "@/engine/brush/path-writer";
 import { getStrokeSvgPath } from "@/engine/brush/stroke-outline";
 import { formatHexColor } from "@/engine/color/color-conversion";
 import type { Stroke } from "@/engine/drawing/element";
@@ -19,7 +20,7 @@ interface CanvasSvgProps {
   readonly children: ReactNode;
 }
 
-/** An SVG root whose children are in canvas coordinates, clipped to the canvas. */
+/** An SVG root whose children are stroke outlines, clipped to the canvas. */
 function CanvasSvg({ viewport, children }: CanvasSvgProps): ReactElement {
   const clipId = useId();
   const width = useDocument((state) => state.drawing.width);
@@ -32,7 +33,9 @@ function CanvasSvg({ viewport, children }: CanvasSvgProps): ReactElement {
         </ClipPath>
       </Defs>
       <G transform={formatSvgMatrix(getCanvasToScreenMatrix(viewport))}>
-        <G clipPath={`url(#${clipId})`}>{children}</G>
+        <G clipPath={`url(#${clipId})`}>
+          <G transform={`scale(${SVG_PATH_UNIT_PX})`}>{children}</G>
+        </G>
       </G>
     </Svg>
   );
