@@ -14,9 +14,10 @@ export const ZERO_CHECKSUM: Checksum = [0, 0];
 export function computeChecksum(words: Int32Array, startIndex: number, endIndex: number): Checksum {
   let firstSum = 0;
   let secondSum = 0;
-  for (let index = startIndex; index < endIndex; index += 2) {
-    firstSum = (firstSum + words[index] + secondSum) | 0;
-    secondSum = (secondSum + words[index + 1] + firstSum) | 0;
+  let index = startIndex;
+  while (index < endIndex) {
+    firstSum = (firstSum + words[index++] + secondSum) | 0;
+    secondSum = (secondSum + words[index++] + firstSum) | 0;
   }
   return [firstSum, secondSum];
 }

@@ -8,6 +8,7 @@ import { ZERO_CHECKSUM } from "./checksum";
 import { encodeHeader, type FileHeader } from "./file-header";
 import { RECORD_TYPES } from "./file-record";
 import { appendElementChunks } from "./history-log";
+import type { MetadataPayload } from "./metadata-payload";
 import { appendMetadataRecord, appendRecord, createRecordLog, type RecordLog } from "./record-log";
 
 export interface NewFileOptions {
@@ -36,10 +37,18 @@ export function* startRecordLog(
 
 /** Returns the bytes of a new file that holds `drawing` and no history. */
 export function* encodeDrawingFile(drawing: Drawing, options: NewFileOptions): Job<Uint8Array> {
-  const { id, createdAtMs, modifiedAtMs = createdAtMs, thumbnail = null } = options;
+  const { id, createdAtMs, modifiedAtMs = createdAtMs } = options;
   const header = { id, generation: 0, parentChecksum: ZERO_CHECKSUM };
   const log = yield* startRecordLog(header, drawing, modifiedAtMs);
-  appendMetadataRecord(log, {
+  appendMetadataRecord(log, createMetadata(drawing, options));
+  return concatenateBytes(log.unwrittenRecords);
+}
+
+export function createMetadata(
+  drawing: Drawing,
+  { createdAtMs, thumbnail = null }: NewFileOptions,
+): MetadataPayload {
+  return {
     ...getCanvasSettings(drawing),
     createdAtMs,
     deletedAtMs: null,
@@ -47,8 +56,7 @@ export function* encodeDrawingFile(drawing: Drawing, options: NewFileOptions): J
     isThumbnailStale: thumbnail === null,
     durationMs: getAnimationDurationMs(drawing),
     ...(drawing.model && { hasModel: true }),
-  });
-  return concatenateBytes(log.unwrittenRecords);
+  };
 }
 
 /** Runs `encodeDrawingFile` without slicing, which suits a drawing with few elements. */

@@ -5,7 +5,6 @@ import { CHECKSUM_WORD_COUNT, computeChecksum } from "./checksum";
 import { decodeDrawingFile } from "./decode-file";
 import { FORMAT_VERSION, HEADER_BYTE_COUNT } from "./file-header";
 import { encodeRecord, PAYLOAD_OFFSET, RECORD_TYPES } from "./file-record";
-import { readRecordLog } from "./record-log";
 import { encodeValue } from "./value-encoder";
 
 const SIGNATURE_BYTE_COUNT = 8;
@@ -16,7 +15,7 @@ function expectRefusal(bytes: Uint8Array, reason: string): void {
 
 function createFileWithRecord(type: number, value: unknown): Uint8Array {
   const bytes = createTestFile().getBytes();
-  const { lastRecord, values } = readRecordLog(bytes);
+  const { lastRecord, values } = decodeDrawingFile(bytes).log;
   const payload = encodeValue(value, values, lastRecord.endOffset + PAYLOAD_OFFSET);
   const record = encodeRecord(lastRecord, { ...lastRecord, type, historyCursor: 1 }, payload);
   return concatenateBytes([bytes, record.bytes]);
@@ -39,7 +38,7 @@ test("a file that ends before its first metadata record is damaged", () => {
 
 test("a flipped bit anywhere before the last record is detected", async () => {
   const bytes = (await createSavedSession(2)).file.getBytes();
-  const lastRecordOffset = readRecordLog(bytes).lastRecord.offset;
+  const lastRecordOffset = decodeDrawingFile(bytes).log.lastRecord.offset;
 
   for (let offset = SIGNATURE_BYTE_COUNT; offset < lastRecordOffset; offset++) {
     const corruptBytes = bytes.slice();

@@ -1,4 +1,5 @@
 import { getWords } from "@/engine/bytes";
+import { runJobSync } from "@/engine/jobs/job";
 
 import { CHECKSUM_BYTE_COUNT, WORD_BYTE_COUNT } from "./checksum";
 import { type ReadableDrawingFile, readAllBytes } from "./drawing-file";
@@ -47,6 +48,6 @@ export async function readFileSummary(file: ReadableDrawingFile): Promise<FileSu
   const header = decodeHeader(await file.readBytes(0, Math.min(byteCount, HEADER_BYTE_COUNT)));
   const recordByteCount = await readUint32(file, byteCount - TRAILING_BYTE_COUNT_DISTANCE);
   const tail = await readRecord(file, byteCount - recordByteCount, byteCount);
-  const lastRecord = tail?.record ?? readRecordLog(await readAllBytes(file)).lastRecord;
+  const lastRecord = tail?.record ?? runJobSync(readRecordLog(await readAllBytes(file))).lastRecord;
   return { header, lastRecord, byteCount };
 }

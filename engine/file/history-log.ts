@@ -4,11 +4,11 @@ import type { HistoryStep } from "@/engine/drawing/history-step";
 import { isElementLayer } from "@/engine/drawing/layer";
 import { flattenLayersAndMasks } from "@/engine/drawing/layer-tree";
 import { validateDrawing } from "@/engine/drawing/validation";
-import type { Job } from "@/engine/jobs/job";
+import { type Job, runJobSync } from "@/engine/jobs/job";
 
 import { DrawingFileError } from "./drawing-file-error";
 import { RECORD_TYPES } from "./file-record";
-import { appendRecord, decodePayload, type RecordLog } from "./record-log";
+import { appendRecord, decodePayload, decodePayloadInSlices, type RecordLog } from "./record-log";
 
 // A checkpoint is due when either interval has passed, which bounds the replay of any seek.
 const CHECKPOINT_INTERVAL_STEP_COUNT = 256;
@@ -27,14 +27,18 @@ export function readStep(log: RecordLog, stepIndex: number): HistoryStep {
 }
 
 /** The fields that `Drawing` gained after the file was written take their defaults. */
-export function readCheckpoint(log: RecordLog, recordOffset: number): Drawing {
-  const storedDrawing = decodePayload<Drawing>(log, recordOffset);
+export function* readCheckpoint(log: RecordLog, recordOffset: number): Job<Drawing> {
+  const storedDrawing = yield* decodePayloadInSlices<Drawing>(log, recordOffset);
   const drawing = { ...createDrawing(storedDrawing), ...storedDrawing };
   validateDrawing(drawing);
   return drawing;
 }
 
-function findNearestState(log: RecordLog, target: number, knownState?: HistoryState): HistoryState {
+function* findNearestState(
+  log: RecordLog,
+  target: number,
+  knownState?: HistoryState,
+): Job<HistoryState> {
   const getDistance = (state: { historyCursor: number }): number =>
     Math.abs(state.historyCursor - target);
   const checkpoint = log.checkpoints.reduce((nearest, candidate) =>
@@ -43,34 +47,49 @@ function findNearestState(log: RecordLog, target: number, knownState?: HistorySt
   // A single step is always replayed, so that undo and redo keep the unchanged chunks identical.
   if (knownState && getDistance(knownState) <= getDistance(checkpoint) + 1) return knownState;
   return {
-    drawing: readCheckpoint(log, checkpoint.offset),
+    drawing: yield* readCheckpoint(log, checkpoint.offset),
     historyCursor: checkpoint.historyCursor,
   };
 }
 
-function replaySteps(log: RecordLog, startState: HistoryState, targetCursor: number): Drawing {
+function* replaySteps(
+  log: RecordLog,
+  startState: HistoryState,
+  targetCursor: number,
+): Job<Drawing> {
   let { drawing, historyCursor } = startState;
   for (; historyCursor < targetCursor; historyCursor++) {
     drawing = applyOperation(drawing, readStep(log, historyCursor).operation).drawing;
+    yield;
   }
   for (; historyCursor > targetCursor; historyCursor--) {
     drawing = applyOperation(drawing, readStep(log, historyCursor - 1).inverse).drawing;
+    yield;
   }
   return drawing;
 }
 
 /** Returns the drawing after `historyCursor` steps, from `knownState` or a nearer checkpoint. */
+export function* seekHistoryInSlices(
+  log: RecordLog,
+  historyCursor: number,
+  knownState?: HistoryState,
+): Job<Drawing> {
+  try {
+    const startState = yield* findNearestState(log, historyCursor, knownState);
+    return yield* replaySteps(log, startState, historyCursor);
+  } catch (cause) {
+    const reason = cause instanceof UnknownOperationError ? "newerVersion" : "damaged";
+    throw new DrawingFileError(reason, `historyCursor ${historyCursor} is unreadable`, { cause });
+  }
+}
+
 export function seekHistory(
   log: RecordLog,
   historyCursor: number,
   knownState?: HistoryState,
 ): Drawing {
-  try {
-    return replaySteps(log, findNearestState(log, historyCursor, knownState), historyCursor);
-  } catch (cause) {
-    const reason = cause instanceof UnknownOperationError ? "newerVersion" : "damaged";
-    throw new DrawingFileError(reason, `historyCursor ${historyCursor} is unreadable`, { cause });
-  }
+  return runJobSync(seekHistoryInSlices(log, historyCursor, knownState));
 }
 
 /** Appends `step`, whose result is `drawing`. It replaces the steps after the history cursor. */

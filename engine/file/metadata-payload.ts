@@ -23,7 +23,7 @@ export function encodeMetadataPayload(metadata: MetadataPayload): Uint8Array {
 }
 
 export function decodeMetadataPayload(payload: Uint8Array): MetadataPayload {
-  const metadata = createValueDecoder(payload, createValueTable())(0) as MetadataPayload;
+  const metadata = createValueDecoder(createValueTable(payload)).decodeValue(0) as MetadataPayload;
   // A copy lets the caller keep the thumbnail without keeping the buffer of the file.
   return { ...metadata, thumbnail: metadata.thumbnail && new Uint8Array(metadata.thumbnail) };
 }

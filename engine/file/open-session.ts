@@ -3,10 +3,11 @@ import { applyOperation } from "@/engine/drawing/apply-operation";
 import { type CanvasSettings, type Drawing, getCanvasSettings } from "@/engine/drawing/drawing";
 import type { Snapshot } from "@/engine/drawing/history-step";
 import { clamp } from "@/engine/geometry/scalar";
-import { awaitPromise, type Job } from "@/engine/jobs/job";
+import { awaitPromise, type Job, runJobSync } from "@/engine/jobs/job";
+import type { Scheduler } from "@/engine/jobs/scheduler";
 
 import { compactRecordLog, createMergedStep } from "./compaction";
-import { decodeDrawingFile } from "./decode-file";
+import { decodeDrawingFileInSlices } from "./decode-file";
 import { type DrawingFile, readAllBytes } from "./drawing-file";
 import type { DrawingSession, SessionState } from "./drawing-session";
 import { RECORD_TYPES } from "./file-record";
@@ -17,6 +18,8 @@ import { createWriteQueue } from "./write-queue";
 export interface SessionOptions {
   /** Returns milliseconds since the Unix epoch. */
   readonly getTimeMs: () => number;
+  /** Slices the decoding. Without it, the file is decoded in one task. */
+  readonly scheduler?: Scheduler;
 }
 
 function haveEqualCanvasSettings(first: CanvasSettings, second: CanvasSettings): boolean {
@@ -31,10 +34,13 @@ function haveEqualCanvasSettings(first: CanvasSettings, second: CanvasSettings):
 /** Writes nothing until the first change. Rejects with a DrawingFileError for an unreadable file. */
 export async function openDrawingSession(
   file: DrawingFile,
-  { getTimeMs }: SessionOptions,
+  { getTimeMs, scheduler }: SessionOptions,
 ): Promise<DrawingSession> {
   const fileBytes = await readAllBytes(file);
-  let { log, drawing, metadata } = decodeDrawingFile(fileBytes);
+  const decodeJob = decodeDrawingFileInSlices(fileBytes);
+  let { log, drawing, metadata } = scheduler
+    ? await scheduler.runJob(decodeJob, { priority: "interactive" })
+    : runJobSync(decodeJob);
   const listeners = new Set<() => void>();
   const writeQueue = createWriteQueue(file, {
     intactByteCount: log.lastRecord.endOffset,
@@ -109,7 +115,7 @@ export async function openDrawingSession(
     appendMetadataRecord(compactedLog, metadata);
     const bytes = concatenateBytes(compactedLog.unwrittenRecords.splice(0));
     // Decoding verifies the new file before it replaces the only copy of the drawing.
-    decodeDrawingFile(bytes);
+    yield* decodeDrawingFileInSlices(bytes);
     yield* awaitPromise(
       writeQueue.replaceFile(bytes, () => adoptLog(compactedLog, compactedDrawing)),
     );

@@ -1,6 +1,7 @@
 import { getWords } from "@/engine/bytes";
 import type { Snapshot } from "@/engine/drawing/history-step";
 import { EMPTY_WORKSPACE, type Workspace } from "@/engine/drawing/workspace";
+import type { Job } from "@/engine/jobs/job";
 
 import { DrawingFileError } from "./drawing-file-error";
 import {
@@ -24,11 +25,13 @@ import { createValueDecoder, type ValueDecoder } from "./value-decoder";
 import { encodeValue } from "./value-encoder";
 import { createValueTable, removeValuesFrom, type ValueTable } from "./value-table";
 
+const VERIFIED_BYTES_PER_YIELD = 64 * 1024;
+
 /** The index of the records of one file, both those that were read and those appended since. */
 export interface RecordLog {
   readonly header: FileHeader;
   readonly values: ValueTable;
-  readonly decodeValue: ValueDecoder;
+  readonly decoder: ValueDecoder;
   /** The record offsets of the steps that no later step replaced, in history order. */
   readonly stepOffsets: number[];
   /** The checkpoints of those steps, in ascending `historyCursor` order. */
@@ -44,7 +47,11 @@ export interface RecordLog {
 }
 
 export function decodePayload<Payload>(log: RecordLog, recordOffset: number): Payload {
-  return log.decodeValue(recordOffset + PAYLOAD_OFFSET) as Payload;
+  return log.decoder.decodeValue(recordOffset + PAYLOAD_OFFSET) as Payload;
+}
+
+export function decodePayloadInSlices<Payload>(log: RecordLog, recordOffset: number): Job<Payload> {
+  return log.decoder.decodeValueInSlices(recordOffset + PAYLOAD_OFFSET) as Job<Payload>;
 }
 
 function truncateHistory(log: RecordLog, stepCount: number): void {
@@ -86,11 +93,11 @@ function indexRecord(log: RecordLog, record: FileRecord): void {
 
 /** Returns a log that has the header of `bytes` and none of its records. */
 export function createRecordLog(bytes: Uint8Array): RecordLog {
-  const values = createValueTable();
+  const values = createValueTable(bytes);
   return {
     header: decodeHeader(bytes),
     values,
-    decodeValue: createValueDecoder(bytes, values),
+    decoder: createValueDecoder(values),
     stepOffsets: [],
     checkpoints: [],
     snapshots: [],
@@ -117,12 +124,17 @@ function isTornTail(words: Int32Array, offset: number): boolean {
 }
 
 /** Verifies and indexes every record, ignoring a torn append. Throws a DrawingFileError. */
-export function readRecordLog(bytes: Uint8Array): RecordLog {
+export function* readRecordLog(bytes: Uint8Array): Job<RecordLog> {
   const log = createRecordLog(bytes);
   const words = getWords(bytes);
   let record = decodeRecord(words, HEADER_BYTE_COUNT);
+  let lastYieldOffset = 0;
   while (record) {
     indexRecord(log, record);
+    if (record.endOffset - lastYieldOffset >= VERIFIED_BYTES_PER_YIELD) {
+      lastYieldOffset = record.endOffset;
+      yield;
+    }
     record = decodeRecord(words, record.endOffset);
   }
   const { endOffset } = log.lastRecord;

@@ -5,22 +5,27 @@ import {
   commitFills,
   createSavedSession,
   createTestFile,
+  openTestSession,
   TEST_FILE_OPTIONS,
 } from "@/test/support/drawing-session";
 import { createPathStroke } from "@/test/support/editing";
 
 import { decodeDrawingFile } from "./decode-file";
 import { HEADER_BYTE_COUNT } from "./file-header";
-import { readRecordLog } from "./record-log";
+import { createMemoryDrawingFile } from "./memory-drawing-file";
 import { recoverDrawingFile } from "./recover-file";
 
+function recoverFile(bytes: Uint8Array): Uint8Array {
+  return runJobSync(recoverDrawingFile(bytes, { ...TEST_FILE_OPTIONS, id: "recovered" }));
+}
+
 function recoverElementIds(bytes: Uint8Array): number[] {
-  const { drawing } = decodeDrawingFile(runJobSync(recoverDrawingFile(bytes, TEST_FILE_OPTIONS)));
+  const { drawing } = decodeDrawingFile(recoverFile(bytes));
   return getElementIds(getLayerElements(drawing));
 }
 
 function corruptStep(bytes: Uint8Array, stepIndex: number): Uint8Array {
-  const offset = readRecordLog(bytes).stepOffsets[stepIndex];
+  const offset = decodeDrawingFile(bytes).log.stepOffsets[stepIndex];
   return bytes.slice().fill(0, offset, offset + 5);
 }
 
@@ -28,6 +33,17 @@ test("the steps before and after a corrupt one are recovered", async () => {
   const { file } = await createSavedSession(5);
 
   expect(recoverElementIds(corruptStep(file.getBytes(), 2))).toEqual([1, 2, 4, 5]);
+});
+
+test("the steps before a corrupt one can still be undone", async () => {
+  const { file } = await createSavedSession(5);
+  const bytes = recoverFile(corruptStep(file.getBytes(), 3));
+  const session = await openTestSession(createMemoryDrawingFile(bytes));
+
+  session.undo();
+  session.undo();
+
+  expect(getElementIds(getLayerElements(session.getState().drawing))).toEqual([1, 2]);
 });
 
 test("undone and replaced steps stay out of the recovered drawing", async () => {

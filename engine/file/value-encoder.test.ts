@@ -2,17 +2,24 @@ import fc from "fast-check";
 
 import { concatenateBytes } from "@/engine/bytes";
 import { type ContentBlob, createContentBlob } from "@/engine/content-blob";
+import { runJobSync } from "@/engine/jobs/job";
+import { createPathStroke } from "@/test/support/editing";
 
 import { createValueDecoder } from "./value-decoder";
 import { encodeValue } from "./value-encoder";
 import { createValueTable } from "./value-table";
+
+const STROKE = createPathStroke(1.5, [
+  [0, 0],
+  [50, 50],
+]);
 
 function encodeAlone(value: unknown): Uint8Array {
   return encodeValue(value, createValueTable(), 0);
 }
 
 function encodeAndDecode<Value>(value: Value): Value {
-  return createValueDecoder(encodeAlone(value), createValueTable())(0) as Value;
+  return createValueDecoder(createValueTable(encodeAlone(value))).decodeValue(0) as Value;
 }
 
 test("any plain data decodes to an equal value", () => {
@@ -33,6 +40,44 @@ test("any plain data decodes to an equal value", () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test("a value decoded in slices equals the encoded value", () => {
+  const shared = { name: "Ink", curve: [0, 1] };
+  const value = { layers: [[STROKE, shared], [shared], []], title: "Ink" };
+  const decoder = createValueDecoder(createValueTable(encodeAlone(value)));
+
+  expect(runJobSync(decoder.decodeValueInSlices(0))).toEqual(value);
+});
+
+test.each([
+  ["only required fields", STROKE],
+  ["optional fields", { ...STROKE, isGeometric: true, clipPath: [[0, 0, 9, 0, 9, 9]] }],
+  ["a field outside the stroke layout", { ...STROKE, futureField: 7 }],
+  ["a seed outside 32 bits", { ...STROKE, randomSeed: -0.5 }],
+])("a stroke with %s decodes to an equal stroke", (_, stroke) => {
+  expect(encodeAndDecode(stroke)).toEqual(stroke);
+});
+
+test("decoded bytes are not stored again", () => {
+  const fileBytes = encodeAlone([new Uint8Array(10_000)]);
+  const table = createValueTable(fileBytes);
+  const [points] = createValueDecoder(table).decodeValue(0) as Uint8Array[];
+
+  expect(encodeValue({ points }, table, fileBytes.length).length).toBeLessThan(100);
+});
+
+test("a part of decoded bytes is stored as a value of its own", () => {
+  const fileBytes = encodeAlone([Uint8Array.of(1, 2, 3)]);
+  const table = createValueTable(fileBytes);
+  const [points] = createValueDecoder(table).decodeValue(0) as Uint8Array[];
+
+  const appendedBytes = encodeValue(points.subarray(0, 2), table, fileBytes.length);
+
+  const decoder = createValueDecoder(
+    createValueTable(concatenateBytes([fileBytes, appendedBytes])),
+  );
+  expect(decoder.decodeValue(fileBytes.length)).toEqual(Uint8Array.of(1, 2));
 });
 
 test("a shared object is stored once", () => {
@@ -63,9 +108,8 @@ test("a shared object keeps one identity when a later value is decoded first", (
   const table = createValueTable();
   const earlierBytes = encodeValue([brush], table, 0);
   const laterBytes = encodeValue([brush], table, earlierBytes.length);
-  const decodeValue = createValueDecoder(
-    concatenateBytes([earlierBytes, laterBytes]),
-    createValueTable(),
+  const { decodeValue } = createValueDecoder(
+    createValueTable(concatenateBytes([earlierBytes, laterBytes])),
   );
 
   const [laterBrush] = decodeValue(earlierBytes.length) as object[];

@@ -1,7 +1,14 @@
 import { createDataView } from "@/engine/bytes";
 import { type ContentBlob, isContentBlob } from "@/engine/content-blob";
+import type { Stroke } from "@/engine/drawing/element";
 
-import { joinKeys, VALUE_TAGS, type ValueTable } from "./value-table";
+import {
+  fitsStrokeLayout,
+  listStrokeValues,
+  STROKE_NUMBERS_BYTE_COUNT,
+  writeStrokeNumbers,
+} from "./stroke-layout";
+import { findViewOffset, joinKeys, VALUE_TAGS, type ValueTable } from "./value-table";
 
 const INITIAL_BYTE_COUNT = 1024;
 
@@ -89,13 +96,22 @@ export function encodeValue(
     Object.values(value).forEach(writeValue);
   }
 
+  function writeStroke(stroke: Stroke): void {
+    const numbersPosition = writeTag(VALUE_TAGS.stroke, STROKE_NUMBERS_BYTE_COUNT);
+    writeStrokeNumbers(view, numbersPosition, stroke);
+    listStrokeValues(stroke).forEach(writeValue);
+  }
+
   function writeShareableValue(value: NonNullable<unknown>): void {
     if (tryWriteReference(table.offsetsByValue, value)) return;
     if (typeof value === "object" && isContentBlob(value)) return writeBlob(value);
+    const viewOffset = value instanceof Uint8Array ? findViewOffset(table, value) : null;
+    if (viewOffset !== null) return writeUint32(VALUE_TAGS.reference, viewOffset);
     registerValue(table.offsetsByValue, value, value);
     if (typeof value === "string") writeBytes(VALUE_TAGS.string, new TextEncoder().encode(value));
     else if (Array.isArray(value)) writeItems(VALUE_TAGS.array, value);
     else if (value instanceof Uint8Array) writeBytes(VALUE_TAGS.bytes, value);
+    else if (fitsStrokeLayout(value)) writeStroke(value);
     else writeObject(value);
   }
 

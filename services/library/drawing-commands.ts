@@ -4,6 +4,7 @@ import { encodeDrawingFile, type NewFileOptions } from "@/engine/file/create-fil
 import { writeDeletedAt } from "@/engine/file/drawing-metadata";
 import { readRecordLog } from "@/engine/file/record-log";
 import { recoverDrawingFile } from "@/engine/file/recover-file";
+import { runJobSync } from "@/engine/jobs/job";
 
 import type { Catalog } from "./catalog";
 import { appendNameSuffix, sanitizeFileName } from "./file-name";
@@ -154,7 +155,7 @@ function addVerifiedCopy(
 ): Promise<DrawingEntry> {
   return catalog.runExclusively(async () => {
     const copy = await catalog.addDrawing(parts, bytes);
-    const { endOffset } = readRecordLog(await catalog.files.read(copy.path)).lastRecord;
+    const { endOffset } = runJobSync(readRecordLog(await catalog.files.read(copy.path))).lastRecord;
     if (endOffset !== bytes.length) throw new LibraryError("damaged", copy.path);
     return copy;
   });

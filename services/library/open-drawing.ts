@@ -47,12 +47,15 @@ export function openDrawing(library: Library, reference: DrawingReference): Prom
 }
 
 async function startSession(library: Library, entry: DrawingEntry): Promise<DrawingSession> {
-  const { clock, diagnostics } = library.services;
+  const { clock, diagnostics, scheduler } = library.services;
   const { files } = library.catalogs[entry.location];
   if (!(await files.getInfo(entry.path))) throw new LibraryError("missing", entry.path);
   const startTimeMs = clock.getTimeMs();
   try {
-    const session = await openDrawingSession(files.openFile(entry.path), clock);
+    const session = await openDrawingSession(files.openFile(entry.path), {
+      getTimeMs: clock.getTimeMs,
+      scheduler,
+    });
     const durationMs = clock.getTimeMs() - startTimeMs;
     const { stepCount } = session.getState();
     diagnostics.recordEvent({ code: "drawingOpened", stepCount, durationMs });

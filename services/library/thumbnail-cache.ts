@@ -1,6 +1,6 @@
 import { getAnimationDurationMs } from "@/engine/animation/timeline";
 import type { Drawing } from "@/engine/drawing/drawing";
-import { decodeDrawingFile } from "@/engine/file/decode-file";
+import { decodeDrawingFileInSlices } from "@/engine/file/decode-file";
 import { readDrawingMetadata, writeThumbnail } from "@/engine/file/drawing-metadata";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 import { createJobQueue } from "@/engine/jobs/job-queue";
@@ -33,7 +33,8 @@ export function createThumbnailCache(
 
   function* renderFile({ location, path }: ReadableEntry): Job<Uint8Array> {
     const bytes = yield* awaitPromise(catalogs[location].files.read(path));
-    return yield* renderGalleryThumbnail(renderContext, decodeDrawingFile(bytes).drawing);
+    const { drawing } = yield* decodeDrawingFileInSlices(bytes);
+    return yield* renderGalleryThumbnail(renderContext, drawing);
   }
 
   async function loadPngBytes(entry: ReadableEntry): Promise<Uint8Array> {
