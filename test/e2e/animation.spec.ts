@@ -38,6 +38,7 @@ test("a timelapse goes from blank paper to the drawing", async ({ page }) => {
   await drawLine(page, 400);
   await tapControl(page, "Actions");
   await tapControl(page, "Timelapse");
+  await expect(page.getByText("Untitled · 1 step")).toBeVisible();
   const hasInk = async () => {
     const screenshot = await page.getByRole("img", { name: "Timelapse" }).screenshot();
     return PNG.sync.read(screenshot).data.some((level) => level < 100);

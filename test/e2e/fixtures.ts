@@ -1,4 +1,6 @@
-import { test as baseTest, expect, type Page } from "@playwright/test";
+import { test as baseTest, expect, type Locator, type Page } from "@playwright/test";
+
+const STATIONARY_FRAME_COUNT = 8;
 
 type Role = Parameters<Page["getByRole"]>[0];
 
@@ -20,7 +22,23 @@ export const test = baseTest.extend<{ consoleErrorCheck: void }>({
 
 export { expect };
 
+/** Playwright's own check spans two frames, which can both precede the entrance of a sheet. */
+function waitUntilStationary(locator: Locator) {
+  return locator.evaluate(async (element, requiredFrameCount) => {
+    let previousTop = NaN;
+    let stationaryFrameCount = 0;
+    while (stationaryFrameCount < requiredFrameCount) {
+      await new Promise(requestAnimationFrame);
+      const top = Math.round(element.getBoundingClientRect().top);
+      stationaryFrameCount = top === previousTop ? stationaryFrameCount + 1 : 0;
+      previousTop = top;
+    }
+  }, STATIONARY_FRAME_COUNT);
+}
+
 /** Taps the topmost control with the accessible `name`. */
 export async function tapControl(page: Page, name: string | RegExp, role: Role = "button") {
-  await page.getByRole(role, { name, exact: true }).last().tap();
+  const control = page.getByRole(role, { name, exact: true }).last();
+  await waitUntilStationary(control);
+  await control.tap();
 }

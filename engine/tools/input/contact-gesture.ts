@@ -5,7 +5,9 @@ import { getCanvasToScreenMatrix } from "@/engine/geometry/viewport";
 import type { PointerType, Tool, ToolGesture, ToolHost } from "@/engine/tools/tool";
 import { transformSample } from "@/engine/tools/transform-sample";
 
-const LONG_PRESS_DURATION_MS = 550;
+const LONG_PRESS_DURATION_MS = 450;
+/** After a stall, an overdue timer fires before the queued samples arrive. They get this long to cancel it. */
+const QUEUED_INPUT_TIMEOUT_MS = 100;
 const LONG_PRESS_TOLERANCES: Record<PointerType, number> = { pen: 2, mouse: 2, touch: 8 };
 
 export interface ContactHandlers {
@@ -27,13 +29,17 @@ export function startContactGesture(
   let gesture = handlers.getTool(pointerType).startGesture(convertSample(firstSample), pointerType);
   const resumeBackgroundJobs = host.scheduler.suspendBackgroundJobs();
 
-  const longPressTimer = setTimeout(() => {
+  let longPressTimer = setTimeout(() => {
+    longPressTimer = setTimeout(startLongPress, QUEUED_INPUT_TIMEOUT_MS);
+  }, LONG_PRESS_DURATION_MS);
+
+  function startLongPress(): void {
     const longPressGesture = handlers.startLongPress(firstSample);
     if (!longPressGesture) return;
     gesture?.cancel();
     gesture = longPressGesture;
     convertSample = (sample) => sample;
-  }, LONG_PRESS_DURATION_MS);
+  }
 
   function endGesture(method: "finish" | "cancel"): void {
     clearTimeout(longPressTimer);

@@ -194,6 +194,16 @@ describe("with a long-press menu", () => {
     expect(countStrokes()).toBe(0);
   });
 
+  test("a move that was queued behind a stall does not open it", () => {
+    sendTouch("down", 0, 100, 100);
+
+    jest.advanceTimersToNextTimer();
+    sendTouch("move", 0, 120, 100);
+    jest.advanceTimersByTime(1000);
+
+    expect(handlers.startLongPress).not.toHaveBeenCalled();
+  });
+
   test("a press that has moved does not open it", () => {
     sendTouch("down", 0, 100, 100);
     sendTouch("move", 0, 120, 100);
