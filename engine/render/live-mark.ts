@@ -21,6 +21,8 @@ export interface LiveMark {
   readonly layerId: LayerId;
   /** Set if the mark is an opaque, source-over outline, which the vector pass can draw. */
   readonly vectorColor: Color | null;
+  /** True if the mark is only a source-over tail, which can be drawn on top of the finished tiles. */
+  readonly canOverlay?: boolean;
   /** The list only grows, and its entries never change. */
   getFinishedSegments(): readonly MarkSegment[];
   /** Returns the part that the next sample may still change. */

@@ -9,7 +9,7 @@ import type { LayerId } from "@/engine/drawing/layer";
 import { createSizeBounds, EMPTY_BOUNDS } from "@/engine/geometry/bounds";
 import type { Viewport } from "@/engine/geometry/viewport";
 import type { Scheduler } from "@/engine/jobs/scheduler";
-import type { LiveMark } from "@/engine/render/live-mark";
+import type { LiveMark, MarkSegment } from "@/engine/render/live-mark";
 import type { RenderContext } from "@/engine/render/render-context";
 import { createEditingSceneBuilder } from "@/engine/render/scene/editing-scene";
 import type { SceneNode } from "@/engine/render/scene/scene-node";
@@ -91,6 +91,13 @@ export function createCanvasRenderer(
     return isVector ? null : liveMark;
   }
 
+  /** Returns the live mark if nothing lies above it, so that moving it redraws no tile. */
+  function getOverlay(): MarkSegment | null {
+    const { drawing, liveMark } = input;
+    const isOverlay = liveMark?.canOverlay && isVectorLayer(drawing, liveMark.layerId);
+    return isOverlay ? liveMark.getTailSegment() : null;
+  }
+
   function getCurrentPartition(): PassPartition {
     return getPartition(input.drawing, getRasterMark()?.layerId ?? null);
   }
@@ -99,7 +106,8 @@ export function createCanvasRenderer(
     const rasterMark = getRasterMark();
     const { rasterDrawing } = getCurrentPartition();
     const buildEditingScene = getSceneBuilder(rasterDrawing, rasterMark?.layerId ?? activeLayerId);
-    return tileRenderer.buildDisplayScene(buildEditingScene(rasterMark), rasterDrawing);
+    const tileMark = getOverlay() ? null : rasterMark;
+    return tileRenderer.buildDisplayScene(buildEditingScene(tileMark), rasterDrawing);
   }
 
   function createTileRequest(): TileRequest {
@@ -113,8 +121,14 @@ export function createCanvasRenderer(
   }
 
   const presentIfChanged = memoizeOne(
-    (drawing: Drawing, viewport: Viewport, strokes: readonly Stroke[], _tileRevision: number) =>
-      output.presentPicture(frameRecorder.recordFrame(drawing, viewport, tiles, strokes)),
+    (
+      drawing: Drawing,
+      viewport: Viewport,
+      strokes: readonly Stroke[],
+      overlay: MarkSegment | null,
+      _tileRevision: number,
+    ) =>
+      output.presentPicture(frameRecorder.recordFrame(drawing, viewport, tiles, strokes, overlay)),
   );
 
   function renderFrame(): void {
@@ -135,7 +149,13 @@ export function createCanvasRenderer(
       isNavigating: request.isNavigating,
       isRasterSettled,
     });
-    presentIfChanged(drawing, viewport, vectorPass.getFallbackStrokes(), tileRevision);
+    presentIfChanged(
+      drawing,
+      viewport,
+      vectorPass.getFallbackStrokes(),
+      getOverlay(),
+      tileRevision,
+    );
     output.setSettled(isRasterSettled && vectorPass.isSettled() && !input.liveMark);
   }
 

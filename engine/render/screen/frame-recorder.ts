@@ -8,6 +8,7 @@ import type { Matrix } from "@/engine/geometry/matrix";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
 import { decodeImage } from "@/engine/render/elements/decoded-image";
 import { drawElement } from "@/engine/render/elements/draw-element";
+import type { MarkSegment } from "@/engine/render/live-mark";
 import { clipToBounds } from "@/engine/render/raster/node-painters";
 import { createSkiaRect } from "@/engine/render/raster/raster";
 import type { RenderContext } from "@/engine/render/render-context";
@@ -17,12 +18,13 @@ import type { TileCache } from "./tile-cache";
 
 /** Records what the on-screen Skia canvas shows, in screen coordinates. */
 export interface FrameRecorder {
-  /** The caller owns the picture. `strokes` are drawn over the tiles. */
+  /** The caller owns the picture. `strokes`, then `overlay`, are drawn over the tiles. */
   recordFrame(
     drawing: Drawing,
     viewport: Viewport,
     tiles: TileCache,
     strokes: readonly Stroke[],
+    overlay: MarkSegment | null,
   ): SkPicture;
   dispose(): void;
 }
@@ -63,7 +65,7 @@ export function createFrameRecorder(
   }
 
   return {
-    recordFrame(drawing, viewport, tiles, strokes) {
+    recordFrame(drawing, viewport, tiles, strokes, overlay) {
       const canvasBounds = createSizeBounds(drawing);
       const canvasToScreen = getCanvasToScreenMatrix(viewport);
       const strokesPicture = strokes.length > 0 ? getStrokesPicture(strokes, canvasBounds) : null;
@@ -81,6 +83,7 @@ export function createFrameRecorder(
         tiles.drawTiles(canvas, canvasToScreen);
         canvas.concat([...canvasToScreen]);
         if (strokesPicture) canvas.drawPicture(strokesPicture);
+        overlay?.draw(canvas);
       });
     },
     dispose() {

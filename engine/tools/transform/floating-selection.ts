@@ -101,6 +101,7 @@ export function createImageMark(
   return {
     layerId,
     vectorColor: null,
+    canOverlay: true,
     getFinishedSegments: () => [],
     getTailSegment: () => segment,
     composite: (_canvas, drawBuffer) => drawBuffer(),
