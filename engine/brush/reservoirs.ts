@@ -119,10 +119,11 @@ export function createReservoirModel(style: StrokeStyle): ReservoirModel {
     brush.tipImage ? LANE_RATE_SPREAD ** (hashToFraction(randomSeed, laneIndex) - 0.5) : 1,
   );
   const initialAmount = brush.paintLoad > 0 ? 1 : 0;
-  const sampledPigments = new Map<PackedColor, Pigment>();
+  const sampledPigments = new Map<number, Pigment>();
 
   function getSampledPigment(sample: PackedColor): Pigment {
-    let pigment = sampledPigments.get(sample);
+    const rgb = sample >>> 8;
+    let pigment = sampledPigments.get(rgb);
     if (!pigment) {
       pigment = convertColorToPigment([
         readChannel(sample, 0),
@@ -130,7 +131,7 @@ export function createReservoirModel(style: StrokeStyle): ReservoirModel {
         readChannel(sample, 2),
         1,
       ]);
-      sampledPigments.set(sample, pigment);
+      sampledPigments.set(rgb, pigment);
     }
     return pigment;
   }

@@ -2,6 +2,7 @@
  * A ribbon has one row of vertices per centerline node. Texture x is the distance along the stroke
  * in nominal diameters, and texture y runs from −1 at the left edge to 1 at the right edge.
  */
+import type { Point } from "@/engine/geometry/point";
 import { isClockwise } from "@/engine/geometry/segment";
 
 import type { Brush } from "./brush";
@@ -40,64 +41,100 @@ function computeCapCoverage({ hardness }: Brush, advance: number): number {
   return depth * depth * (3 - 2 * depth);
 }
 
-function appendRow(
-  mesh: TriangleMesh,
+function computeRowColors({ flow, laneColors }: CenterlineNode, coverage: number): Float32Array[] {
+  const alpha = flow * coverage;
+  if (!laneColors) return new Array(DRY_COLUMN_COUNT).fill(getCoverageColor(alpha));
+  return laneColors.map((laneColor) => {
+    // Assigning the channels is several times faster than `Float32Array.of`.
+    const color = new Float32Array(4);
+    color[0] = laneColor[0];
+    color[1] = laneColor[1];
+    color[2] = laneColor[2];
+    color[3] = laneColor[3] * alpha;
+    return color;
+  });
+}
+
+function appendRows(
+  { positions, texturePoints, colors }: TriangleMesh,
   style: StrokeStyle,
   node: CenterlineNode,
-  row: RowShape,
+  rows: readonly RowShape[],
 ): void {
-  const { directionX, directionY, laneColors } = node;
+  const { directionX, directionY } = node;
   const brush = style.brushSnapshot;
   const { acrossPx, alongPx } = computeTipExtent(brush, node);
-  const advancePx = row.advance * alongPx;
   const textureOffset = hashToFraction(style.randomSeed, 0) * brush.tipStretch;
-  const textureX = textureOffset + (node.distancePx + advancePx) / style.diameterPx;
-  const coverage = node.flow * computeCapCoverage(brush, row.advance);
-  const columnCount = laneColors?.length ?? DRY_COLUMN_COUNT;
+  const fullColors = computeRowColors(node, 1);
+  const lastColumn = fullColors.length - 1;
 
-  for (let column = 0; column < columnCount; column++) {
-    const textureY = (2 * column) / (columnCount - 1) - 1;
-    const offsetPx = textureY * acrossPx * row.widthScale;
-    mesh.positions.push({
-      x: node.x + directionX * advancePx - directionY * offsetPx,
-      y: node.y + directionY * advancePx + directionX * offsetPx,
-    });
-    mesh.texturePoints.push({ x: textureX, y: textureY });
-    const color = laneColors?.[column];
-    mesh.colors.push(
-      color
-        ? Float32Array.of(color[0], color[1], color[2], color[3] * coverage)
-        : getCoverageColor(coverage),
-    );
+  for (const { advance, widthScale } of rows) {
+    const advancePx = advance * alongPx;
+    const centerX = node.x + directionX * advancePx;
+    const centerY = node.y + directionY * advancePx;
+    const acrossX = -directionY * acrossPx * widthScale;
+    const acrossY = directionX * acrossPx * widthScale;
+    const textureX = textureOffset + (node.distancePx + advancePx) / style.diameterPx;
+    for (let column = 0; column <= lastColumn; column++) {
+      const textureY = (2 * column - lastColumn) / lastColumn;
+      positions.push({ x: centerX + acrossX * textureY, y: centerY + acrossY * textureY });
+      texturePoints.push({ x: textureX, y: textureY });
+    }
+    const coverage = computeCapCoverage(brush, advance);
+    colors.push(...(coverage === 1 ? fullColors : computeRowColors(node, coverage)));
+  }
+}
+
+/** True if a triangle of the cell whose first vertices are `top` and `bottom` faces backward. */
+function isCellFolded(positions: readonly Point[], top: number, bottom: number): boolean {
+  return (
+    isClockwise(positions[top], positions[top + 1], positions[bottom]) ||
+    isClockwise(positions[top + 1], positions[bottom + 1], positions[bottom])
+  );
+}
+
+/**
+ * Joins the row that starts at `rowStart` to the next one. Inside a turn that is tighter than its
+ * radius, a ribbon runs backward over an area that it already covers. Those triangles are omitted,
+ * because they would show as a dark wedge in translucent paint.
+ */
+function appendRowTriangles(
+  { positions, indices }: TriangleMesh,
+  rowStart: number,
+  columnCount: number,
+): void {
+  const lastTop = rowStart + columnCount - 2;
+  // A fold always includes one edge of the ribbon.
+  const hasFold =
+    isCellFolded(positions, rowStart, rowStart + columnCount) ||
+    isCellFolded(positions, lastTop, lastTop + columnCount);
+  if (!hasFold) return appendGridIndices(indices, rowStart, 2, columnCount);
+
+  function appendIfUnfolded(first: number, second: number, third: number): void {
+    if (!isClockwise(positions[first], positions[second], positions[third]))
+      indices.push(first, second, third);
+  }
+
+  for (let top = rowStart; top <= lastTop; top++) {
+    const bottom = top + columnCount;
+    appendIfUnfolded(top, top + 1, bottom);
+    appendIfUnfolded(top + 1, bottom + 1, bottom);
   }
 }
 
 function appendRibbon(mesh: TriangleMesh, style: StrokeStyle, segment: StrokeSegment): void {
   const { nodes, hasStartCap, hasEndCap } = segment;
-  const firstVertexIndex = mesh.positions.length;
-  if (hasStartCap) START_CAP_ROWS.forEach((row) => appendRow(mesh, style, nodes[0], row));
-  nodes.forEach((node) => appendRow(mesh, style, node, BODY_ROW));
-  if (hasEndCap)
-    END_CAP_ROWS.forEach((row) => appendRow(mesh, style, nodes[nodes.length - 1], row));
+  const firstRowStart = mesh.positions.length;
+  nodes.forEach((node, index) => {
+    const rows = [BODY_ROW];
+    if (hasStartCap && index === 0) rows.unshift(...START_CAP_ROWS);
+    if (hasEndCap && index === nodes.length - 1) rows.push(...END_CAP_ROWS);
+    appendRows(mesh, style, node, rows);
+  });
   const columnCount = nodes[0].laneColors?.length ?? DRY_COLUMN_COUNT;
-  const rowCount = (mesh.positions.length - firstVertexIndex) / columnCount;
-  appendGridIndices(mesh.indices, firstVertexIndex, rowCount, columnCount);
-}
-
-/**
- * Inside a turn that is tighter than its radius, a ribbon runs backward over an area that it
- * already covers. Those triangles would show as a dark wedge in translucent paint.
- */
-function removeFoldedTriangles({ positions, indices }: TriangleMesh): number[] {
-  const keptIndices: number[] = [];
-  for (let offset = 0; offset < indices.length; offset += 3) {
-    const first = indices[offset];
-    const second = indices[offset + 1];
-    const third = indices[offset + 2];
-    if (!isClockwise(positions[first], positions[second], positions[third]))
-      keptIndices.push(first, second, third);
-  }
-  return keptIndices;
+  const lastRowStart = mesh.positions.length - columnCount;
+  for (let rowStart = firstRowStart; rowStart < lastRowStart; rowStart += columnCount)
+    appendRowTriangles(mesh, rowStart, columnCount);
 }
 
 /** A corner ends one ribbon and starts another, so that no triangle twists across it. */
@@ -115,5 +152,5 @@ export function buildRibbonMesh(style: StrokeStyle, segment: StrokeSegment): Tri
     });
     startIndex = index;
   }
-  return { ...mesh, indices: removeFoldedTriangles(mesh) };
+  return mesh;
 }

@@ -49,18 +49,19 @@ function appendStamp(
     computeTipAngleRad(brush, node) + brush.angleJitter * Math.PI * (2 * getRandom(3) - 1);
   const axisX = node.radiusPx * sizeScale * Math.cos(angleRad);
   const axisY = node.radiusPx * sizeScale * Math.sin(angleRad);
+  const acrossX = -axisY * brush.roundness;
+  const acrossY = axisX * brush.roundness;
   const color = getCoverageColor(node.flow);
 
   appendGridIndices(mesh.indices, mesh.positions.length, 2, 2);
-  QUAD_CORNERS.forEach((corner) => {
-    const across = corner.y * brush.roundness;
-    mesh.positions.push({
-      x: centerX + axisX * corner.x - axisY * across,
-      y: centerY + axisY * corner.x + axisX * across,
-    });
-    mesh.texturePoints.push(corner);
-    mesh.colors.push(color);
-  });
+  mesh.positions.push(
+    { x: centerX - axisX - acrossX, y: centerY - axisY - acrossY },
+    { x: centerX + axisX - acrossX, y: centerY + axisY - acrossY },
+    { x: centerX - axisX + acrossX, y: centerY - axisY + acrossY },
+    { x: centerX + axisX + acrossX, y: centerY + axisY + acrossY },
+  );
+  mesh.texturePoints.push(...QUAD_CORNERS);
+  mesh.colors.push(color, color, color, color);
 }
 
 /** Stamp n lies n spacings from the start of the stroke, so segments and cuts never move it. */

@@ -16,12 +16,19 @@ const MIN_REFLECTANCE = 0.03;
 const SCATTERING_EXPONENT = 0.8;
 const GAMMA = 2.2;
 
-export interface Pigment {
-  /** The absorption coefficient of each band. */
-  readonly absorption: readonly number[];
-  readonly scattering: number;
-  /** The linear RGB that the bands fail to reproduce, so that an unmixed color is unchanged. */
-  readonly residual: readonly number[];
+/**
+ * The absorption coefficient of each band, the scattering coefficient, and the residual: the linear
+ * RGB that the bands fail to reproduce, so that an unmixed color is unchanged. All mix linearly.
+ */
+export type Pigment = readonly number[];
+
+const SCATTERING_INDEX = BAND_COUNT;
+const RESIDUAL_INDEX = BAND_COUNT + 1;
+
+interface Spectrum {
+  /** The reflectance of each band above `MIN_REFLECTANCE`. */
+  readonly reflectances: readonly number[];
+  readonly linearRgb: readonly number[];
 }
 
 function mapBands<Value>(computeValue: (startIndex: number, endIndex: number) => Value): Value[] {
@@ -30,99 +37,100 @@ function mapBands<Value>(computeValue: (startIndex: number, endIndex: number) =>
   );
 }
 
-function computeBandReflectances(red: number, green: number, blue: number): number[] {
-  const spectrum = new SpectralColor([red * 255, green * 255, blue * 255]).R;
-  return mapBands((startIndex, endIndex) => {
-    const sum = spectrum.slice(startIndex, endIndex).reduce((total, value) => total + value);
-    return sum / (endIndex - startIndex);
-  });
-}
-
-const RED = computeBandReflectances(1, 0, 0);
-const GREEN = computeBandReflectances(0, 1, 0);
-const BLUE = computeBandReflectances(0, 0, 1);
-const CYAN = computeBandReflectances(0, 1, 1);
-const MAGENTA = computeBandReflectances(1, 0, 1);
-const YELLOW = computeBandReflectances(1, 1, 0);
-
-/** The linear RGB of a surface that reflects only that band. */
+/** The linear RGB that each band adds per unit of reflectance. */
 const BAND_COLORS = mapBands((startIndex, endIndex) => {
   const spectrum = new Array<number>(WAVELENGTH_COUNT).fill(0).fill(1, startIndex, endIndex);
-  return new SpectralColor(spectrum).lRGB;
+  return new SpectralColor(spectrum).lRGB.map((value) => value / (1 - MIN_REFLECTANCE));
 });
+
+function computeLinearRgb(reflectances: readonly number[]): number[] {
+  return [0, 1, 2].map((channel) =>
+    reflectances.reduce((sum, value, band) => sum + value * BAND_COLORS[band][channel], 0),
+  );
+}
+
+function createSpectrum(red: number, green: number, blue: number): Spectrum {
+  const spectrum = new SpectralColor([red * 255, green * 255, blue * 255]).R;
+  const reflectances = mapBands((startIndex, endIndex) => {
+    const sum = spectrum.slice(startIndex, endIndex).reduce((total, value) => total + value);
+    return (1 - MIN_REFLECTANCE) * Math.min(1, sum / (endIndex - startIndex));
+  });
+  return { reflectances, linearRgb: computeLinearRgb(reflectances) };
+}
+
+/** Indexed by the channel that they reflect. */
+const PRIMARIES = [createSpectrum(1, 0, 0), createSpectrum(0, 1, 0), createSpectrum(0, 0, 1)];
+/** Indexed by the channel that they absorb. */
+const SECONDARIES = [createSpectrum(0, 1, 1), createSpectrum(1, 0, 1), createSpectrum(1, 1, 0)];
+const WHITE_LINEAR_RGB = computeLinearRgb(mapBands(() => 1));
 
 /** Ignores the alpha of `color`. */
 export function convertColorToPigment(color: Color): Pigment {
   const red = color[0] ** GAMMA;
   const green = color[1] ** GAMMA;
   const blue = color[2] ** GAMMA;
-  // A color is white plus at most one secondary and one primary (Smits, 1999).
-  const white = Math.min(red, green, blue);
-  const cyan = Math.min(green, blue) - white;
-  const magenta = Math.min(red, blue) - white;
-  const yellow = Math.min(red, green) - white;
-  const pureRed = red - white - magenta - yellow;
-  const pureGreen = green - white - cyan - yellow;
-  const pureBlue = blue - white - cyan - magenta;
+  const linearRgb = [red, green, blue];
+  // A color is white plus one secondary and one primary (Smits, 1999).
+  const minValue = Math.min(red, green, blue);
+  const maxValue = Math.max(red, green, blue);
+  const middleValue = red + green + blue - minValue - maxValue;
+  const secondary = SECONDARIES[linearRgb.indexOf(minValue)];
+  const secondaryShare = middleValue - minValue;
+  const primary = PRIMARIES[linearRgb.indexOf(maxValue)];
+  const primaryShare = maxValue - middleValue;
+  const grayReflectance = MIN_REFLECTANCE + (1 - MIN_REFLECTANCE) * minValue;
   const luminance = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
   const scattering = (MIN_REFLECTANCE + luminance) ** SCATTERING_EXPONENT;
-  const absorption: number[] = [];
-  const residual = [red, green, blue];
+  const halfScattering = scattering / 2;
+  const pigment: number[] = [];
 
   for (let band = 0; band < BAND_COUNT; band++) {
-    const secondaries = cyan * CYAN[band] + magenta * MAGENTA[band] + yellow * YELLOW[band];
-    const primaries = pureRed * RED[band] + pureGreen * GREEN[band] + pureBlue * BLUE[band];
-    const idealReflectance = Math.min(1, white + secondaries + primaries);
-    const reflectance = MIN_REFLECTANCE + (1 - MIN_REFLECTANCE) * idealReflectance;
-    absorption.push((scattering * (1 - reflectance) * (1 - reflectance)) / (2 * reflectance));
-    residual[0] -= idealReflectance * BAND_COLORS[band][0];
-    residual[1] -= idealReflectance * BAND_COLORS[band][1];
-    residual[2] -= idealReflectance * BAND_COLORS[band][2];
+    const reflectance =
+      grayReflectance +
+      secondaryShare * secondary.reflectances[band] +
+      primaryShare * primary.reflectances[band];
+    const absorptance = 1 - reflectance;
+    pigment[band] = (halfScattering * absorptance * absorptance) / reflectance;
   }
-  return { absorption, scattering, residual };
+  pigment[SCATTERING_INDEX] = scattering;
+  for (let channel = 0; channel < linearRgb.length; channel++) {
+    const reproducedValue =
+      grayReflectance * WHITE_LINEAR_RGB[channel] +
+      secondaryShare * secondary.linearRgb[channel] +
+      primaryShare * primary.linearRgb[channel];
+    pigment[RESIDUAL_INDEX + channel] = linearRgb[channel] - reproducedValue;
+  }
+  return pigment;
 }
 
 function encodeChannel(linearValue: number): number {
-  return linearValue <= 0 ? 0 : Math.min(1, linearValue ** (1 / GAMMA));
+  if (linearValue >= 1) return 1;
+  return linearValue > 0 ? linearValue ** (1 / GAMMA) : 0;
 }
 
-export function convertPigmentToColor(
-  { absorption, scattering, residual }: Pigment,
-  alpha: number,
-): Color {
-  let red = residual[0];
-  let green = residual[1];
-  let blue = residual[2];
+export function convertPigmentToColor(pigment: Pigment, alpha: number): Color {
+  const scattering = pigment[SCATTERING_INDEX];
+  let red = pigment[RESIDUAL_INDEX];
+  let green = pigment[RESIDUAL_INDEX + 1];
+  let blue = pigment[RESIDUAL_INDEX + 2];
   for (let band = 0; band < BAND_COUNT; band++) {
-    const ratio = absorption[band] / scattering;
+    const ratio = pigment[band] / scattering;
     const reflectance = 1 + ratio - Math.sqrt(ratio * (ratio + 2));
-    const idealReflectance = (reflectance - MIN_REFLECTANCE) / (1 - MIN_REFLECTANCE);
     const bandColor = BAND_COLORS[band];
-    red += idealReflectance * bandColor[0];
-    green += idealReflectance * bandColor[1];
-    blue += idealReflectance * bandColor[2];
+    red += reflectance * bandColor[0];
+    green += reflectance * bandColor[1];
+    blue += reflectance * bandColor[2];
   }
   return [encodeChannel(red), encodeChannel(green), encodeChannel(blue), alpha];
-}
-
-function interpolateValues(
-  first: readonly number[],
-  second: readonly number[],
-  fraction: number,
-): number[] {
-  const values = first.slice();
-  for (let index = 0; index < values.length; index++) {
-    values[index] += (second[index] - first[index]) * fraction;
-  }
-  return values;
 }
 
 /** `secondFraction` is the share of `second` in the mixture, from 0 to 1. */
 export function mixPigments(first: Pigment, second: Pigment, secondFraction: number): Pigment {
   if (first === second || secondFraction === 0) return first;
-  return {
-    absorption: interpolateValues(first.absorption, second.absorption, secondFraction),
-    scattering: first.scattering + (second.scattering - first.scattering) * secondFraction,
-    residual: interpolateValues(first.residual, second.residual, secondFraction),
-  };
+  const mixture = first.slice();
+  for (let index = mixture.length - 1; index >= 0; index--) {
+    const value = first[index];
+    mixture[index] = value + (second[index] - value) * secondFraction;
+  }
+  return mixture;
 }
