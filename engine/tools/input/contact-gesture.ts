@@ -5,9 +5,12 @@ import { getCanvasToScreenMatrix } from "@/engine/geometry/viewport";
 import type { PointerType, Tool, ToolGesture, ToolHost } from "@/engine/tools/tool";
 import { transformSample } from "@/engine/tools/transform-sample";
 
-const LONG_PRESS_DURATION_MS = 450;
-/** After a stall, an overdue timer fires before the queued samples arrive. They get this long to cancel it. */
-const QUEUED_INPUT_TIMEOUT_MS = 100;
+/**
+ * A long press is counted in timer ticks. After a stall, an overdue timer fires before the queued
+ * samples arrive, so the stall must count as one tick and not as its duration.
+ */
+const LONG_PRESS_TICK_COUNT = 11;
+const TICK_INTERVAL_MS = 50;
 const LONG_PRESS_TOLERANCES: Record<PointerType, number> = { pen: 2, mouse: 2, touch: 8 };
 
 export interface ContactHandlers {
@@ -29,11 +32,13 @@ export function startContactGesture(
   let gesture = handlers.getTool(pointerType).startGesture(convertSample(firstSample), pointerType);
   const resumeBackgroundJobs = host.scheduler.suspendBackgroundJobs();
 
-  let longPressTimer = setTimeout(() => {
-    longPressTimer = setTimeout(startLongPress, QUEUED_INPUT_TIMEOUT_MS);
-  }, LONG_PRESS_DURATION_MS);
+  let tickCount = 0;
+  const longPressTimer = setInterval(() => {
+    if (++tickCount === LONG_PRESS_TICK_COUNT) startLongPress();
+  }, TICK_INTERVAL_MS);
 
   function startLongPress(): void {
+    clearInterval(longPressTimer);
     const longPressGesture = handlers.startLongPress(firstSample);
     if (!longPressGesture) return;
     gesture?.cancel();
@@ -42,7 +47,7 @@ export function startContactGesture(
   }
 
   function endGesture(method: "finish" | "cancel"): void {
-    clearTimeout(longPressTimer);
+    clearInterval(longPressTimer);
     resumeBackgroundJobs();
     gesture?.[method]();
   }
@@ -51,7 +56,7 @@ export function startContactGesture(
     addSamples(samples) {
       const tolerance = LONG_PRESS_TOLERANCES[pointerType];
       if (samples.some((sample) => computeDistance(sample, firstSample) > tolerance))
-        clearTimeout(longPressTimer);
+        clearInterval(longPressTimer);
       gesture?.addSamples(samples.map(convertSample));
     },
     finish: () => endGesture("finish"),

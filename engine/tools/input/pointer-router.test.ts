@@ -194,10 +194,10 @@ describe("with a long-press menu", () => {
     expect(countStrokes()).toBe(0);
   });
 
-  test("a move that was queued behind a stall does not open it", () => {
+  test("a move that was queued behind several stalls does not open it", () => {
     sendTouch("down", 0, 100, 100);
 
-    jest.advanceTimersToNextTimer();
+    jest.advanceTimersToNextTimer(3);
     sendTouch("move", 0, 120, 100);
     jest.advanceTimersByTime(1000);
 
