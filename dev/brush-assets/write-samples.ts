@@ -15,7 +15,7 @@ import { createElementList } from "@/engine/drawing/element-list";
 import { createPaintLayer } from "@/engine/drawing/layer";
 import type { Point } from "@/engine/geometry/point";
 import { runJobSync } from "@/engine/jobs/job";
-import { createColorSampler } from "@/engine/render/color-sampler";
+import { createLayerSampleTiles } from "@/engine/render/color-sampler";
 import { getSolidPaint } from "@/engine/render/elements/canvas-helpers";
 import { drawElements } from "@/engine/render/elements/draw-elements";
 import { createRenderContext, type RenderContext } from "@/engine/render/render-context";
@@ -107,7 +107,10 @@ function paintRow(context: RenderContext, brush: Brush): Stroke[] {
       rollRad: 0,
       ...path(index / 120),
     }));
-    const sampleColor = createColorSampler(context, createRowDrawing(strokes), 1, style);
+    const { sampleColor } = createLayerSampleTiles(context, createRowDrawing(strokes), 1, {
+      diameterPx: style.diameterPx,
+      sampleBelow: false,
+    });
     const options = { isFinger, sampleColor, stabilization: brushSnapshot.stabilization };
     strokes.push({
       ...buildStroke(style, samples, options),

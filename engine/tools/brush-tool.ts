@@ -3,10 +3,12 @@ import { createStrokeBuilder } from "@/engine/brush/stroke-builder";
 import type { StrokeData } from "@/engine/brush/stroke-data";
 import type { Stroke } from "@/engine/drawing/element";
 import { getNextElementId } from "@/engine/drawing/layer-tree";
-import { createColorSampler } from "@/engine/render/color-sampler";
+import { computePointBounds, expandBounds } from "@/engine/geometry/bounds";
+import { createLayerSampleTiles } from "@/engine/render/color-sampler";
 import { createStrokeMark } from "@/engine/render/elements/stroke-mark";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
+import { startDeferredGesture } from "./deferred-gesture";
 import {
   type BrushToolSettings,
   createStrokeStyle,
@@ -15,7 +17,7 @@ import {
   type LazyStringListener,
   startStrokeGesture,
 } from "./stroke-gesture";
-import type { Tool, ToolHost } from "./tool";
+import type { Tool, ToolGesture, ToolHost } from "./tool";
 
 export type { BrushToolSettings };
 
@@ -37,11 +39,16 @@ export function createBrushTool(
       const settings = getSettings();
       const preservesAlpha = layer.kind === "paint" && layer.alphaLocked;
       const style = createStrokeStyle(settings);
+      const { brush, diameterPx } = settings;
+      const sampleTiles = isWetBrush(brush)
+        ? createLayerSampleTiles(host.renderContext, host.getVisibleDrawing(), layerId, {
+            diameterPx,
+            sampleBelow: brush.sampleBelow,
+          })
+        : null;
       const builder = createStrokeBuilder(style, sample, {
-        ...getStrokeOptions(host, settings.brush, pointerType),
-        sampleColor: isWetBrush(settings.brush)
-          ? createColorSampler(host.renderContext, host.getVisibleDrawing(), layerId, style)
-          : undefined,
+        ...getStrokeOptions(host, brush, pointerType),
+        sampleColor: sampleTiles?.sampleColor,
       });
       const blendMode = preservesAlpha ? SkiaBlendMode.SrcATop : SkiaBlendMode.SrcOver;
       const liveMark = createStrokeMark(host.renderContext, builder, layerId, blendMode);
@@ -54,13 +61,21 @@ export function createBrushTool(
           { kind: "addElements", layerId, elements: [stroke] },
           {
             category: "paint",
-            title: `${settings.brush.name} stroke`,
+            title: `${brush.name} stroke`,
             detail: getTargetName(host, layerId),
           },
         );
       }
 
-      return startStrokeGesture(host, { builder, liveMark, onLazyStringChange, commitStroke });
+      const startGesture = (): ToolGesture =>
+        startStrokeGesture(host, { builder, liveMark, onLazyStringChange, commitStroke });
+      if (!sampleTiles) return startGesture();
+      return startDeferredGesture(host.scheduler, {
+        firstSample: sample,
+        prepareSample: (point) =>
+          sampleTiles.loadTiles(expandBounds(computePointBounds([point]), diameterPx / 2)),
+        startGesture,
+      });
     },
   };
 }

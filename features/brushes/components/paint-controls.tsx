@@ -7,6 +7,7 @@ import { useTheme } from "@/context/theme-context";
 import { clamp } from "@/engine/geometry/scalar";
 import { getScreenScale } from "@/engine/geometry/viewport";
 import { usePaintSettings } from "@/features/brushes/hooks/use-paint-settings";
+import { useSamplePreloading } from "@/features/brushes/hooks/use-sample-preloading";
 import { formatPixels } from "@/features/brushes/services/brush-settings";
 import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
 import { formatDisplayColor, useColorState } from "@/store/color-store";
@@ -41,6 +42,7 @@ function TipPreview({ toolId }: PaintControlsProps): ReactElement {
 export function PaintControls({ toolId }: PaintControlsProps): ReactElement {
   const { brush, diameterPx, opacity, setDiameter, setOpacity } = usePaintSettings(toolId);
   const sharedProps = { preview: <TipPreview toolId={toolId} />, style: styles.slider };
+  useSamplePreloading(toolId);
 
   return (
     <>
