@@ -104,12 +104,17 @@ export function isPointErased(element: DrawingElement, point: Point): boolean {
   return findContacts(solidShapes, { start: point, end: point, radiusPx: 0 }).length > 0;
 }
 
-/** Returns the nearest contact of each element whose visible paint `probe` touches, bottom first. */
+/** Returns the nearest contact of `probe` with the visible paint of `element`. */
+export function hitTestElement(element: DrawingElement, probe: Probe): ElementHit | null {
+  const contact = findElementContacts(element, probe)
+    .sort((first, second) => first.distancePx - second.distancePx)
+    .find(({ point }) => !isPointErased(element, point));
+  return contact ? { ...contact, element } : null;
+}
+
+/** Returns a hit for each element that `probe` touches, bottom first. */
 export function hitTestElements(list: ElementList, probe: Probe): ElementHit[] {
-  return queryElements(list, getProbeBounds(probe)).flatMap((element) => {
-    const contact = findElementContacts(element, probe)
-      .sort((first, second) => first.distancePx - second.distancePx)
-      .find(({ point }) => !isPointErased(element, point));
-    return contact ? { ...contact, element } : [];
-  });
+  return queryElements(list, getProbeBounds(probe)).flatMap(
+    (element) => hitTestElement(element, probe) ?? [],
+  );
 }

@@ -12,6 +12,7 @@ import { getElementShape } from "./element-shape";
 import {
   type ElementHit,
   getProbeBounds,
+  hitTestElement,
   hitTestElements,
   isPointErased,
   type Probe,
@@ -25,7 +26,7 @@ import {
   listSelectedElements,
   type Selection,
 } from "./selection";
-import { queryElements } from "./spatial-index";
+import { iterateElementsFromTop, queryElements } from "./spatial-index";
 
 const LASSO_SAMPLE_COUNT = 16;
 const MIN_ENCLOSED_FRACTION = 0.6;
@@ -95,9 +96,9 @@ function findNearestElement(
   let probe = { start: point, end: point, radiusPx: searchRadiusPx };
   let probeBounds = getProbeBounds(probe);
   for (const layer of [...layers].reverse()) {
-    for (const element of queryElements(layer.elements, probeBounds).reverse()) {
+    for (const element of iterateElementsFromTop(layer.elements, probeBounds)) {
       if (!hasOverlap(getElementBounds(element), probeBounds)) continue;
-      const [hit] = hitTestElements([[element]], probe);
+      const hit = hitTestElement(element, probe);
       if (!hit) continue;
       const distancePx = computeTapDistancePx(hit, point, radiusPx);
       if (distancePx < probe.radiusPx) {

@@ -89,3 +89,11 @@ export function queryElements(list: ElementList, bounds: Bounds): DrawingElement
   }
   return elements;
 }
+
+/** Like `queryElements` in reverse. A caller that stops early never searches the lower chunks. */
+export function* iterateElementsFromTop(
+  list: ElementList,
+  bounds: Bounds,
+): Generator<DrawingElement> {
+  for (const chunk of [...list].reverse()) yield* queryElements([chunk], bounds).reverse();
+}
