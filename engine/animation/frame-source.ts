@@ -2,6 +2,7 @@ import type { Drawing } from "@/engine/drawing/drawing";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 
 import { evaluateDrawing } from "./evaluate-drawing";
+import { computeFrameKey } from "./frame-key";
 import { loadVideoFrames, type MediaDecoder } from "./media-decoder";
 import { convertIndexToTimeMs, getFrameCount, getTimelineFps } from "./timeline";
 
@@ -9,6 +10,10 @@ import { convertIndexToTimeMs, getFrameCount, getTimelineFps } from "./timeline"
 export interface FrameSource {
   readonly fps: number;
   readonly frameCount: number;
+  /** True if the frames change while they play, so that none can be rendered ahead. */
+  readonly isLive?: boolean;
+  /** Frames with equal keys look the same, in this source and in any other. */
+  readonly getFrameKey?: (frameIndex: number) => string;
   /** `outputSidePx` is the longer side at which the drawing will be rendered. */
   getFrame(frameIndex: number, outputSidePx: number): Job<Drawing>;
 }
@@ -18,6 +23,7 @@ export function createAnimationSource(drawing: Drawing, decoder: MediaDecoder): 
   return {
     fps,
     frameCount: getFrameCount(drawing),
+    getFrameKey: (frameIndex) => computeFrameKey(drawing, convertIndexToTimeMs(frameIndex, fps)),
     *getFrame(frameIndex, outputSidePx) {
       const timeMs = convertIndexToTimeMs(frameIndex, fps);
       const videoFrames = yield* awaitPromise(

@@ -15,7 +15,22 @@ export interface MediaDecoder {
   decodeVideoFrame(source: MediaSource, timeMs: number, maxSidePx: number): Promise<Uint8Array>;
 }
 
-/** Decodes the frame of each video that shows at `timeMs`, sampled at the rate of its track. */
+interface VideoPosition {
+  readonly trackId: LayerId;
+  readonly source: MediaSource;
+  readonly sourceTimeMs: number;
+}
+
+/** Returns the position in each video that shows at `timeMs`, sampled at the rate of its track. */
+export function listVideoPositions(drawing: Drawing, timeMs: number): VideoPosition[] {
+  return listTracks(drawing).flatMap(({ id, visible, opacity, track: { clip, fps } }) => {
+    if (!visible || opacity === 0 || !clip?.source.video || !isClipActive(clip, timeMs)) return [];
+    const elapsedMs = convertIndexToTimeMs(convertTimeToIndex(timeMs - clip.offsetMs, fps), fps);
+    const sourceTimeMs = clip.trimStartMs + elapsedMs + VIDEO_TIME_BIAS_MS;
+    return { trackId: id, source: clip.source, sourceTimeMs };
+  });
+}
+
 export async function loadVideoFrames(
   decoder: MediaDecoder,
   drawing: Drawing,
@@ -23,15 +38,9 @@ export async function loadVideoFrames(
   maxSidePx: number,
 ): Promise<VideoFrames> {
   const frames = new Map<LayerId, ContentBlob>();
-  for (const { id, visible, opacity, track } of listTracks(drawing)) {
-    const { clip, fps } = track;
-    if (!visible || opacity === 0 || !clip?.source.video || !isClipActive(clip, timeMs)) continue;
-    const elapsedMs = convertIndexToTimeMs(convertTimeToIndex(timeMs - clip.offsetMs, fps), fps);
-    const sourceTimeMs = clip.trimStartMs + elapsedMs + VIDEO_TIME_BIAS_MS;
-    frames.set(
-      id,
-      createContentBlob(await decoder.decodeVideoFrame(clip.source, sourceTimeMs, maxSidePx)),
-    );
+  for (const { trackId, source, sourceTimeMs } of listVideoPositions(drawing, timeMs)) {
+    const bytes = await decoder.decodeVideoFrame(source, sourceTimeMs, maxSidePx);
+    frames.set(trackId, createContentBlob(bytes));
   }
   return frames;
 }

@@ -102,11 +102,9 @@ async function capturePlayback(drawing: Drawing) {
   const screen = createSimulatedScreen(context);
   const frames: PixelImage[] = [];
   const presentPicture = (picture) => frames.push(readPicturePixels(context, picture, drawing));
+  const source = createAnimationSource(drawing, UNUSED_DECODER);
   screen
-    .createPlayer(createAnimationSource(drawing, UNUSED_DECODER), {
-      frameSize: drawing,
-      presentPicture,
-    })
+    .createPlayer(screen.createCache(source, { frameSize: drawing }), { presentPicture })
     .play();
   await screen.advanceTime(1000);
   return frames;

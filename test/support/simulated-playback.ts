@@ -5,6 +5,11 @@ import type { FrameSource } from "@/engine/animation/frame-source";
 import type { Size } from "@/engine/geometry/point";
 import { createScheduler } from "@/engine/jobs/scheduler";
 import { readImagePixels } from "@/engine/render/pixel-image";
+import {
+  createFrameCache,
+  type FrameCache,
+  type FrameCacheOptions,
+} from "@/engine/render/playback/frame-cache";
 import { createPlayer, type PlayerOptions } from "@/engine/render/playback/player";
 import type { RenderContext } from "@/engine/render/render-context";
 
@@ -25,6 +30,12 @@ export function createSimulatedScreen(context: RenderContext) {
   return {
     getTimeMs: () => nowMs,
 
+    async waitForDuration(durationMs: number) {
+      for (const endMs = nowMs + durationMs; nowMs < endMs;) {
+        await new Promise((resolve) => callbacks.push(resolve));
+      }
+    },
+
     /** Calls `onRefresh` after each screen refresh within `durationMs`. */
     async advanceTime(durationMs: number, onRefresh?: () => void) {
       for (const endMs = nowMs + durationMs; nowMs < endMs;) {
@@ -33,22 +44,30 @@ export function createSimulatedScreen(context: RenderContext) {
       }
     },
 
-    createPlayer: (source: FrameSource, options: Partial<PlayerOptions> = {}) =>
-      createPlayer({
+    createCache: (source: FrameSource, options: Partial<FrameCacheOptions> = {}) =>
+      createFrameCache({
         context,
         scheduler,
         source,
         frameSize: { width: 20, height: 20 },
+        getTimeMs: () => nowMs,
+        onError(error) {
+          throw error;
+        },
+        ...options,
+      }),
+
+    createPlayer: (cache: FrameCache, options: Partial<PlayerOptions> = {}) =>
+      createPlayer({
+        skia: context.skia,
+        cache,
         clipPlayers: [],
-        prerollTimeoutMs: 0,
+        lateFramePolicy: "wait",
         requestFrame: (callback) => callbacks.push(callback),
         isLooping: () => false,
         presentPicture: (picture) => picture.dispose(),
         onFrameIndexChange: () => {},
         onEnd: () => {},
-        onError(error) {
-          throw error;
-        },
         ...options,
       }),
   };

@@ -1,148 +1,222 @@
-import type { SkImage } from "@shopify/react-native-skia";
-
 import type { FrameSource } from "@/engine/animation/frame-source";
+import { convertIndexToTimeMs } from "@/engine/animation/timeline";
 import { WHITE } from "@/engine/color/color";
-import type { Bounds } from "@/engine/geometry/bounds";
 import type { Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
-import { ignoreCancellation, type Scheduler } from "@/engine/jobs/scheduler";
+import { createRestartableJob } from "@/engine/jobs/restartable-job";
+import type { JobOptions, Scheduler } from "@/engine/jobs/scheduler";
 import { CHANNEL_COUNT } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
 
+import { compressFrame, renderFrame } from "./cached-frame";
 import { createFrameRenderer, LAYER_CACHE_BYTE_COUNT } from "./frame-renderer";
+import { createFrameStore, type FrameKey, type StoredFrame } from "./frame-store";
+import { countPrerollFrames } from "./preroll";
 
-/** For the cached frames, the frame being rendered and the renderer's layer cache together. */
+/** For the cached frames, the frames in flight and the renderer's layer cache together. */
 const PLAYBACK_BUDGET_BYTE_COUNT = 192_000_000;
-export const FRAME_BUDGET_BYTE_COUNT = PLAYBACK_BUDGET_BYTE_COUNT - LAYER_CACHE_BYTE_COUNT;
-
-interface FrameTile {
-  readonly image: SkImage;
-  readonly bounds: Bounds;
-}
-
-export interface CachedFrame {
-  readonly frameIndex: number;
-  readonly tiles: readonly FrameTile[];
-}
+/** The frame being rendered, and the decoded frame on screen. */
+export const IN_FLIGHT_FRAME_COUNT = 2;
+/** Rendering is assumed to take this many times as long while frames are also being presented. */
+const RENDER_TIME_MARGIN = 2;
 
 export interface FrameCacheOptions {
   readonly context: RenderContext;
   readonly scheduler: Scheduler;
   readonly source: FrameSource;
   readonly frameSize: Size;
-  /** Limits the read-ahead below what the budget allows. With 1, only the current frame is rendered. */
-  readonly maxFrameCount?: number;
+  readonly getTimeMs: () => number;
+  readonly budgetByteCount?: number;
+  /** Rendering stops after an error, until the playhead is next set. */
   readonly onError: (error: unknown) => void;
 }
 
 /** Renders the frames that follow the playhead, wrapping around at the end. */
 export interface FrameCache {
   readonly frameSize: Size;
-  /** `isPlaying` makes the cache skip the frames that would be finished too late. */
-  setPlayhead(frameIndex: number, isPlaying: boolean): void;
+  getSource(): FrameSource;
+  /** Stops rendering. The frames whose keys also occur in `source` stay cached. */
+  setSource(source: FrameSource): void;
+  /** Renders from `frameIndex` as a background job. */
+  prepareFrames(frameIndex: number): void;
+  /** Renders from `frameIndex`. `skipsLateFrames` leaves out those that would be finished too late. */
+  setPlayhead(frameIndex: number, skipsLateFrames: boolean): void;
+  stopRendering(): void;
   /** Returns the last cached frame at or before the playhead. */
-  findFrame(): CachedFrame | null;
-  isFilled(): boolean;
+  findFrame(): StoredFrame | null;
+  /** Estimates how many more frames must be cached for playback from the playhead not to stall. */
+  countFramesToPrepare(): number;
+  /** `listener` is called after each rendered frame. */
+  subscribe(listener: () => void): () => void;
   getByteCount(): number;
   dispose(): void;
 }
 
-function disposeTiles(tiles: readonly FrameTile[]): void {
-  tiles.forEach(({ image }) => image.dispose());
-}
-
-export function createFrameCache(
-  { context, scheduler, source, frameSize, maxFrameCount = Infinity, onError }: FrameCacheOptions,
-  onFrameRendered: () => void,
-): FrameCache {
-  const frameByteCount = frameSize.width * frameSize.height * CHANNEL_COUNT;
-  const budgetFrameCount = Math.floor(FRAME_BUDGET_BYTE_COUNT / frameByteCount) - 1;
-  const capacity = Math.max(1, Math.min(budgetFrameCount, maxFrameCount, source.frameCount));
-  const renderer = createFrameRenderer(context, frameSize, WHITE);
-  const frames = new Map<number, CachedFrame>();
-  const controller = new AbortController();
-  let fillJob: Job | null = null;
+export function createFrameCache(options: FrameCacheOptions): FrameCache {
+  const { frameSize, getTimeMs, budgetByteCount = PLAYBACK_BUDGET_BYTE_COUNT } = options;
+  const rawByteCount = frameSize.width * frameSize.height * CHANNEL_COUNT;
+  const maxByteCount =
+    budgetByteCount - LAYER_CACHE_BYTE_COUNT - IN_FLIGHT_FRAME_COUNT * rawByteCount;
+  const renderer = createFrameRenderer(options.context, frameSize, WHITE);
+  const store = createFrameStore();
+  const fillJob = createRestartableJob(options.scheduler);
+  const listeners = new Set<() => void>();
+  let { source } = options;
+  /** Filled in order by the job, and only for a source that has keys. */
+  let keys: FrameKey[] = [];
+  const indexesByKey = new Map<FrameKey, number>();
+  let isSourceIndexed = false;
+  let fillPriority: JobOptions["priority"] | null = null;
+  let renderDurationMs: number | null = null;
   let playheadIndex = 0;
   let playedCount = 0;
   /** How far the playhead moved while the last frame was rendered. */
   let leadCount = 0;
 
-  function findMissingIndex(): number | null {
-    for (let distance = Math.min(leadCount, capacity - 1); distance < capacity; distance++) {
-      const frameIndex = (playheadIndex + distance) % source.frameCount;
-      if (!frames.has(frameIndex)) return frameIndex;
-    }
-    return null;
+  const getIndexAt = (distance: number): number => (playheadIndex + distance) % source.frameCount;
+  const getKeyAt = (distance: number): FrameKey =>
+    keys[getIndexAt(distance)] ?? getIndexAt(distance);
+  const getReadAheadCount = (): number => (source.isLive ? 1 : source.frameCount);
+  const needsCompression = (): boolean => indexesByKey.size * rawByteCount > maxByteCount;
+
+  function* compressEntry(entry: StoredFrame): Job {
+    if (needsCompression()) store.setEntry({ ...entry, frame: yield* compressFrame(entry.frame) });
   }
 
-  /** Evicts the frame whose next use is furthest away. */
-  function evictFrame(): void {
-    const getDistance = ({ frameIndex }: CachedFrame): number =>
+  /** Computes the keys of the source, and removes the frames that it does not show. */
+  function* indexSource(): Job {
+    while (source.getFrameKey && keys.length < source.frameCount) {
+      const key = source.getFrameKey(keys.length);
+      indexesByKey.set(key, keys.length);
+      keys.push(key);
+      yield;
+    }
+    for (const entry of store.entries.values()) {
+      const frameIndex = indexesByKey.get(entry.key);
+      if (frameIndex === undefined) store.removeEntry(entry);
+      else store.setEntry({ ...entry, frameIndex });
+    }
+    for (const entry of store.entries.values()) yield* compressEntry(entry);
+    isSourceIndexed = true;
+  }
+
+  /** Yields the distance from the playhead at which each uncached frame first shows. */
+  function* listMissingDistances(startDistance: number): Generator<number> {
+    if (source.getFrameKey && store.entries.size === indexesByKey.size) return;
+    const missingKeys = new Set<FrameKey>();
+    for (let distance = startDistance; distance < getReadAheadCount(); distance++) {
+      const key = getKeyAt(distance);
+      if (store.entries.has(key) || missingKeys.has(key)) continue;
+      missingKeys.add(key);
+      yield distance;
+    }
+  }
+
+  /** Evicts frames that show later than `distance`. Returns false if the cache remains full. */
+  function evictFrames(distance: number): boolean {
+    if (source.isLive) store.entries.forEach(store.removeEntry);
+    if (store.getByteCount() <= maxByteCount) return true;
+    const earlierKeys = new Set(Array.from({ length: distance }, (_, index) => getKeyAt(index)));
+    const getDistance = ({ frameIndex }: StoredFrame): number =>
       (frameIndex - playheadIndex + source.frameCount) % source.frameCount;
-    const frame = [...frames.values()].reduce((furthest, candidate) =>
-      getDistance(candidate) > getDistance(furthest) ? candidate : furthest,
-    );
-    frames.delete(frame.frameIndex);
-    disposeTiles(frame.tiles);
+    const laterEntries = [...store.entries.values()].filter(({ key }) => !earlierKeys.has(key));
+    for (const entry of laterEntries.sort(
+      (first, second) => getDistance(second) - getDistance(first),
+    )) {
+      if (store.getByteCount() > maxByteCount) store.removeEntry(entry);
+    }
+    return store.getByteCount() <= Math.max(0, maxByteCount);
   }
 
-  function* renderFrame(frameIndex: number): Job<CachedFrame> {
+  function* addFrame(frameIndex: number, key: FrameKey): Job {
+    const startMs = getTimeMs();
+    playedCount = 0;
     const drawing = yield* source.getFrame(frameIndex, Math.max(frameSize.width, frameSize.height));
-    const tiles: FrameTile[] = [];
-    try {
-      yield* renderer.renderTiles(drawing, (textureImage, bounds) => {
-        // The on-screen canvas draws on another thread, which cannot use this thread's textures.
-        const image = textureImage.makeNonTextureImage();
-        if (!image)
-          throw new Error(`makeNonTextureImage returned null for frameIndex ${frameIndex}`);
-        tiles.push({ image, bounds });
-      });
-      return { frameIndex, tiles: tiles.splice(0) };
-    } finally {
-      disposeTiles(tiles);
-    }
+    const entry = { key, frameIndex, frame: yield* renderFrame(renderer, drawing) };
+    store.setEntry(entry);
+    yield* compressEntry(entry);
+    leadCount = Math.min(playedCount, getReadAheadCount() - 1);
+    const durationMs = getTimeMs() - startMs;
+    renderDurationMs = (durationMs + (renderDurationMs ?? durationMs)) / 2;
+    listeners.forEach((listener) => listener());
   }
 
   function* fillCache(): Job {
-    for (
-      let frameIndex = findMissingIndex();
-      frameIndex !== null;
-      frameIndex = findMissingIndex()
-    ) {
-      playedCount = 0;
-      const frame = yield* renderFrame(frameIndex);
-      leadCount = playedCount;
-      if (frames.size === capacity) evictFrame();
-      frames.set(frameIndex, frame);
-      onFrameRendered();
+    try {
+      if (!isSourceIndexed) yield* indexSource();
+      for (;;) {
+        const [distance] = listMissingDistances(leadCount);
+        if (distance === undefined || !evictFrames(distance)) break;
+        yield* addFrame(getIndexAt(distance), getKeyAt(distance));
+      }
+    } catch (error) {
+      // The handler may dispose of the cache, which is impossible while this generator runs.
+      void Promise.resolve(error).then(options.onError);
     }
-    fillJob = null;
+    fillPriority = null;
+  }
+
+  function renderFrom(frameIndex: number, priority: JobOptions["priority"]): void {
+    playheadIndex = frameIndex;
+    if (fillPriority !== priority) fillJob.start(fillCache(), priority);
+    fillPriority = priority;
+  }
+
+  function stopRendering(): void {
+    fillJob.cancel();
+    fillPriority = null;
+    leadCount = 0;
   }
 
   return {
     frameSize,
-    setPlayhead(frameIndex, isPlaying) {
-      if (isPlaying) playedCount += Math.max(0, frameIndex - playheadIndex);
+    getSource: () => source,
+    setSource(nextSource) {
+      if (nextSource === source) return;
+      stopRendering();
+      if (!source.getFrameKey) store.entries.forEach(store.removeEntry);
+      source = nextSource;
+      keys = [];
+      indexesByKey.clear();
+      isSourceIndexed = false;
+    },
+    prepareFrames: (frameIndex) => renderFrom(frameIndex, "background"),
+    setPlayhead(frameIndex, skipsLateFrames) {
+      if (skipsLateFrames) playedCount += Math.max(0, frameIndex - playheadIndex);
       else playedCount = leadCount = 0;
-      playheadIndex = frameIndex;
-      if (fillJob || findMissingIndex() === null) return;
-      fillJob = fillCache();
-      scheduler
-        .runJob(fillJob, { priority: "interactive", signal: controller.signal })
-        .catch(ignoreCancellation)
-        .catch(onError);
+      renderFrom(frameIndex, "interactive");
     },
+    stopRendering,
     findFrame() {
-      const earlierIndexes = [...frames.keys()].filter((frameIndex) => frameIndex <= playheadIndex);
-      return frames.get(Math.max(...earlierIndexes)) ?? null;
+      const entry = store.entries.get(getKeyAt(0));
+      if (entry) return { ...entry, frameIndex: playheadIndex };
+      if (!isSourceIndexed) return null;
+      const earlierEntries = [...store.entries.values()].filter(
+        ({ frameIndex }) => frameIndex < playheadIndex,
+      );
+      return (
+        earlierEntries.sort((first, second) => second.frameIndex - first.frameIndex)[0] ?? null
+      );
     },
-    isFilled: () => fillJob === null,
-    getByteCount: () => frames.size * frameByteCount,
+    countFramesToPrepare() {
+      if (!isSourceIndexed) return Infinity;
+      if (fillPriority === null) return 0;
+      const deadlinesMs = [...listMissingDistances(0)].map((distance) =>
+        convertIndexToTimeMs(distance, source.fps),
+      );
+      const averageByteCount = store.getByteCount() / store.entries.size || 1;
+      const freeFrameCount = Math.max(1, (maxByteCount - store.getByteCount()) / averageByteCount);
+      const durationMs = (renderDurationMs ?? Infinity) * RENDER_TIME_MARGIN;
+      return Math.min(countPrerollFrames(deadlinesMs, durationMs), Math.ceil(freeFrameCount));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    getByteCount: store.getByteCount,
     dispose() {
-      controller.abort();
-      fillJob?.return();
-      frames.forEach(({ tiles }) => disposeTiles(tiles));
-      frames.clear();
+      stopRendering();
+      store.entries.forEach(store.removeEntry);
       renderer.dispose();
     },
   };

@@ -5,97 +5,81 @@ import { convertIndexToTimeMs, convertTimeToIndex } from "@/engine/animation/tim
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import { clamp } from "@/engine/geometry/scalar";
 import { createSkiaRect } from "@/engine/render/raster/raster";
-import { FilterMode, MipmapMode } from "@/engine/render/skia-api";
+import type { SkiaApi } from "@/engine/render/skia-api";
 
-import { type CachedFrame, createFrameCache, type FrameCacheOptions } from "./frame-cache";
-import { computeReducedSize } from "./playback-size";
+import { type CachedFrame, drawFrame } from "./cached-frame";
+import type { FrameCache } from "./frame-cache";
+import { type Preroll, startPreroll } from "./preroll";
 
 /** Sound that is off by more than this fraction of a frame is restarted. */
 const SOUND_TOLERANCE_FRAMES = 0.5;
-const MAX_LATE_FRAME_COUNT = 8;
 
-export interface PlayerOptions extends FrameCacheOptions {
+export interface PlayerOptions {
+  readonly skia: SkiaApi;
+  /** The caller owns it, and must not change its source while the player exists. */
+  readonly cache: FrameCache;
   /** The player takes ownership of them. */
   readonly clipPlayers: readonly ClipPlayer[];
   /** Calls back before the next screen refresh, with a monotonic time. */
   readonly requestFrame: (callback: (nowMs: number) => void) => void;
-  /** Playback starts when the cache is full, or after this long. */
-  readonly prerollTimeoutMs: number;
+  /** With "wait", the clock rests until the remaining frames can play without a stall. */
+  readonly lateFramePolicy: "wait" | "drop";
   readonly isLooping: () => boolean;
-  /** Takes ownership of `picture`, which has the size `frameSize`. */
+  /** Takes ownership of `picture`, which has the size `cache.frameSize`. */
   readonly presentPicture: (picture: SkPicture, frameIndex: number) => void;
   readonly onFrameIndexChange: (frameIndex: number) => void;
+  /** Receives a `fraction` from 0 to 1 during a long wait for frames, and null when it ends. */
+  readonly onPrerollProgress?: (fraction: number | null) => void;
   readonly onEnd: () => void;
 }
 
-/** Plays a frame source in real time. A frame that is not rendered in time is dropped. */
+/** Plays the source of a frame cache in real time. */
 export interface Player {
   play(): void;
   pause(): void;
   seek(frameIndex: number): void;
   getFrameIndex(): number;
-  getCacheByteCount(): number;
   dispose(): void;
 }
 
 export function createPlayer(options: PlayerOptions): Player {
-  const { context, source, frameSize, clipPlayers, requestFrame } = options;
-  const { fps, frameCount } = source;
-  let cache = createFrameCache(options, presentFrame);
+  const { skia, cache, clipPlayers, requestFrame } = options;
+  const { fps, frameCount } = cache.getSource();
+  const waitsForFrames = options.lateFramePolicy === "wait";
   const clock = createPlaybackClock(clipPlayers, convertIndexToTimeMs(SOUND_TOLERANCE_FRAMES, fps));
-  const recorder = context.skia.PictureRecorder();
-  const tilePaint = context.skia.Paint();
+  const recorder = skia.PictureRecorder();
+  const tilePaint = skia.Paint();
   // Antialiased edges would show as seams between the tiles.
   tilePaint.setAntiAlias(false);
   let frameIndex = 0;
   let presentedIndex = -1;
-  let lateFrameCount = 0;
+  let preroll: Preroll | null = null;
   /** Identifies the current run of `play`, so that the callbacks of an earlier one stop. */
   let runToken: symbol | null = null;
+  const unsubscribe = cache.subscribe(() => {
+    preroll?.countRenderedFrame();
+    presentFrame();
+  });
 
-  function recordFrame({ tiles }: CachedFrame): SkPicture {
-    const canvas = recorder.beginRecording(
-      createSkiaRect(context.skia, createSizeBounds(frameSize)),
-    );
-    canvas.scale(
-      frameSize.width / cache.frameSize.width,
-      frameSize.height / cache.frameSize.height,
-    );
-    for (const { image, bounds } of tiles) {
-      canvas.drawImageOptions(
-        image,
-        bounds.minX,
-        bounds.minY,
-        FilterMode.Linear,
-        MipmapMode.None,
-        tilePaint,
-      );
-    }
+  function recordFrame(frame: CachedFrame): SkPicture {
+    const canvas = recorder.beginRecording(createSkiaRect(skia, createSizeBounds(cache.frameSize)));
+    drawFrame(skia, canvas, frame, tilePaint);
     return recorder.finishRecordingAsPicture();
   }
 
   function presentFrame(): void {
-    const frame = cache.findFrame();
-    if (!frame || frame.frameIndex <= presentedIndex) return;
-    presentedIndex = frame.frameIndex;
-    options.presentPicture(recordFrame(frame), frame.frameIndex);
-  }
-
-  /** If rendering cannot keep up, a lower resolution lets every frame stay cached for the later loops. */
-  function handleLateFrame(): void {
-    if (!options.isLooping() || ++lateFrameCount !== MAX_LATE_FRAME_COUNT) return;
-    const reducedSize = computeReducedSize(frameSize, frameCount);
-    if (!reducedSize) return;
-    cache.dispose();
-    cache = createFrameCache({ ...options, frameSize: reducedSize }, presentFrame);
+    const entry = cache.findFrame();
+    if (!entry || entry.frameIndex <= presentedIndex) return;
+    if (waitsForFrames && entry.frameIndex < frameIndex) return;
+    presentedIndex = entry.frameIndex;
+    options.presentPicture(recordFrame(entry.frame), entry.frameIndex);
   }
 
   function movePlayhead(nextIndex: number, isPlaying: boolean): void {
     frameIndex = nextIndex;
     options.onFrameIndexChange(frameIndex);
-    cache.setPlayhead(frameIndex, isPlaying);
+    cache.setPlayhead(frameIndex, isPlaying && !waitsForFrames);
     presentFrame();
-    if (isPlaying && presentedIndex < frameIndex) handleLateFrame();
   }
 
   function seek(requestedIndex: number): void {
@@ -124,16 +108,26 @@ export function createPlayer(options: PlayerOptions): Player {
     }
   }
 
+  function updatePreroll({ getProgress }: Preroll, nowMs: number): void {
+    const remainingCount = cache.countFramesToPrepare();
+    if (remainingCount === 0) preroll = null;
+    options.onPrerollProgress?.(preroll && getProgress(nowMs, remainingCount));
+  }
+
   function play(): void {
     const token = (runToken = Symbol("run"));
-    let prerollEndMs: number | null = null;
     let previousMs: number | null = null;
 
     function handleRefresh(nowMs: number): void {
       if (token !== runToken) return;
       requestFrame(handleRefresh);
-      prerollEndMs ??= nowMs + options.prerollTimeoutMs;
-      if (previousMs === null && !cache.isFilled() && nowMs < prerollEndMs) return;
+      if (waitsForFrames && !preroll && (previousMs === null || presentedIndex < frameIndex)) {
+        preroll = startPreroll(nowMs);
+        previousMs = null;
+        seek(frameIndex);
+      }
+      if (preroll) updatePreroll(preroll, nowMs);
+      if (preroll) return;
       advancePlayhead(nowMs - (previousMs ?? nowMs));
       previousMs = nowMs;
     }
@@ -147,11 +141,11 @@ export function createPlayer(options: PlayerOptions): Player {
     pause,
     seek,
     getFrameIndex: () => frameIndex,
-    getCacheByteCount: () => cache.getByteCount(),
     dispose() {
       runToken = null;
       clipPlayers.forEach(({ player }) => player.dispose());
-      cache.dispose();
+      unsubscribe();
+      cache.stopRendering();
       recorder.dispose();
       tilePaint.dispose();
     },

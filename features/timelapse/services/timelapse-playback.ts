@@ -8,6 +8,7 @@ import {
 } from "@/engine/animation/timelapse";
 import { convertIndexToTimeMs, MS_PER_SECOND } from "@/engine/animation/timeline";
 import type { Size } from "@/engine/geometry/point";
+import { createFrameCache } from "@/engine/render/playback/frame-cache";
 import { createPlayer, type Player } from "@/engine/render/playback/player";
 import { createPictureSlot, type PictureSlot } from "@/features/canvas";
 import type { Services } from "@/services/services";
@@ -38,7 +39,7 @@ export interface TimelapsePlayback extends PictureSlot {
 }
 
 export function createTimelapsePlayback(
-  { renderContext, scheduler }: Services,
+  { renderContext, scheduler, clock }: Services,
   timelapse: Timelapse,
 ): TimelapsePlayback {
   const initialSpeed = SPEEDS.find(
@@ -64,13 +65,19 @@ export function createTimelapsePlayback(
     attachPlayer(frameSize, speed) {
       const source = createTimelapseSource(timelapse, getTimelapseDurationMs(timelapse, speed));
       lastIndex = source.frameCount - 1;
-      player = createPlayer({
+      const cache = createFrameCache({
         context: renderContext,
         scheduler,
         source,
         frameSize,
+        getTimeMs: clock.getTimeMs,
+        onError: () => store.setState({ hasFailed: true }),
+      });
+      player = createPlayer({
+        skia: renderContext.skia,
+        cache,
         clipPlayers: [],
-        prerollTimeoutMs: 0,
+        lateFramePolicy: "drop",
         requestFrame: (callback) => requestAnimationFrame(callback),
         isLooping: () => store.getState().isLooping,
         presentPicture: pictureSlot.presentPicture,
@@ -83,11 +90,14 @@ export function createTimelapsePlayback(
             isPlaying: false,
             elapsedMs: convertIndexToTimeMs(source.frameCount, source.fps),
           }),
-        onError: () => store.setState({ hasFailed: true }),
       });
       player.seek(Math.round(progress.get() * lastIndex));
       if (store.getState().isPlaying) player.play();
-      return player.dispose;
+      const disposePlayer = player.dispose;
+      return () => {
+        disposePlayer();
+        cache.dispose();
+      };
     },
 
     togglePlaying() {

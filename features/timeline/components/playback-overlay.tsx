@@ -15,6 +15,7 @@ import {
 import { useDocument, useEditor, useEditorScope } from "@/store/editor-store";
 
 import { LiveRecordSurface } from "./live-record-surface";
+import { PrerollBadge } from "./preroll-badge";
 
 function PlaybackSurface({ frameSize, pictureSlot }: PlaybackRun): ReactElement {
   const { stop } = usePlayback();
@@ -51,6 +52,7 @@ export const PlaybackOverlay = memo(function PlaybackOverlay(): ReactElement {
   return (
     <>
       {run && <PlaybackSurface {...run} />}
+      <PrerollBadge />
       {isArmed && <LiveRecordSurface />}
     </>
   );

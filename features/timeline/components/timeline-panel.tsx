@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from "react";
 
 import { listTracks } from "@/engine/animation/timeline";
 import { useCanvasAboveTimeline } from "@/features/timeline/hooks/use-canvas-above-timeline";
+import { useFramePreparation } from "@/features/timeline/hooks/use-frame-preparation";
 import { setLiveRecordArmed } from "@/features/timeline/services/live-record";
 import type { TimelinePage } from "@/features/timeline/services/timeline-page";
 import { usePlayback } from "@/features/timeline/store/playback-store";
@@ -24,6 +25,7 @@ export function TimelinePanel({ onClose }: PanelProps): ReactElement {
   const [page, setPage] = useState<TimelinePage | null>(null);
   const navigation = { onBack: () => setPage(null), onClose };
   useCanvasAboveTimeline();
+  useFramePreparation();
   useEffect(() => () => setLiveRecordArmed(scope, false), [scope, page]);
 
   function openPage(nextPage: TimelinePage): void {

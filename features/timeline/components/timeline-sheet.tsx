@@ -33,19 +33,22 @@ function useSubtitle(): string | undefined {
     (state) => state.controllers.length > 0,
   );
   const isPlaying = usePlaybackState((state) => state.run !== null);
+  const isPreparing = usePlaybackState((state) => state.prerollPercent !== null);
   const positionText = useDocument((state) =>
     isAnimated(state.drawing)
       ? `Frame ${state.frameIndex + 1} of ${selectShownFrameCount(state)}`
       : undefined,
   );
   if (isImporting) return "Adding clip…";
+  if (isPreparing) return "Preparing…";
   return isPlaying ? "Playing" : positionText;
 }
 
 function TimelineTransport({ onOpenPage }: Pick<TimelineSheetProps, "onOpenPage">): ReactElement {
   const scope = useEditorScope();
   const playback = usePlayback();
-  const { run, isLooping } = usePlaybackState((state) => state);
+  const isPlaying = usePlaybackState((state) => state.run !== null);
+  const isLooping = usePlaybackState((state) => state.isLooping);
   const trackId = useDocument((state) => selectTargetTrack(state)?.id);
   const fps = useDocument(
     (state) => selectTargetTrack(state)?.track.fps ?? getTimelineFps(state.drawing),
@@ -59,7 +62,7 @@ function TimelineTransport({ onOpenPage }: Pick<TimelineSheetProps, "onOpenPage"
         onPress: () => trackId !== undefined && onOpenPage({ kind: "track", trackId }),
       }}
       stepName="frame"
-      isPlaying={run !== null}
+      isPlaying={isPlaying}
       isLooping={isLooping}
       onTogglePlaying={() => togglePlayback(scope)}
       onToggleLooping={() => playback.store.setState({ isLooping: !isLooping })}

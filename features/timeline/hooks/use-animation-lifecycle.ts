@@ -62,14 +62,14 @@ function startAnimationServices(scope: EditorScope): () => void {
     scope.uiStore.subscribe(({ Panel, tool }, previous) => {
       if ((Panel && Panel !== TimelinePanel) || tool !== previous.tool) playback.stop();
     }),
-    scope.services.memoryWarnings.subscribe(playback.stop),
+    scope.services.memoryWarnings.subscribe(playback.releaseFrames),
     scope.services.lifecycle.subscribe((state) => {
       if (state === "background") playback.stop();
     }),
   ];
   return () => {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
-    playback.stop();
+    playback.releaseFrames();
     getMediaImportStore(scope).getState().cancelImports();
     void getMediaCache(scope).clear();
   };

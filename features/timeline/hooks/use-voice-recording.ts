@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { createAnimationSource } from "@/engine/animation/frame-source";
 import { getPlayheadTimeMs } from "@/engine/animation/playhead";
-import { getMediaCache } from "@/features/timeline/services/editor-media";
+import { getFrameCount } from "@/engine/animation/timeline";
 import { getMediaImportStore } from "@/features/timeline/store/media-import-store";
 import { usePlayback } from "@/features/timeline/store/playback-store";
 import { runSystemDialog } from "@/services/system-dialogs";
@@ -45,8 +44,7 @@ export function useVoiceRecording(onSaved: () => void): VoiceRecording {
     if (!isAllowed) return setStatus("denied");
     await recorder.start();
     const { drawing, frameIndex } = editor.documentStore.getState();
-    const source = createAnimationSource(drawing, getMediaCache(scope));
-    if (frameIndex < source.frameCount - 1) void playback.start({ source, isSilent: true });
+    if (frameIndex < getFrameCount(drawing) - 1) void playback.start({ isSilent: true });
     setStartIndex(frameIndex);
     setStatus("recording");
   }

@@ -65,8 +65,8 @@ export function startTake(scope: EditorScope): void {
         createAnimationSource(take.getPreviewDrawing(), getMediaCache(scope)).getFrame(
           ...parameters,
         ),
+      isLive: true,
     },
-    isLive: true,
     onFrameIndexChange: (playedIndex) => take.advanceTo(convertIndexToTimeMs(playedIndex, fps)),
   });
 

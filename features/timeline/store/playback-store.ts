@@ -1,21 +1,15 @@
 import { makeMutable, type SharedValue } from "react-native-reanimated";
 import { createStore, type StoreApi, useStore } from "zustand";
 
-import { createAnimationSource, type FrameSource } from "@/engine/animation/frame-source";
+import type { FrameSource } from "@/engine/animation/frame-source";
 import { getFrameCount, isAnimated, listAudibleClips } from "@/engine/animation/timeline";
 import type { Size } from "@/engine/geometry/point";
 import { memoizeByIdentity } from "@/engine/memoize";
-import { computePlaybackSize } from "@/engine/render/playback/playback-size";
 import { createPlayer, type Player } from "@/engine/render/playback/player";
 import { createPictureSlot, type PictureSlot } from "@/features/canvas";
-import {
-  createClipPlayers,
-  getMediaCache,
-  reportMediaFailure,
-} from "@/features/timeline/services/editor-media";
+import { createClipPlayers, reportMediaFailure } from "@/features/timeline/services/editor-media";
+import { createPreparedFrames } from "@/features/timeline/services/prepared-frames";
 import { type EditorScope, useEditorScope } from "@/store/editor-store";
-
-const PREROLL_TIMEOUT_MS = 500;
 
 /** One run of playback, from start to stop. */
 export interface PlaybackRun {
@@ -27,14 +21,15 @@ export interface PlaybackRun {
 interface PlaybackState {
   readonly run: PlaybackRun | null;
   readonly isLooping: boolean;
+  /** From 0 to 100 during a long wait for frames. */
+  readonly prerollPercent: number | null;
 }
 
 /** Plays once from the playhead while something is recorded. */
 interface RecordingPass {
-  readonly source: FrameSource;
+  /** Defaults to the animation of the drawing. */
+  readonly source?: FrameSource;
   readonly isSilent?: boolean;
-  /** Set if the frames change while they play, so that none is rendered ahead. */
-  readonly isLive?: boolean;
   readonly onFrameIndexChange?: (frameIndex: number) => void;
 }
 
@@ -50,13 +45,25 @@ export interface Playback {
   stepFrame(direction: 1 | -1): void;
   /** Stops, and returns to the first frame if nothing follows the playhead. */
   rewindIfAtEnd(): void;
+  /** Renders frames in the background for the next run. Does nothing during a run. */
+  prepareFrames(): void;
+  stopPreparing(): void;
+  /** Stops, and frees the prepared frames. */
+  releaseFrames(): void;
 }
 
 function createPlayback(scope: EditorScope): Playback {
   const { editor } = scope;
-  const store = createStore<PlaybackState>(() => ({ run: null, isLooping: true }));
+  const store = createStore<PlaybackState>(() => ({
+    run: null,
+    isLooping: true,
+    prerollPercent: null,
+  }));
   const position = makeMutable(0);
   const getFrameIndex = (): number => editor.documentStore.getState().frameIndex;
+  const frames = createPreparedFrames(scope, () => store.getState().run && handleFailure());
+  /** After `releaseFrames`, nothing is prepared in the background until the next run. */
+  let isReleased = false;
   let player: Player | null = null;
 
   function stop(): void {
@@ -64,7 +71,7 @@ function createPlayback(scope: EditorScope): Playback {
     player = null;
     stoppedPlayer?.dispose();
     if (stoppedPlayer) editor.setFrameIndex(stoppedPlayer.getFrameIndex());
-    if (store.getState().run) store.setState({ run: null });
+    if (store.getState().run) store.setState({ run: null, prerollPercent: null });
   }
 
   function handleFailure(): void {
@@ -72,15 +79,20 @@ function createPlayback(scope: EditorScope): Playback {
     reportMediaFailure(scope);
   }
 
+  function getStartIndex({ frameCount }: FrameSource): number {
+    return getFrameIndex() < frameCount - 1 ? getFrameIndex() : 0;
+  }
+
   async function start(pass?: RecordingPass): Promise<void> {
     stop();
     const drawing = editor.getDrawing();
     if (!isAnimated(drawing)) return;
-    const source = pass?.source ?? createAnimationSource(drawing, getMediaCache(scope));
-    const startIndex = getFrameIndex() < source.frameCount - 1 ? getFrameIndex() : 0;
+    isReleased = false;
+    const cache = frames.getCache(pass?.source);
+    const startIndex = getStartIndex(cache.getSource());
     const run = {
-      frameSize: computePlaybackSize(drawing, editor.getViewport()),
-      frameCount: source.frameCount,
+      frameSize: cache.frameSize,
+      frameCount: cache.getSource().frameCount,
       pictureSlot: createPictureSlot(editor.renderContext.skia),
     };
     position.set(startIndex);
@@ -93,13 +105,10 @@ function createPlayback(scope: EditorScope): Playback {
     if (store.getState().run !== run)
       return clipPlayers.forEach((unused) => unused.player.dispose());
     player = createPlayer({
-      context: editor.renderContext,
-      scheduler: editor.scheduler,
-      source,
-      frameSize: run.frameSize,
-      maxFrameCount: pass?.isLive ? 1 : undefined,
+      skia: editor.renderContext.skia,
+      cache,
       clipPlayers,
-      prerollTimeoutMs: pass ? 0 : PREROLL_TIMEOUT_MS,
+      lateFramePolicy: pass ? "drop" : "wait",
       requestFrame: (callback) => requestAnimationFrame(callback),
       isLooping: () => !pass && store.getState().isLooping,
       presentPicture: run.pictureSlot.presentPicture,
@@ -107,8 +116,11 @@ function createPlayback(scope: EditorScope): Playback {
         position.set(frameIndex);
         pass?.onFrameIndexChange?.(frameIndex);
       },
+      onPrerollProgress(fraction) {
+        const prerollPercent = fraction === null ? null : Math.floor(fraction * 100);
+        if (prerollPercent !== store.getState().prerollPercent) store.setState({ prerollPercent });
+      },
       onEnd: stop,
-      onError: handleFailure,
     });
     player.seek(startIndex);
     player.play();
@@ -128,6 +140,19 @@ function createPlayback(scope: EditorScope): Playback {
     rewindIfAtEnd() {
       stop();
       if (getFrameIndex() === getFrameCount(editor.getDrawing()) - 1) seek(0);
+    },
+    prepareFrames() {
+      if (isReleased || store.getState().run || !isAnimated(editor.getDrawing())) return;
+      const cache = frames.getCache();
+      cache.prepareFrames(getStartIndex(cache.getSource()));
+    },
+    stopPreparing() {
+      if (!store.getState().run) frames.stopRendering();
+    },
+    releaseFrames() {
+      stop();
+      frames.releaseCache();
+      isReleased = true;
     },
     stepFrame(direction) {
       stop();
