@@ -60,6 +60,7 @@ export function createSimulatedScreen(context: RenderContext) {
     createPlayer: (cache: FrameCache, options: Partial<PlayerOptions> = {}) =>
       createPlayer({
         skia: context.skia,
+        scheduler,
         cache,
         clipPlayers: [],
         lateFramePolicy: "wait",

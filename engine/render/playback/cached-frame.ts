@@ -1,11 +1,10 @@
-import type { SkCanvas, SkImage, SkPaint } from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 
 import type { Drawing } from "@/engine/drawing/drawing";
 import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
-import { decodeImage } from "@/engine/render/elements/decoded-image";
 import { CHANNEL_COUNT } from "@/engine/render/pixel-image";
-import { FilterMode, ImageFormat, MipmapMode, type SkiaApi } from "@/engine/render/skia-api";
+import { ImageFormat } from "@/engine/render/skia-api";
 
 import type { FrameRenderer } from "./frame-renderer";
 
@@ -59,26 +58,4 @@ export function* compressFrame(frame: CachedFrame): Job<CachedFrame> {
     yield;
   }
   return tiles;
-}
-
-/** Skia decodes a JPEG tile on the thread that rasterizes `canvas`, not in this call. */
-export function drawFrame(
-  skia: SkiaApi,
-  canvas: SkCanvas,
-  frame: CachedFrame,
-  paint: SkPaint,
-): void {
-  for (const { content, bounds } of frame) {
-    const image = content instanceof Uint8Array ? decodeImage(skia, content) : content;
-    if (!image) throw new Error(`tile at ${bounds.minX}, ${bounds.minY} failed to decode`);
-    canvas.drawImageOptions(
-      image,
-      bounds.minX,
-      bounds.minY,
-      FilterMode.Linear,
-      MipmapMode.None,
-      paint,
-    );
-    if (image !== content) image.dispose();
-  }
 }

@@ -18,8 +18,8 @@ const FRAMES = Array.from({ length: 8 }, (_, index) =>
   createSquareFrame(index + 1, 20 * index, RED),
 );
 const FRAME_SIZE = { width: 200, height: 200 };
-/** Holds three uncompressed frames besides the two in flight. */
-const SMALL_BUDGET_BYTE_COUNT = LAYER_CACHE_BYTE_COUNT + 5 * 200 * 200 * 4;
+/** Holds three uncompressed frames besides the three in flight. */
+const SMALL_BUDGET_BYTE_COUNT = LAYER_CACHE_BYTE_COUNT + 6 * 200 * 200 * 4;
 
 let context: RenderContext;
 beforeAll(async () => {

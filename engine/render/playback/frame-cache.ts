@@ -8,15 +8,15 @@ import type { JobOptions, Scheduler } from "@/engine/jobs/scheduler";
 import { CHANNEL_COUNT } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
 
-import { compressFrame, renderFrame } from "./cached-frame";
+import { type CachedFrame, compressFrame, renderFrame } from "./cached-frame";
 import { createFrameRenderer, LAYER_CACHE_BYTE_COUNT } from "./frame-renderer";
 import { createFrameStore, type FrameKey, type StoredFrame } from "./frame-store";
 import { countPrerollFrames } from "./preroll";
 
 /** For the cached frames, the frames in flight and the renderer's layer cache together. */
 const PLAYBACK_BUDGET_BYTE_COUNT = 192_000_000;
-/** The frame being rendered, and the decoded frame on screen. */
-export const IN_FLIGHT_FRAME_COUNT = 2;
+/** The frame being rendered, the decoded frame on screen and the one after it. */
+export const IN_FLIGHT_FRAME_COUNT = 3;
 /** Rendering is assumed to take this many times as long while frames are also being presented. */
 const RENDER_TIME_MARGIN = 2;
 
@@ -44,6 +44,8 @@ export interface FrameCache {
   stopRendering(): void;
   /** Returns the last cached frame at or before the playhead. */
   findFrame(): StoredFrame | null;
+  /** Returns the frame that directly follows the playhead, if it is cached. */
+  findNextFrame(): CachedFrame | null;
   /** Estimates how many more frames must be cached for playback from the playhead not to stall. */
   countFramesToPrepare(): number;
   /** `listener` is called after each rendered frame. */
@@ -198,6 +200,7 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
         earlierEntries.sort((first, second) => second.frameIndex - first.frameIndex)[0] ?? null
       );
     },
+    findNextFrame: () => store.entries.get(getKeyAt(1))?.frame ?? null,
     countFramesToPrepare() {
       if (!isSourceIndexed) return Infinity;
       if (fillPriority === null) return 0;

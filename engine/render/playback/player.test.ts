@@ -111,7 +111,7 @@ test("playback without a loop ends on the last frame", async () => {
 test("a cache smaller than the animation still supplies every frame", async () => {
   const screen = createSimulatedScreen(context);
   const cache = screen.createCache(ONE_SECOND_SOURCE, {
-    budgetByteCount: LAYER_CACHE_BYTE_COUNT + 4 * FRAME_BYTE_COUNT,
+    budgetByteCount: LAYER_CACHE_BYTE_COUNT + 5 * FRAME_BYTE_COUNT,
   });
   const { shownIndexes } = startPlayback({ isLooping: () => true }, screen, cache);
 

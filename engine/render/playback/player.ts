@@ -2,13 +2,12 @@ import type { SkPicture } from "@shopify/react-native-skia";
 
 import { type ClipPlayer, createPlaybackClock } from "@/engine/animation/playback-clock";
 import { convertIndexToTimeMs, convertTimeToIndex } from "@/engine/animation/timeline";
-import { createSizeBounds } from "@/engine/geometry/bounds";
 import { clamp } from "@/engine/geometry/scalar";
-import { createSkiaRect } from "@/engine/render/raster/raster";
+import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { SkiaApi } from "@/engine/render/skia-api";
 
-import { type CachedFrame, drawFrame } from "./cached-frame";
 import type { FrameCache } from "./frame-cache";
+import { createFrameRecorder } from "./frame-recorder";
 import { type Preroll, startPreroll } from "./preroll";
 
 /** Sound that is off by more than this fraction of a frame is restarted. */
@@ -16,6 +15,7 @@ const SOUND_TOLERANCE_FRAMES = 0.5;
 
 export interface PlayerOptions {
   readonly skia: SkiaApi;
+  readonly scheduler: Scheduler;
   /** The caller owns it, and must not change its source while the player exists. */
   readonly cache: FrameCache;
   /** The player takes ownership of them. */
@@ -43,14 +43,11 @@ export interface Player {
 }
 
 export function createPlayer(options: PlayerOptions): Player {
-  const { skia, cache, clipPlayers, requestFrame } = options;
+  const { skia, scheduler, cache, clipPlayers, requestFrame } = options;
   const { fps, frameCount } = cache.getSource();
   const waitsForFrames = options.lateFramePolicy === "wait";
   const clock = createPlaybackClock(clipPlayers, convertIndexToTimeMs(SOUND_TOLERANCE_FRAMES, fps));
-  const recorder = skia.PictureRecorder();
-  const tilePaint = skia.Paint();
-  // Antialiased edges would show as seams between the tiles.
-  tilePaint.setAntiAlias(false);
+  const recorder = createFrameRecorder(skia, scheduler, cache.frameSize);
   let frameIndex = 0;
   let presentedIndex = -1;
   let preroll: Preroll | null = null;
@@ -61,18 +58,13 @@ export function createPlayer(options: PlayerOptions): Player {
     presentFrame();
   });
 
-  function recordFrame(frame: CachedFrame): SkPicture {
-    const canvas = recorder.beginRecording(createSkiaRect(skia, createSizeBounds(cache.frameSize)));
-    drawFrame(skia, canvas, frame, tilePaint);
-    return recorder.finishRecordingAsPicture();
-  }
-
   function presentFrame(): void {
     const entry = cache.findFrame();
     if (!entry || entry.frameIndex <= presentedIndex) return;
     if (waitsForFrames && entry.frameIndex < frameIndex) return;
     presentedIndex = entry.frameIndex;
-    options.presentPicture(recordFrame(entry.frame), entry.frameIndex);
+    options.presentPicture(recorder.recordFrame(entry.frame), entry.frameIndex);
+    recorder.preloadFrame(cache.findNextFrame() ?? []);
   }
 
   function movePlayhead(nextIndex: number, isPlaying: boolean): void {
@@ -147,7 +139,6 @@ export function createPlayer(options: PlayerOptions): Player {
       unsubscribe();
       cache.stopRendering();
       recorder.dispose();
-      tilePaint.dispose();
     },
   };
 }

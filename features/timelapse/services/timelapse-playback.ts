@@ -75,6 +75,7 @@ export function createTimelapsePlayback(
       });
       player = createPlayer({
         skia: renderContext.skia,
+        scheduler,
         cache,
         clipPlayers: [],
         lateFramePolicy: "drop",

@@ -106,6 +106,7 @@ function createPlayback(scope: EditorScope): Playback {
       return clipPlayers.forEach((unused) => unused.player.dispose());
     player = createPlayer({
       skia: editor.renderContext.skia,
+      scheduler: editor.scheduler,
       cache,
       clipPlayers,
       lateFramePolicy: pass ? "drop" : "wait",

@@ -1,0 +1,84 @@
+import type { SkImage, SkPicture } from "@shopify/react-native-skia";
+
+import { createSizeBounds } from "@/engine/geometry/bounds";
+import type { Size } from "@/engine/geometry/point";
+import type { Job } from "@/engine/jobs/job";
+import { createRestartableJob } from "@/engine/jobs/restartable-job";
+import type { Scheduler } from "@/engine/jobs/scheduler";
+import { decodeImage } from "@/engine/render/elements/decoded-image";
+import { createSkiaRect } from "@/engine/render/raster/raster";
+import { FilterMode, MipmapMode, type SkiaApi } from "@/engine/render/skia-api";
+
+import type { CachedFrame } from "./cached-frame";
+
+/** Turns cached frames into pictures. */
+export interface FrameRecorder {
+  /** The caller owns the picture. */
+  recordFrame(frame: CachedFrame): SkPicture;
+  /** Creates the images of the compressed tiles of `frame` in slices, and releases all others. */
+  preloadFrame(frame: CachedFrame): void;
+  dispose(): void;
+}
+
+export function createFrameRecorder(
+  skia: SkiaApi,
+  scheduler: Scheduler,
+  frameSize: Size,
+): FrameRecorder {
+  const recorder = skia.PictureRecorder();
+  const tilePaint = skia.Paint();
+  // Antialiased edges would show as seams between the tiles.
+  tilePaint.setAntiAlias(false);
+  const preloadJob = createRestartableJob(scheduler);
+  const imagesByBytes = new Map<Uint8Array, SkImage>();
+
+  function getTileImage(content: SkImage | Uint8Array): SkImage {
+    if (!(content instanceof Uint8Array)) return content;
+    const image = imagesByBytes.get(content) ?? decodeImage(skia, content);
+    if (!image) throw new Error(`tile of ${content.length} bytes failed to decode`);
+    imagesByBytes.set(content, image);
+    return image;
+  }
+
+  function* loadTileImages(frame: CachedFrame): Job {
+    for (const { content } of frame) {
+      getTileImage(content);
+      yield;
+    }
+  }
+
+  function releaseImagesOutside(frame: CachedFrame): void {
+    for (const [bytes, image] of imagesByBytes) {
+      if (frame.some(({ content }) => content === bytes)) continue;
+      imagesByBytes.delete(bytes);
+      image.dispose();
+    }
+  }
+
+  return {
+    recordFrame(frame) {
+      const canvas = recorder.beginRecording(createSkiaRect(skia, createSizeBounds(frameSize)));
+      for (const { content, bounds } of frame) {
+        canvas.drawImageOptions(
+          getTileImage(content),
+          bounds.minX,
+          bounds.minY,
+          FilterMode.Linear,
+          MipmapMode.None,
+          tilePaint,
+        );
+      }
+      return recorder.finishRecordingAsPicture();
+    },
+    preloadFrame(frame) {
+      releaseImagesOutside(frame);
+      preloadJob.start(loadTileImages(frame), "interactive");
+    },
+    dispose() {
+      preloadJob.cancel();
+      releaseImagesOutside([]);
+      recorder.dispose();
+      tilePaint.dispose();
+    },
+  };
+}
