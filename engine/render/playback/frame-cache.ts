@@ -79,6 +79,8 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
   const getKeyAt = (distance: number): FrameKey =>
     keys[getIndexAt(distance)] ?? getIndexAt(distance);
   const getReadAheadCount = (): number => (source.isLive ? 1 : source.frameCount);
+  const isComplete = (): boolean =>
+    isSourceIndexed && keys.length > 0 && store.entries.size === indexesByKey.size;
   const needsCompression = (): boolean => indexesByKey.size * rawByteCount > maxByteCount;
 
   function* compressEntry(entry: StoredFrame): Job {
@@ -104,7 +106,6 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
 
   /** Yields the distance from the playhead at which each uncached frame first shows. */
   function* listMissingDistances(startDistance: number): Generator<number> {
-    if (source.getFrameKey && store.entries.size === indexesByKey.size) return;
     const missingKeys = new Set<FrameKey>();
     for (let distance = startDistance; distance < getReadAheadCount(); distance++) {
       const key = getKeyAt(distance);
@@ -160,7 +161,8 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
 
   function renderFrom(frameIndex: number, priority: JobOptions["priority"]): void {
     playheadIndex = frameIndex;
-    if (fillPriority !== priority) fillJob.start(fillCache(), priority);
+    if (fillPriority === priority || (fillPriority === null && isComplete())) return;
+    fillJob.start(fillCache(), priority);
     fillPriority = priority;
   }
 

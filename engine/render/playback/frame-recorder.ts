@@ -9,7 +9,7 @@ import { decodeImage } from "@/engine/render/elements/decoded-image";
 import { createSkiaRect } from "@/engine/render/raster/raster";
 import { FilterMode, MipmapMode, type SkiaApi } from "@/engine/render/skia-api";
 
-import type { CachedFrame } from "./cached-frame";
+import { type CachedFrame, isCompressed } from "./cached-frame";
 
 /** Turns cached frames into pictures. */
 export interface FrameRecorder {
@@ -72,7 +72,7 @@ export function createFrameRecorder(
     },
     preloadFrame(frame) {
       releaseImagesOutside(frame);
-      preloadJob.start(loadTileImages(frame), "interactive");
+      if (isCompressed(frame)) preloadJob.start(loadTileImages(frame), "interactive");
     },
     dispose() {
       preloadJob.cancel();
