@@ -27,10 +27,6 @@ export function getFrameByteCount(frame: CachedFrame): number {
   return frame.reduce((byteCount, tile) => byteCount + getTileByteCount(tile), 0);
 }
 
-export function isCompressed(frame: CachedFrame): boolean {
-  return frame.some(({ content }) => content instanceof Uint8Array);
-}
-
 export function disposeFrame(frame: CachedFrame): void {
   for (const { content } of frame) if (!(content instanceof Uint8Array)) content.dispose();
 }

@@ -12,14 +12,12 @@ import { computeMaxDifference, getPixel } from "@/test/support/drawing-pixels";
 import { createTestRenderContext } from "@/test/support/render-context";
 import { createSimulatedScreen, readPicturePixels } from "@/test/support/simulated-playback";
 
-import { LAYER_CACHE_BYTE_COUNT } from "./frame-renderer";
+import { getRawByteCount } from "./playback-budget";
 
 const FRAMES = Array.from({ length: 8 }, (_, index) =>
   createSquareFrame(index + 1, 20 * index, RED),
 );
 const FRAME_SIZE = { width: 200, height: 200 };
-/** Holds three uncompressed frames besides the three in flight. */
-const SMALL_BUDGET_BYTE_COUNT = LAYER_CACHE_BYTE_COUNT + 6 * 200 * 200 * 4;
 
 let context: RenderContext;
 beforeAll(async () => {
@@ -36,7 +34,7 @@ function createTestCache() {
   const screen = createSimulatedScreen(context);
   const cache = screen.createCache(createSource([]), {
     frameSize: FRAME_SIZE,
-    budgetByteCount: SMALL_BUDGET_BYTE_COUNT,
+    maxByteCount: 3 * getRawByteCount(FRAME_SIZE),
   });
 
   /** Returns the indexes of the frames that had to be rendered. */

@@ -5,20 +5,18 @@ import type { Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 import { createRestartableJob } from "@/engine/jobs/restartable-job";
 import type { JobOptions, Scheduler } from "@/engine/jobs/scheduler";
-import { CHANNEL_COUNT } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
 
 import { type CachedFrame, compressFrame, renderFrame } from "./cached-frame";
-import { createFrameRenderer, LAYER_CACHE_BYTE_COUNT } from "./frame-renderer";
+import { createFrameRenderer } from "./frame-renderer";
 import { createFrameStore, type FrameKey, type StoredFrame } from "./frame-store";
+import {
+  getPreloadFrameCount,
+  getRawByteCount,
+  getReservedByteCount,
+  PLAYBACK_BUDGET_BYTE_COUNT,
+} from "./playback-budget";
 import { countPrerollFrames } from "./preroll";
-
-/** For the cached frames, the frames in flight and the renderer's layer cache together. */
-const PLAYBACK_BUDGET_BYTE_COUNT = 192_000_000;
-/** The frame being rendered, the decoded frame on screen and the one after it. */
-export const IN_FLIGHT_FRAME_COUNT = 3;
-/** Rendering is assumed to take this many times as long while frames are also being presented. */
-const RENDER_TIME_MARGIN = 2;
 
 export interface FrameCacheOptions {
   readonly context: RenderContext;
@@ -26,7 +24,8 @@ export interface FrameCacheOptions {
   readonly source: FrameSource;
   readonly frameSize: Size;
   readonly getTimeMs: () => number;
-  readonly budgetByteCount?: number;
+  /** Of the cached frames. The default is all that the playback budget allows. */
+  readonly maxByteCount?: number;
   /** Rendering stops after an error, until the playhead is next set. */
   readonly onError: (error: unknown) => void;
 }
@@ -44,8 +43,8 @@ export interface FrameCache {
   stopRendering(): void;
   /** Returns the last cached frame at or before the playhead. */
   findFrame(): StoredFrame | null;
-  /** Returns the frame that directly follows the playhead, if it is cached. */
-  findNextFrame(): CachedFrame | null;
+  /** Returns the cached frames among the few that follow the playhead. */
+  listNextFrames(): CachedFrame[];
   /** Estimates how many more frames must be cached for playback from the playhead not to stall. */
   countFramesToPrepare(): number;
   /** `listener` is called after each rendered frame. */
@@ -55,10 +54,8 @@ export interface FrameCache {
 }
 
 export function createFrameCache(options: FrameCacheOptions): FrameCache {
-  const { frameSize, getTimeMs, budgetByteCount = PLAYBACK_BUDGET_BYTE_COUNT } = options;
-  const rawByteCount = frameSize.width * frameSize.height * CHANNEL_COUNT;
-  const maxByteCount =
-    budgetByteCount - LAYER_CACHE_BYTE_COUNT - IN_FLIGHT_FRAME_COUNT * rawByteCount;
+  const { frameSize, getTimeMs } = options;
+  const { maxByteCount = PLAYBACK_BUDGET_BYTE_COUNT - getReservedByteCount(frameSize) } = options;
   const renderer = createFrameRenderer(options.context, frameSize, WHITE);
   const store = createFrameStore();
   const fillJob = createRestartableJob(options.scheduler);
@@ -81,7 +78,8 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
   const getReadAheadCount = (): number => (source.isLive ? 1 : source.frameCount);
   const isComplete = (): boolean =>
     isSourceIndexed && keys.length > 0 && store.entries.size === indexesByKey.size;
-  const needsCompression = (): boolean => indexesByKey.size * rawByteCount > maxByteCount;
+  const needsCompression = (): boolean =>
+    indexesByKey.size * getRawByteCount(frameSize) > maxByteCount;
 
   function* compressEntry(entry: StoredFrame): Job {
     if (needsCompression()) store.setEntry({ ...entry, frame: yield* compressFrame(entry.frame) });
@@ -202,17 +200,21 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
         earlierEntries.sort((first, second) => second.frameIndex - first.frameIndex)[0] ?? null
       );
     },
-    findNextFrame: () => store.entries.get(getKeyAt(1))?.frame ?? null,
+    listNextFrames: () =>
+      Array.from(
+        { length: getPreloadFrameCount(frameSize) },
+        (_, index) => store.entries.get(getKeyAt(index + 1))?.frame,
+      ).filter((frame) => frame !== undefined),
     countFramesToPrepare() {
       if (!isSourceIndexed) return Infinity;
       if (fillPriority === null) return 0;
-      const deadlinesMs = [...listMissingDistances(0)].map((distance) =>
-        convertIndexToTimeMs(distance, source.fps),
-      );
       const averageByteCount = store.getByteCount() / store.entries.size || 1;
       const freeFrameCount = Math.max(1, (maxByteCount - store.getByteCount()) / averageByteCount);
-      const durationMs = (renderDurationMs ?? Infinity) * RENDER_TIME_MARGIN;
-      return Math.min(countPrerollFrames(deadlinesMs, durationMs), Math.ceil(freeFrameCount));
+      const prerollCount = countPrerollFrames(
+        [...listMissingDistances(0)],
+        (renderDurationMs ?? Infinity) / convertIndexToTimeMs(1, source.fps),
+      );
+      return Math.min(prerollCount, Math.ceil(freeFrameCount));
     },
     subscribe(listener) {
       listeners.add(listener);

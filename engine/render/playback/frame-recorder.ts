@@ -9,14 +9,14 @@ import { decodeImage } from "@/engine/render/elements/decoded-image";
 import { createSkiaRect } from "@/engine/render/raster/raster";
 import { FilterMode, MipmapMode, type SkiaApi } from "@/engine/render/skia-api";
 
-import { type CachedFrame, isCompressed } from "./cached-frame";
+import type { CachedFrame } from "./cached-frame";
 
 /** Turns cached frames into pictures. */
 export interface FrameRecorder {
   /** The caller owns the picture. */
   recordFrame(frame: CachedFrame): SkPicture;
-  /** Creates the images of the compressed tiles of `frame` in slices, and releases all others. */
-  preloadFrame(frame: CachedFrame): void;
+  /** Creates the images of the compressed tiles of `frames` in slices, and releases all others. */
+  preloadFrames(frames: readonly CachedFrame[]): void;
   dispose(): void;
 }
 
@@ -40,16 +40,17 @@ export function createFrameRecorder(
     return image;
   }
 
-  function* loadTileImages(frame: CachedFrame): Job {
-    for (const { content } of frame) {
-      getTileImage(content);
+  function* loadTileImages(tiles: ReadonlySet<Uint8Array>): Job {
+    for (const bytes of tiles) {
+      if (imagesByBytes.has(bytes)) continue;
+      getTileImage(bytes);
       yield;
     }
   }
 
-  function releaseImagesOutside(frame: CachedFrame): void {
+  function releaseImagesOutside(tiles: ReadonlySet<Uint8Array>): void {
     for (const [bytes, image] of imagesByBytes) {
-      if (frame.some(({ content }) => content === bytes)) continue;
+      if (tiles.has(bytes)) continue;
       imagesByBytes.delete(bytes);
       image.dispose();
     }
@@ -70,13 +71,15 @@ export function createFrameRecorder(
       }
       return recorder.finishRecordingAsPicture();
     },
-    preloadFrame(frame) {
-      releaseImagesOutside(frame);
-      if (isCompressed(frame)) preloadJob.start(loadTileImages(frame), "interactive");
+    preloadFrames(frames) {
+      const contents = frames.flat().map((tile) => tile.content);
+      const tiles = new Set(contents.filter((content) => content instanceof Uint8Array));
+      releaseImagesOutside(tiles);
+      if (tiles.size > 0) preloadJob.start(loadTileImages(tiles), "interactive");
     },
     dispose() {
       preloadJob.cancel();
-      releaseImagesOutside([]);
+      releaseImagesOutside(new Set());
       recorder.dispose();
       tilePaint.dispose();
     },

@@ -6,7 +6,6 @@ import { createTestAnimation, createTestClip, UNUSED_DECODER } from "@/test/supp
 import { createTestRenderContext } from "@/test/support/render-context";
 import { createSimulatedScreen } from "@/test/support/simulated-playback";
 
-import { LAYER_CACHE_BYTE_COUNT } from "./frame-renderer";
 import type { PlayerOptions } from "./player";
 
 const FPS = 24;
@@ -111,14 +110,14 @@ test("playback without a loop ends on the last frame", async () => {
 test("a cache smaller than the animation still supplies every frame", async () => {
   const screen = createSimulatedScreen(context);
   const cache = screen.createCache(ONE_SECOND_SOURCE, {
-    budgetByteCount: LAYER_CACHE_BYTE_COUNT + 5 * FRAME_BYTE_COUNT,
+    maxByteCount: 2 * FRAME_BYTE_COUNT,
   });
   const { shownIndexes } = startPlayback({ isLooping: () => true }, screen, cache);
 
   await screen.advanceTime(2200);
 
   expect(shownIndexes.slice(0, 2 * FPS)).toEqual([...ALL_INDEXES, ...ALL_INDEXES]);
-  expect(cache.getByteCount()).toBeLessThanOrEqual(4 * FRAME_BYTE_COUNT);
+  expect(cache.getByteCount()).toBeLessThanOrEqual(3 * FRAME_BYTE_COUNT);
 });
 
 test("an animation that renders too slowly plays without a stall after a wait", async () => {

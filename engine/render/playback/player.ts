@@ -64,7 +64,7 @@ export function createPlayer(options: PlayerOptions): Player {
     if (waitsForFrames && entry.frameIndex < frameIndex) return;
     presentedIndex = entry.frameIndex;
     options.presentPicture(recorder.recordFrame(entry.frame), entry.frameIndex);
-    recorder.preloadFrame(cache.findNextFrame() ?? []);
+    recorder.preloadFrames(cache.listNextFrames());
   }
 
   function movePlayhead(nextIndex: number, isPlaying: boolean): void {

@@ -1,18 +1,24 @@
 /** A shorter wait shows no progress, which would only flicker. */
 const PROGRESS_DELAY_MS = 250;
+/** Rendering is assumed to take this many times as long while frames are also being presented. */
+const RENDER_TIME_MARGIN = 2;
 
 /**
  * Returns how many frames must be rendered before playback starts, so that each of the others is
- * finished in time. `deadlinesMs` are the ascending playback times at which the frames show.
+ * finished in time. `distances` from the playhead ascend, and `renderDurationFrames` is in frame intervals.
  */
 export function countPrerollFrames(
-  deadlinesMs: readonly number[],
-  renderDurationMs: number,
+  distances: readonly number[],
+  renderDurationFrames: number,
 ): number {
-  return deadlinesMs.reduce((prerollCount, deadlineMs, index) => {
-    const renderableCount = Math.floor(deadlineMs / Math.max(1, renderDurationMs));
-    return Math.max(prerollCount, index + 1 - renderableCount);
-  }, 0);
+  // Rendering this slowly during playback would save little waiting, and would delay the presenting.
+  if (renderDurationFrames > 1) return distances.length;
+  const durationFrames = Math.max(renderDurationFrames * RENDER_TIME_MARGIN, Number.EPSILON);
+  return distances.reduce(
+    (prerollCount, distance, index) =>
+      Math.max(prerollCount, index + 1 - Math.floor(distance / durationFrames)),
+    0,
+  );
 }
 
 /** The progress of one wait for frames. */
