@@ -3,7 +3,7 @@ import type { SkPicture } from "@shopify/react-native-skia";
 import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import type { FrameSource } from "@/engine/animation/frame-source";
 import type { Size } from "@/engine/geometry/point";
-import { createScheduler } from "@/engine/jobs/scheduler";
+import { createScheduler, type Scheduler } from "@/engine/jobs/scheduler";
 import { readImagePixels } from "@/engine/render/pixel-image";
 import {
   createFrameCache,
@@ -17,12 +17,17 @@ const REFRESH_INTERVAL_MS = 1000 / 60;
 
 /** A 60 Hz screen on simulated time. Rendering takes no time on it. */
 export function createSimulatedScreen(context: RenderContext) {
-  const scheduler = createScheduler(setImmediate);
+  const baseScheduler = createScheduler(setImmediate);
+  // Every job is interactive, so that a refresh can wait for all of them.
+  const scheduler: Scheduler = {
+    ...baseScheduler,
+    runJob: (job, options) => baseScheduler.runJob(job, { ...options, priority: "interactive" }),
+  };
   const callbacks: ((nowMs: number) => void)[] = [];
   let nowMs = 0;
 
   async function refresh() {
-    await waitForInteractiveJobs({ scheduler });
+    await waitForInteractiveJobs({ scheduler: baseScheduler });
     nowMs += REFRESH_INTERVAL_MS;
     callbacks.splice(0).forEach((callback) => callback(nowMs));
   }

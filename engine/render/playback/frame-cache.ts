@@ -38,7 +38,7 @@ export interface FrameCache {
   setSource(source: FrameSource): void;
   /** Renders from `frameIndex` as a background job. */
   prepareFrames(frameIndex: number): void;
-  /** Renders from `frameIndex`. `skipsLateFrames` leaves out those that would be finished too late. */
+  /** Renders as an interactive job. `skipsLateFrames` leaves out those that would finish too late. */
   setPlayhead(frameIndex: number, skipsLateFrames: boolean): void;
   stopRendering(): void;
   /** Returns the last cached frame at or before the playhead. */

@@ -70,7 +70,9 @@ export function createPlayer(options: PlayerOptions): Player {
   function movePlayhead(nextIndex: number, isPlaying: boolean): void {
     frameIndex = nextIndex;
     options.onFrameIndexChange(frameIndex);
-    cache.setPlayhead(frameIndex, isPlaying && !waitsForFrames);
+    // A wait can be long, so it shares the scheduler with other jobs, such as thumbnails.
+    if (waitsForFrames) cache.prepareFrames(frameIndex);
+    else cache.setPlayhead(frameIndex, isPlaying);
     presentFrame();
   }
 
