@@ -1,10 +1,13 @@
 import { Skia } from "@shopify/react-native-skia";
 import { Asset } from "expo-asset";
 
+import { adaptWebSkia } from "@/dev/adapt-web-skia";
 import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
 import { createFakePrinter } from "@/dev/fakes/fake-printer";
 import { SAMPLE_TOOL_UPDATE } from "@/dev/fakes/sample-tool-update";
 import type { SwitchableFakes } from "@/dev/fakes/switchable-fakes";
+import { createScheduler } from "@/engine/jobs/scheduler";
+import { createRenderContext } from "@/engine/render/render-context";
 import { createAudio } from "@/services/audio";
 import type { BackButton } from "@/services/back-button";
 import { createFilePicker, type UriAccess } from "@/services/file-picker";
@@ -29,6 +32,8 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
   const mediaCodec = createBrowserMediaCodec(fakes.fileSystem);
   return {
     ...createRuntimeServices(),
+    renderContext: createRenderContext(adaptWebSkia(Skia, CanvasKit)),
+    scheduler: createScheduler(postTask),
     ...fakes,
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
@@ -57,6 +62,16 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     },
     toolBehaviorUpdates: options.toolUpdate ? [SAMPLE_TOOL_UPDATE] : [],
   };
+}
+
+/** A browser delays a nested `setTimeout` by 4 ms, which React Native does not. */
+function postTask(runTask: () => void): void {
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    port1.close();
+    runTask();
+  };
+  port2.postMessage(null);
 }
 
 function createEscapeKeyBackButton(): BackButton {

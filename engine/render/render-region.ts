@@ -47,6 +47,7 @@ export interface RenderedDrawing {
 
 /** The steps of rendering that depend on the bit depth. */
 interface SampleFormat<Output extends Raster, Samples extends Uint8Array | Uint16Array> {
+  readonly isPrecise: boolean;
   createSamples(length: number): Samples;
   captureTile(
     context: RenderContext,
@@ -58,6 +59,7 @@ interface SampleFormat<Output extends Raster, Samples extends Uint8Array | Uint1
 }
 
 const FORMAT_8_BIT: SampleFormat<ImageRaster, Uint8Array> = {
+  isPrecise: false,
   createSamples: (length) => new Uint8Array(length),
   captureTile: captureRaster,
   *readTile(raster) {
@@ -66,6 +68,7 @@ const FORMAT_8_BIT: SampleFormat<ImageRaster, Uint8Array> = {
 };
 
 const FORMAT_16_BIT: SampleFormat<PreciseRaster, Uint16Array> = {
+  isPrecise: true,
   createSamples: (length) => new Uint16Array(length),
   captureTile: capturePreciseRaster,
   readTile: (raster) => raster.readPixels(),
@@ -112,6 +115,7 @@ function renderTiles<Output extends Raster, Samples extends Uint8Array | Uint16A
     const target: RasterTarget<Output> = {
       context,
       tileCache: null,
+      isPrecise: format.isPrecise,
       capturePainter: (pixelBounds, painter) =>
         format.captureTile(context, surface, pixelBounds, painter),
     };

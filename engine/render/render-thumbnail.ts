@@ -1,6 +1,7 @@
 import type { Drawing } from "@/engine/drawing/drawing";
 import { DEFAULT_ORBIT } from "@/engine/drawing/model/model";
 import { getPageFrames } from "@/engine/drawing/pages";
+import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import { composeMatrices, createScaling, createTranslation } from "@/engine/geometry/matrix";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 
@@ -50,12 +51,17 @@ export function* renderThumbnail(
   return encodePng(context.skia, image);
 }
 
+/** Returns the part of the canvas that the gallery thumbnail of a drawing without a model shows. */
+export function getGalleryThumbnailBounds(drawing: Drawing): Bounds {
+  return drawing.pageLayout ? getPageFrames(drawing)[0] : createSizeBounds(drawing);
+}
+
 /** Returns the PNG that the gallery shows. For a drawing with pages, it is the first page. */
 export function* renderGalleryThumbnail(context: RenderContext, drawing: Drawing): Job<Uint8Array> {
   if (!drawing.pageLayout) return yield* renderThumbnail(context, drawing);
   const { width, height } = drawing.pageLayout.pageSize;
   const image = yield* renderRegion(context, drawing, {
-    bounds: getPageFrames(drawing)[0],
+    bounds: getGalleryThumbnailBounds(drawing),
     scale: FILE_THUMBNAIL_SIDE_PX / Math.max(width, height),
     colorProfile: "srgb",
   });

@@ -8,6 +8,9 @@ import type { SkiaApi } from "./skia-api";
 export const TILE_SIZE_PX = 512;
 export const TILE_BYTE_COUNT = TILE_SIZE_PX * TILE_SIZE_PX * 4;
 
+/** A GPU surface in a color profile, or an sRGB surface that the CPU draws on. */
+type SurfaceKind = ColorProfile | "software";
+
 export interface SurfaceLease {
   readonly surface: SkSurface;
   release(): void;
@@ -18,21 +21,30 @@ export interface SurfaceLease {
  * uses sRGB surfaces, on which Skia converts no colors, so their pixels are in the drawing's profile.
  */
 export interface SurfacePool {
-  /** Returns a cleared surface for exclusive use. `colorProfile` defaults to sRGB. */
-  acquireSurface(colorProfile?: ColorProfile): SurfaceLease;
+  /** Returns a cleared surface for exclusive use. `kind` defaults to "srgb". */
+  acquireSurface(kind?: SurfaceKind): SurfaceLease;
   /** Runs the job with a surface that it keeps across its yields. */
-  runWithSurface<Result>(createJob: (surface: SkSurface) => Job<Result>): Job<Result>;
+  runWithSurface<Result>(
+    createJob: (surface: SkSurface) => Job<Result>,
+    kind?: SurfaceKind,
+  ): Job<Result>;
+}
+
+function createSurface(skia: SkiaApi, kind: SurfaceKind): SkSurface {
+  const colorSpace = kind === "p3" ? "display-p3" : "srgb";
+  const surface =
+    kind === "software"
+      ? skia.Surface.Make(TILE_SIZE_PX, TILE_SIZE_PX)
+      : skia.Surface.MakeOffscreen(TILE_SIZE_PX, TILE_SIZE_PX, { colorSpace });
+  if (!surface) throw new Error(`Skia returned no surface for kind "${kind}"`);
+  return surface;
 }
 
 export function createSurfacePool(skia: SkiaApi): SurfacePool {
-  const idleSurfaces: Record<ColorProfile, SkSurface[]> = { srgb: [], p3: [] };
+  const idleSurfaces: Record<SurfaceKind, SkSurface[]> = { srgb: [], p3: [], software: [] };
 
-  function acquireSurface(colorProfile: ColorProfile = "srgb"): SurfaceLease {
-    const colorSpace = colorProfile === "p3" ? "display-p3" : "srgb";
-    const surface =
-      idleSurfaces[colorProfile].pop() ??
-      skia.Surface.MakeOffscreen(TILE_SIZE_PX, TILE_SIZE_PX, { colorSpace });
-    if (!surface) throw new Error(`MakeOffscreen returned null for colorSpace ${colorSpace}`);
+  function acquireSurface(kind: SurfaceKind = "srgb"): SurfaceLease {
+    const surface = idleSurfaces[kind].pop() ?? createSurface(skia, kind);
     const canvas = surface.getCanvas();
     const saveCount = canvas.save();
     canvas.clear(new Float32Array(4));
@@ -40,15 +52,15 @@ export function createSurfacePool(skia: SkiaApi): SurfacePool {
       surface,
       release() {
         canvas.restoreToCount(saveCount);
-        idleSurfaces[colorProfile].push(surface);
+        idleSurfaces[kind].push(surface);
       },
     };
   }
 
   return {
     acquireSurface,
-    *runWithSurface(createJob) {
-      const { surface, release } = acquireSurface();
+    *runWithSurface(createJob, kind) {
+      const { surface, release } = acquireSurface(kind);
       try {
         return yield* createJob(surface);
       } finally {

@@ -23,7 +23,7 @@ import { drawClipped } from "./draw-fill";
 import { createPath, getPathByteCount } from "./skia-path";
 import { BYTES_PER_VERTEX, createStrokeVertices, type StrokeVertices } from "./stroke-vertices";
 
-/** The web build of `MakeVertices` is quadratic in its vertex count. */
+/** Keeps each mesh within the 16-bit indices of `MakeVertices`. */
 const SPANS_PER_MESH = 32;
 
 /** A stroke, or an erasure, with the modifiers that apply to it. */
@@ -32,6 +32,11 @@ export interface ModifiedStroke {
   readonly cuts: readonly IndexRange[];
   /** Only the transforms and warps have an effect. */
   readonly modifiers: readonly Modifier[];
+}
+
+/** True for a stroke that is one path in one color. */
+export function isSolidStroke({ brushSnapshot }: StrokeData): boolean {
+  return brushSnapshot.geometry === "outline" && !brushSnapshot.grainImage;
 }
 
 function getOutlinePath(
@@ -82,7 +87,7 @@ function drawUnclippedStroke(
   const brush = stroke.brushSnapshot;
   const { deformations, matrix } = computePlacement(modifiers);
 
-  if (brush.geometry === "outline" && !brush.grainImage) {
+  if (isSolidStroke(stroke)) {
     const path = getOutlinePath(context, modifiedStroke, deformations);
     const color = replaceAlpha(stroke.color, stroke.color[3] * brush.opacity);
     drawWithMatrix(canvas, matrix, () =>

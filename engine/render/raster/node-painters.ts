@@ -1,11 +1,8 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 
-import type { DrawingElement } from "@/engine/drawing/element";
-import { queryElements } from "@/engine/drawing/spatial-index";
 import { type Bounds, getBoundsCorners, hasOverlap } from "@/engine/geometry/bounds";
 import { invertMatrix, type Matrix, transformPoint } from "@/engine/geometry/matrix";
-import { type Job, runJobSync } from "@/engine/jobs/job";
-import { drawElements } from "@/engine/render/elements/draw-elements";
+import { runJobSync } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 import type { IsolationOptions, SceneNodeOfKind } from "@/engine/render/scene/scene-node";
 import { ClipOp, type SkiaApi, SkiaBlendMode, TileMode } from "@/engine/render/skia-api";
@@ -15,7 +12,7 @@ import type { Region } from "./raster-pass";
 
 /** The nodes that are drawn with canvas commands alone, without capturing their children. */
 export type DirectNode = SceneNodeOfKind<
-  "color" | "elements" | "segments" | "sequence" | "isolate" | "mask" | "clip" | "liveMark"
+  "color" | "segments" | "sequence" | "isolate" | "mask" | "clip" | "liveMark"
 >;
 
 function beginLayer(skia: SkiaApi, canvas: SkCanvas, options: Partial<IsolationOptions>): void {
@@ -51,21 +48,6 @@ export function createBlurredPainter(skia: SkiaApi, sigmaPx: number, painter: Pa
   };
 }
 
-function* paintElements(
-  context: RenderContext,
-  canvas: SkCanvas,
-  node: SceneNodeOfKind<"elements">,
-  region: Region,
-): Job {
-  const elements: DrawingElement[] = [];
-  // Querying one chunk at a time keeps each step short in a layer with many elements.
-  for (const chunk of node.elements) {
-    elements.push(...queryElements([chunk], region.canvasBounds));
-    yield;
-  }
-  yield* drawElements(context, canvas, elements);
-}
-
 /** Clips to `bounds` as transformed by `matrix`, without changing the matrix of `canvas`. */
 export function clipToBounds(
   skia: SkiaApi,
@@ -94,10 +76,6 @@ export function createNodePainter(
       return function* (canvas) {
         canvas.drawColor(Float32Array.from(node.color), SkiaBlendMode.SrcOver);
       };
-    case "elements":
-      return createTransformedPainter(region.canvasToPixel, (canvas) =>
-        paintElements(context, canvas, node, region),
-      );
     case "segments":
       return createTransformedPainter(region.canvasToPixel, function* (canvas) {
         for (const segment of node.segments.slice(0, node.segmentCount)) {

@@ -32,6 +32,8 @@ export interface RasterTarget<Output extends Raster = Raster> {
   readonly context: RenderContext;
   /** Holds the tiles of "cache" nodes. Without it, those nodes are drawn directly. */
   readonly tileCache: ResourceCache | null;
+  /** True if captures hold more than 8 bits a channel. */
+  readonly isPrecise?: boolean;
   capturePainter(pixelBounds: Bounds, painter: Painter): Job<Output>;
 }
 

@@ -3,6 +3,7 @@ import type { SkCanvas, SkImage, SkRect, SkShader, SkSurface } from "@shopify/re
 import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
 import { createTranslation } from "@/engine/geometry/matrix";
 import type { Job } from "@/engine/jobs/job";
+import { interceptYields } from "@/engine/jobs/progress";
 import type { RenderContext } from "@/engine/render/render-context";
 import {
   ClipOp,
@@ -12,6 +13,8 @@ import {
   SkiaBlendMode,
   TileMode,
 } from "@/engine/render/skia-api";
+
+const FLUSH_INTERVAL_MS = 2;
 
 /** Draws in output pixel coordinates. It may run more than once. */
 export type Painter = (canvas: SkCanvas) => Job;
@@ -85,6 +88,18 @@ export function createImageRaster(skia: SkiaApi, image: SkImage, bounds: Bounds)
   };
 }
 
+/** Skia executes the recorded commands in one call, at the next flush, so they must not pile up. */
+function flushPeriodically(surface: SkSurface, paintJob: Job): Job {
+  let flushTimeMs = performance.now();
+  return interceptYields(paintJob, function* () {
+    if (performance.now() - flushTimeMs >= FLUSH_INTERVAL_MS) {
+      surface.flush();
+      flushTimeMs = performance.now();
+    }
+    yield;
+  });
+}
+
 /** Captures what `painter` draws inside `bounds`, which must fit `surface`, at 8 bits a channel. */
 export function* captureRaster(
   { skia }: RenderContext,
@@ -100,7 +115,7 @@ export function* captureRaster(
     canvas.clipRect(surfaceRect, ClipOp.Intersect, false);
     canvas.clear(new Float32Array(4));
     canvas.translate(-bounds.minX, -bounds.minY);
-    yield* painter(canvas);
+    yield* flushPeriodically(surface, painter(canvas));
   } finally {
     canvas.restoreToCount(saveCount);
   }

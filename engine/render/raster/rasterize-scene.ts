@@ -21,6 +21,7 @@ import { ClipOp, FilterMode } from "@/engine/render/skia-api";
 import { TILE_BYTE_COUNT } from "@/engine/render/surface-pool";
 
 import { createBlurredPainter, createNodePainter, createTransformedPainter } from "./node-painters";
+import { prepareElements } from "./prepare-elements";
 import {
   createRasterPainter,
   createSkiaRect,
@@ -251,6 +252,8 @@ function* prepareCache(
 function* prepareNode(pass: RasterPass, node: SceneNode, region: Region): Job<Painter> {
   if (!isVisible(node, region)) return paintNothing;
   switch (node.kind) {
+    case "elements":
+      return yield* prepareElements(pass, node.elements, region);
     case "shader":
       return yield* prepareShader(pass, node, region);
     case "blur":

@@ -66,6 +66,7 @@ export function createCanvasRenderer(
   let frameState: "idle" | "requested" | "disposed" = "idle";
   let tileRevision = 0;
 
+  const resumeBackgroundJobs = scheduler.suspendBackgroundJobs();
   const tileRenderer = createTileRenderer(context, {
     drawingProfile: input.drawing.colorProfile,
     screenProfile,
@@ -140,7 +141,11 @@ export function createCanvasRenderer(
     const canUpdateTiles = vectorPass.hasPresented(vectorStrokes);
     if (canUpdateTiles) scene = getRasterScene(input);
     const request = createTileRequest();
-    tiles.requestTiles(request);
+    // No job may delay the first frame, which shows the thumbnail.
+    if (vectorPass.hasPresentedFrame()) {
+      tiles.requestTiles(request);
+      resumeBackgroundJobs();
+    }
     const isRasterSettled = canUpdateTiles && tiles.isSettled();
     vectorPass.requestStrokes({
       drawing,
@@ -194,6 +199,7 @@ export function createCanvasRenderer(
     dispose() {
       frameState = "disposed";
       clearTimeout(navigationTimer);
+      resumeBackgroundJobs();
       tiles.dispose();
       frameRecorder.dispose();
     },

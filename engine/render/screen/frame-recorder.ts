@@ -1,9 +1,9 @@
-import type { SkCanvas, SkImage, SkPicture } from "@shopify/react-native-skia";
+import type { SkCanvas, SkPicture } from "@shopify/react-native-skia";
 
 import { convertColorProfile } from "@/engine/color/color-conversion";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { Stroke } from "@/engine/drawing/element";
-import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
+import { type Bounds, createSizeBounds, getBoundsSize } from "@/engine/geometry/bounds";
 import type { Matrix } from "@/engine/geometry/matrix";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
 import { decodeImage } from "@/engine/render/elements/decoded-image";
@@ -12,6 +12,7 @@ import type { MarkSegment } from "@/engine/render/live-mark";
 import { clipToBounds } from "@/engine/render/raster/node-painters";
 import { createSkiaRect } from "@/engine/render/raster/raster";
 import type { RenderContext } from "@/engine/render/render-context";
+import { getGalleryThumbnailBounds } from "@/engine/render/render-thumbnail";
 import { FilterMode, MipmapMode, SkiaBlendMode } from "@/engine/render/skia-api";
 
 import type { TileCache } from "./tile-cache";
@@ -35,7 +36,9 @@ export function createFrameRecorder(
   thumbnail: Uint8Array | null,
 ): FrameRecorder {
   const { skia } = context;
-  const thumbnailImage = thumbnail && decodeImage(skia, thumbnail.slice());
+  // The thumbnail of a model shows the model, not its texture.
+  const thumbnailImage =
+    thumbnail && !initialDrawing.model ? decodeImage(skia, thumbnail.slice()) : null;
   const recorder = skia.PictureRecorder();
   let recordedStrokes: { strokes: readonly Stroke[]; picture: SkPicture } | null = null;
 
@@ -44,11 +47,17 @@ export function createFrameRecorder(
     return recorder.finishRecordingAsPicture();
   }
 
-  function drawThumbnail(canvas: SkCanvas, image: SkImage, canvasToScreen: Matrix): void {
+  function drawPlaceholder(canvas: SkCanvas, drawing: Drawing, canvasToScreen: Matrix): void {
+    const color = convertColorProfile(drawing.backgroundColor, drawing.colorProfile, "srgb");
+    canvas.drawColor(Float32Array.from(color), SkiaBlendMode.SrcOver);
+    if (!thumbnailImage) return;
+    const bounds = getGalleryThumbnailBounds(initialDrawing);
+    const { width, height } = getBoundsSize(bounds);
     canvas.save();
     canvas.concat([...canvasToScreen]);
-    canvas.scale(initialDrawing.width / image.width(), initialDrawing.height / image.height());
-    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None);
+    canvas.translate(bounds.minX, bounds.minY);
+    canvas.scale(width / thumbnailImage.width(), height / thumbnailImage.height());
+    canvas.drawImageOptions(thumbnailImage, 0, 0, FilterMode.Linear, MipmapMode.None);
     canvas.restore();
   }
 
@@ -69,17 +78,10 @@ export function createFrameRecorder(
       const canvasBounds = createSizeBounds(drawing);
       const canvasToScreen = getCanvasToScreenMatrix(viewport);
       const strokesPicture = strokes.length > 0 ? getStrokesPicture(strokes, canvasBounds) : null;
-      const backgroundColor = convertColorProfile(
-        drawing.backgroundColor,
-        drawing.colorProfile,
-        "srgb",
-      );
+
       return recordPicture(createSizeBounds(viewport.screenSize), (canvas) => {
         clipToBounds(skia, canvas, canvasBounds, canvasToScreen, true);
-        canvas.drawColor(Float32Array.from(backgroundColor), SkiaBlendMode.SrcOver);
-        if (thumbnailImage && drawing === initialDrawing && !tiles.isSettled()) {
-          drawThumbnail(canvas, thumbnailImage, canvasToScreen);
-        }
+        if (!tiles.coversViewport()) drawPlaceholder(canvas, drawing, canvasToScreen);
         tiles.drawTiles(canvas, canvasToScreen);
         canvas.concat([...canvasToScreen]);
         if (strokesPicture) canvas.drawPicture(strokesPicture);

@@ -34,6 +34,8 @@ export interface TileCache {
   requestTiles(request: TileRequest): void;
   /** True if every visible tile shows the requested scene at the requested viewport. */
   isSettled(): boolean;
+  /** True if tiles, sharp or not, cover all of the canvas that is on screen. */
+  coversViewport(): boolean;
   drawTiles(canvas: SkCanvas, canvasToScreen: Matrix): void;
   /** Frees everything that is not on screen. */
   releaseMemory(): void;
@@ -74,6 +76,10 @@ export function createTileCache(
 
   const hasStaleTiles = (level: TileLevel): boolean =>
     level.listStaleTiles(request.scene).length > 0;
+  const coversViewport = (level: TileLevel): boolean =>
+    level.coversViewport(request.viewport, request.canvasBounds);
+  const listLevels = (): TileLevel[] =>
+    [overviewLevel, previousLevel, currentLevel].filter((level) => level !== null);
   const isLevelCurrent = (): boolean =>
     isDeepEqual(currentLevel.canvasToPixel, getLevelMatrix(request.viewport));
 
@@ -140,10 +146,13 @@ export function createTileCache(
 
     isSettled: () => isLevelCurrent() && !hasStaleTiles(currentLevel),
 
+    coversViewport: () => listLevels().some(coversViewport),
+
     drawTiles(canvas, canvasToScreen) {
-      const coversScreen = isLevelCurrent() && currentLevel.isComplete();
-      const levels = coversScreen ? [currentLevel] : [overviewLevel, previousLevel, currentLevel];
-      for (const level of levels) level?.drawTiles(canvas, canvasToScreen);
+      const levels = listLevels();
+      // Tiles are opaque, so a level that covers the viewport hides those below it.
+      const startIndex = Math.max(0, levels.findLastIndex(coversViewport));
+      for (const level of levels.slice(startIndex)) level.drawTiles(canvas, canvasToScreen);
     },
 
     releaseMemory() {
@@ -154,7 +163,7 @@ export function createTileCache(
 
     dispose() {
       setRenderingLevel(null);
-      for (const level of [overviewLevel, previousLevel, currentLevel]) level?.dispose();
+      for (const level of listLevels()) level.dispose();
       renderer.dispose();
     },
   };

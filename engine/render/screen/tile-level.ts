@@ -1,18 +1,31 @@
 import type { SkCanvas, SkImage } from "@shopify/react-native-skia";
 
-import { type Bounds, getBoundsCenter, hasOverlap } from "@/engine/geometry/bounds";
+import {
+  type Bounds,
+  containsBounds,
+  createSizeBounds,
+  EMPTY_BOUNDS,
+  expandBounds,
+  getBoundsCenter,
+  hasOverlap,
+  intersectBounds,
+} from "@/engine/geometry/bounds";
 import {
   composeMatrices,
   createTranslation,
   invertMatrix,
   type Matrix,
+  transformBounds,
 } from "@/engine/geometry/matrix";
 import { computeDistance } from "@/engine/geometry/point";
+import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
 import { createRegion, type Region } from "@/engine/render/raster/raster-pass";
 import { isStale } from "@/engine/render/raster/rasterize-scene";
 import { listGridTiles } from "@/engine/render/raster/tile-grid";
 import type { SceneNode } from "@/engine/render/scene/scene-node";
 import { FilterMode, MipmapMode } from "@/engine/render/skia-api";
+
+const ROUNDING_TOLERANCE_PX = 0.01;
 
 export interface Tile {
   readonly region: Region;
@@ -30,6 +43,8 @@ export interface TileLevel {
   /** Takes ownership of `image`. */
   setTileImage(tile: Tile, scene: SceneNode, image: SkImage): void;
   isComplete(): boolean;
+  /** True if rendered tiles cover all that `viewport` shows of `canvasBounds`. */
+  coversViewport(viewport: Viewport, canvasBounds: Bounds): boolean;
   drawTiles(canvas: SkCanvas, canvasToScreen: Matrix): void;
   dispose(): void;
 }
@@ -37,6 +52,9 @@ export interface TileLevel {
 export function createTileLevel(canvasToPixel: Matrix): TileLevel {
   const pixelToCanvas = invertMatrix(canvasToPixel);
   let tiles: Tile[] = [];
+  let coveredPixelBounds = EMPTY_BOUNDS;
+
+  const isComplete = (): boolean => tiles.every((tile) => tile.content !== null);
 
   function replaceTiles(nextTiles: Tile[]): void {
     for (const tile of tiles) {
@@ -49,6 +67,7 @@ export function createTileLevel(canvasToPixel: Matrix): TileLevel {
     canvasToPixel,
 
     setCoverage(pixelBounds, canvasBounds) {
+      coveredPixelBounds = expandBounds(pixelBounds, ROUNDING_TOLERANCE_PX);
       const center = getBoundsCenter(pixelBounds);
       const getCenterDistance = (bounds: Bounds): number =>
         computeDistance(getBoundsCenter(bounds), center);
@@ -82,7 +101,19 @@ export function createTileLevel(canvasToPixel: Matrix): TileLevel {
       ]);
     },
 
-    isComplete: () => tiles.every((tile) => tile.content !== null),
+    isComplete,
+
+    coversViewport(viewport, canvasBounds) {
+      const screenToPixel = composeMatrices(
+        invertMatrix(getCanvasToScreenMatrix(viewport)),
+        canvasToPixel,
+      );
+      const visibleBounds = intersectBounds(
+        transformBounds(screenToPixel, createSizeBounds(viewport.screenSize)),
+        transformBounds(canvasToPixel, canvasBounds),
+      );
+      return isComplete() && containsBounds(coveredPixelBounds, visibleBounds);
+    },
 
     drawTiles(canvas, canvasToScreen) {
       for (const { region, content } of tiles) {

@@ -22,7 +22,7 @@ import {
 } from "@/engine/render/scene/scene-node";
 import { PROFILE_CONVERSION_PROGRAMS } from "@/engine/render/shaders/color-profile-program";
 import { createColorMapSource, createProgramShader } from "@/engine/render/shaders/shader-program";
-import { TILE_BYTE_COUNT } from "@/engine/render/surface-pool";
+import { type SurfaceLease, TILE_BYTE_COUNT } from "@/engine/render/surface-pool";
 
 /** For the tiles of "cache" nodes. The tiles on screen are additional. */
 const CACHE_BUDGET_BYTE_COUNT = 104 * TILE_BYTE_COUNT;
@@ -86,13 +86,16 @@ export function createTileRenderer(
   context: RenderContext,
   { drawingProfile, screenProfile }: DisplayProfiles,
 ): TileRenderer {
-  // The cached rasters belong to one surface, so it is held until `dispose`.
-  const { surface, release } = context.surfaces.acquireSurface();
+  /** The cached rasters belong to one surface, so it is held from the first tile until `dispose`. */
+  let lease: SurfaceLease | null = null;
   const tileCache = createResourceCache(CACHE_BUDGET_BYTE_COUNT);
   const target: RasterTarget<ImageRaster> = {
     context,
     tileCache,
-    capturePainter: (pixelBounds, painter) => captureRaster(context, surface, pixelBounds, painter),
+    capturePainter(pixelBounds, painter) {
+      lease ??= context.surfaces.acquireSurface();
+      return captureRaster(context, lease.surface, pixelBounds, painter);
+    },
   };
   const tileProfile = drawingProfile === "p3" ? screenProfile : "srgb";
 
@@ -116,7 +119,7 @@ export function createTileRenderer(
     clearCache: () => tileCache.trim(0),
     dispose() {
       tileCache.trim(0);
-      release();
+      lease?.release();
     },
   };
 }

@@ -42,6 +42,7 @@ export interface VectorPass {
   requestStrokes(request: VectorRequest): void;
   /** The path of the last mark stays on screen until the committed strokes are presented. */
   setLiveMark(liveMark: LiveMark | null): void;
+  hasPresentedFrame(): boolean;
   hasPresented(vectorStrokes: readonly VectorStroke[]): boolean;
   /** Returns the strokes that Skia must draw, because the SVG is not at the current viewport. */
   getFallbackStrokes(): readonly Stroke[];
@@ -131,12 +132,15 @@ export function createVectorPass(
       }
     },
 
+    hasPresentedFrame: () => presentedFrame !== null,
+
     hasPresented(vectorStrokes) {
       const presentedStrokes = new Set(presentedFrame?.strokes);
       return vectorStrokes.every(({ stroke }) => presentedStrokes.has(stroke));
     },
 
-    getFallbackStrokes: () => (presentedFrame?.viewport === viewport ? NO_STROKES : strokes),
+    getFallbackStrokes: () =>
+      presentedFrame && presentedFrame.viewport !== viewport ? strokes : NO_STROKES,
 
     isSettled: () => presentedFrame?.strokes === strokes && presentedFrame.viewport === viewport,
   };
