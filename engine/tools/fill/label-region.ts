@@ -1,4 +1,5 @@
 import type { Point } from "@/engine/geometry/point";
+import { iterateRange } from "@/engine/jobs/iterate-range";
 import type { Job } from "@/engine/jobs/job";
 
 import {
@@ -19,6 +20,15 @@ const SEPARATE_AREA_EXTRA_CLEARANCE = 3;
 const MIN_ENCLOSED_CLEARANCE = 2;
 /** The region reaches under a wall until it meets solid paint or the other side, or this limit. */
 const MAX_UNDERLAP_PX = 8;
+
+function* filterCells(cells: readonly number[], isKept: (cell: number) => boolean): Job<number[]> {
+  const keptCells: number[] = [];
+  for (let index = 0; index < cells.length; index += CELLS_PER_YIELD) {
+    keptCells.push(...cells.slice(index, index + CELLS_PER_YIELD).filter(isKept));
+    yield;
+  }
+  return keptCells;
+}
 
 /** Follows rising clearance from `startCell`, away from the walls. */
 function findWidestCell(grid: WallGrid, startCell: number): number {
@@ -83,8 +93,7 @@ function* spreadToWalls(grid: WallGrid, cellsByClearance: readonly number[][]): 
   const { clearances, labels } = grid;
   const queues: number[][] = [];
   for (const cells of cellsByClearance) {
-    queues.push(cells.filter((cell) => labels[cell] !== LABELS.unassigned));
-    yield;
+    queues.push(yield* filterCells(cells, (cell) => labels[cell] !== LABELS.unassigned));
   }
 
   function* spreadLevel(level: number): Job {
@@ -99,10 +108,14 @@ function* spreadToWalls(grid: WallGrid, cellsByClearance: readonly number[][]): 
     // A much wider cell that is still unreached lies beyond a narrower gap, or is fully enclosed.
     const separateClearance =
       level === 1 ? MIN_ENCLOSED_CLEARANCE : level - 1 + SEPARATE_AREA_EXTRA_CLEARANCE;
-    queues[level] = (cellsByClearance[separateClearance] ?? []).filter(
+    const separateCells = yield* filterCells(
+      cellsByClearance[separateClearance] ?? [],
       (cell) => labels[cell] === LABELS.unassigned,
     );
-    queues[level].forEach((cell) => (labels[cell] = LABELS.outside));
+    yield* iterateRange(separateCells.length, (index) => {
+      labels[separateCells[index]] = LABELS.outside;
+    });
+    queues[level] = separateCells;
     yield* spreadLevel(level);
   }
   return queues[WALL_CLEARANCE];
@@ -125,10 +138,9 @@ export function* labelRegion(grid: WallGrid, seedPixel: Point, gapPx: number): J
 
   function* unassignOutsideCells(minClearance: number, maxClearance: number): Job {
     for (const cells of cellsByClearance.slice(minClearance, maxClearance + 1)) {
-      cells.forEach((cell) => {
-        if (labels[cell] === LABELS.outside) labels[cell] = LABELS.unassigned;
+      yield* iterateRange(cells.length, (index) => {
+        if (labels[cells[index]] === LABELS.outside) labels[cells[index]] = LABELS.unassigned;
       });
-      yield;
     }
   }
 
@@ -141,7 +153,7 @@ export function* labelRegion(grid: WallGrid, seedPixel: Point, gapPx: number): J
   let wallCells = yield* spreadToWalls(grid, cellsByClearance);
   for (let depthPx = 1; depthPx < MAX_UNDERLAP_PX; depthPx++) {
     const deeperCells: number[] = [];
-    const edgeCells = wallCells.filter((cell) => !isSolidCell(grid, cell));
+    const edgeCells = yield* filterCells(wallCells, (cell) => !isSolidCell(grid, cell));
     yield* spreadLabels(grid, edgeCells, (cell) => deeperCells.push(cell));
     wallCells = deeperCells;
   }

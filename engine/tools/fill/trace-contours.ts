@@ -4,7 +4,7 @@ import type { Point } from "@/engine/geometry/point";
 import { computeSignedArea } from "@/engine/geometry/polyline";
 import type { Job } from "@/engine/jobs/job";
 
-import { getSideOffsets, LABELS, type WallGrid } from "./wall-grid";
+import { CELLS_PER_YIELD, getSideOffsets, LABELS, type WallGrid } from "./wall-grid";
 
 const SIMPLIFY_TOLERANCE_PX = 0.6;
 /** A smaller hole is a speck of grain rather than an enclosed area. */
@@ -21,7 +21,7 @@ const SIDE_COUNT = SIDE_MIDPOINTS.length;
 const LEFT_SIDE = 3;
 
 /** Follows the boundary from the left side of `startCell`, keeping the inside on the right. */
-function traceContour(grid: WallGrid, startCell: number, tracedCells: Set<number>): Point[] {
+function* traceContour(grid: WallGrid, startCell: number, tracedCells: Set<number>): Job<Point[]> {
   const { labels, stride } = grid;
   const offsets = getSideOffsets(grid);
   const contour: Point[] = [];
@@ -45,8 +45,20 @@ function traceContour(grid: WallGrid, startCell: number, tracedCells: Set<number
     } else {
       cell = aheadCell;
     }
+    if (contour.length % CELLS_PER_YIELD === 0) yield;
   } while (cell !== startCell || side !== LEFT_SIDE);
   return contour;
+}
+
+/** Simplifies a long `contour` in parts that share their end points. */
+function* simplifyContour(contour: readonly Point[]): Job<Point[]> {
+  const simplified = [contour[0]];
+  for (let index = 0; index < contour.length - 1; index += CELLS_PER_YIELD) {
+    const part = contour.slice(index, index + CELLS_PER_YIELD + 1);
+    simplified.push(...simplify(part, SIMPLIFY_TOLERANCE_PX, true).slice(1));
+    yield;
+  }
+  return simplified;
 }
 
 /** Returns the outline and the holes of the inside cells, in pixel coordinates. */
@@ -57,13 +69,12 @@ export function* traceContours(grid: WallGrid): Job<Point[][]> {
   const contours: Point[][] = [];
   for (let cell = labels.indexOf(inside); cell >= 0; cell = labels.indexOf(inside, cell)) {
     if (!tracedCells.has(cell)) {
-      contours.push(simplify(traceContour(grid, cell, tracedCells), SIMPLIFY_TOLERANCE_PX, true));
+      const contour = yield* simplifyContour(yield* traceContour(grid, cell, tracedCells));
+      const area = computeSignedArea(contour);
+      if (area > 0 || -area >= MIN_HOLE_AREA_PX) contours.push(contour);
     }
     while (labels[cell] === inside) cell++;
     yield;
   }
-  return contours.filter((contour) => {
-    const area = computeSignedArea(contour);
-    return area > 0 || -area >= MIN_HOLE_AREA_PX;
-  });
+  return contours;
 }

@@ -5,7 +5,7 @@ import type { PixelImage } from "@/engine/render/pixel-image";
 
 /** A pixel is a wall if a premultiplied 8-bit channel differs from the seed's by more than this. */
 const COLOR_TOLERANCE = 32;
-export const CELLS_PER_YIELD = 4096;
+export const CELLS_PER_YIELD = 1024;
 
 export const WALL_CLEARANCE = 0;
 const UNMEASURED_CLEARANCE = 255;
