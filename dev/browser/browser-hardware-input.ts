@@ -34,12 +34,24 @@ export function createBrowserHardwareInput(): HardwareInput {
 
     subscribeToController(listener) {
       let previousButtons = listPressedButtons();
-      const interval = setInterval(() => {
+      let pollTimer: ReturnType<typeof setTimeout> | undefined;
+
+      /** Repeats for as long as a gamepad is connected. */
+      function pollButtons(): void {
+        clearTimeout(pollTimer);
+        if (navigator.getGamepads().some(Boolean))
+          pollTimer = setTimeout(pollButtons, GAMEPAD_POLL_INTERVAL_MS);
         const buttons = listPressedButtons();
         buttons.filter((button) => !previousButtons.includes(button)).forEach(listener);
         previousButtons = buttons;
-      }, GAMEPAD_POLL_INTERVAL_MS);
-      return () => clearInterval(interval);
+      }
+
+      pollButtons();
+      addEventListener("gamepadconnected", pollButtons);
+      return () => {
+        clearTimeout(pollTimer);
+        removeEventListener("gamepadconnected", pollButtons);
+      };
     },
   };
 }
