@@ -25,10 +25,14 @@ export function createSizeBounds({ width, height }: Size): Bounds {
 }
 
 export function computePointBounds(points: readonly Point[]): Bounds {
-  return points.reduce<Bounds>(
-    (bounds, { x, y }) => uniteBounds(bounds, { minX: x, minY: y, maxX: x, maxY: y }),
-    EMPTY_BOUNDS,
-  );
+  let { minX, minY, maxX, maxY } = EMPTY_BOUNDS;
+  for (const { x, y } of points) {
+    minX = Math.min(minX, x);
+    minY = Math.min(minY, y);
+    maxX = Math.max(maxX, x);
+    maxY = Math.max(maxY, y);
+  }
+  return { minX, minY, maxX, maxY };
 }
 
 export function getBoundsSize(bounds: Bounds): Size {

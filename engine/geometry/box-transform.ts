@@ -11,7 +11,7 @@ import { computeDistance, type Point } from "./point";
 import { computeQuadMatrix, isConvexQuad, type Quad } from "./quad";
 import { interpolateLinear } from "./scalar";
 import { warpBounds } from "./warp-bounds";
-import { WARP_GRID_SIZE, type WarpMesh, warpPoint } from "./warp-mesh";
+import { WARP_GRID_SIZE, type WarpMesh, warpGrid, warpPoint } from "./warp-mesh";
 
 const MIN_EDGE_LENGTH_PX = 1e-3;
 
@@ -34,12 +34,9 @@ export function getPointInBounds(bounds: Bounds, fractions: Point): Point {
   };
 }
 
-/** Returns the points of a regular grid over the unit square, in row-major order. */
-export function createGridFractions(sidePointCount: number): Point[] {
-  return Array.from({ length: sidePointCount ** 2 }, (_, index) => ({
-    x: (index % sidePointCount) / (sidePointCount - 1),
-    y: Math.floor(index / sidePointCount) / (sidePointCount - 1),
-  }));
+/** Returns `count` evenly spaced numbers from 0 to 1. */
+export function createFractions(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index / (count - 1));
 }
 
 /** Returns the matrix that applies `matrix` with `pivot` as its origin. */
@@ -79,6 +76,20 @@ export function getWarpedPoint({ sourceBounds, mesh }: BoxTransform, fractions: 
   return mesh ? warpPoint(mesh, sourcePoint) : sourcePoint;
 }
 
+/** Like `getWarpedPoint` for each point of a regular grid, in row-major order. */
+export function listWarpedGridPoints(
+  { sourceBounds, mesh }: BoxTransform,
+  sidePointCount: number,
+): Point[] {
+  const { minX, minY, maxX, maxY } = sourceBounds;
+  const fractions = createFractions(sidePointCount);
+  const xValues = fractions.map((fraction) => interpolateLinear(minX, maxX, fraction));
+  const yValues = fractions.map((fraction) => interpolateLinear(minY, maxY, fraction));
+  return mesh
+    ? warpGrid(mesh, xValues, yValues).flat()
+    : yValues.flatMap((y) => xValues.map((x) => ({ x, y })));
+}
+
 /** Returns false if `transform` would collapse `contentBounds` or fold them over the horizon. */
 export function isValidTransform({ mesh, matrix }: BoxTransform, contentBounds: Bounds): boolean {
   const corners = transformCorners(matrix, mesh ? warpBounds(mesh, contentBounds) : contentBounds);
@@ -114,10 +125,7 @@ export function moveControlPoint(
   pointIndex: number,
   canvasPoint: Point,
 ): BoxTransform {
-  const controlPoints = createGridFractions(WARP_GRID_SIZE).map((fractions, index) =>
-    index === pointIndex
-      ? transformPoint(invertMatrix(transform.matrix), canvasPoint)
-      : getWarpedPoint(transform, fractions),
-  );
+  const controlPoints = listWarpedGridPoints(transform, WARP_GRID_SIZE);
+  controlPoints[pointIndex] = transformPoint(invertMatrix(transform.matrix), canvasPoint);
   return { ...transform, mesh: { sourceBounds: transform.sourceBounds, controlPoints } };
 }

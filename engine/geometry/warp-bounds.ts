@@ -1,6 +1,6 @@
 import type { Bounds } from "./bounds";
 import { interpolateLinear } from "./scalar";
-import { type WarpMesh, warpPoint } from "./warp-mesh";
+import { type WarpMesh, warpGrid } from "./warp-mesh";
 
 const NODE_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 
@@ -24,13 +24,10 @@ function computePatchCoefficients(valueRows: readonly number[][]): number[] {
  * patch, which lies inside the convex hull of its Bézier control points.
  */
 export function warpBounds(mesh: WarpMesh, bounds: Bounds): Bounds {
-  const pointRows = NODE_FRACTIONS.map((rowFraction) =>
-    NODE_FRACTIONS.map((columnFraction) =>
-      warpPoint(mesh, {
-        x: interpolateLinear(bounds.minX, bounds.maxX, columnFraction),
-        y: interpolateLinear(bounds.minY, bounds.maxY, rowFraction),
-      }),
-    ),
+  const pointRows = warpGrid(
+    mesh,
+    NODE_FRACTIONS.map((fraction) => interpolateLinear(bounds.minX, bounds.maxX, fraction)),
+    NODE_FRACTIONS.map((fraction) => interpolateLinear(bounds.minY, bounds.maxY, fraction)),
   );
   const xValues = computePatchCoefficients(pointRows.map((row) => row.map((point) => point.x)));
   const yValues = computePatchCoefficients(pointRows.map((row) => row.map((point) => point.y)));

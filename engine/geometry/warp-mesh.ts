@@ -21,6 +21,40 @@ function computeBasisWeights(fraction: number): number[] {
   ];
 }
 
+/** Returns the weighted sum of the four `points` that are `stride` apart from `startIndex` on. */
+function blendPoints(
+  points: readonly Point[],
+  startIndex: number,
+  stride: number,
+  weights: readonly number[],
+): Point {
+  let x = 0;
+  let y = 0;
+  for (let index = 0; index < WARP_GRID_SIZE; index++) {
+    const point = points[startIndex + index * stride];
+    x += point.x * weights[index];
+    y += point.y * weights[index];
+  }
+  return { x, y };
+}
+
+/** Returns one row of warped points for each of `yValues`. It is far faster than warping each one. */
+export function warpGrid(
+  { sourceBounds, controlPoints }: WarpMesh,
+  xValues: readonly number[],
+  yValues: readonly number[],
+): Point[][] {
+  const { width, height } = getBoundsSize(sourceBounds);
+  const columnWeights = xValues.map((x) => computeBasisWeights((x - sourceBounds.minX) / width));
+  return yValues.map((y) => {
+    const rowWeights = computeBasisWeights((y - sourceBounds.minY) / height);
+    const nodes = rowWeights.map((_, column) =>
+      blendPoints(controlPoints, column, WARP_GRID_SIZE, rowWeights),
+    );
+    return columnWeights.map((weights) => blendPoints(nodes, 0, 1, weights));
+  });
+}
+
 export function warpPoint({ sourceBounds, controlPoints }: WarpMesh, point: Point): Point {
   const { width, height } = getBoundsSize(sourceBounds);
   const columnWeights = computeBasisWeights((point.x - sourceBounds.minX) / width);

@@ -7,11 +7,16 @@ import { createElementList } from "@/engine/drawing/element-list";
 import { createPaintLayer, type LayerId } from "@/engine/drawing/layer";
 import type { Selection } from "@/engine/drawing/selection";
 import { createRemoveOperation } from "@/engine/drawing/selection-operations";
-import { type Bounds, computePointBounds, getBoundsSize } from "@/engine/geometry/bounds";
+import {
+  type Bounds,
+  computePointBounds,
+  createSizeBounds,
+  getBoundsSize,
+} from "@/engine/geometry/bounds";
 import {
   type BoxTransform,
-  createGridFractions,
-  getWarpedPoint,
+  createBoxTransform,
+  listWarpedGridPoints,
 } from "@/engine/geometry/box-transform";
 import { transformBounds } from "@/engine/geometry/matrix";
 import type { Job } from "@/engine/jobs/job";
@@ -67,12 +72,11 @@ export function createImageMark(
   transform: BoxTransform,
 ): LiveMark {
   const sideVertexCount = transform.mesh ? WARPED_SIDE_VERTEX_COUNT : FLAT_SIDE_VERTEX_COUNT;
-  const gridFractions = createGridFractions(sideVertexCount);
-  const positions = gridFractions.map((fractions) => getWarpedPoint(transform, fractions));
-  const texturePoints = gridFractions.map(({ x, y }) => ({
-    x: x * pixelImage.width,
-    y: y * pixelImage.height,
-  }));
+  const positions = listWarpedGridPoints(transform, sideVertexCount);
+  const texturePoints = listWarpedGridPoints(
+    createBoxTransform(createSizeBounds(pixelImage)),
+    sideVertexCount,
+  );
   const indices: number[] = [];
   appendGridIndices(indices, 0, sideVertexCount, sideVertexCount);
 

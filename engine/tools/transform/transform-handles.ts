@@ -3,13 +3,12 @@ import {
   appendCenteredMatrix,
   applyAroundPivot,
   type BoxTransform,
-  createGridFractions,
   getBoxBounds,
   getBoxCenter,
   getBoxCorners,
   getBoxPoint,
   getPointInBounds,
-  getWarpedPoint,
+  listWarpedGridPoints,
   moveBoxCorner,
   moveControlPoint,
 } from "@/engine/geometry/box-transform";
@@ -141,9 +140,9 @@ export function listTransformHandles(
         dragTo: (canvasPoint) => moveBoxCorner(transform, index, canvasPoint),
       }));
     case "warp":
-      return createGridFractions(WARP_GRID_SIZE).map((fractions, index) => ({
+      return listWarpedGridPoints(transform, WARP_GRID_SIZE).map((point, index) => ({
         kind: "point",
-        position: transformPoint(transform.matrix, getWarpedPoint(transform, fractions)),
+        position: transformPoint(transform.matrix, point),
         dragTo: (canvasPoint) => moveControlPoint(transform, index, canvasPoint),
       }));
   }

@@ -4,6 +4,7 @@ import { CanvasOverlay, type OverlayGraphic } from "@/components/canvas-overlay"
 import { useServices } from "@/context/services-context";
 import {
   type BoxTransform,
+  createFractions,
   getBoxCorners,
   getBoxPoint,
   getWarpedPoint,
@@ -21,10 +22,6 @@ import {
 import type { TransformSession } from "@/engine/tools/transform/transform-session";
 
 const CURVE_POINT_COUNT = 19;
-
-function createFractions(count: number): number[] {
-  return Array.from({ length: count }, (_, index) => index / (count - 1));
-}
 
 function listMeshLines(transform: BoxTransform): Point[][] {
   const getMeshPoint = (x: number, y: number): Point =>
