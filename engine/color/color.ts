@@ -7,6 +7,7 @@ export const BLACK: Color = [0, 0, 0, 1];
 export const WHITE: Color = [1, 1, 1, 1];
 export const TRANSPARENT: Color = [0, 0, 0, 0];
 
-export function replaceAlpha([red, green, blue]: Color, alpha: number): Color {
-  return [red, green, blue, alpha];
+/** Returns `color` itself if it has that alpha, so that a file stores a shared color once. */
+export function replaceAlpha(color: Color, alpha: number): Color {
+  return color[3] === alpha ? color : [color[0], color[1], color[2], alpha];
 }

@@ -11,7 +11,7 @@ import {
   serializeWithoutChunks,
 } from "@/test/support/drawing-builders";
 
-import { applyOperation } from "./apply-operation";
+import { applyOperation, previewOperation } from "./apply-operation";
 import { createGroupLayer, createMaskLayer, type Layer } from "./layer";
 import { getLayerPosition } from "./layer-tree";
 import { appendModifier } from "./modifiers";
@@ -117,4 +117,18 @@ test.each<[string, Operation]>([
   ["a width of 0", { kind: "updateDrawing", changes: { width: 0 } }],
 ])("an operation with %s is rejected", (_, operation) => {
   expect(() => applyOperation(drawing, operation)).toThrow(RangeError);
+});
+
+test("applying a previewed operation gives the previewed drawing itself", () => {
+  const operation: Operation = { kind: "removeElements", layerId: 1, elementIds: [1] };
+  const preview = previewOperation(drawing, operation);
+
+  expect(applyOperation(drawing, operation).drawing).toBe(preview);
+});
+
+test("a preview is not reused for a drawing that has changed since", () => {
+  const operation: Operation = { kind: "removeElements", layerId: 1, elementIds: [1] };
+  previewOperation(drawing, operation);
+
+  expect(applyOperation({ ...drawing, dpi: 600 }, operation).drawing.dpi).toBe(600);
 });

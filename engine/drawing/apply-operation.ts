@@ -153,11 +153,26 @@ const OPERATION_HANDLERS: OperationHandlers = {
   },
 };
 
+const pendingPreviews = new WeakMap<Operation, { drawing: Drawing; result: OperationResult }>();
+
 /** The only way in which a drawing changes. Throws a RangeError if `operation` is invalid for it. */
 export function applyOperation(drawing: Drawing, operation: Operation): OperationResult {
+  const preview = pendingPreviews.get(operation);
+  pendingPreviews.delete(operation);
+  if (preview?.drawing === drawing) return preview.result;
   if (!Object.hasOwn(OPERATION_HANDLERS, operation.kind)) {
     throw new UnknownOperationError(`operation.kind "${operation.kind}" is unknown`);
   }
   // TypeScript cannot correlate the handler with the operation that selected it.
   return OPERATION_HANDLERS[operation.kind](drawing, operation as never);
+}
+
+/**
+ * Returns `drawing` as it would be after `operation`. Committing `operation` then gives that same
+ * object, so nothing that was derived from the preview is computed again.
+ */
+export function previewOperation(drawing: Drawing, operation: Operation): Drawing {
+  const result = applyOperation(drawing, operation);
+  pendingPreviews.set(operation, { drawing, result });
+  return result.drawing;
 }

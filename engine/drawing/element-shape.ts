@@ -27,15 +27,17 @@ export type Polyline = readonly ShapePoint[];
 
 function flattenCenterline(nodes: readonly CenterlineNode[]): CenterlineNode[] {
   if (nodes.length === 1) return [nodes[0], nodes[0]];
-  return nodes.flatMap((node, index) => {
-    const next = nodes[index + 1] ?? node;
-    const bulgePx = Math.max(computeMaxBulgePx(node, next), computeMaxBulgePx(next, node));
-    const stepCount = Math.ceil(Math.sqrt(bulgePx / (CURVE_TOLERANCE_RADII * node.radiusPx)));
-    if (stepCount <= 1) return node;
-    return Array.from({ length: stepCount }, (_, step) =>
-      interpolateNodes(node, next, step / stepCount),
-    );
-  });
+  const flattened = [nodes[0]];
+  for (let index = 1; index < nodes.length; index++) {
+    const start = nodes[index - 1];
+    const end = nodes[index];
+    const bulgePx = Math.max(computeMaxBulgePx(start, end), computeMaxBulgePx(end, start));
+    const stepCount = Math.ceil(Math.sqrt(bulgePx / (CURVE_TOLERANCE_RADII * start.radiusPx)));
+    for (let step = 1; step < stepCount; step++)
+      flattened.push(interpolateNodes(start, end, step / stepCount));
+    flattened.push(end);
+  }
+  return flattened;
 }
 
 /** Returns the centerlines that remain of `stroke` after `cuts`, moved by `modifiers`. */

@@ -75,7 +75,7 @@ export function refreshSelection(drawing: Drawing, selection: Selection): Select
   return mapSelection(selection, (elements, layerId) => {
     if (!findLayer(drawing, layerId) || findPaintRefusal(drawing, layerId)) return [];
     const list = getElementLayer(drawing, layerId).elements;
-    return elements.flatMap(({ id }) => findElement(list, id) ?? []);
+    return elements.map(({ id }) => findElement(list, id)).filter((element) => element !== null);
   });
 }
 

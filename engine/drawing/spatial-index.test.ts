@@ -6,7 +6,7 @@ import { createRectangleFill } from "@/test/support/drawing-builders";
 
 import { createElementList, getElementIds } from "./element-list";
 import { appendModifier } from "./modifiers";
-import { getElementListBounds, queryElements } from "./spatial-index";
+import { getElementListBounds, iterateElementsFromTop, queryElements } from "./spatial-index";
 
 const list = createElementList([
   createRectangleFill(1),
@@ -45,4 +45,12 @@ test("a query agrees with testing every element", () => {
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test("iterating from the top reverses the paint order across chunks", () => {
+  const fills = Array.from({ length: 300 }, (_, id) => createRectangleFill(id));
+
+  const elements = [...iterateElementsFromTop(createElementList(fills), fills[0].localBounds)];
+
+  expect(getElementIds(elements)).toEqual(getElementIds(fills).reverse());
 });

@@ -1,9 +1,14 @@
 import { isWetBrush } from "@/engine/brush/brush";
 import { applyOperation } from "@/engine/drawing/apply-operation";
 import type { Drawing } from "@/engine/drawing/drawing";
-import type { DrawingElement, Stroke } from "@/engine/drawing/element";
+import type { Stroke } from "@/engine/drawing/element";
 import { getElementBounds } from "@/engine/drawing/element-bounds";
-import type { ElementChunk } from "@/engine/drawing/element-list";
+import {
+  addElements,
+  createElementList,
+  type ElementChunk,
+  findElement,
+} from "@/engine/drawing/element-list";
 import { isElementLayer } from "@/engine/drawing/layer";
 import { flattenLayersAndMasks } from "@/engine/drawing/layer-tree";
 import {
@@ -11,7 +16,7 @@ import {
   listSelectedElements,
   type Selection,
 } from "@/engine/drawing/selection";
-import { hasOverlap } from "@/engine/geometry/bounds";
+import { queryElements } from "@/engine/drawing/spatial-index";
 import type { Job } from "@/engine/jobs/job";
 import { memoizeByIdentity } from "@/engine/memoize";
 import { resampleStrokeColors } from "@/engine/render/color-sampler";
@@ -22,11 +27,6 @@ const getWetStrokes = memoizeByIdentity((chunk: ElementChunk) =>
     (element): element is Stroke => element.kind === "stroke" && isWetBrush(element.brushSnapshot),
   ),
 );
-
-function overlapsAny(stroke: Stroke, elements: readonly DrawingElement[]): boolean {
-  const bounds = getElementBounds(stroke);
-  return elements.some((element) => hasOverlap(bounds, getElementBounds(element)));
-}
 
 /**
  * Returns new versions of the wet strokes of `drawing` that are in `changed` or pick up paint from
@@ -39,30 +39,29 @@ export function* remixWetStrokes(
 ): Job<Selection> {
   const remixed: LayerSelection[] = [];
   let remixedDrawing = drawing;
-  let changedBelow: DrawingElement[] = [];
+  let changedBelow: ElementChunk[] = [];
 
   for (const { id: layerId, elements } of flattenLayersAndMasks(drawing.layers).filter(
     isElementLayer,
   )) {
-    const changedInLayer = listSelectedElements(
-      changed.filter((entry) => entry.layerId === layerId),
+    let changedInLayer = createElementList(
+      listSelectedElements(changed.filter((entry) => entry.layerId === layerId)),
     );
     const remixedStrokes: Stroke[] = [];
     for (const stroke of elements.flatMap(getWetStrokes)) {
       yield;
+      const bounds = getElementBounds(stroke);
       const isAffected =
-        overlapsAny(
-          stroke,
-          changedInLayer.filter(({ id }) => id <= stroke.id),
-        ) ||
-        (stroke.brushSnapshot.sampleBelow && overlapsAny(stroke, changedBelow));
+        queryElements(changedInLayer, bounds).some(({ id }) => id <= stroke.id) ||
+        (stroke.brushSnapshot.sampleBelow && queryElements(changedBelow, bounds).length > 0);
       if (!isAffected) continue;
       const sampledColors = yield* resampleStrokeColors(context, remixedDrawing, layerId, stroke);
       const remixedStroke = { ...stroke, sampledColors };
       const operation = { kind: "replaceElements", layerId, elements: [remixedStroke] } as const;
       remixedDrawing = applyOperation(remixedDrawing, operation).drawing;
       remixedStrokes.push(remixedStroke);
-      changedInLayer.push(remixedStroke);
+      if (!findElement(changedInLayer, stroke.id))
+        changedInLayer = addElements(changedInLayer, [stroke]);
     }
     if (remixedStrokes.length > 0) remixed.push({ layerId, elements: remixedStrokes });
     changedBelow = changedBelow.concat(changedInLayer);

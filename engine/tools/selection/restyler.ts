@@ -1,6 +1,6 @@
 import { shallow } from "zustand/vanilla/shallow";
 
-import { applyOperation } from "@/engine/drawing/apply-operation";
+import { previewOperation } from "@/engine/drawing/apply-operation";
 import type { DrawingElement } from "@/engine/drawing/element";
 import type { StepLabel } from "@/engine/drawing/history-step";
 import type { Operation } from "@/engine/drawing/operation";
@@ -50,10 +50,12 @@ export function createRestyler(host: ToolHost, getSelection: () => Selection): R
       const drawing = host.getDrawing();
       const restyled = yield* restyleSelection(refreshSelection(drawing, selection), changes);
       if (host.getDrawing() !== drawing) continue;
-      const restyledDrawing = applyOperation(drawing, createReplaceOperation(restyled)).drawing;
+      const operation = createReplaceOperation(restyled);
+      const restyledDrawing = previewOperation(drawing, operation);
       host.setPreviewDrawing(restyledDrawing);
       const remixed = yield* remixWetStrokes(host.renderContext, restyledDrawing, restyled);
-      if (host.getDrawing() === drawing) return createReplaceOperation([...restyled, ...remixed]);
+      if (host.getDrawing() !== drawing) continue;
+      return remixed.length > 0 ? createReplaceOperation([...restyled, ...remixed]) : operation;
     }
   }
 
@@ -65,7 +67,7 @@ export function createRestyler(host: ToolHost, getSelection: () => Selection): R
   function* showPreview(selection: Selection, changes: StyleChanges): Job {
     const operation = yield* buildOperation(selection, changes);
     lastPreview = { inputs: getInputs(selection, changes), operation };
-    host.setPreviewDrawing(applyOperation(host.getDrawing(), operation).drawing);
+    host.setPreviewDrawing(previewOperation(host.getDrawing(), operation));
   }
 
   function* commitChanges(selection: Selection, changes: StyleChanges, label: StepLabel): Job {

@@ -1,6 +1,7 @@
+import memoizeOne from "memoize-one";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { applyOperation } from "@/engine/drawing/apply-operation";
+import { previewOperation } from "@/engine/drawing/apply-operation";
 import type { Modifier } from "@/engine/drawing/element";
 import { getElementBounds } from "@/engine/drawing/element-bounds";
 import { appendModifierToAll } from "@/engine/drawing/modifiers";
@@ -83,6 +84,7 @@ export function startTransformSession(
     heldHandleIndex: null,
   }));
   const rasterizeJob = createRestartableJob(editor.scheduler);
+  const getOperation = memoizeOne(createTransformOperation);
   let floatingSelection: FloatingSelection | null = null;
   let hasEnded = false;
 
@@ -123,8 +125,8 @@ export function startTransformSession(
     },
     setTransform(transform) {
       if (!tryStoreTransform(transform)) return;
-      const operation = createTransformOperation(selection, transform);
-      editor.setPreviewDrawing(applyOperation(editor.getDrawing(), operation).drawing);
+      const operation = getOperation(selection, transform);
+      editor.setPreviewDrawing(previewOperation(editor.getDrawing(), operation));
       editor.setLiveMark(null);
     },
     commit() {
@@ -136,7 +138,7 @@ export function startTransformSession(
           "transform",
           "Transform",
         );
-        editor.commitOperation(createTransformOperation(selection, transform), label);
+        editor.commitOperation(getOperation(selection, transform), label);
       }
       endSession();
     },
