@@ -14,16 +14,52 @@ const MIN_NARROWING = 0.35;
 /** A stroke shorter than this tapers less, down to not at all for a dot. */
 const FULLY_TAPERED_LENGTH_DIAMETERS = 4;
 
-export function computeTaperLengthPx(style: StrokeStyle, points: QuantizedPoints): number {
+type TaperStyle = Pick<StrokeStyle, "brushSnapshot" | "diameterPx" | "isGeometric">;
+
+export function computeTaperLengthPx(style: TaperStyle, points: QuantizedPoints): number {
+  return computePointerTaperLengthPx(style, getScreenPointPx(points), points.isFinger);
+}
+
+export function computePointerTaperLengthPx(
+  style: TaperStyle,
+  screenPointPx: number,
+  isFinger: boolean,
+): number {
   if (style.isGeometric) return 0;
   const { fingerTaper, penTaper } = style.brushSnapshot;
-  const screenPointPx = getScreenPointPx(points);
   const fullLengthPx = clamp(
     style.diameterPx * FULL_TAPER_DIAMETERS,
     MIN_FULL_TAPER_PT * screenPointPx,
     MAX_FULL_TAPER_PT * screenPointPx,
   );
-  return fullLengthPx * (points.isFinger ? fingerTaper : penTaper);
+  return fullLengthPx * (isFinger ? fingerTaper : penTaper);
+}
+
+function computeStrength(
+  diameterPx: number,
+  taperLengthPx: number,
+  strokeLengthPx: number,
+): number {
+  const fullStrengthPx = Math.min(2 * taperLengthPx, FULLY_TAPERED_LENGTH_DIAMETERS * diameterPx);
+  return Math.min(1, strokeLengthPx / fullStrengthPx);
+}
+
+function getNarrowing({ pressureSize }: StrokeStyle["brushSnapshot"]): number {
+  return Math.min(MAX_NARROWING, MIN_NARROWING + pressureSize);
+}
+
+/** Returns the factor by which `applyTaper` scales the radius at `distancePx` along a stroke. */
+export function computeTaperScale(
+  { brushSnapshot, diameterPx }: TaperStyle,
+  taperLengthPx: number,
+  strokeLengthPx: number,
+  distancePx: number,
+): number {
+  const lengthPx = Math.min(taperLengthPx, strokeLengthPx / 2);
+  const endDistancePx = Math.min(distancePx, strokeLengthPx - distancePx);
+  if (endDistancePx >= lengthPx) return 1;
+  const strength = computeStrength(diameterPx, taperLengthPx, strokeLengthPx);
+  return 1 - getNarrowing(brushSnapshot) * strength * (1 - endDistancePx / lengthPx) ** 2;
 }
 
 /** Narrows and lightens the nodes near either end of a stroke, as easing the pressure would. */
@@ -35,9 +71,8 @@ export function applyTaper(
 ): readonly CenterlineNode[] {
   const lengthPx = Math.min(taperLengthPx, strokeLengthPx / 2);
   if (lengthPx === 0) return nodes;
-  const fullStrengthPx = Math.min(2 * taperLengthPx, FULLY_TAPERED_LENGTH_DIAMETERS * diameterPx);
-  const strength = Math.min(1, strokeLengthPx / fullStrengthPx);
-  const narrowing = Math.min(MAX_NARROWING, MIN_NARROWING + brushSnapshot.pressureSize);
+  const strength = computeStrength(diameterPx, taperLengthPx, strokeLengthPx);
+  const narrowing = getNarrowing(brushSnapshot);
 
   return nodes.map((node) => {
     const endDistancePx = Math.min(node.distancePx, strokeLengthPx - node.distancePx);

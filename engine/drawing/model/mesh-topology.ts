@@ -35,17 +35,21 @@ export function* weldCorners(
 export function* findDistinctTriangles(
   indexes: Uint32Array,
 ): Job<{ distinctIndexes: Uint32Array; distinctTriangles: Uint32Array }> {
-  const distinctIndexes: number[] = [];
+  const distinctIndexes = new Uint32Array(indexes.length);
   const distinctTriangles = new Uint32Array(indexes.length / 3);
   const trianglesByKey = new Map<string, number>();
   yield* iterateRange(distinctTriangles.length, (triangle) => {
-    const vertices = indexes.subarray(triangle * 3, triangle * 3 + 3);
-    const key = vertices.slice().sort().join();
-    if (!trianglesByKey.has(key)) distinctIndexes.push(...vertices);
-    distinctTriangles[triangle] = trianglesByKey.get(key) ?? trianglesByKey.size;
-    trianglesByKey.set(key, distinctTriangles[triangle]);
+    const first = indexes[triangle * 3];
+    const second = indexes[triangle * 3 + 1];
+    const third = indexes[triangle * 3 + 2];
+    const key = `${Math.min(first, second, third)} ${Math.max(first, second, third)} ${first + second + third}`;
+    const knownTriangle = trianglesByKey.get(key);
+    distinctTriangles[triangle] = knownTriangle ?? trianglesByKey.size;
+    if (knownTriangle !== undefined) return;
+    distinctIndexes.set([first, second, third], trianglesByKey.size * 3);
+    trianglesByKey.set(key, trianglesByKey.size);
   });
-  return { distinctIndexes: Uint32Array.from(distinctIndexes), distinctTriangles };
+  return { distinctIndexes: distinctIndexes.slice(0, trianglesByKey.size * 3), distinctTriangles };
 }
 
 /** Returns, for the edge of each corner, the triangle on its other side or `NO_NEIGHBOR`. */

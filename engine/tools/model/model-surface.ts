@@ -1,6 +1,4 @@
 import {
-  BufferAttribute,
-  BufferGeometry,
   DoubleSide,
   FrontSide,
   type Intersection,
@@ -11,7 +9,6 @@ import {
   Vector2,
   Vector3,
 } from "three";
-import { MeshBVH } from "three-mesh-bvh";
 
 import type { Mesh } from "@/engine/drawing/model/mesh";
 import {
@@ -26,6 +23,12 @@ import type { Job } from "@/engine/jobs/job";
 import { memoizeByIdentity } from "@/engine/memoize";
 
 import { getTexturePoint, traceChartOutline } from "./chart-outline";
+import {
+  buildTriangleTree,
+  findFirstIntersection,
+  type TriangleTree,
+  visitTrianglesNear,
+} from "./triangle-tree";
 
 /** Two contacts on one chart are the same if they are within this many brush radii in the texture. */
 const SAME_CONTACT_RADII = 3;
@@ -54,19 +57,13 @@ export interface ModelSurface {
   getChartOutline(chartIndex: number): number[][];
 }
 
-function createBvh(positions: Float32Array, indexes: Uint32Array): MeshBVH {
-  const geometry = new BufferGeometry()
-    .setAttribute("position", new BufferAttribute(positions, 3))
-    .setIndex(new BufferAttribute(indexes, 1));
-  // An indirect hierarchy leaves the order of the triangles unchanged.
-  return new MeshBVH(geometry, { indirect: true });
-}
-
 /** A model may have two opposite faces in one place. The view shows the front one. */
-function findVisibleIntersection(bvh: MeshBVH, ray: Ray): Intersection | null {
-  const nearest = bvh.raycastFirst(ray, DoubleSide);
+function findVisibleIntersection(tree: TriangleTree, ray: Ray): Intersection | null {
+  const nearest = findFirstIntersection(tree, ray, DoubleSide);
   if (!nearest?.face || nearest.face.normal.dot(ray.direction) < 0) return nearest;
-  return bvh.raycastFirst(ray, FrontSide, 0, nearest.distance + COINCIDENT_DISTANCE) ?? nearest;
+  return (
+    findFirstIntersection(tree, ray, FrontSide, nearest.distance + COINCIDENT_DISTANCE) ?? nearest
+  );
 }
 
 export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
@@ -75,13 +72,15 @@ export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
   const neighbors = yield* findNeighbors(indexes);
   const charts = yield* findRegions(neighbors);
   const chartIndexes = new Uint32Array(indexes.length / 3);
-  charts.forEach((triangles, chartIndex) =>
-    triangles.forEach((triangle) => (chartIndexes[triangle] = chartIndex)),
-  );
+  for (const [chartIndex, triangles] of charts.entries()) {
+    yield* iterateRange(triangles.length, (index) => (chartIndexes[triangles[index]] = chartIndex));
+  }
+  const seamCorners: number[] = [];
   const seamCornersByChart = charts.map((): number[] => []);
   yield* iterateRange(indexes.length, (corner) => {
-    if (neighbors[corner] === NO_NEIGHBOR)
-      seamCornersByChart[chartIndexes[Math.floor(corner / 3)]].push(corner);
+    if (neighbors[corner] !== NO_NEIGHBOR) return;
+    seamCorners.push(corner);
+    seamCornersByChart[chartIndexes[Math.floor(corner / 3)]].push(corner);
   });
 
   const listVertices = (corner: number): number[] => [
@@ -89,10 +88,12 @@ export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
     indexes[getNextCorner(corner)],
     indexes[getNextCorner(getNextCorner(corner))],
   ];
-  const seamCorners = seamCornersByChart.flat();
-  const seamBvh = createBvh(positions, Uint32Array.from(seamCorners.flatMap(listVertices)));
-  yield;
-  const meshBvh = createBvh(positions, indexes);
+  const seamIndexes = new Uint32Array(seamCorners.length * 3);
+  yield* iterateRange(seamCorners.length, (index) =>
+    seamIndexes.set(listVertices(seamCorners[index]), index * 3),
+  );
+  const seamTree = yield* buildTriangleTree(positions, seamIndexes);
+  const meshTree = yield* buildTriangleTree(positions, indexes);
   const getOutline = memoizeByIdentity((corners: number[]) =>
     traceChartOutline({ ...mesh, indexes }, corners),
   );
@@ -146,22 +147,19 @@ export function* createModelSurface(mesh: Mesh): Job<ModelSurface> {
     const edges: { corner: number; distance: number }[] = [];
     const edge = new Line3();
     const closestPoint = new Vector3();
-    seamBvh.shapecast({
-      intersectsBounds: (box) => box.intersectsSphere(sphere),
-      intersectsTriangle({ a, b }, seamIndex) {
-        const distance = edge
-          .set(a, b)
-          .closestPointToPoint(sphere.center, true, closestPoint)
-          .distanceTo(sphere.center);
-        if (distance <= sphere.radius) edges.push({ corner: seamCorners[seamIndex], distance });
-      },
+    visitTrianglesNear(seamTree, sphere, ({ a, b }, seamIndex) => {
+      const distance = edge
+        .set(a, b)
+        .closestPointToPoint(sphere.center, true, closestPoint)
+        .distanceTo(sphere.center);
+      if (distance <= sphere.radius) edges.push({ corner: seamCorners[seamIndex], distance });
     });
     return edges.sort((first, second) => first.distance - second.distance);
   }
 
   return {
     castRay(ray) {
-      const intersection = findVisibleIntersection(meshBvh, ray);
+      const intersection = findVisibleIntersection(meshTree, ray);
       if (typeof intersection?.faceIndex !== "number") return null;
       const { point: position, distance } = intersection;
       const { triangle, texturePoints, density, chartIndex } = readTriangle(

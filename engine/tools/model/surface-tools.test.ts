@@ -22,19 +22,19 @@ const EXPECTED_WIDTH = SETTINGS.diameterPx * PICTURE_SCALE;
 /** Turns the seam of the sphere toward the viewer. */
 const BACK_ORBIT = { yawRad: Math.PI, pitchRad: 0 };
 
-async function paintLine(drawing, orbit, y = 1024) {
+async function paintLine(drawing, orbit, y = 1024, settings = SETTINGS) {
   const editor = await openHeadlessEditor(drawing);
   const surface = runJobSync(createModelSurface(decodeMesh(drawing.model.mesh)));
   const source = {
-    settings: SETTINGS,
-    createTool: (host, settings) => createBrushTool(host, () => settings),
+    settings,
+    createTool: (host, toolSettings) => createBrushTool(host, () => toolSettings),
   };
   dragPen(createSurfacePaintTool(editor, { surface, orbit }, source), [700, y], [1350, y]);
   return editor;
 }
 
-/** Returns how far the width of the line in the picture strays from the width of the brush. */
-function measureWidthError(editor, orbit) {
+/** Returns the width of the line in each column of the picture. */
+function measureWidths(editor, orbit) {
   const drawing = editor.getDrawing();
   const options = {
     orbit,
@@ -48,10 +48,14 @@ function measureWidthError(editor, orbit) {
     Array.from({ length: 60 }, (_, row) => getPixel(picture, x, 98 + row)[0]).filter(
       (level) => level < 80,
     ).length;
+  return Array.from({ length: 256 }, (_, x) => measureWidth(x));
+}
+
+function measureWidthError(editor, orbit) {
   return Math.max(
-    ...Array.from({ length: 64 }, (_, column) =>
-      Math.abs(measureWidth(96 + column) - EXPECTED_WIDTH),
-    ),
+    ...measureWidths(editor, orbit)
+      .slice(96, 160)
+      .map((width) => Math.abs(width - EXPECTED_WIDTH)),
   );
 }
 
@@ -77,6 +81,16 @@ describe("a stroke across the seam of a sphere", () => {
   test("is continuous on the model, at its width on screen", () => {
     expect(measureWidthError(editor, BACK_ORBIT)).toBeLessThanOrEqual(2);
   });
+});
+
+test("a stroke tapers at the ends of the gesture and not at a seam", async () => {
+  const settings = { ...SETTINGS, brush: { ...DEFAULT_INK_BRUSH, penTaper: 1 } };
+  const sphere = runJobSync(createBuiltInModelDrawing("Sphere"));
+
+  const widths = measureWidths(await paintLine(sphere, BACK_ORBIT, 1024, settings), BACK_ORBIT);
+
+  expect(Math.max(widths[88], widths[167])).toBeLessThan(EXPECTED_WIDTH / 2);
+  expect(Math.min(...widths.slice(120, 136))).toBeGreaterThanOrEqual(EXPECTED_WIDTH - 2);
 });
 
 test("a stroke over an edge between two generated charts is continuous", async () => {

@@ -1,7 +1,5 @@
 import { Raycaster, Vector2 } from "three";
 
-import type { Brush } from "@/engine/brush/brush";
-import { NO_STABILIZATION } from "@/engine/brush/default-brush";
 import { createSmoothingFilter, pullLazyString } from "@/engine/brush/stabilizer";
 import type { StrokeSample } from "@/engine/brush/stroke-data";
 import type { Orbit } from "@/engine/drawing/model/model";
@@ -14,12 +12,11 @@ import { invertMatrix, transformPoint } from "@/engine/geometry/matrix";
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { clamp, interpolateLinear } from "@/engine/geometry/scalar";
 import { getScreenScale } from "@/engine/geometry/viewport";
-import { memoizeByIdentity } from "@/engine/memoize";
-import { createGestureGroup } from "@/engine/tools/gesture-group";
 import type { StrokeSource } from "@/engine/tools/stroke-gesture";
 import type { PointerType, Tool, ToolGesture, ToolHost } from "@/engine/tools/tool";
 
 import type { ModelSurface, SurfaceContact, SurfaceHit } from "./model-surface";
+import { createTextureStrokes, type TextureStroke } from "./texture-strokes";
 
 /** Fast movement is resampled to this spacing, in screen points, so that it follows the surface. */
 const MAX_SAMPLE_SPACING = 4;
@@ -36,19 +33,11 @@ export interface SurfaceView {
 
 /** The part of a gesture that runs through one chart without a jump. */
 interface Piece {
-  readonly gesture: ToolGesture | null;
+  readonly stroke: TextureStroke;
   readonly contact: SurfaceContact;
   /** The width across the stroke, relative to that on an unstretched texture. */
   readonly widthFactor: number;
 }
-
-/** A piece must neither taper nor lag where it meets the next one. */
-const getPieceBrush = memoizeByIdentity((brush: Brush): Brush => ({
-  ...brush,
-  fingerTaper: 0,
-  penTaper: 0,
-  stabilization: NO_STABILIZATION,
-}));
 
 function createPicker(
   host: ToolHost,
@@ -67,11 +56,11 @@ function createPicker(
 function startProjectedGesture(
   host: ToolHost,
   view: SurfaceView,
-  { settings, createTool }: StrokeSource,
+  source: StrokeSource,
   pointerType: PointerType,
 ): ToolGesture {
   const pickSurface = createPicker(host, view);
-  const group = createGestureGroup(host);
+  const strokes = createTextureStrokes(host, source, pointerType);
   const maxSpacingPx = MAX_SAMPLE_SPACING / getScreenScale(host.getViewport());
   let pieces: Piece[] = [];
   let previousHit: SurfaceHit | null = null;
@@ -79,7 +68,7 @@ function startProjectedGesture(
   function paintContacts(sample: StrokeSample, hit: SurfaceHit): Piece[] {
     const pixelLength = computePixelLength(host.getDrawing(), hit.distance);
     const stepLength = previousHit?.position.distanceTo(hit.position) ?? Infinity;
-    const reach = (settings.diameterPx / 2 + maxSpacingPx) * pixelLength;
+    const reach = (source.settings.diameterPx / 2 + maxSpacingPx) * pixelLength;
     const candidates = new Set(
       stepLength <= MAX_FORESHORTENING * maxSpacingPx * pixelLength ? pieces : [],
     );
@@ -100,16 +89,11 @@ function startProjectedGesture(
           getTextureStep(candidate) <= (MAX_STRETCH * stepLength + reach) * density,
       );
       if (!piece) {
-        const tool = createTool(group.createMemberHost(), {
-          ...settings,
-          brush: getPieceBrush(settings.brush),
-          clipPath: view.surface.getChartOutline(chartIndex),
-        });
-        return {
-          gesture: tool.startGesture(createSample(1), pointerType),
-          contact,
-          widthFactor: 1,
-        };
+        const stroke = strokes.startStroke(
+          createSample(1),
+          view.surface.getChartOutline(chartIndex),
+        );
+        return { stroke, contact, widthFactor: 1 };
       }
       candidates.delete(piece);
       // `density` is the mean of both directions, so a stretch along the stroke means a squeeze across it.
@@ -119,34 +103,22 @@ function startProjectedGesture(
         MAX_STRETCH,
       );
       const widthFactor = interpolateLinear(piece.widthFactor, targetFactor, WIDTH_SMOOTHING_GAIN);
-      piece.gesture?.addSamples([createSample(widthFactor)]);
-      return { gesture: piece.gesture, contact, widthFactor };
+      strokes.extendStroke(piece.stroke, createSample(widthFactor));
+      return { stroke: piece.stroke, contact, widthFactor };
     });
-  }
-
-  function replacePieces(nextPieces: Piece[]): void {
-    for (const { gesture } of pieces) {
-      if (!nextPieces.some((piece) => piece.gesture === gesture)) gesture?.finish();
-    }
-    pieces = nextPieces;
   }
 
   return {
     addSamples(samples) {
       for (const sample of samples) {
         const hit = pickSurface(sample);
-        replacePieces(hit ? paintContacts(sample, hit) : []);
+        strokes.movePointer(sample);
+        pieces = hit ? paintContacts(sample, hit) : [];
         previousHit = hit;
       }
     },
-    finish() {
-      replacePieces([]);
-      group.commitMembers();
-    },
-    cancel() {
-      pieces.forEach((piece) => piece.gesture?.cancel());
-      host.setPreviewDrawing(null);
-    },
+    finish: strokes.finish,
+    cancel: strokes.cancel,
   };
 }
 
