@@ -51,9 +51,9 @@ export function writeThumbnail(
   return appendMetadata(file, { thumbnail: pngBytes, isThumbnailStale: false, durationMs });
 }
 
-/** Sets both `createdAtMs` and `modifiedAtMs` to `timeMs`. `file` must have no open session. */
-export function resetDates(file: DrawingFile, timeMs: number): Promise<void> {
-  return appendMetadata(file, { createdAtMs: timeMs }, timeMs);
+/** Also sets `createdAtMs` and `modifiedAtMs` to `timeMs`. `file` must have no open session. */
+export function markAsSample(file: DrawingFile, timeMs: number): Promise<void> {
+  return appendMetadata(file, { createdAtMs: timeMs, isSample: true }, timeMs);
 }
 
 async function appendMetadata(

@@ -16,6 +16,8 @@ export interface MetadataPayload extends CanvasSettings {
   /** The length of the animation when the thumbnail was rendered. 0 or absent for a still drawing. */
   readonly durationMs?: number;
   readonly hasModel?: boolean;
+  /** True for a copy of a drawing that ships with the app. */
+  readonly isSample?: boolean;
 }
 
 export function encodeMetadataPayload(metadata: MetadataPayload): Uint8Array {

@@ -36,6 +36,7 @@ export const drawingSummarySchema = z.object({
   isThumbnailStale: z.boolean(),
   durationMs: z.number().optional(),
   hasModel: z.boolean().optional(),
+  isSample: z.boolean().optional(),
 });
 
 export type DrawingSummary = z.infer<typeof drawingSummarySchema>;

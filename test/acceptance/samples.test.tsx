@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { checkDrawingLimit } from "@/features/purchase";
 import { getLibrary } from "@/services/library/library";
 import { getCardPattern, launchWithDrawings } from "@/test/support/gallery";
 import { launchApp, pressControl } from "@/test/support/launch-app";
@@ -48,6 +49,14 @@ test("the drawing limit does not block the samples", async () => {
   await addSamplesFromSettings();
 
   expect(listPaths(getLibrary(services))).toHaveLength(15);
+});
+
+test("the samples leave all ten free drawings available", async () => {
+  const services = await launchApp();
+
+  await addSamplesFromSettings();
+
+  expect(await checkDrawingLimit(services, 10)).toBe(true);
 });
 
 test("adding the samples to full storage shows an error", async () => {

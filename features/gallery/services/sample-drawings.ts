@@ -4,7 +4,7 @@ import koiPond from "@/assets/samples/koi-pond.filbert";
 import stillWater from "@/assets/samples/still-water.filbert";
 import sunflowers from "@/assets/samples/sunflowers.filbert";
 import { copyFileWithId } from "@/engine/file/copy-file";
-import { resetDates } from "@/engine/file/drawing-metadata";
+import { markAsSample } from "@/engine/file/drawing-metadata";
 import { createMemoryDrawingFile } from "@/engine/file/memory-drawing-file";
 import { addDrawingFile } from "@/services/library/drawing-commands";
 import { getLibrary } from "@/services/library/library";
@@ -28,7 +28,7 @@ export async function addSampleDrawings(services: Services): Promise<void> {
     const assetBytes = await services.assets.readAssetBytes(moduleId);
     const file = createMemoryDrawingFile(copyFileWithId(assetBytes, services.ids.createUuid()));
     // The gallery sorts newest first, so descending dates keep the order of SAMPLE_DRAWINGS.
-    await resetDates(file, nowMs - index);
+    await markAsSample(file, nowMs - index);
     await addDrawingFile(getLibrary(services), directory, name, file.getBytes());
   }
 }
