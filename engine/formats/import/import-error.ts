@@ -44,6 +44,17 @@ export function checkLimit(name: keyof typeof IMPORT_LIMITS, value: number): voi
   }
 }
 
+/** Adds `byteCount` to a total, and throws when that exceeds the limit on expanded data. */
+export type ExpansionCounter = (byteCount: number) => void;
+
+export function createExpansionCounter(): ExpansionCounter {
+  let totalByteCount = 0;
+  return (byteCount) => {
+    totalByteCount += byteCount;
+    checkLimit("expandedByteCount", totalByteCount);
+  };
+}
+
 export function checkCanvasSize({ width, height }: Size): void {
   checkLimit("sidePx", Math.max(width, height));
 }

@@ -117,6 +117,16 @@ test("refuses an archive that expands beyond the limit", async () => {
   await expect(result).rejects.toMatchObject({ reason: "expandedByteCount" });
 });
 
+test("refuses a PSD whose layers together expand beyond the limit", async () => {
+  const loweredLimit = jest.replaceProperty(IMPORT_LIMITS, "expandedByteCount", 300);
+
+  const result = importBytes(createPsdFile([createPsdLayer(), createPsdLayer()])).finally(
+    loweredLimit.restore,
+  );
+
+  await expect(result).rejects.toMatchObject({ reason: "expandedByteCount" });
+});
+
 type Mutation = (bytes: Uint8Array) => Uint8Array;
 
 const PSD_LAYERS = [

@@ -2,6 +2,7 @@ import type { LayerId } from "@/engine/drawing/layer";
 import type { RenderContext } from "@/engine/render/render-context";
 import type { ShaderProgram } from "@/engine/render/shaders/shader-program";
 
+import { createExpansionCounter, type ExpansionCounter } from "./import-error";
 import type { ImportChange } from "./importer";
 
 export const MERGED_LAYER_NAME = "Merged Picture";
@@ -15,6 +16,7 @@ export interface LayerImport {
   /** Converts color pixels to the profile of the drawing. */
   readonly conversion: ShaderProgram | null;
   readonly changes: ImportChange[];
+  readonly addExpandedBytes: ExpansionCounter;
   createLayerId(): LayerId;
 }
 
@@ -23,5 +25,11 @@ export function createLayerImport(
   conversion: ShaderProgram | null,
 ): LayerImport {
   let lastLayerId = 0;
-  return { renderContext, conversion, changes: [], createLayerId: () => ++lastLayerId };
+  return {
+    renderContext,
+    conversion,
+    changes: [],
+    addExpandedBytes: createExpansionCounter(),
+    createLayerId: () => ++lastLayerId,
+  };
 }

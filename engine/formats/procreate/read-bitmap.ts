@@ -6,6 +6,7 @@ import {
   type ImageTile,
   paintPixels,
 } from "@/engine/formats/import/image-tiles";
+import type { ExpansionCounter } from "@/engine/formats/import/import-error";
 import type { ZipArchive } from "@/engine/formats/zip/read-zip";
 import {
   type Bounds,
@@ -34,6 +35,7 @@ export interface BitmapSource {
   readonly renderContext: RenderContext;
   readonly archive: ZipArchive;
   readonly metadata: ProcreateDocument;
+  readonly addExpandedBytes: ExpansionCounter;
 }
 
 interface StoredTile {
@@ -76,7 +78,7 @@ function* readTile(archive: ZipArchive, { path, bounds }: StoredTile): Job<Pixel
 }
 
 function* convertTileGroup(
-  { renderContext, archive, metadata: { storedToDisplay } }: BitmapSource,
+  { renderContext, archive, addExpandedBytes, metadata: { storedToDisplay } }: BitmapSource,
   tiles: readonly StoredTile[],
   conversion: ShaderProgram | null,
 ): Job<ImageTile[]> {
@@ -85,6 +87,7 @@ function* convertTileGroup(
   const upright = yield* paintPixels(renderContext, bounds, function* (canvas) {
     for (const tile of tiles) {
       const pixels = yield* readTile(archive, tile);
+      addExpandedBytes(pixels.pixels.length);
       const image = createImageFromPixels(renderContext.skia, pixels, AlphaType.Premul);
       drawWithMatrix(canvas, storedToDisplay, () =>
         canvas.drawImage(image, tile.bounds.minX, tile.bounds.minY),

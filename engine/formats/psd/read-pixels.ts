@@ -100,7 +100,7 @@ function* convertTo8Bit({ width, height, data }: PixelData): Job<PixelImage> {
 
 /** Decodes one row of tiles at a time, which bounds memory and the time between yields. */
 export function* readChannels(
-  { renderContext, conversion }: LayerImport,
+  { renderContext, conversion, addExpandedBytes }: LayerImport,
   rawData: LayerRawData,
   { left = 0, top = 0, right = 0, bottom = 0 }: PsdRectangle,
 ): Job<ImageElement[]> {
@@ -121,6 +121,7 @@ export function* readChannels(
       const [, packets] = sliceRows(alphaChannel, layout, startRow, endRow);
       if (hasOnlyZeroRuns(packets)) return [];
     }
+    addExpandedBytes(layout.width * (endRow - startRow) * CHANNEL_COUNT);
     const bandChannels = channels.map((channel) => ({
       ...channel,
       data: concatenateBytes(sliceRows(channel, layout, startRow, endRow)),

@@ -1,7 +1,7 @@
 import type { JSZipObject } from "jszip";
 
 import { concatenateBytes } from "@/engine/bytes";
-import { checkLimit } from "@/engine/formats/import/import-error";
+import { createExpansionCounter } from "@/engine/formats/import/import-error";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 
 declare module "jszip" {
@@ -41,7 +41,7 @@ function inflateEntry(entry: JSZipObject, maxByteCount: number): Promise<Uint8Ar
 
 function createArchive(entries: readonly JSZipObject[]): ZipArchive {
   const entriesByPath = new Map(entries.map((entry) => [entry.name, entry]));
-  let expandedByteCount = 0;
+  const addExpandedBytes = createExpansionCounter();
 
   return {
     paths: [...entriesByPath.keys()],
@@ -49,8 +49,7 @@ function createArchive(entries: readonly JSZipObject[]): ZipArchive {
       const entry = entriesByPath.get(path);
       if (!entry) throw new RangeError(`path "${path}" is not in the archive`);
       const bytes = yield* awaitPromise(inflateEntry(entry, maxByteCount));
-      expandedByteCount += bytes.length;
-      checkLimit("expandedByteCount", expandedByteCount);
+      addExpandedBytes(bytes.length);
       return bytes;
     },
   };
