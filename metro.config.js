@@ -1,6 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
+const { createMetroConfig } = require("./create-metro-config");
 
-const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push("filbert");
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -1,8 +1,6 @@
-const { getDefaultConfig } = require("expo/metro-config");
-const path = require("node:path");
+const { createMetroConfig } = require("../../create-metro-config");
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, "../..")];
-config.resolver.assetExts.push("filbert", "wasm");
+const config = createMetroConfig(__dirname);
+config.resolver.assetExts.push("wasm");
 
 module.exports = config;

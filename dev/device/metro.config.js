@@ -1,8 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
-const path = require("node:path");
+const { createMetroConfig } = require("../../create-metro-config");
 
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [path.resolve(__dirname, "../..")];
-config.resolver.assetExts.push("filbert");
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

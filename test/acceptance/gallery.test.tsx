@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { corruptHeader } from "@/dev/fakes/unreadable-files";
 import { readDrawingMetadata } from "@/engine/file/drawing-metadata";
 import { redirectFileUrl } from "@/features/gallery";
+import { SLOW_LOAD_THRESHOLD_MS } from "@/features/gallery/hooks/use-is-slow-load";
 import { getLibrary } from "@/services/library/library";
 import {
   chooseCardAction,
@@ -29,6 +30,18 @@ test("a first launch shows the empty state", async () => {
   await launchApp();
 
   expect(await screen.findByText("No drawings yet")).toBeOnTheScreen();
+});
+
+test("placeholders appear only once a load is slow", async () => {
+  const services = createTestServices();
+  services.fileSystem.condition = "slow";
+  await launchApp(services);
+  const initialPlaceholders = screen.queryAllByLabelText("Loading");
+
+  await advanceTime(SLOW_LOAD_THRESHOLD_MS);
+
+  expect(initialPlaceholders).toHaveLength(0);
+  expect(screen.getAllByLabelText("Loading")).not.toHaveLength(0);
 });
 
 test("a gallery that failed to load recovers with Try Again", async () => {

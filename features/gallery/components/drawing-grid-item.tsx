@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
@@ -27,7 +27,7 @@ interface DrawingGridItemProps {
   readonly onOpenMenu: (entry: DrawingEntry) => void;
 }
 
-export function DrawingGridItem({
+export const DrawingGridItem = memo(function DrawingGridItem({
   entry,
   nowMs,
   selection,
@@ -70,7 +70,7 @@ export function DrawingGridItem({
       onOpenMenu={() => onOpenMenu(entry)}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Separates white paper from the white card.

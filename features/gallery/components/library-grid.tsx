@@ -7,6 +7,7 @@ import { FLOATING_BAR_CLEARANCE, FloatingBar } from "@/components/floating-bar";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { useCurrentTimeMs } from "@/features/gallery/hooks/use-current-time";
 import { useDrawingActions } from "@/features/gallery/hooks/use-drawing-actions";
+import { useIsSlowLoad } from "@/features/gallery/hooks/use-is-slow-load";
 import { useLibrary } from "@/features/gallery/hooks/use-library";
 import type { Selection } from "@/features/gallery/hooks/use-selection";
 import { useStackActions } from "@/features/gallery/hooks/use-stack-actions";
@@ -26,6 +27,8 @@ import { StackGridItem } from "./stack-grid-item";
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 190;
 const FIRST_SCREEN_ROW_COUNT = 3;
+/** Until the first scroll, few cards beyond the first screen compete with it for thumbnails. */
+const INITIAL_MOUNTED_SCREEN_COUNT = 1.5;
 const MOUNTED_SCREEN_COUNT = 5;
 
 type GridItem =
@@ -52,15 +55,17 @@ export function LibraryGrid({
   const library = useLibrary();
   const insets = useSafeAreaInsets();
   const gridWidth = useWindowDimensions().width - insets.left - insets.right;
+  const isSlowLoad = useIsSlowLoad(isLoading);
   const nowMs = useCurrentTimeMs();
   const drawingActions = useDrawingActions(selection?.stopSelecting);
   const stackActions = useStackActions();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
   const items = listGridItems(
     stacks,
     drawings,
-    isLoading ? columnCount * FIRST_SCREEN_ROW_COUNT : 0,
+    isSlowLoad ? columnCount * FIRST_SCREEN_ROW_COUNT : 0,
   );
 
   async function refreshFiles(): Promise<void> {
@@ -69,6 +74,7 @@ export function LibraryGrid({
     setIsRefreshing(false);
   }
 
+  // The cards are memoized, because a FlatList with columns renders every row again for each batch.
   function renderCard(item: GridItem): ReactElement {
     if (item.kind === "skeleton") return <SkeletonCard />;
     if (item.kind === "stack") {
@@ -93,7 +99,7 @@ export function LibraryGrid({
   return (
     <>
       {items.length === 0 ? (
-        emptyState
+        !isLoading && emptyState
       ) : (
         // FlashList would mount every card while the screen is hidden and so measures as zero.
         <FlatList
@@ -106,7 +112,8 @@ export function LibraryGrid({
           numColumns={columnCount}
           initialNumToRender={FIRST_SCREEN_ROW_COUNT}
           maxToRenderPerBatch={FIRST_SCREEN_ROW_COUNT}
-          windowSize={MOUNTED_SCREEN_COUNT}
+          windowSize={hasScrolled ? MOUNTED_SCREEN_COUNT : INITIAL_MOUNTED_SCREEN_COUNT}
+          onScroll={() => setHasScrolled(true)}
           refreshing={isRefreshing}
           onRefresh={() => void refreshFiles()}
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { memo, useEffect, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -16,7 +16,7 @@ import { CARD_FRAME, PICTURE_FRAME } from "./grid-card";
 const SHIMMER_PERIOD_MS = 1200;
 const SHIMMER_DISTANCE = 220;
 
-export function SkeletonCard(): ReactElement {
+export const SkeletonCard = memo(function SkeletonCard(): ReactElement {
   const { surfaceBackground, surfaceShadow, controlBackground } = useTheme();
   const offsetX = useSharedValue(-SHIMMER_DISTANCE);
   const shimmerStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
@@ -47,7 +47,7 @@ export function SkeletonCard(): ReactElement {
       <View style={[styles.line, styles.detailLine, fillStyle]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { height: 11, marginLeft: 10, marginBottom: 8, borderRadius: PILL_RADIUS },

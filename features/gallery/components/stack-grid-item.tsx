@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CardFan, type CardFanLayout } from "@/components/card-fan";
@@ -23,7 +23,11 @@ interface StackGridItemProps {
   readonly onOpenMenu: (stack: Stack) => void;
 }
 
-export function StackGridItem({ stack, isDisabled, onOpenMenu }: StackGridItemProps): ReactElement {
+export const StackGridItem = memo(function StackGridItem({
+  stack,
+  isDisabled,
+  onOpenMenu,
+}: StackGridItemProps): ReactElement {
   const theme = useTheme();
   const drawings = useDirectoryDrawings(stack);
   const isUnlocked = isAccessible(stack, useLockState());
@@ -57,7 +61,7 @@ export function StackGridItem({ stack, isDisabled, onOpenMenu }: StackGridItemPr
       </View>
     </GridCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picture: {
