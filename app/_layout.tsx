@@ -7,7 +7,7 @@ import { StyleSheet, useColorScheme } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { SnackbarHost } from "@/components/snackbar";
+import { SnackbarHost } from "@/components/snackbar-host";
 import { FONT_SOURCES } from "@/constants/fonts";
 import { useServices } from "@/context/services-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";

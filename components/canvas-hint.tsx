@@ -4,12 +4,8 @@ import Animated from "react-native-reanimated";
 
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  FloatingLabel,
-  useFloatingMargins,
-} from "./floating-bars";
+import { FloatingLabel } from "./floating-bars";
+import { useFloatingMargins } from "./use-floating-margins";
 
 interface CanvasHintProps {
   readonly text: string;
@@ -17,7 +13,7 @@ interface CanvasHintProps {
 
 /** A small label under the editor's header, which fades in when it mounts and out when it unmounts. */
 export function CanvasHint({ text }: CanvasHintProps): ReactElement {
-  const top = useFloatingMargins().top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP;
+  const top = useFloatingMargins().contentTop;
   return (
     <Animated.View
       entering={CONTROL_FADE_IN}

@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { MAX_CANVAS_SIDE_PX } from "@/engine/limits";
 
+import { formatNumber } from "./format-text";
 import { TextField } from "./text-field";
 
 const MAX_DPI = 2400;
@@ -14,7 +15,7 @@ const SIZE_FIELDS = [
 ] as const;
 
 function createIntegerField(maxValue: number): z.ZodType<number, string> {
-  const message = `Use 1 to ${maxValue.toLocaleString("en-US")}`;
+  const message = `Use 1 to ${formatNumber(maxValue)}`;
   return z
     .string()
     .trim()

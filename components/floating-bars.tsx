@@ -1,27 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { FLOATING_CONTROL_GAP, FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import { useEditorUi } from "@/store/editor-store";
 
 import { AppText } from "./app-text";
-import { useHasFullHeightPanels } from "./use-compact-height";
-
-export const FLOATING_CONTROL_GAP = 8;
-export const FLOATING_HEADER_HEIGHT = 40;
-
-/** Returns the distance from each edge of the window to the controls that float over the canvas. */
-export function useFloatingMargins(): Record<"top" | "right" | "bottom" | "left", number> {
-  const insets = useSafeAreaInsets();
-  return {
-    top: Math.max(insets.top + 4, 12),
-    right: insets.right + SCREEN_MARGIN,
-    bottom: Math.max(insets.bottom, SCREEN_MARGIN),
-    left: insets.left + SCREEN_MARGIN,
-  };
-}
+import { useControlArea } from "./use-floating-margins";
+import { useHasFullHeightPanels } from "./use-window-layout";
 
 interface FloatingHeaderProps {
   readonly leading: ReactNode;
@@ -30,13 +16,12 @@ interface FloatingHeaderProps {
 }
 
 export function FloatingHeader({ leading, center, trailing }: FloatingHeaderProps): ReactElement {
-  const { top, left, right } = useFloatingMargins();
   const hasPanel = useEditorUi((state) => state.Panel !== null);
-  const panelWidth = useHasFullHeightPanels() && hasPanel ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0;
+  const { top, left, right, isTooNarrow } = useControlArea(useHasFullHeightPanels() && hasPanel);
   return (
-    <View style={[styles.header, { top, left, right: right + panelWidth }]}>
+    <View style={[styles.header, { top, left, right }]}>
       <View style={styles.side}>{leading}</View>
-      {center}
+      {!isTooNarrow && center}
       <View style={[styles.side, styles.trailing]}>
         {trailing ?? <View style={styles.spacer} />}
       </View>
@@ -49,10 +34,15 @@ interface FloatingFooterProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** Centers its children above the bottom inset. */
+/** Centers its children above the bottom inset and beside a side panel, or hides them for lack of width. */
 export function FloatingFooter({ children, style }: FloatingFooterProps): ReactElement {
-  const { bottom, left, right } = useFloatingMargins();
-  return <View style={[styles.footer, { bottom, left, right }, style]}>{children}</View>;
+  const hasPanel = useEditorUi((state) => state.Panel !== null);
+  const { bottom, left, right, isTooNarrow } = useControlArea(hasPanel);
+  return (
+    <View style={[styles.footer, { bottom, left, right }, isTooNarrow && styles.hidden, style]}>
+      {children}
+    </View>
+  );
 }
 
 interface FloatingLabelProps {
@@ -83,7 +73,6 @@ const styles = StyleSheet.create({
   },
   side: {
     flexGrow: 1,
-
     flexDirection: "row",
     gap: FLOATING_CONTROL_GAP,
     pointerEvents: "box-none",
@@ -96,6 +85,7 @@ const styles = StyleSheet.create({
     gap: FLOATING_CONTROL_GAP,
     pointerEvents: "box-none",
   },
+  hidden: { display: "none" },
   label: {
     flexShrink: 1,
     height: FLOATING_HEADER_HEIGHT,

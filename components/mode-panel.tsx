@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
-import { useEditorUi } from "@/store/editor-store";
 
-import { FloatingFooter, useFloatingMargins } from "./floating-bars";
-import { useIsWideLayout } from "./use-wide-layout";
+import { FloatingFooter } from "./floating-bars";
 
 interface ModePanelProps {
   /** Floats above the card. */
@@ -17,12 +14,10 @@ interface ModePanelProps {
 /** The card that replaces the bottom controls of the editor during a mode. */
 export function ModePanel({ accessory, children }: ModePanelProps): ReactElement {
   const theme = useTheme();
-  const hasPanel = useEditorUi((state) => state.Panel !== null);
-  const sidePanelWidth = useIsWideLayout() && hasPanel ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0;
   const colors = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
 
   return (
-    <FloatingFooter style={{ right: useFloatingMargins().right + sidePanelWidth }}>
+    <FloatingFooter>
       {accessory}
       <View style={[styles.panel, colors]}>{children}</View>
     </FloatingFooter>

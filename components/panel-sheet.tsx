@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from "react";
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { useMountCounter } from "@/store/notice-store";
+
 import { BottomPanel } from "./panel/bottom-panel";
 import type { PanelSheetProps } from "./panel/panel-props";
 import { SidePanel } from "./panel/side-panel";
 import { Scrim } from "./scrim";
-import { useSnackbarAboveSheet } from "./snackbar";
 import { useBackButton } from "./use-back-button";
-import { useHasFullHeightPanels } from "./use-compact-height";
-import { useIsWideLayout } from "./use-wide-layout";
+import { useHasFullHeightPanels, useIsWideLayout } from "./use-window-layout";
 
 /**
  * A bottom sheet, or a side panel in a wide window. It is open while it is mounted. Render it after
@@ -21,7 +21,7 @@ export function PanelSheet(props: PanelSheetProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const [containerHeight, setContainerHeight] = useState(windowHeight);
   useBackButton(onBack ?? onClose);
-  useSnackbarAboveSheet();
+  useMountCounter("openSheetCount");
 
   return (
     <KeyboardAvoidingView

@@ -4,10 +4,12 @@ import { Button } from "./button";
 import { Dialog, type DialogProps } from "./dialog";
 import { TextField } from "./text-field";
 
+/** The longest layer name that a PSD file holds. */
+const MAX_TEXT_LENGTH = 255;
+
 interface PromptDialogProps extends Omit<DialogProps, "children"> {
   readonly fieldLabel?: string;
   readonly initialText?: string;
-  readonly maxLength?: number;
   readonly submitLabel: string;
   /** Receives trimmed, non-empty text. */
   readonly onSubmit: (text: string) => void;
@@ -16,7 +18,6 @@ interface PromptDialogProps extends Omit<DialogProps, "children"> {
 export function PromptDialog({
   fieldLabel = "Name",
   initialText = "",
-  maxLength,
   submitLabel,
   onSubmit,
   ...dialogProps
@@ -33,7 +34,7 @@ export function PromptDialog({
       <TextField
         label={fieldLabel}
         value={text}
-        maxLength={maxLength}
+        maxLength={MAX_TEXT_LENGTH}
         autoFocus
         selectTextOnFocus
         autoCapitalize="words"

@@ -32,10 +32,6 @@ export function adjustValue(value: number, direction: 1 | -1, range: SliderRange
   return snapValue(value + direction * (range.step ?? 0), range);
 }
 
-export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
-}
-
 function snapValue(value: number, { min, max, step }: SliderRange): number {
   const steppedValue = step ? Math.round(value / step) * step : value;
   return clamp(Number(steppedValue.toPrecision(SIGNIFICANT_DIGIT_COUNT)), min, max);

@@ -7,7 +7,7 @@ import { SCREEN_MARGIN } from "@/constants/layout";
 import { AppText } from "./app-text";
 import { Button, type ButtonProps } from "./button";
 import { StatusIllustration } from "./status-illustration";
-import { useIsCompactHeight } from "./use-compact-height";
+import { useIsCompactHeight } from "./use-window-layout";
 
 interface StatusViewProps {
   /** The icon of the front card. Without it, that card shows a brush stroke. */

@@ -3,11 +3,11 @@ import type { LayoutChangeEvent, ViewProps } from "react-native";
 import { Gesture, type ComposedGesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 
+import { formatPercent } from "./format-text";
 import {
   adjustValue,
   convertFractionToValue,
   convertValueToFraction,
-  formatPercent,
   type SliderRange,
 } from "./slider-range";
 

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { createStore } from "zustand";
 
 import { defineAppStore } from "./define-store";
@@ -12,8 +13,8 @@ export interface Notice {
 
 interface NoticeState {
   readonly notice: Notice | null;
-  /** True while a sheet shows the notice among its own content. */
-  readonly isShownInline: boolean;
+  /** The number of panels that show the notice among their own content. */
+  readonly inlineHostCount: number;
   readonly openSheetCount: number;
   /** Replaces the visible notice. */
   readonly showNotice: (notice: Notice) => void;
@@ -27,7 +28,7 @@ export const {
 } = defineAppStore(() =>
   createStore<NoticeState>((setState) => ({
     notice: null,
-    isShownInline: false,
+    inlineHostCount: 0,
     openSheetCount: 0,
     showNotice: (notice) => setState({ notice }),
     dismissNotice: () => setState({ notice: null }),
@@ -36,4 +37,15 @@ export const {
 
 export function useShowNotice(): (notice: Notice) => void {
   return useNotices((state) => state.showNotice);
+}
+
+/** Adds 1 to the counter `counterName` while the calling component is mounted. */
+export function useMountCounter(counterName: "inlineHostCount" | "openSheetCount"): void {
+  const noticeStore = useNoticeStore();
+  useEffect(() => {
+    const addToCounter = (change: number): void =>
+      noticeStore.setState((state) => ({ [counterName]: state[counterName] + change }));
+    addToCounter(1);
+    return () => addToCounter(-1);
+  }, [noticeStore, counterName]);
 }

@@ -1,10 +1,18 @@
 import BottomSheet, { BottomSheetView } from "@gorhom/bottom-sheet";
-import { createContext, use, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { SlideOutDown, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
+import Animated, {
+  SlideOutDown,
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { TITLE_BAR_HEIGHT } from "@/components/title-bar";
+import { useFloatingMargins } from "@/components/use-floating-margins";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { SHEET_SPRING } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
@@ -16,6 +24,8 @@ import { PANEL_RADIUS, type PanelSheetProps, type PanelSize } from "./panel-prop
 const GRABBER_ROW_HEIGHT = 12;
 const HANDLE_HEIGHT = GRABBER_ROW_HEIGHT + TITLE_BAR_HEIGHT;
 const TOP_GAP = 10;
+/** The height of a notice with a title and two lines of message. */
+const NOTICE_AREA_HEIGHT = 84;
 /** Keeps a tap on a header button from starting the drag. */
 const DRAG_ACTIVATION_OFFSETS: [number, number] = [-6, 6];
 const LOWEST_SNAP_FRACTION = 0.5;
@@ -42,6 +52,8 @@ export function BottomPanel({ containerHeight, ...props }: BottomPanelProps): Re
   const topInset = insets.top + TOP_GAP;
   const maxSheetHeight = containerHeight - topInset;
   const sheetTop = useSharedValue(containerHeight);
+  const coversNoticeArea = useCoversNoticeArea(sheetTop);
+  const body = <PanelBody {...props} showsNotices={coversNoticeArea} />;
   const paddingStyle = {
     paddingBottom: Math.max(insets.bottom + 4, SCREEN_MARGIN),
     paddingLeft: insets.left,
@@ -77,17 +89,27 @@ export function BottomPanel({ containerHeight, ...props }: BottomPanelProps): Re
         >
           {size === "fit" ? (
             <BottomSheetView style={{ ...paddingStyle, maxHeight: maxSheetHeight - HANDLE_HEIGHT }}>
-              <PanelBody {...props} />
+              {body}
             </BottomSheetView>
           ) : (
-            <Animated.View style={[paddingStyle, visibleHeightStyle]}>
-              <PanelBody {...props} />
-            </Animated.View>
+            <Animated.View style={[paddingStyle, visibleHeightStyle]}>{body}</Animated.View>
           )}
         </BottomSheet>
       </HeaderContext>
     </Animated.View>
   );
+}
+
+function useCoversNoticeArea(sheetTop: SharedValue<number>): boolean {
+  const noticeAreaBottom = useFloatingMargins().contentTop + NOTICE_AREA_HEIGHT;
+  const [coversNoticeArea, setCoversNoticeArea] = useState(false);
+  useAnimatedReaction(
+    () => sheetTop.get() < noticeAreaBottom,
+    (isCovering, wasCovering) => {
+      if (isCovering !== (wasCovering ?? false)) scheduleOnRN(setCoversNoticeArea, isCovering);
+    },
+  );
+  return coversNoticeArea;
 }
 
 function SheetHandle(): ReactElement {

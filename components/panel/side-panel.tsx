@@ -4,7 +4,8 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TITLE_BAR_HEIGHT } from "@/components/title-bar";
-import { useIsCompactHeight } from "@/components/use-compact-height";
+import { useControlArea } from "@/components/use-floating-margins";
+import { useIsCompactHeight } from "@/components/use-window-layout";
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
@@ -21,6 +22,7 @@ export function SidePanel(props: PanelSheetProps): ReactElement {
   const { size = "fit", hasScrim = false } = props;
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const { isTooNarrow } = useControlArea(true);
   const clearsHeader = !useIsCompactHeight() && !hasScrim;
   const insetStyle = {
     paddingTop: insets.top + (clearsHeader ? TITLE_BAR_HEIGHT : TOP_MARGIN),
@@ -43,7 +45,7 @@ export function SidePanel(props: PanelSheetProps): ReactElement {
         style={[styles.panel, panelStyle]}
       >
         <PanelHeader {...props} />
-        <PanelBody {...props} />
+        <PanelBody {...props} showsNotices={hasScrim || isTooNarrow} />
       </Animated.View>
     </View>
   );

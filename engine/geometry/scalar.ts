@@ -1,3 +1,5 @@
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
 export function clamp(value: number, minValue: number, maxValue: number): number {
   "worklet";
   return Math.min(maxValue, Math.max(minValue, value));

@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CompactSlider } from "@/components/compact-slider";
+import { formatPixels } from "@/components/format-text";
 import { PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import { clamp } from "@/engine/geometry/scalar";
 import { getScreenScale } from "@/engine/geometry/viewport";
 import { usePaintSettings } from "@/features/brushes/hooks/use-paint-settings";
 import { useSamplePreloading } from "@/features/brushes/hooks/use-sample-preloading";
-import { formatPixels } from "@/features/brushes/services/brush-settings";
 import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
 import { formatDisplayColor, useColorState } from "@/store/color-store";
 import { useEditor } from "@/store/editor-store";

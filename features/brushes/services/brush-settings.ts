@@ -1,7 +1,8 @@
+import { formatPixels, formatRadiansAsDegrees } from "@/components/format-text";
 import type { SliderProps } from "@/components/use-slider";
 import type { Brush } from "@/engine/brush/brush";
 import { MIN_STAMP_SPACING } from "@/engine/brush/stamp-mesh";
-import { clamp } from "@/engine/geometry/scalar";
+import { clamp, RADIANS_PER_DEGREE } from "@/engine/geometry/scalar";
 
 export type NumericSetting = {
   [Key in keyof Brush]: Brush[Key] extends number ? Key : never;
@@ -9,13 +10,8 @@ export type NumericSetting = {
 
 type SliderDefinition = Omit<SliderProps, "value">;
 
-export function formatPixels(value: number): string {
-  return `${Math.round(value)} px`;
-}
-
 export const FRACTION_RANGE = { min: 0, max: 1, step: 0.01 };
 const DIAMETER_RANGE = { min: 1, max: 1000, step: 1, exponent: 3, formatValue: formatPixels };
-const DEGREE_RAD = Math.PI / 180;
 
 export const SETTING_SLIDERS: Record<NumericSetting, SliderDefinition> = {
   sizeMinPx: { ...DIAMETER_RANGE, label: "Smallest" },
@@ -42,8 +38,8 @@ export const SETTING_SLIDERS: Record<NumericSetting, SliderDefinition> = {
     label: "Angle",
     min: -Math.PI,
     max: Math.PI,
-    step: DEGREE_RAD,
-    formatValue: (value) => `${Math.round(value / DEGREE_RAD)}°`,
+    step: RADIANS_PER_DEGREE,
+    formatValue: formatRadiansAsDegrees,
   },
   spacing: { label: "Spacing", min: MIN_STAMP_SPACING, max: 3, step: 0.01, exponent: 2 },
   scatter: { label: "Scatter", min: 0, max: 8, step: 0.01, exponent: 2 },

@@ -1,12 +1,8 @@
 import { useEffect } from "react";
 import { useWindowDimensions } from "react-native";
 
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  useFloatingMargins,
-} from "@/components/floating-bars";
-import { useIsWideLayout } from "@/components/use-wide-layout";
+import { useFloatingMargins } from "@/components/use-floating-margins";
+import { useIsWideLayout } from "@/components/use-window-layout";
 import { BOTTOM_CONTROLS_HEIGHT, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import { fitViewport, resizeViewport } from "@/engine/geometry/viewport-navigation";
@@ -38,11 +34,11 @@ export function useCanvasInArea({ minX, minY, maxX, maxY }: Bounds): void {
 export function useCanvasClearOfSheet(sheetHeight: number): void {
   const isWideLayout = useIsWideLayout();
   const { width, height } = useWindowDimensions();
-  const { top, right, bottom } = useFloatingMargins();
+  const { contentTop, right, bottom } = useFloatingMargins();
 
   useCanvasInArea({
     minX: 0,
-    minY: top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP,
+    minY: contentTop,
     maxX: isWideLayout ? width - right - SIDE_PANEL_WIDTH : width,
     maxY: height - bottom - (isWideLayout ? BOTTOM_CONTROLS_HEIGHT : sheetHeight),
   });

@@ -6,7 +6,7 @@ import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { PanelSheet } from "@/components/panel-sheet";
 import { SegmentedControl } from "@/components/segmented-control";
-import { useIsCompactHeight } from "@/components/use-compact-height";
+import { useIsCompactHeight } from "@/components/use-window-layout";
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import type { Color } from "@/engine/color/color";

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 
-import { FloatingHeader, FloatingLabel } from "@/components/floating-bars";
-import { IconButton } from "@/components/icon-button";
-import { useBackButton } from "@/components/use-back-button";
+import { FloatingLabel } from "@/components/floating-bars";
+import { ModeHeader } from "@/components/mode-header";
 import { formatHexColor } from "@/engine/color/color-conversion";
 import type { ColorSample } from "@/engine/tools/eyedropper-tool";
 import { useColorSample } from "@/features/color/store/color-sample-store";
@@ -18,21 +17,10 @@ function describeSample(sample: ColorSample | null): string {
 export function EyedropperControls(): ReactElement {
   const exitMode = useEditorUi((state) => state.exitMode);
   const sample = useColorSample((state) => state.sample);
-  useBackButton(exitMode);
 
   return (
     <>
-      <FloatingHeader
-        leading={
-          <IconButton
-            variant="floating"
-            icon="close"
-            accessibilityLabel="Cancel"
-            onPress={exitMode}
-          />
-        }
-        center={<FloatingLabel text={describeSample(sample)} />}
-      />
+      <ModeHeader onClose={exitMode} center={<FloatingLabel text={describeSample(sample)} />} />
       <Magnifier sample={sample} />
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { formatDegrees } from "@/components/format-text";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { convertHsbToColor, type HsbColor } from "@/engine/color/color-conversion";
 import { useColorFormatter } from "@/store/color-store";
@@ -50,7 +51,7 @@ export function HsbSliders({ value, onChange }: HsbSlidersProps): ReactElement {
         min={0}
         max={360}
         value={value.hueDeg}
-        formatValue={(hueDeg) => `${Math.round(hueDeg)}°`}
+        formatValue={formatDegrees}
         trackColors={HUE_TRACK_COLORS}
         thumbColor={formatPureHue(value.hueDeg)}
         onChange={(hueDeg) => onChange({ hueDeg })}

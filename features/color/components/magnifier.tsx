@@ -2,8 +2,8 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { FLOATING_HEADER_HEIGHT, useFloatingMargins } from "@/components/floating-bars";
-import { PILL_RADIUS } from "@/constants/layout";
+import { useFloatingMargins } from "@/components/use-floating-margins";
+import { FLOATING_HEADER_HEIGHT, PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import { clamp } from "@/engine/geometry/scalar";
 import { encodePngDataUri } from "@/engine/render/pixel-image";

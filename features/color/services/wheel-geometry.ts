@@ -1,6 +1,6 @@
 import type { HsbColor } from "@/engine/color/color-conversion";
 import type { Point } from "@/engine/geometry/point";
-import { clamp } from "@/engine/geometry/scalar";
+import { clamp, RADIANS_PER_DEGREE } from "@/engine/geometry/scalar";
 
 // Points are relative to the top left corner of the wheel. Hue 0 is at the top and grows clockwise.
 
@@ -15,7 +15,7 @@ const CENTER = WHEEL_SIZE / 2;
 export type WheelPart = "ring" | "square";
 
 export function getHuePoint(hueDeg: number): Point {
-  const angleRad = (hueDeg * Math.PI) / 180;
+  const angleRad = hueDeg * RADIANS_PER_DEGREE;
   return {
     x: CENTER + RING_RADIUS * Math.sin(angleRad),
     y: CENTER - RING_RADIUS * Math.cos(angleRad),
@@ -36,7 +36,7 @@ export function findWheelPart({ x, y }: Point): WheelPart {
 /** Returns the components that a drag which started on `part` selects at `point`. */
 export function getWheelSelection(part: WheelPart, { x, y }: Point): Partial<HsbColor> {
   if (part === "ring")
-    return { hueDeg: ((Math.atan2(x - CENTER, CENTER - y) * 180) / Math.PI + 360) % 360 };
+    return { hueDeg: (Math.atan2(x - CENTER, CENTER - y) / RADIANS_PER_DEGREE + 360) % 360 };
   return {
     saturation: clamp((x - SQUARE_OFFSET) / SQUARE_SIZE, 0, 1),
     brightness: clamp(1 - (y - SQUARE_OFFSET) / SQUARE_SIZE, 0, 1),

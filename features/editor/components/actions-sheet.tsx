@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
+import { formatSize } from "@/components/format-text";
 import { Icon } from "@/components/icon";
 import { SwitchRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
@@ -48,7 +49,7 @@ function InputSwitches(): ReactElement {
 export function ActionsSheet({ onClose }: PanelProps): ReactElement {
   const scope = useEditorScope();
   const theme = useTheme();
-  const sizeText = useDocument(({ drawing }) => `${drawing.width} × ${drawing.height}`);
+  const sizeText = useDocument(({ drawing }) => formatSize(drawing));
   const actions = SHEET_ACTION_IDS.flatMap((actionId) =>
     scope.actions.filter(({ id }) => id === actionId),
   );

@@ -1,14 +1,10 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import {
-  FLOATING_CONTROL_GAP,
-  FloatingFooter,
-  useFloatingMargins,
-} from "@/components/floating-bars";
+import { FloatingFooter } from "@/components/floating-bars";
 import { IconButton } from "@/components/icon-button";
-import { useIsWideLayout } from "@/components/use-wide-layout";
-import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { useControlArea } from "@/components/use-floating-margins";
+import { FLOATING_CONTROL_GAP } from "@/constants/layout";
 import { ColorPanel, ColorSwatch } from "@/features/color";
 import { TOOLBAR_TOOLS } from "@/features/editor/services/editor-actions";
 import { FrameStepper } from "@/features/timeline";
@@ -57,15 +53,12 @@ function ToolButtons({ size }: { readonly size: number }): ReactElement {
 export function EditorToolbar(): ReactElement {
   const tool = useEditorUi((state) => state.tool);
   const hasPanel = useEditorUi((state) => state.Panel !== null);
-  const margins = useFloatingMargins();
-  const right =
-    margins.right + (useIsWideLayout() && hasPanel ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0);
-  const availableWidth = useWindowDimensions().width - margins.left - right;
+  const availableWidth = useControlArea(hasPanel).width;
   const rowWidth = Math.min(MAX_ROW_WIDTH, availableWidth);
   const isSingleRow = availableWidth >= 2 * MAX_ROW_WIDTH + FLOATING_CONTROL_GAP;
 
   return (
-    <FloatingFooter style={[{ right }, isSingleRow && styles.singleRow]}>
+    <FloatingFooter style={isSingleRow && styles.singleRow}>
       <View style={[styles.row, { width: rowWidth }]}>
         <FrameStepper />
         {tool.Controls && <tool.Controls />}

@@ -65,8 +65,8 @@ export function EditorWorkspace(): ReactElement {
         </View>
       )}
       {!tool.ModeControls && <ReferenceWindows />}
-      {Panel && <Panel onClose={closePanel} />}
       <SaveFailureBanner />
+      {Panel && <Panel onClose={closePanel} />}
       <QuickMenu />
       <SnapshotLossDialog />
       {isConfirmingLeave && (

@@ -3,13 +3,9 @@ import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { AppText } from "@/components/app-text";
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  useFloatingMargins,
-} from "@/components/floating-bars";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
+import { useFloatingMargins } from "@/components/use-floating-margins";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
 import { useEditor } from "@/store/editor-store";
@@ -31,8 +27,8 @@ export function GestureHint(): ReactElement {
   const { viewStore } = useEditor();
   const settingsStore = useSettingsStore();
   const theme = useTheme();
-  const { top, left, right } = useFloatingMargins();
-  const position = { top: top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP, left, right };
+  const { contentTop, left, right } = useFloatingMargins();
+  const position = { top: contentTop, left, right };
   const colors = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
 
   useEffect(

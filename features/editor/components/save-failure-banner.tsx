@@ -3,12 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  useFloatingMargins,
-} from "@/components/floating-bars";
 import { Icon } from "@/components/icon";
+import { useFloatingMargins } from "@/components/use-floating-margins";
 import { useTheme } from "@/context/theme-context";
 import { useDocument, useEditor } from "@/store/editor-store";
 
@@ -16,17 +12,12 @@ import { useDocument, useEditor } from "@/store/editor-store";
 export function SaveFailureBanner(): ReactElement | null {
   const { session } = useEditor();
   const theme = useTheme();
-  const { top, left, right } = useFloatingMargins();
+  const { contentTop, left, right } = useFloatingMargins();
   const hasFailed = useDocument((state) => state.saveStatus === "failed");
   if (!hasFailed) return null;
 
   return (
-    <View
-      style={[
-        styles.container,
-        { top: top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP, left, right },
-      ]}
-    >
+    <View style={[styles.container, { top: contentTop, left, right }]}>
       <View
         role="alert"
         style={[

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { InlineSnackbar } from "@/components/snackbar";
 import type { ExportFormat, ExportRequest } from "@/features/export/services/export-format";
 import { startExport } from "@/features/export/services/export-queue";
 import { useExportQueue } from "@/features/export/store/export-queue-store";
@@ -29,7 +28,6 @@ export function ExportFooter({ format, request, isRefused }: ExportFooterProps):
 
   return (
     <View style={styles.footer}>
-      <InlineSnackbar />
       {tasks.map((task) => (
         <TaskCard key={task.id} task={task} thumbnail={<TaskThumbnail request={task.request} />} />
       ))}

@@ -1,10 +1,11 @@
+import { formatSize } from "@/components/format-text";
 import { roundToEvenSize } from "@/engine/formats/clip/clip-size";
 import type { Size } from "@/engine/geometry/point";
 import { computeOutputSize } from "@/engine/render/render-region";
 
 import type { ClipEncoder, ClipRequest } from "./clip-encoders";
 import type { ExportOption } from "./export-format";
-import { createChoices, formatSize } from "./still-options";
+import { createChoices } from "./still-options";
 
 const MAX_SIDE_PX = 4096;
 /** Keyed by the longer side. */

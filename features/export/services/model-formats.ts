@@ -1,3 +1,4 @@
+import { formatSize } from "@/components/format-text";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { Model3D } from "@/engine/drawing/model/model";
 import { composeMatrices, createScaling } from "@/engine/geometry/matrix";
@@ -7,7 +8,7 @@ import { encodePng } from "@/engine/render/pixel-image";
 import { getModelViewStore } from "@/features/model-painting";
 
 import type { ExportFormat, ExportPlan, ExportRequest } from "./export-format";
-import { createTransparencyOption, formatSize } from "./still-options";
+import { createTransparencyOption } from "./still-options";
 
 const VIEW_LONGER_SIDE_PX = 2560;
 

@@ -1,3 +1,4 @@
+import { formatCount } from "@/components/format-text";
 import { getPageLayout } from "@/engine/drawing/pages";
 import { exportStill, STILL_FORMATS } from "@/engine/formats/export/still-formats";
 import { getPageSizePt, MAX_PAGE_SIDE_PT, POINTS_PER_INCH } from "@/engine/formats/pdf/pdf-pages";
@@ -26,7 +27,7 @@ export function createPdfPlan(request: ExportRequest): ExportPlan {
   const sizeText = `${formatInches(width)} × ${formatInches(height)} in`;
 
   return {
-    summary: pageCount === 1 ? "1 page" : `${pageCount} pages`,
+    summary: formatCount(pageCount, "page"),
     options: [...listColorOptions(format, source), createSizeOption(format, drawing, source.scale)],
     note:
       pageCount === 1 ? `The page is ${sizeText}. Add more in Pages.` : `Each page is ${sizeText}.`,

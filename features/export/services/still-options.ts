@@ -1,3 +1,4 @@
+import { formatSize } from "@/components/format-text";
 import type { Drawing } from "@/engine/drawing/drawing";
 import {
   EXPORT_QUALITIES,
@@ -36,10 +37,6 @@ const QUALITY_TEXTS: Record<ExportQuality, ChoiceText> = {
   high: { label: "High", description: "Faster, with a much smaller file" },
   medium: { label: "Medium", description: "The smallest file, for messages" },
 };
-
-export function formatSize({ width, height }: Size): string {
-  return `${width} × ${height}`;
-}
 
 /** Returns one choice for each of `values`, which stores that value in the setting `key`. */
 export function createChoices<Key extends keyof ExportSettings, Value extends ExportSettings[Key]>(

@@ -1,3 +1,4 @@
+import { formatSize } from "@/components/format-text";
 import {
   DEFAULT_STILL_OPTIONS,
   type ExportSource,
@@ -15,7 +16,6 @@ import {
   createQualityOption,
   createSizeOption,
   createTransparencyOption,
-  formatSize,
   listColorOptions,
   listScales,
   type QualityKey,

@@ -1,4 +1,4 @@
-import { formatDuration } from "@/components/format-duration";
+import { formatDuration } from "@/components/format-text";
 import { omitHiddenImages } from "@/engine/animation/element-filter";
 import {
   createTimelapseSource,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { CompactSlider } from "@/components/compact-slider";
+import { formatPixels } from "@/components/format-text";
 import { Icon } from "@/components/icon";
 import { useTheme } from "@/context/theme-context";
 import { MAX_GAP_PX } from "@/engine/tools/fill/find-fill-region";
@@ -25,7 +26,7 @@ export function FillControls(): ReactElement {
         max={MAX_GAP_PX}
         step={1}
         value={gapPx}
-        formatValue={(value) => `${value} px`}
+        formatValue={formatPixels}
         onChange={(value) => store.setState({ gapPx: value })}
         style={styles.slider}
       />

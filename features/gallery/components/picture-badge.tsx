@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { formatDuration } from "@/components/format-duration";
+import { formatDuration } from "@/components/format-text";
 import { Icon } from "@/components/icon";
 import { PILL_RADIUS } from "@/constants/layout";
 import { ThemeProvider } from "@/context/theme-context";

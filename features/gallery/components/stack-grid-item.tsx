@@ -3,11 +3,11 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CardFan, type CardFanLayout } from "@/components/card-fan";
+import { formatCount } from "@/components/format-text";
 import { useTheme } from "@/context/theme-context";
 import { useDirectoryDrawings } from "@/features/gallery/hooks/use-directory-drawings";
 import { useLockState } from "@/features/gallery/hooks/use-library";
 import { getStackHref } from "@/features/gallery/services/gallery-routes";
-import { formatCount } from "@/features/gallery/services/gallery-text";
 import type { Stack } from "@/services/library/library-entry";
 import { isAccessible } from "@/services/library/stack-locks";
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { ActionRow, type IconAction } from "@/components/action-row";
 import { FloatingBar } from "@/components/floating-bar";
+import { formatCount } from "@/components/format-text";
 import { navigateBack } from "@/components/navigate-back";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
@@ -11,7 +12,6 @@ import { useCatalogState, useLibrary } from "@/features/gallery/hooks/use-librar
 import { useNewDrawingSheet } from "@/features/gallery/hooks/use-new-drawing-sheet";
 import { useSelection } from "@/features/gallery/hooks/use-selection";
 import { stackParamsSchema } from "@/features/gallery/services/gallery-routes";
-import { formatCount } from "@/features/gallery/services/gallery-text";
 import type { Stack } from "@/services/library/library-entry";
 
 import { GalleryStatus } from "./gallery-status";

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 
+import { formatCount } from "@/components/format-text";
 import { DrawingFileError } from "@/engine/file/drawing-file-error";
 import { classifyProblem, type DrawingEntry } from "@/services/library/library-entry";
 import { LibraryError, type LibraryErrorReason } from "@/services/library/library-error";
@@ -49,10 +50,6 @@ export function getErrorReason(error: unknown): LibraryErrorReason {
 export function describeError(error: unknown): ErrorText {
   const isKnown = error instanceof LibraryError || error instanceof DrawingFileError;
   return isKnown ? ERROR_TEXTS[getErrorReason(error)] : STORAGE_ERROR_TEXT;
-}
-
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 export function describeDrawings(entries: readonly DrawingEntry[]): string {

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { formatCount } from "@/components/format-text";
 import { DrawingFileError } from "@/engine/file/drawing-file-error";
 import { ImportError } from "@/engine/formats/import/import-error";
 import type { ImportedContent } from "@/engine/formats/import/importer";
@@ -13,7 +14,6 @@ import { getNoticeStore, type Notice } from "@/store/notice-store";
 
 import { addDrawingToGallery } from "./add-drawing";
 import { getDrawingHref } from "./gallery-routes";
-import { formatCount } from "./gallery-text";
 import { receiveDrawingFile } from "./incoming-file";
 
 function rethrowAsImportError(error: unknown): never {
@@ -36,7 +36,7 @@ async function saveContent(
     case "brushes": {
       const { length } = await saveImportedBrushes(services, content);
       return {
-        title: length === 1 ? "Added 1 brush" : `Added ${length} brushes`,
+        title: `Added ${formatCount(length, "brush", "brushes")}`,
         message: `Look in Brushes, under “${content.name}”.`,
       };
     }

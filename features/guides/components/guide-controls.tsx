@@ -2,10 +2,10 @@ import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/chip";
-import { FLOATING_CONTROL_GAP } from "@/components/floating-bars";
 import { IconButton } from "@/components/icon-button";
-import { ModeHeader } from "@/components/mode-header";
+import { DraftModeHeader } from "@/components/mode-header";
 import { ModePanel } from "@/components/mode-panel";
+import { FLOATING_CONTROL_GAP } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import {
   getGuideDraftStore,
@@ -65,7 +65,7 @@ export function GuideControls(): ReactElement {
 
   return (
     <>
-      <ModeHeader
+      <DraftModeHeader
         title={snapsStrokes ? `${selectedTab.title} · Snap` : selectedTab.title}
         onCancel={exitMode}
         onDone={saveGuides}

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { useFloatingMargins } from "@/components/floating-bars";
+import { formatPixels } from "@/components/format-text";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { SegmentedControl } from "@/components/segmented-control";
 import type { SelectOption } from "@/components/select-option";
+import { useFloatingMargins } from "@/components/use-floating-margins";
 import type { Symmetry } from "@/engine/drawing/workspace";
 import { createSizeBounds, getBoundsCenter } from "@/engine/geometry/bounds";
 import type { Editor } from "@/engine/tools/editor";
@@ -152,7 +153,7 @@ export function GridSettings(): ReactElement {
           step={4}
           exponent={2}
           value={spacingPx}
-          formatValue={(value) => `${value} px`}
+          formatValue={formatPixels}
           onChange={(gridSpacingPx) => updateDraft(editor, { gridSpacingPx })}
           style={styles.slider}
         />

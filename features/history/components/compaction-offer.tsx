@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button";
 import { Dialog } from "@/components/dialog";
+import { formatNumber } from "@/components/format-text";
 import { ListRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import {
@@ -9,7 +10,6 @@ import {
   countCompactedSteps,
   RETAINED_STEP_COUNT,
 } from "@/engine/file/compaction";
-import { formatNumber } from "@/features/history/services/history-labels";
 import { useDocument, useEditor } from "@/store/editor-store";
 import { useShowNotice } from "@/store/notice-store";
 

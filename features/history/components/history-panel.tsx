@@ -3,8 +3,9 @@ import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { formatNumber } from "@/components/format-text";
 import { PanelSheet } from "@/components/panel-sheet";
-import { describeUndoneSteps, formatNumber } from "@/features/history/services/history-labels";
+import { describeUndoneSteps } from "@/features/history/services/history-labels";
 import { type PanelProps, useDocument } from "@/store/editor-store";
 
 import { CompactionOffer } from "./compaction-offer";

@@ -3,15 +3,13 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ActionMenuSheet } from "@/components/action-menu-sheet";
 import { AppText } from "@/components/app-text";
+import { formatNumber } from "@/components/format-text";
 import { PromptDialog } from "@/components/prompt-dialog";
 import type { Snapshot } from "@/engine/drawing/history-step";
-import { formatNumber } from "@/features/history/services/history-labels";
 import { saveSnapshot } from "@/features/history/services/save-snapshot";
 import { useDocument, useEditor } from "@/store/editor-store";
 
 import { NewSnapshotCard, SnapshotCard } from "./snapshot-card";
-
-const MAX_NAME_LENGTH = 60;
 
 type Prompt =
   { readonly kind: "new" } | { readonly kind: "menu" | "rename"; readonly snapshot: Snapshot };
@@ -83,7 +81,6 @@ export function SnapshotStrip(): ReactElement {
           initialText={
             prompt.kind === "new" ? `Snapshot ${snapshots.length + 1}` : prompt.snapshot.name
           }
-          maxLength={MAX_NAME_LENGTH}
           submitLabel="Save"
           onSubmit={submitName}
           onCancel={closePrompt}

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 
+import { formatNumber } from "@/components/format-text";
 import type { IconName } from "@/constants/icon-name";
 import type { StepLabel } from "@/engine/drawing/history-step";
 
@@ -16,10 +17,6 @@ export const CATEGORY_ICONS: Record<StepLabel["category"], IconName> = {
   canvas: "scan-outline",
   animation: "film-outline",
 };
-
-export function formatNumber(value: number): string {
-  return value.toLocaleString("en-US");
-}
 
 /** Returns "undone step" or, for example, "2 undone steps". */
 export function describeUndoneSteps(stepCount: number): string {

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { formatPercent } from "@/components/format-text";
 import { Icon } from "@/components/icon";
-import { formatPercent } from "@/components/slider-range";
 import { PILL_RADIUS } from "@/constants/layout";
 import type { LabelColor } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";

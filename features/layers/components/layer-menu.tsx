@@ -12,8 +12,6 @@ import {
 } from "@/features/layers/services/layer-menu-actions";
 import { useDocument, useEditor } from "@/store/editor-store";
 
-const MAX_LAYER_NAME_LENGTH = 255;
-
 interface LayerMenuProps {
   /** The component stays mounted while the menu is closed, because its dialogs follow the menu. */
   readonly isOpen: boolean;
@@ -39,7 +37,6 @@ export function LayerMenu({ isOpen, onClose }: LayerMenuProps): ReactElement | n
       <PromptDialog
         title="Rename Layer"
         initialText={name}
-        maxLength={MAX_LAYER_NAME_LENGTH}
         submitLabel="Rename"
         onSubmit={(newName) => closeDialog(updateLayer(id, { name: newName }, "Rename layer"))}
         onCancel={() => closeDialog(null)}

@@ -1,3 +1,4 @@
+import { formatCount } from "@/components/format-text";
 import type { IconName } from "@/constants/icon-name";
 import type { BlendMode } from "@/engine/drawing/blend-mode";
 import { type GroupLayer, isEffectLayer, type Layer } from "@/engine/drawing/layer";
@@ -44,5 +45,5 @@ export function describeLayer(layer: Layer, isMaskActive: boolean): string | nul
 function describeGroup({ children, track }: GroupLayer): string {
   if (track?.clip) return track.clip.source.video ? "Video" : "Sound";
   const noun = track ? "frame" : "layer";
-  return children.length === 1 ? `1 ${noun}` : `${children.length} ${noun}s`;
+  return formatCount(children.length, noun);
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
 import { ChipRow } from "@/components/chip";
+import { formatDegrees } from "@/components/format-text";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { PanelSheet } from "@/components/panel-sheet";
 import type { SliderProps } from "@/components/use-slider";
@@ -24,8 +25,6 @@ import { useModelView } from "@/features/model-painting/store/model-view-store";
 import { type PanelProps, useDocument, useEditorScope } from "@/store/editor-store";
 
 const SHEET_HEIGHT = 388;
-
-const formatDegrees = (angleDeg: number): string => `${Math.round(angleDeg)}°`;
 
 export function LightsSheet({ onClose }: PanelProps): ReactElement | null {
   const scope = useEditorScope();

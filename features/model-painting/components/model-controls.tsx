@@ -2,15 +2,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  useFloatingMargins,
-} from "@/components/floating-bars";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 
-import { PILL_RADIUS } from "@/constants/layout";
+import { useFloatingMargins } from "@/components/use-floating-margins";
+import { FLOATING_CONTROL_GAP, FLOATING_HEADER_HEIGHT, PILL_RADIUS } from "@/constants/layout";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
 import { formatHexColor } from "@/engine/color/color-conversion";
 import { selectLight } from "@/features/model-painting/services/light-commands";
@@ -42,10 +38,9 @@ export function OrbitToggle(): ReactElement {
 /** The switch between the model and its flat texture, and a button for each light. */
 export function ModelToolbar(): ReactElement | null {
   const { editor, uiStore } = useEditorScope();
-  const margins = useFloatingMargins();
+  const { contentTop, left } = useFloatingMargins();
   const lights = useDocument((state) => state.drawing.model?.lights);
   const showsTexture = useModelView((state) => state.showsTexture);
-  const top = margins.top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP;
   if (!lights) return null;
 
   function editLight(lightIndex: number): void {
@@ -54,7 +49,7 @@ export function ModelToolbar(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.toolbar, { top, left: margins.left }]}>
+    <View style={[styles.toolbar, { top: contentTop, left }]}>
       <IconButton
         variant="floating"
         icon={showsTexture ? "cube-outline" : "map-outline"}

@@ -4,12 +4,12 @@ import { FlatList, PixelRatio, StyleSheet, useWindowDimensions, View } from "rea
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
-import { FLOATING_HEADER_HEIGHT, useFloatingMargins } from "@/components/floating-bars";
 import { SelectionGradient } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
+import { useFloatingMargins } from "@/components/use-floating-margins";
 import { useJobResult } from "@/components/use-job-result";
-import { useIsWideLayout } from "@/components/use-wide-layout";
-import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { useSidePanelInset } from "@/components/use-window-layout";
+import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";
 import type { Drawing, PageLayout } from "@/engine/drawing/drawing";
@@ -104,7 +104,7 @@ export function PageOverview({ layout }: Pick<PageCellProps, "layout">): ReactEl
   const scope = useEditorScope();
   const theme = useTheme();
   const { pageCount, pageSize } = layout;
-  const paddingRight = useIsWideLayout() ? SIDE_PANEL_WIDTH + SCREEN_MARGIN : 0;
+  const paddingRight = useSidePanelInset();
   const columnCount = Math.max(
     2,
     Math.floor(

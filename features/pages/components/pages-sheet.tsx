@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { ActionRow } from "@/components/action-row";
 import { ChipRow } from "@/components/chip";
+import { formatCount } from "@/components/format-text";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { PanelSheet } from "@/components/panel-sheet";
 import { PAPER_SIZES } from "@/constants/paper-sizes";
@@ -60,7 +61,7 @@ export function PagesSheet({ onClose }: PanelProps): ReactElement {
   return (
     <PanelSheet
       title="Pages"
-      subtitle={pageCount === 1 ? "1 page" : `${pageCount} pages`}
+      subtitle={formatCount(pageCount, "page")}
       onClose={onClose}
       headerAction={{ icon: "checkmark", accessibilityLabel: "Done", onPress: openPage }}
       footer={<ExportPdfButton />}

@@ -1,3 +1,4 @@
+import { formatNumber } from "@/components/format-text";
 import { arrangePages, type ResizeOptions, resizePages } from "@/engine/drawing/canvas-edits";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { Operation } from "@/engine/drawing/operation";
@@ -32,7 +33,7 @@ function commitCanvasEdit(
     });
   } catch (error) {
     if (!(error instanceof LimitExceededError)) throw error;
-    const message = `All pages together must fit ${MAX_CANVAS_SIDE_PX.toLocaleString("en-US")} pixels a side.`;
+    const message = `All pages together must fit ${formatNumber(MAX_CANVAS_SIDE_PX)} pixels a side.`;
     getNoticeStore(services)
       .getState()
       .showNotice({ title: "The canvas would be too large", message });

@@ -3,13 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 
 import { AppText } from "@/components/app-text";
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  useFloatingMargins,
-} from "@/components/floating-bars";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
+import { useFloatingMargins } from "@/components/use-floating-margins";
 import { MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import type { ReferenceWindow } from "@/engine/drawing/workspace";
@@ -112,10 +108,10 @@ function FloatingWindow({ referenceWindow, area }: FloatingWindowProps): ReactEl
 export function ReferenceWindows(): ReactElement[] {
   const windows = useDocument((state) => state.workspace.referenceWindows);
   const { width, height } = useWindowDimensions();
-  const { top, right, bottom, left } = useFloatingMargins();
+  const { contentTop, right, bottom, left } = useFloatingMargins();
   const area = {
     minX: left,
-    minY: top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP,
+    minY: contentTop,
     maxX: width - right,
     maxY: height - bottom - TOOLBAR_CLEARANCE,
   };

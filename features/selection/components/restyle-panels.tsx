@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useIsWideLayout } from "@/components/use-wide-layout";
+import { useIsWideLayout } from "@/components/use-window-layout";
 import { BLACK } from "@/engine/color/color";
 import { BrushLibrarySheet } from "@/features/brushes";
 import { ColorPickerSheet } from "@/features/color";

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { AppText } from "@/components/app-text";
-import { useFloatingMargins } from "@/components/floating-bars";
 import { SelectionGradient } from "@/components/gradient-fill";
+import { useFloatingMargins } from "@/components/use-floating-margins";
 import { PILL_RADIUS } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import { computePointBounds, getBoundsCenter } from "@/engine/geometry/bounds";

@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
 
-import { FloatingHeader } from "@/components/floating-bars";
-import { IconButton } from "@/components/icon-button";
+import { ModeHeader } from "@/components/mode-header";
 import type { SelectOption } from "@/components/select-option";
 import { UndoRedoButtons } from "@/components/undo-redo-buttons";
-import { useBackButton } from "@/components/use-back-button";
 import type { SelectionMethod } from "@/engine/tools/selection/selection-model";
 import { useSelectionModel, useSelectionState } from "@/features/selection/store/selection-store";
 import { useEditorUi } from "@/store/editor-store";
@@ -20,18 +18,11 @@ export function SelectionHeader(): ReactElement {
   const { store } = useSelectionModel();
   const method = useSelectionState((state) => state.method);
   const exitMode = useEditorUi((state) => state.exitMode);
-  useBackButton(exitMode);
 
   return (
-    <FloatingHeader
-      leading={
-        <IconButton
-          variant="floating"
-          icon="close"
-          accessibilityLabel="Stop Selecting"
-          onPress={exitMode}
-        />
-      }
+    <ModeHeader
+      closeLabel="Stop Selecting"
+      onClose={exitMode}
       center={
         <FloatingSegments
           accessibilityLabel="Selection method"

@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { ActionRow } from "@/components/action-row";
-import { ModeHeader } from "@/components/mode-header";
+import { formatRadiansAsDegrees } from "@/components/format-text";
+import { DraftModeHeader } from "@/components/mode-header";
 import { ModePanel } from "@/components/mode-panel";
 import { SegmentedControl } from "@/components/segmented-control";
 import type { SelectOption } from "@/components/select-option";
@@ -37,12 +38,12 @@ function getTitle({ transform, mode, heldHandleIndex }: TransformState): string 
     heldHandleIndex !== null &&
     listTransformHandles(transform, mode, 1)[heldHandleIndex]?.kind === "rotate";
   if (!isRotating) return "Transform";
-  return `${Math.round((normalizeAngle(getBoxRotationRad(transform)) * 180) / Math.PI)}°`;
+  return formatRadiansAsDegrees(normalizeAngle(getBoxRotationRad(transform)));
 }
 
 function TransformHeader({ session }: TransformControlsProps): ReactElement {
   const title = useStore(session.store, getTitle);
-  return <ModeHeader title={title} onCancel={session.cancel} onDone={session.commit} />;
+  return <DraftModeHeader title={title} onCancel={session.cancel} onDone={session.commit} />;
 }
 
 export function TransformControls({ session }: TransformControlsProps): ReactElement {

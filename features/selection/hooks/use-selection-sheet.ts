@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { useIsWideLayout } from "@/components/use-wide-layout";
+import { useIsWideLayout } from "@/components/use-window-layout";
 import { computeSelectionBounds } from "@/engine/drawing/selection-outline";
 import { getBoundsCenter } from "@/engine/geometry/bounds";
 import { convertCanvasToScreen } from "@/engine/geometry/viewport";

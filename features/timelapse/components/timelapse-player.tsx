@@ -6,9 +6,9 @@ import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { formatDuration } from "@/components/format-duration";
+import { formatDuration } from "@/components/format-text";
 import { TransportControls } from "@/components/transport-controls";
-import { useIsCompactHeight } from "@/components/use-compact-height";
+import { useIsCompactHeight } from "@/components/use-window-layout";
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { useServices } from "@/context/services-context";
 import { getTimelapseDurationMs, type Timelapse } from "@/engine/animation/timelapse";

@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { formatCount } from "@/components/format-text";
 import { IconButton } from "@/components/icon-button";
 import { Screen } from "@/components/screen";
 import { StatusView } from "@/components/status-view";
@@ -33,7 +34,7 @@ export function TimelapseScreen({ onClose }: PanelProps): ReactElement {
   const loadResult = useJobResult(useCallback(() => tryLoadTimelapse(editor.session), [editor]));
   const timelapse = loadResult === "failed" ? null : loadResult;
   const stepCount = timelapse?.operations.length ?? 0;
-  const stepsText = `${stepCount.toLocaleString("en-US")} ${stepCount === 1 ? "step" : "steps"}`;
+  const stepsText = formatCount(stepCount, "step");
   const [isExporting, setIsExporting] = useState(false);
   useBackButton(onClose);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/button";
-import { FLOATING_HEADER_HEIGHT } from "@/components/floating-bars";
+import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import { isAnimated } from "@/engine/animation/timeline";
 import { selectShownFrameCount } from "@/features/timeline/services/timeline-commands";

@@ -3,12 +3,9 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { AppText } from "@/components/app-text";
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  useFloatingMargins,
-} from "@/components/floating-bars";
 import { ProgressTrack } from "@/components/progress-track";
+import { useFloatingMargins } from "@/components/use-floating-margins";
+import { FLOATING_CONTROL_GAP, FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
 import { usePlaybackState } from "@/features/timeline/store/playback-store";

@@ -1,11 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
-import {
-  FLOATING_CONTROL_GAP,
-  FLOATING_HEADER_HEIGHT,
-  useFloatingMargins,
-} from "@/components/floating-bars";
-import { useHasFullHeightPanels } from "@/components/use-compact-height";
+import { useFloatingMargins } from "@/components/use-floating-margins";
+import { useHasFullHeightPanels } from "@/components/use-window-layout";
 import { BOTTOM_CONTROLS_HEIGHT, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { useCanvasInArea } from "@/features/canvas";
 import { useDocument } from "@/store/editor-store";
@@ -17,13 +13,13 @@ const TIMELINE_HEIGHT = 404;
 export function useCanvasAboveTimeline(): void {
   const isTallCanvas = useDocument(({ drawing }) => drawing.height > drawing.width);
   const { width, height } = useWindowDimensions();
-  const { top, right, bottom } = useFloatingMargins();
+  const { top, contentTop, right, bottom } = useFloatingMargins();
   const isSidePanel = useHasFullHeightPanels();
   const fitsBetweenHeaderButtons = !isSidePanel && (isTallCanvas || width > height);
 
   useCanvasInArea({
     minX: 0,
-    minY: fitsBetweenHeaderButtons ? top : top + FLOATING_HEADER_HEIGHT + FLOATING_CONTROL_GAP,
+    minY: fitsBetweenHeaderButtons ? top : contentTop,
     maxX: isSidePanel ? width - right - SIDE_PANEL_WIDTH : width,
     maxY: height - bottom - (isSidePanel ? BOTTOM_CONTROLS_HEIGHT : TIMELINE_HEIGHT),
   });

@@ -1,10 +1,11 @@
+import { formatPixels, formatRadiansAsDegrees } from "@/components/format-text";
 import type { SelectOption } from "@/components/select-option";
 import type { SliderProps } from "@/components/use-slider";
 import { MAX_TRACK_SCALE, MIN_TRACK_SCALE } from "@/engine/animation/keyframes";
 import type { Easing, Keyframe, KeyframeProperty } from "@/engine/drawing/track";
 import type { Size } from "@/engine/geometry/point";
+import { RADIANS_PER_DEGREE } from "@/engine/geometry/scalar";
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_BLUR_PX = 100;
 
 /** Properties that the user keys together. */
@@ -45,10 +46,6 @@ export function getScalarValue(value: Keyframe["value"]): number {
   return typeof value === "number" ? value : value[3];
 }
 
-function formatPixels(lengthPx: number): string {
-  return `${Math.round(lengthPx)} px`;
-}
-
 export function describePropertySlider(
   property: KeyframeProperty,
   { width, height }: Size,
@@ -72,7 +69,7 @@ export function describePropertySlider(
         min: -2 * Math.PI,
         max: 2 * Math.PI,
         step: RADIANS_PER_DEGREE,
-        formatValue: (angleRad) => `${Math.round(angleRad / RADIANS_PER_DEGREE)}°`,
+        formatValue: formatRadiansAsDegrees,
       };
     case "opacity":
       return { label: "Opacity", min: 0, max: 1, step: 0.01 };

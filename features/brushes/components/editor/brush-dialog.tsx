@@ -5,8 +5,6 @@ import { ConfirmDialog } from "@/components/confirm-dialog";
 import { PromptDialog } from "@/components/prompt-dialog";
 import type { BrushDraft } from "@/features/brushes/hooks/use-brush-draft";
 
-const MAX_NAME_LENGTH = 40;
-
 export type BrushDialogKind = "menu" | "saveAs" | "rename" | "delete" | "discard";
 
 interface BrushDialogProps {
@@ -46,7 +44,6 @@ export function BrushDialog({
         <PromptDialog
           title="Save as New Brush"
           initialText={isNew ? draft.name : `${draft.name} Copy`}
-          maxLength={MAX_NAME_LENGTH}
           submitLabel="Save"
           onCancel={closeDialog}
           onSubmit={(name) => {
@@ -60,7 +57,6 @@ export function BrushDialog({
         <PromptDialog
           title="Rename Brush"
           initialText={draft.name}
-          maxLength={MAX_NAME_LENGTH}
           submitLabel="Rename"
           onCancel={closeDialog}
           onSubmit={(name) => {

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { formatPixels } from "@/components/format-text";
 import { LabeledSlider } from "@/components/labeled-slider";
-import { formatPixels, FRACTION_RANGE } from "@/features/brushes/services/brush-settings";
+import { FRACTION_RANGE } from "@/features/brushes/services/brush-settings";
 
 import { ResponseCurveCard } from "./response-curve-card";
 import { type BrushDraftProps, SettingGroup, SettingSliders } from "./setting-controls";

@@ -16,8 +16,6 @@ import { ClipPreview, ClipSliders } from "./clip-controls";
 import { EditSlider, FrameRateSlider } from "./edit-slider";
 import { PageSheet, type TrackPageProps } from "./page-sheet";
 
-const MAX_NAME_LENGTH = 60;
-
 function PictureRows({ trackLayer, onOpenPage }: TrackPageProps): ReactElement {
   const editor = useEditor();
   const { id: trackId, children, track } = trackLayer;
@@ -127,7 +125,6 @@ export function TrackSheet(props: TrackPageProps): ReactElement {
         <PromptDialog
           title="Rename Track"
           initialText={name}
-          maxLength={MAX_NAME_LENGTH}
           submitLabel="Rename"
           onSubmit={renameTrack}
           onCancel={() => setIsRenaming(false)}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { formatDuration } from "@/components/format-duration";
+import { formatDuration } from "@/components/format-text";
 import { Icon } from "@/components/icon";
 import { PanelSheet } from "@/components/panel-sheet";
 import { useServices } from "@/context/services-context";

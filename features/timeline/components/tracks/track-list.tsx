@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector, ScrollView } from "react-native-gesture-handler";
 
-import { useFloatingMargins } from "@/components/floating-bars";
-import { useHasFullHeightPanels } from "@/components/use-compact-height";
+import { useFloatingMargins } from "@/components/use-floating-margins";
+import { useHasFullHeightPanels } from "@/components/use-window-layout";
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { listTracks } from "@/engine/animation/timeline";
 import { useTimelineScroll } from "@/features/timeline/hooks/use-timeline-scroll";
