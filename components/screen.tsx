@@ -26,16 +26,20 @@ export function Screen({ children }: ScreenProps): ReactElement {
 interface ScreenScrollViewProps extends ScreenProps {
   /** The height of any controls that float over the end of the content. */
   readonly bottomPadding?: number;
+  readonly maxWidth?: number;
 }
 
 /** A centered, scrolling column of sections. */
 export function ScreenScrollView({
   bottomPadding = 0,
+  maxWidth = MAX_CONTENT_WIDTH,
   children,
 }: ScreenScrollViewProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + SCREEN_MARGIN + bottomPadding;
   return (
-    <ScrollView contentContainerStyle={[styles.column, { paddingBottom }]}>{children}</ScrollView>
+    <ScrollView contentContainerStyle={[styles.column, { maxWidth, paddingBottom }]}>
+      {children}
+    </ScrollView>
   );
 }
 
@@ -45,7 +49,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignSelf: "center",
     width: "100%",
-    maxWidth: MAX_CONTENT_WIDTH,
     gap: 16,
     paddingTop: 4,
     paddingHorizontal: SCREEN_MARGIN,

@@ -1,5 +1,6 @@
 const PHONE_TOP_INSET_PX = 47;
 const PHONE_BOTTOM_INSET_PX = 34;
+const PHONE_LANDSCAPE_BOTTOM_INSET_PX = 21;
 
 /**
  * Skia's web view renders sRGB pixels but sets `drawingBufferColorSpace` to "display-p3", which
@@ -17,6 +18,9 @@ export function simulatePhoneInsets(): void {
   const style = document.createElement("style");
   style.textContent = `body > div[style*="safe-area-inset"] {
     padding: ${PHONE_TOP_INSET_PX}px 0 ${PHONE_BOTTOM_INSET_PX}px !important;
+    @media (orientation: landscape) {
+      padding: 0 ${PHONE_TOP_INSET_PX}px ${PHONE_LANDSCAPE_BOTTOM_INSET_PX}px !important;
+    }
   }`;
   document.head.append(style);
 }

@@ -65,6 +65,15 @@ test("imported brushes show in a category named after the file", async () => {
   );
 });
 
+test("deleting an imported set removes its category", async () => {
+  await importFromEditor("Trees.abr", createAbrFile("Oak"), ["Brush", "Import"]);
+
+  await pressControl("Delete Set");
+  await pressControl("Delete Set");
+
+  expect(screen.queryByText("Trees")).not.toBeOnTheScreen();
+});
+
 test("an invalid brush file is reported", async () => {
   await importFromEditor("Notes.txt", joinBytes("Not a brush"), ["Brush", "Import"]);
 

@@ -99,6 +99,16 @@ test("a notice moves to the top while a sheet is open", async () => {
   expect(screen.getByTestId("snackbar-host")).toHaveStyle({ top: expect.any(Number) });
 });
 
+test("a notice shows inside a sheet that leaves no room for it", async () => {
+  const services = await launchEditor();
+  await pressControl("Brush");
+  await advanceTime(1000);
+
+  act(() => getNoticeStore(services).getState().showNotice({ title: "Saved" }));
+
+  expect(screen.getByTestId("inline-snackbar-host")).toHaveTextContent("Saved");
+});
+
 test("the timelapse reports a history step that cannot be decoded", async () => {
   await launchEditor();
   jest.spyOn(timelapseModule, "loadTimelapse").mockImplementationOnce(() => {

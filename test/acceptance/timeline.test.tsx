@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 import { State } from "react-native-gesture-handler";
-import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { encodeFakeMedia } from "@/dev/fakes/fake-media-codec";
 import type { FakeServices } from "@/dev/fakes/fake-services";
@@ -46,6 +46,16 @@ test("a stroke goes to the frame that was just added", async () => {
   expect(await readSavedTracks(services)).toMatchObject([
     { children: [{ elements: [[{ kind: "fill" }]] }, { elements: [[{ kind: "stroke" }]] }] },
   ]);
+});
+
+test("a pinch zooms the timeline out", async () => {
+  await launchTimeline();
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId("timeline-pinch"), [{ scale: 1 }, { scale: 0.5 }]),
+  );
+
+  expect(screen.getByRole("button", { name: "Zoom in to frames" })).toBeOnTheScreen();
 });
 
 test("changing a value and the easing keys a fade", async () => {

@@ -1,4 +1,5 @@
 import type { Brush } from "@/engine/brush/brush";
+import { findPresetBrush } from "@/engine/brush/presets";
 import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
 
 export interface BrushGroup {
@@ -33,4 +34,9 @@ export function groupBrushes(
       brushes: brushes.filter(({ category }) => category === label),
     })),
   ].filter((group) => group.brushes.length > 0);
+}
+
+/** Returns true for a category that has no built-in brush. */
+export function isCustomSet({ key, label, brushes }: BrushGroup): boolean {
+  return key === getCategoryKey(label) && !brushes.some(({ id }) => findPresetBrush(id));
 }

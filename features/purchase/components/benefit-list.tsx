@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { ListSection } from "@/components/list-section";
+import { useIsCompactHeight } from "@/components/use-window-layout";
 import type { IconName } from "@/constants/icon-name";
 import { useTheme } from "@/context/theme-context";
 import { FREE_DRAWING_COUNT } from "@/features/purchase/services/drawing-limit";
@@ -28,11 +29,12 @@ const BENEFITS: readonly { icon: IconName; title: string; detail: string }[] = [
 
 export function BenefitList(): ReactElement {
   const theme = useTheme();
+  const paddingVertical = useIsCompactHeight() ? 9 : 14;
 
   return (
     <ListSection>
       {BENEFITS.map(({ icon, title, detail }) => (
-        <View key={title} style={styles.row}>
+        <View key={title} style={[styles.row, { paddingVertical }]}>
           <View style={[styles.iconFrame, { backgroundColor: theme.controlBackground }]}>
             <Icon name={icon} size={22} />
           </View>
@@ -54,7 +56,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 14,
     paddingHorizontal: 16,
-    paddingVertical: 14,
   },
   iconFrame: {
     width: 40,

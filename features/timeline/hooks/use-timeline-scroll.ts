@@ -1,21 +1,17 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import {
   cancelAnimation,
   clamp,
   type SharedValue,
   useAnimatedReaction,
-  useSharedValue,
   withDecay,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { getTimelineFps } from "@/engine/animation/timeline";
 import { selectShownFrameCount } from "@/features/timeline/services/timeline-commands";
-import {
-  FULL_FRAME_WIDTH,
-  type TimelineWindow,
-} from "@/features/timeline/services/timeline-layout";
+import type { TimelineWindow } from "@/features/timeline/services/timeline-layout";
 import { usePlaybackState } from "@/features/timeline/store/playback-store";
 import { useDocument } from "@/store/editor-store";
 
@@ -25,7 +21,6 @@ const ACTIVATION_DISTANCE = 10;
 
 interface TimelineScroll {
   readonly timeline: TimelineWindow;
-  readonly scrollX: SharedValue<number>;
   readonly scrollGesture: PanGesture;
 }
 
@@ -33,15 +28,18 @@ interface TimelineScroll {
  * Scrolls all rows together and keeps the playhead in view. During playback the whole animation fits
  * `viewWidth`, so that nothing has to scroll or render.
  */
-export function useTimelineScroll(viewWidth: number): TimelineScroll {
+export function useTimelineScroll(
+  viewWidth: number,
+  scrollX: SharedValue<number>,
+  pausedFrameWidth: number,
+): TimelineScroll {
   const fps = useDocument((state) => getTimelineFps(state.drawing));
   const frameIndex = useDocument((state) => state.frameIndex);
   const frameCount = useDocument(selectShownFrameCount);
   const playedFrameCount = usePlaybackState((state) => state.run?.frameCount);
-  const scrollX = useSharedValue(0);
   const [pageIndex, setPageIndex] = useState(0);
 
-  const frameWidth = Math.min(FULL_FRAME_WIDTH, viewWidth / (playedFrameCount ?? 1));
+  const frameWidth = Math.min(pausedFrameWidth, viewWidth / (playedFrameCount ?? 1));
   const maxScrollX = playedFrameCount
     ? 0
     : Math.max(0, (frameCount + TRAILING_SECOND_COUNT * fps) * frameWidth - viewWidth);
@@ -54,17 +52,18 @@ export function useTimelineScroll(viewWidth: number): TimelineScroll {
     },
   );
 
-  useEffect(() => {
+  const revealPlayhead = useEffectEvent(() => {
     const revealingX = clamp(
       scrollX.get(),
       (frameIndex + 2) * frameWidth - viewWidth,
       (frameIndex - 1) * frameWidth,
     );
     scrollX.set(clamp(revealingX, 0, maxScrollX));
-  }, [frameIndex, frameWidth, viewWidth, maxScrollX, scrollX]);
+  });
+  // A zoom keeps its own anchor in view, so `frameWidth` is not a dependency.
+  useEffect(() => revealPlayhead(), [frameIndex, frameCount, playedFrameCount, viewWidth]);
 
   return {
-    scrollX,
     timeline: useMemo(
       () => ({
         fps,
@@ -77,6 +76,7 @@ export function useTimelineScroll(viewWidth: number): TimelineScroll {
     scrollGesture: Gesture.Pan()
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+      .maxPointers(1)
       .enableTrackpadTwoFingerGesture(true)
       .onBegin(() => cancelAnimation(scrollX))
       .onChange(({ changeX }) => scrollX.set(clamp(scrollX.get() - changeX, 0, maxScrollX)))

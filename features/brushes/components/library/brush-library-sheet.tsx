@@ -5,11 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { ChipRow } from "@/components/chip";
 import { PanelSheet } from "@/components/panel-sheet";
 import type { Brush } from "@/engine/brush/brush";
-import { groupBrushes } from "@/features/brushes/services/brush-groups";
+import { groupBrushes, isCustomSet } from "@/features/brushes/services/brush-groups";
 import { useBrushLibrary } from "@/features/brushes/store/brush-library-store";
 import { type PaintToolId, usePaintToolStore } from "@/features/brushes/store/paint-tool-store";
 
 import { BrushRow } from "./brush-row";
+import { BrushSetHeader } from "./brush-set-header";
 
 interface BrushLibrarySheetProps {
   readonly selectedBrushId: string | null;
@@ -48,7 +49,8 @@ export function BrushLibrarySheet({
   const [groupKey, setGroupKey] = useState(initialGroupKey);
   const allBrushes = useBrushLibrary((library) => library.brushes);
   const groups = groupBrushes(allBrushes, recentBrushIds, toolId);
-  const { key, brushes } = groups.find((group) => group.key === groupKey) ?? groups[0];
+  const shownGroup = groups.find((group) => group.key === groupKey) ?? groups[0];
+  const { key, brushes } = shownGroup;
   const selectedIndex = brushes.findIndex(({ id }) => id === selectedBrushId);
 
   return (
@@ -72,6 +74,9 @@ export function BrushLibrarySheet({
           data={brushes}
           keyExtractor={({ id }) => id}
           showsVerticalScrollIndicator={false}
+          ListHeaderComponent={
+            onEdit && isCustomSet(shownGroup) ? <BrushSetHeader group={shownGroup} /> : null
+          }
           renderItem={({ item, index }) => (
             <BrushRow
               brush={item}

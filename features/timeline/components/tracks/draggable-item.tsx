@@ -15,6 +15,7 @@ interface DraggableItemProps {
   readonly testID: string;
   /** If true, only a long press starts the drag, so that a swipe still scrolls. */
   readonly requiresHold: boolean;
+  readonly isEnabled?: boolean;
   readonly onDrop: (translationX: number) => void;
   readonly style: StyleProp<ViewStyle>;
   readonly children: ReactNode;
@@ -24,6 +25,7 @@ interface DraggableItemProps {
 export function DraggableItem({
   testID,
   requiresHold,
+  isEnabled = true,
   onDrop,
   style,
   children,
@@ -36,6 +38,7 @@ export function DraggableItem({
     ? Gesture.Pan().activateAfterLongPress(HOLD_DURATION_MS)
     : Gesture.Pan().activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE]);
   const drag = pan
+    .enabled(isEnabled)
     .runOnJS(true)
     .onStart(() => {
       haptics.playFeedback("impact");

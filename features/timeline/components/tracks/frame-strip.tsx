@@ -14,9 +14,10 @@ import {
   CELL_RADIUS,
   convertTimeToX,
   findDropIndex,
-  type FrameCell,
+  isFullyZoomedIn,
   listFrameCells,
   ROW_HEIGHT,
+  type FrameCell,
   type TimelineWindow,
 } from "@/features/timeline/services/timeline-layout";
 import { usePlaybackState } from "@/features/timeline/store/playback-store";
@@ -64,6 +65,7 @@ export function FrameStrip({ trackLayer, timeline, isActive }: FrameStripProps):
   const currentIndex = useDocument((state) =>
     findChildIndexAt(trackLayer, getPlayheadTimeMs(state)),
   );
+  const marksPlayhead = isActive && !isPlaying && isFullyZoomedIn(timeline);
   const ringColors = {
     borderColor: theme.labelStrong,
     boxShadow: `inset 0 0 0 1.5px ${theme.surfaceBackground}`,
@@ -83,6 +85,7 @@ export function FrameStrip({ trackLayer, timeline, isActive }: FrameStripProps):
         key={frame.id}
         testID="frame-cell"
         requiresHold
+        isEnabled={isFullyZoomedIn(timeline)}
         onDrop={(translationX) => dropFrame(cell, translationX)}
         style={[
           styles.cell,
@@ -101,7 +104,7 @@ export function FrameStrip({ trackLayer, timeline, isActive }: FrameStripProps):
             </AppText>
           </ThemeProvider>
         )}
-        {isActive && !isPlaying && childIndex === currentIndex && (
+        {marksPlayhead && childIndex === currentIndex && (
           <View style={[StyleSheet.absoluteFill, styles.ring, ringColors]} />
         )}
       </DraggableItem>

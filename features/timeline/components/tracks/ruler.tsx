@@ -9,21 +9,17 @@ import { PILL_RADIUS } from "@/constants/layout";
 import {
   CELL_GAP,
   FULL_FRAME_WIDTH,
-  LABEL_GAP,
-  LABEL_WIDTH,
+  getFrameCenterX,
+  listRulerIndexes,
   RULER_HEIGHT,
-  type TimelineWindow,
 } from "@/features/timeline/services/timeline-layout";
 import { usePlayback, usePlaybackState } from "@/features/timeline/store/playback-store";
 import { useDocument } from "@/store/editor-store";
 
 import { ScrollingLane, type ScrollProps } from "./scrolling-lane";
 
-function listLabeledIndexes({ frameWidth, startX, endX }: TimelineWindow): number[] {
-  const interval = Math.ceil(FULL_FRAME_WIDTH / frameWidth);
-  const [first, last] = [startX, endX].map((x) => Math.floor(x / (frameWidth * interval)));
-  return Array.from({ length: last - first }, (_, index) => (first + index) * interval);
-}
+const SLOT_WIDTH = FULL_FRAME_WIDTH - CELL_GAP;
+const NUMBER_MIN_WIDTH = 30;
 
 /** The frame numbers. A tap or a drag moves the playhead. */
 export function Ruler({ timeline, scrollX }: ScrollProps): ReactElement {
@@ -39,10 +35,19 @@ export function Ruler({ timeline, scrollX }: ScrollProps): ReactElement {
     .onBegin(seekToTouch)
     .onUpdate(seekToTouch);
 
+  const getCenterX = (index: number): number =>
+    Math.max(NUMBER_MIN_WIDTH / 2, getFrameCenterX(index, timeline));
+  const isClearOfPlayhead = (index: number): boolean =>
+    Math.abs(getCenterX(index) - getCenterX(frameIndex)) > NUMBER_MIN_WIDTH;
+  const rulerIndexes = listRulerIndexes(timeline);
+  const labeledIndexes = isPlaying
+    ? rulerIndexes
+    : [...rulerIndexes.filter(isClearOfPlayhead), frameIndex];
+
   function renderLabel(index: number): ReactElement {
     const isCurrent = index === frameIndex && !isPlaying;
     return (
-      <View key={index} style={[styles.slot, { left: index * timeline.frameWidth }]}>
+      <View key={index} style={[styles.slot, { left: getCenterX(index) - SLOT_WIDTH / 2 }]}>
         <View style={styles.number}>
           {isCurrent && <SelectionGradient radius={PILL_RADIUS} />}
           <AppText
@@ -71,7 +76,7 @@ export function Ruler({ timeline, scrollX }: ScrollProps): ReactElement {
         style={styles.ruler}
       >
         <ScrollingLane timeline={timeline} scrollX={scrollX}>
-          {listLabeledIndexes(timeline).map(renderLabel)}
+          {labeledIndexes.map(renderLabel)}
         </ScrollingLane>
       </View>
     </GestureDetector>
@@ -79,8 +84,8 @@ export function Ruler({ timeline, scrollX }: ScrollProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ruler: { height: RULER_HEIGHT, marginLeft: LABEL_WIDTH + LABEL_GAP },
-  slot: { position: "absolute", top: 4, width: FULL_FRAME_WIDTH - CELL_GAP, alignItems: "center" },
+  ruler: { flex: 1, height: RULER_HEIGHT },
+  slot: { position: "absolute", top: 4, width: SLOT_WIDTH, alignItems: "center" },
   number: {
     minWidth: 30,
     height: 20,
