@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 
+import { formatInteger } from "@/engine/format-count";
 import { MAX_CANVAS_SIDE_PX } from "@/engine/limits";
 
-import { formatNumber } from "./format-text";
 import { TextField } from "./text-field";
 
 const MAX_DPI = 2400;
@@ -15,7 +15,7 @@ const SIZE_FIELDS = [
 ] as const;
 
 function createIntegerField(maxValue: number): z.ZodType<number, string> {
-  const message = `Use 1 to ${formatNumber(maxValue)}`;
+  const message = `Use 1 to ${formatInteger(maxValue)}`;
   return z
     .string()
     .trim()

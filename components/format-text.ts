@@ -3,14 +3,6 @@ import { millisecondsInSecond, secondsInMinute } from "date-fns/constants";
 import type { Size } from "@/engine/geometry/point";
 import { RADIANS_PER_DEGREE } from "@/engine/geometry/scalar";
 
-export function formatNumber(value: number): string {
-  return value.toLocaleString("en-US");
-}
-
-export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
-}
-
 export function formatPercent(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }

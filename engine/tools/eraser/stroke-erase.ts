@@ -6,6 +6,7 @@ import { hitTestElements } from "@/engine/drawing/hit-test";
 import type { ElementLayer, LayerId } from "@/engine/drawing/layer";
 import { appendModifier } from "@/engine/drawing/modifiers";
 import type { Operation } from "@/engine/drawing/operation";
+import { formatCount } from "@/engine/format-count";
 import type { Point } from "@/engine/geometry/point";
 import { memoizeByIdentity } from "@/engine/memoize";
 import { getTargetName } from "@/engine/tools/stroke-gesture";
@@ -75,7 +76,7 @@ export function startStrokeErase(
     addSamples,
     finish() {
       if (cutStrokes.size === 0) return;
-      const title = cutStrokes.size === 1 ? "Erase 1 stroke" : `Erase ${cutStrokes.size} strokes`;
+      const title = `Erase ${formatCount(cutStrokes.size, "stroke")}`;
       host.commitOperation(getOperation(), {
         category: "erase",
         title,

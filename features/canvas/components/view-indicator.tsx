@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { CanvasHint } from "@/components/canvas-hint";
+import { formatInteger } from "@/engine/format-count";
+import { RADIANS_PER_DEGREE } from "@/engine/geometry/scalar";
 import type { Viewport } from "@/engine/geometry/viewport";
 import { useEditorScope } from "@/store/editor-store";
 
@@ -8,11 +10,11 @@ const VISIBLE_DURATION_MS = 1200;
 const UPDATE_INTERVAL_MS = 120;
 
 function getRotationDeg({ rotationRad }: Viewport): number {
-  return Math.round((rotationRad * 180) / Math.PI);
+  return Math.round(rotationRad / RADIANS_PER_DEGREE);
 }
 
 function formatViewport(viewport: Viewport): string {
-  const parts = [`${Math.round(viewport.zoom * 100).toLocaleString("en-US")}%`];
+  const parts = [`${formatInteger(viewport.zoom * 100)}%`];
   if (getRotationDeg(viewport) !== 0) parts.push(`${getRotationDeg(viewport)}°`);
   if (viewport.flipped) parts.push("Flipped");
   return parts.join(" · ");

@@ -1,5 +1,5 @@
-import { formatCount } from "@/components/format-text";
 import { getPageLayout } from "@/engine/drawing/pages";
+import { formatCount } from "@/engine/format-count";
 import { exportStill, STILL_FORMATS } from "@/engine/formats/export/still-formats";
 import { getPageSizePt, MAX_PAGE_SIDE_PT, POINTS_PER_INCH } from "@/engine/formats/pdf/pdf-pages";
 import { canPrint, createPrintDocument } from "@/engine/formats/pdf/print-document";

@@ -14,7 +14,6 @@ import {
   computeImageSize,
   type StillFormat,
 } from "@/engine/formats/export/still-formats";
-import type { Size } from "@/engine/geometry/point";
 import type { ExportSettings } from "@/features/export/store/export-settings-store";
 
 import type { ExportChoice, ExportOption } from "./export-format";

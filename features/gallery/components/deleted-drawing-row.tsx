@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
-import { formatCount } from "@/components/format-text";
 import { useTheme } from "@/context/theme-context";
+import { formatCount } from "@/engine/format-count";
 import type { DrawingEntry } from "@/services/library/library-entry";
 import { computeDaysLeft } from "@/services/library/recently-deleted";
 

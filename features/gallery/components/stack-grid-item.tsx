@@ -3,8 +3,8 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CardFan, type CardFanLayout } from "@/components/card-fan";
-import { formatCount } from "@/components/format-text";
 import { useTheme } from "@/context/theme-context";
+import { formatCount } from "@/engine/format-count";
 import { useDirectoryDrawings } from "@/features/gallery/hooks/use-directory-drawings";
 import { useLockState } from "@/features/gallery/hooks/use-library";
 import { getStackHref } from "@/features/gallery/services/gallery-routes";

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 
 import { ActionRow, type IconAction } from "@/components/action-row";
 import { FloatingBar } from "@/components/floating-bar";
-import { formatCount } from "@/components/format-text";
 import { navigateBack } from "@/components/navigate-back";
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
+import { formatCount } from "@/engine/format-count";
 import { useDirectoryDrawings } from "@/features/gallery/hooks/use-directory-drawings";
 import { useCatalogState, useLibrary } from "@/features/gallery/hooks/use-library";
 import { useNewDrawingSheet } from "@/features/gallery/hooks/use-new-drawing-sheet";

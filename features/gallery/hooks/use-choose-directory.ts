@@ -1,5 +1,5 @@
-import { formatCount } from "@/components/format-text";
 import { LOCATION_LABELS } from "@/constants/storage-labels";
+import { formatCount } from "@/engine/format-count";
 import type { RemoteStorageLocation } from "@/services/library/storage-location";
 import { useShowNotice } from "@/store/notice-store";
 

@@ -2,8 +2,8 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 
-import { formatCount } from "@/components/format-text";
 import { DrawingFileError } from "@/engine/file/drawing-file-error";
+import { formatCount } from "@/engine/format-count";
 import { classifyProblem, type DrawingEntry } from "@/services/library/library-entry";
 import { LibraryError, type LibraryErrorReason } from "@/services/library/library-error";
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
-import { formatCount } from "@/components/format-text";
 import { DrawingFileError } from "@/engine/file/drawing-file-error";
+import { formatCount } from "@/engine/format-count";
 import { ImportError } from "@/engine/formats/import/import-error";
 import type { ImportedContent } from "@/engine/formats/import/importer";
 import { listObjCompanions } from "@/engine/formats/model/model-files";

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button";
 import { Dialog } from "@/components/dialog";
-import { formatNumber } from "@/components/format-text";
 import { ListRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import {
@@ -10,6 +9,7 @@ import {
   countCompactedSteps,
   RETAINED_STEP_COUNT,
 } from "@/engine/file/compaction";
+import { formatInteger } from "@/engine/format-count";
 import { useDocument, useEditor } from "@/store/editor-store";
 import { useShowNotice } from "@/store/notice-store";
 
@@ -52,7 +52,7 @@ export function CompactionOffer(): ReactElement | null {
       {status !== "offered" && (
         <Dialog
           title="Compact the history?"
-          message={`The oldest ${formatNumber(removedStepCount)} steps will be removed for good. The picture, your snapshots and the last ${formatNumber(RETAINED_STEP_COUNT)} steps are kept.`}
+          message={`The oldest ${formatInteger(removedStepCount)} steps will be removed for good. The picture, your snapshots and the last ${formatInteger(RETAINED_STEP_COUNT)} steps are kept.`}
           onCancel={cancel}
         >
           <Button label="Keep Everything" isDisabled={isCompacting} onPress={cancel} />

@@ -3,8 +3,8 @@ import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { formatNumber } from "@/components/format-text";
 import { PanelSheet } from "@/components/panel-sheet";
+import { formatInteger } from "@/engine/format-count";
 import { describeUndoneSteps } from "@/features/history/services/history-labels";
 import { type PanelProps, useDocument } from "@/store/editor-store";
 
@@ -42,7 +42,7 @@ export function HistoryPanel({ onClose }: PanelProps): ReactElement {
       subtitle={
         stepCount === 0
           ? "No steps yet"
-          : `Step ${formatNumber(historyCursor)} of ${formatNumber(stepCount)}`
+          : `Step ${formatInteger(historyCursor)} of ${formatInteger(stepCount)}`
       }
       size="tall"
       onClose={onClose}

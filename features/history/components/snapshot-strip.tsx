@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ActionMenuSheet } from "@/components/action-menu-sheet";
 import { AppText } from "@/components/app-text";
-import { formatNumber } from "@/components/format-text";
 import { PromptDialog } from "@/components/prompt-dialog";
 import type { Snapshot } from "@/engine/drawing/history-step";
+import { formatInteger } from "@/engine/format-count";
 import { saveSnapshot } from "@/features/history/services/save-snapshot";
 import { useDocument, useEditor } from "@/store/editor-store";
 
@@ -58,7 +58,7 @@ export function SnapshotStrip(): ReactElement {
       {prompt?.kind === "menu" && (
         <ActionMenuSheet
           title={prompt.snapshot.name}
-          subtitle={`Snapshot of step ${formatNumber(prompt.snapshot.historyCursor)}`}
+          subtitle={`Snapshot of step ${formatInteger(prompt.snapshot.historyCursor)}`}
           onClose={closePrompt}
           actions={[
             {

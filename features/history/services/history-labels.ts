@@ -2,9 +2,9 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 
-import { formatNumber } from "@/components/format-text";
 import type { IconName } from "@/constants/icon-name";
 import type { StepLabel } from "@/engine/drawing/history-step";
+import { formatInteger } from "@/engine/format-count";
 
 export const CATEGORY_ICONS: Record<StepLabel["category"], IconName> = {
   paint: "material:brush",
@@ -20,7 +20,7 @@ export const CATEGORY_ICONS: Record<StepLabel["category"], IconName> = {
 
 /** Returns "undone step" or, for example, "2 undone steps". */
 export function describeUndoneSteps(stepCount: number): string {
-  return stepCount === 1 ? "undone step" : `${formatNumber(stepCount)} undone steps`;
+  return stepCount === 1 ? "undone step" : `${formatInteger(stepCount)} undone steps`;
 }
 
 export function formatDay(timeMs: number, currentTimeMs: number): string {

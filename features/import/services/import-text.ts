@@ -1,4 +1,4 @@
-import { formatNumber } from "@/components/format-text";
+import { formatInteger } from "@/engine/format-count";
 import { IMPORT_LIMITS, type ImportErrorReason } from "@/engine/formats/import/import-error";
 import { BYTES_PER_MEGABYTE } from "@/engine/limits";
 
@@ -20,9 +20,9 @@ export const FAILURE_CAUSES: Record<ImportErrorReason, string> = {
   multichannelMode: describeColorMode("Multichannel"),
   fileByteCount: `is larger than ${IMPORT_LIMITS.fileByteCount / BYTES_PER_MEGABYTE} MB.`,
   expandedByteCount: "is too large once it is unpacked.",
-  sidePx: `is more than ${formatNumber(IMPORT_LIMITS.sidePx)} pixels on a side.`,
+  sidePx: `is more than ${formatInteger(IMPORT_LIMITS.sidePx)} pixels on a side.`,
   pixelCount: `has a picture of more than ${IMPORT_LIMITS.pixelCount / 2 ** 20} megapixels.`,
-  layerCount: `has more than ${formatNumber(IMPORT_LIMITS.layerCount)} layers.`,
+  layerCount: `has more than ${formatInteger(IMPORT_LIMITS.layerCount)} layers.`,
   triangleCount: `has more than ${IMPORT_LIMITS.triangleCount / 1e6} million triangles.`,
   nestingDepth: `has groups nested more than ${IMPORT_LIMITS.nestingDepth} deep.`,
 };

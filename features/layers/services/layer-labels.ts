@@ -1,8 +1,8 @@
-import { formatCount } from "@/components/format-text";
 import type { IconName } from "@/constants/icon-name";
 import type { BlendMode } from "@/engine/drawing/blend-mode";
 import { type GroupLayer, isEffectLayer, type Layer } from "@/engine/drawing/layer";
 import type { EffectParams } from "@/engine/drawing/layer-effect";
+import { formatCount } from "@/engine/format-count";
 
 export type BlendChoice = BlendMode | "passThrough";
 

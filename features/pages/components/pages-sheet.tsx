@@ -2,12 +2,12 @@ import { type ReactElement, useState } from "react";
 
 import { ActionRow } from "@/components/action-row";
 import { ChipRow } from "@/components/chip";
-import { formatCount } from "@/components/format-text";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { PanelSheet } from "@/components/panel-sheet";
 import { PAPER_SIZES } from "@/constants/paper-sizes";
 import type { PageLayout } from "@/engine/drawing/drawing";
 import { getPageLayout } from "@/engine/drawing/pages";
+import { formatCount } from "@/engine/format-count";
 import { ExportPdfButton } from "@/features/export";
 import {
   commitResize,

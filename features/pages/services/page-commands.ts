@@ -1,8 +1,8 @@
-import { formatNumber } from "@/components/format-text";
 import { arrangePages, type ResizeOptions, resizePages } from "@/engine/drawing/canvas-edits";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { Operation } from "@/engine/drawing/operation";
 import { getPageFrames } from "@/engine/drawing/pages";
+import { formatInteger } from "@/engine/format-count";
 import { fitViewport } from "@/engine/geometry/viewport-navigation";
 import { LimitExceededError, MAX_CANVAS_SIDE_PX } from "@/engine/limits";
 import type { Editor } from "@/engine/tools/editor";
@@ -33,7 +33,7 @@ function commitCanvasEdit(
     });
   } catch (error) {
     if (!(error instanceof LimitExceededError)) throw error;
-    const message = `All pages together must fit ${formatNumber(MAX_CANVAS_SIDE_PX)} pixels a side.`;
+    const message = `All pages together must fit ${formatInteger(MAX_CANVAS_SIDE_PX)} pixels a side.`;
     getNoticeStore(services)
       .getState()
       .showNotice({ title: "The canvas would be too large", message });

@@ -1,7 +1,6 @@
 import { type ReactElement, useCallback, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { formatCount } from "@/components/format-text";
 import { IconButton } from "@/components/icon-button";
 import { Screen } from "@/components/screen";
 import { StatusView } from "@/components/status-view";
@@ -11,6 +10,7 @@ import { useJobResult } from "@/components/use-job-result";
 import { useTheme } from "@/context/theme-context";
 import { loadTimelapse, type Timelapse } from "@/engine/animation/timelapse";
 import type { DrawingSession } from "@/engine/file/drawing-session";
+import { formatCount } from "@/engine/format-count";
 import type { Job } from "@/engine/jobs/job";
 import { createTimelapseFormat, ExportSheet } from "@/features/export";
 import { type PanelProps, useEditorScope } from "@/store/editor-store";

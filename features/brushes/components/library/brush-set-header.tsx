@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { ConfirmDialog } from "@/components/confirm-dialog";
-import { formatCount } from "@/components/format-text";
+import { formatCount } from "@/engine/format-count";
 import type { BrushGroup } from "@/features/brushes/services/brush-groups";
 import { useBrushLibrary } from "@/features/brushes/store/brush-library-store";
 import { useShowNotice } from "@/store/notice-store";
