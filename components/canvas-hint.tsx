@@ -3,9 +3,10 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import { useHasPanel } from "@/store/editor-store";
 
 import { FloatingLabel } from "./floating-bars";
-import { useFloatingMargins } from "./use-floating-margins";
+import { useControlArea } from "./use-floating-margins";
 
 interface CanvasHintProps {
   readonly text: string;
@@ -13,12 +14,13 @@ interface CanvasHintProps {
 
 /** A small label under the editor's header, which fades in when it mounts and out when it unmounts. */
 export function CanvasHint({ text }: CanvasHintProps): ReactElement {
-  const top = useFloatingMargins().contentTop;
+  const hasPanel = useHasPanel();
+  const { contentTop, left, right } = useControlArea(hasPanel);
   return (
     <Animated.View
       entering={CONTROL_FADE_IN}
       exiting={CONTROL_FADE_OUT}
-      style={[styles.hint, { top }]}
+      style={[styles.hint, { top: contentTop, left, right }]}
     >
       <FloatingLabel text={text} style={styles.label} />
     </Animated.View>
@@ -26,6 +28,6 @@ export function CanvasHint({ text }: CanvasHintProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { position: "absolute", alignSelf: "center", pointerEvents: "none" },
+  hint: { position: "absolute", alignItems: "center", pointerEvents: "none" },
   label: { height: 32 },
 });

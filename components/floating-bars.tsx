@@ -3,11 +3,14 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { FLOATING_CONTROL_GAP, FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
-import { useEditorUi } from "@/store/editor-store";
+import { useHasPanel } from "@/store/editor-store";
 
 import { AppText } from "./app-text";
 import { useControlArea } from "./use-floating-margins";
 import { useHasFullHeightPanels } from "./use-window-layout";
+
+/** From this width, `center` is centered in the header and not just between its two sides. */
+const CENTERED_HEADER_MIN_WIDTH = 480;
 
 interface FloatingHeaderProps {
   readonly leading: ReactNode;
@@ -16,17 +19,24 @@ interface FloatingHeaderProps {
 }
 
 export function FloatingHeader({ leading, center, trailing }: FloatingHeaderProps): ReactElement {
-  const hasPanel = useEditorUi((state) => state.Panel !== null);
-  const { top, left, right, isTooNarrow } = useControlArea(useHasFullHeightPanels() && hasPanel);
+  const hasPanel = useHasPanel();
+  const { top, left, right, width, isTooNarrow } = useControlArea(
+    useHasFullHeightPanels() && hasPanel,
+  );
+  const sideStyle = [styles.side, width >= CENTERED_HEADER_MIN_WIDTH && styles.equalSide];
   return (
     <View style={[styles.header, { top, left, right }]}>
-      <View style={styles.side}>{leading}</View>
+      <View style={sideStyle}>{leading}</View>
       {!isTooNarrow && center}
-      <View style={[styles.side, styles.trailing]}>
-        {trailing ?? <View style={styles.spacer} />}
-      </View>
+      <View style={[sideStyle, styles.trailing]}>{trailing ?? <View style={styles.spacer} />}</View>
     </View>
   );
+}
+
+/** Returns true if the height is compact and the width lets the footer's two rows share one. */
+export function useIsCompactFooter(): boolean {
+  const hasPanel = useHasPanel();
+  return useHasFullHeightPanels() && !hasPanel;
 }
 
 interface FloatingFooterProps {
@@ -36,7 +46,7 @@ interface FloatingFooterProps {
 
 /** Centers its children above the bottom inset and beside a side panel, or hides them for lack of width. */
 export function FloatingFooter({ children, style }: FloatingFooterProps): ReactElement {
-  const hasPanel = useEditorUi((state) => state.Panel !== null);
+  const hasPanel = useHasPanel();
   const { bottom, left, right, isTooNarrow } = useControlArea(hasPanel);
   return (
     <View style={[styles.footer, { bottom, left, right }, isTooNarrow && styles.hidden, style]}>
@@ -77,6 +87,7 @@ const styles = StyleSheet.create({
     gap: FLOATING_CONTROL_GAP,
     pointerEvents: "box-none",
   },
+  equalSide: { flexBasis: 0 },
   trailing: { justifyContent: "flex-end" },
   spacer: { width: FLOATING_HEADER_HEIGHT, pointerEvents: "none" },
   footer: {

@@ -41,5 +41,5 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", padding: 4, borderRadius: PILL_RADIUS },
-  segment: { flex: 1, paddingHorizontal: 2, backgroundColor: "transparent" },
+  segment: { flex: 1, minWidth: 0, paddingHorizontal: 2, backgroundColor: "transparent" },
 });

@@ -98,3 +98,7 @@ export function useDocument<Selection>(selector: (state: DocumentState) => Selec
 export function useEditorUi<Selection>(selector: (state: EditorUiState) => Selection): Selection {
   return useStore(useEditorScope().uiStore, selector);
 }
+
+export function useHasPanel(): boolean {
+  return useEditorUi((state) => state.Panel !== null);
+}

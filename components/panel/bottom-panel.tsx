@@ -53,7 +53,8 @@ export function BottomPanel({ containerHeight, ...props }: BottomPanelProps): Re
   const maxSheetHeight = containerHeight - topInset;
   const sheetTop = useSharedValue(containerHeight);
   const coversNoticeArea = useCoversNoticeArea(sheetTop);
-  const body = <PanelBody {...props} showsNotices={coversNoticeArea} />;
+  const showsNotices = size === "tall" || size === "full" || coversNoticeArea;
+  const body = <PanelBody {...props} showsNotices={showsNotices} />;
   const paddingStyle = {
     paddingBottom: Math.max(insets.bottom + 4, SCREEN_MARGIN),
     paddingLeft: insets.left,

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { useWindowDimensions } from "react-native";
 
-import { useFloatingMargins } from "@/components/use-floating-margins";
+import { useControlArea } from "@/components/use-floating-margins";
 import { useIsWideLayout } from "@/components/use-window-layout";
-import { BOTTOM_CONTROLS_HEIGHT, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { BOTTOM_CONTROLS_HEIGHT } from "@/constants/layout";
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import { fitViewport, resizeViewport } from "@/engine/geometry/viewport-navigation";
 import { animateViewport } from "@/features/canvas/services/animate-viewport";
@@ -34,12 +34,13 @@ export function useCanvasInArea({ minX, minY, maxX, maxY }: Bounds): void {
 export function useCanvasClearOfSheet(sheetHeight: number): void {
   const isWideLayout = useIsWideLayout();
   const { width, height } = useWindowDimensions();
-  const { contentTop, right, bottom } = useFloatingMargins();
+  const { contentTop, right, bottom, left, isTooNarrow } = useControlArea(true);
+  const footerHeight = isTooNarrow ? 0 : BOTTOM_CONTROLS_HEIGHT;
 
   useCanvasInArea({
-    minX: 0,
+    minX: isWideLayout ? left : 0,
     minY: contentTop,
-    maxX: isWideLayout ? width - right - SIDE_PANEL_WIDTH : width,
-    maxY: height - bottom - (isWideLayout ? BOTTOM_CONTROLS_HEIGHT : sheetHeight),
+    maxX: isWideLayout ? width - right : width,
+    maxY: height - bottom - (isWideLayout ? footerHeight : sheetHeight),
   });
 }

@@ -1,23 +1,25 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { FloatingFooter } from "@/components/floating-bars";
+import { FloatingFooter, useIsCompactFooter } from "@/components/floating-bars";
 import { IconButton } from "@/components/icon-button";
 import { useControlArea } from "@/components/use-floating-margins";
-import { FLOATING_CONTROL_GAP } from "@/constants/layout";
+import { FLOATING_CONTROL_GAP, MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { ColorPanel, ColorSwatch } from "@/features/color";
 import { TOOLBAR_TOOLS } from "@/features/editor/services/editor-actions";
 import { FrameStepper } from "@/features/timeline";
 import { formatDisplayColor, useColorState } from "@/store/color-store";
-import { type ToolDefinition, useEditorUi } from "@/store/editor-store";
+import { useEditorUi, useHasPanel, type ToolDefinition } from "@/store/editor-store";
 
 const BUTTON_COUNT = 6;
 const MAX_ROW_WIDTH = 358;
-const TOOL_BUTTON_PROPS = { variant: "floating", iconSize: 26, radius: 18 } as const;
+const COMPACT_TOOLS_WIDTH =
+  BUTTON_COUNT * (MIN_TOUCH_TARGET_SIZE + FLOATING_CONTROL_GAP) - FLOATING_CONTROL_GAP;
 
 function ToolButtons({ size }: { readonly size: number }): ReactElement {
   const { tool: selectedTool, Panel, selectTool, togglePanel } = useEditorUi((state) => state);
   const hexColor = useColorState((state) => formatDisplayColor(state.currentColor));
+  const buttonProps = { variant: "floating", size, iconSize: 26, radius: size / 3 } as const;
 
   function handleToolPress(tool: ToolDefinition): void {
     if (tool !== selectedTool) selectTool(tool);
@@ -29,8 +31,7 @@ function ToolButtons({ size }: { readonly size: number }): ReactElement {
       {TOOLBAR_TOOLS.map((tool) => (
         <IconButton
           key={tool.label}
-          {...TOOL_BUTTON_PROPS}
-          size={size}
+          {...buttonProps}
           icon={tool.icon}
           accessibilityLabel={tool.label}
           isSelected={tool === selectedTool}
@@ -38,8 +39,7 @@ function ToolButtons({ size }: { readonly size: number }): ReactElement {
         />
       ))}
       <IconButton
-        {...TOOL_BUTTON_PROPS}
-        size={size}
+        {...buttonProps}
         icon={<ColorSwatch hexColor={hexColor} size={32} />}
         accessibilityLabel="Color"
         isSelected={Panel === ColorPanel}
@@ -52,18 +52,24 @@ function ToolButtons({ size }: { readonly size: number }): ReactElement {
 /** The tools and the controls of the selected one: two rows, or one where both fit side by side. */
 export function EditorToolbar(): ReactElement {
   const tool = useEditorUi((state) => state.tool);
-  const hasPanel = useEditorUi((state) => state.Panel !== null);
+  const hasPanel = useHasPanel();
   const availableWidth = useControlArea(hasPanel).width;
-  const rowWidth = Math.min(MAX_ROW_WIDTH, availableWidth);
-  const isSingleRow = availableWidth >= 2 * MAX_ROW_WIDTH + FLOATING_CONTROL_GAP;
+  const isCompact = useIsCompactFooter();
+  const isSingleRow = isCompact || availableWidth >= 2 * MAX_ROW_WIDTH + FLOATING_CONTROL_GAP;
+  const toolsWidth = isCompact ? COMPACT_TOOLS_WIDTH : Math.min(MAX_ROW_WIDTH, availableWidth);
+  const controlsWidth = isSingleRow
+    ? Math.min(MAX_ROW_WIDTH, availableWidth - toolsWidth - FLOATING_CONTROL_GAP)
+    : toolsWidth;
 
   return (
     <FloatingFooter style={isSingleRow && styles.singleRow}>
-      <View style={[styles.row, { width: rowWidth }]}>
+      <View style={[styles.row, { width: controlsWidth }]}>
         <FrameStepper />
         {tool.Controls && <tool.Controls />}
       </View>
-      <ToolButtons size={(rowWidth + FLOATING_CONTROL_GAP) / BUTTON_COUNT - FLOATING_CONTROL_GAP} />
+      <ToolButtons
+        size={(toolsWidth + FLOATING_CONTROL_GAP) / BUTTON_COUNT - FLOATING_CONTROL_GAP}
+      />
     </FloatingFooter>
   );
 }

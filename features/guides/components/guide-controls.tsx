@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/chip";
+import { FloatingFooter } from "@/components/floating-bars";
 import { IconButton } from "@/components/icon-button";
 import { DraftModeHeader } from "@/components/mode-header";
-import { ModePanel } from "@/components/mode-panel";
 import { FLOATING_CONTROL_GAP } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import {
@@ -70,9 +70,10 @@ export function GuideControls(): ReactElement {
         onCancel={exitMode}
         onDone={saveGuides}
       />
-      <ModePanel accessory={tabRow}>
+      <FloatingFooter>
+        {tabRow}
         <selectedTab.Settings />
-      </ModePanel>
+      </FloatingFooter>
     </>
   );
 }

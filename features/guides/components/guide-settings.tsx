@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { formatPixels } from "@/components/format-text";
 import { LabeledSlider } from "@/components/labeled-slider";
+import { ModePanel } from "@/components/mode-panel";
 import { SegmentedControl } from "@/components/segmented-control";
 import type { SelectOption } from "@/components/select-option";
 import { useFloatingMargins } from "@/components/use-floating-margins";
@@ -68,7 +69,7 @@ export function PerspectiveSettings(): ReactElement {
   }
 
   return (
-    <>
+    <ModePanel>
       <SegmentedControl
         accessibilityLabel="Vanishing points"
         options={POINT_COUNT_OPTIONS}
@@ -76,7 +77,7 @@ export function PerspectiveSettings(): ReactElement {
         onChange={resetPoints}
       />
       <OpacitySlider />
-    </>
+    </ModePanel>
   );
 }
 
@@ -98,7 +99,7 @@ export function SymmetrySettings(): ReactElement {
   );
 
   return (
-    <>
+    <ModePanel>
       <SegmentedControl
         accessibilityLabel="Symmetry"
         options={SYMMETRY_OPTIONS}
@@ -123,7 +124,7 @@ export function SymmetrySettings(): ReactElement {
       ) : (
         <OpacitySlider />
       )}
-    </>
+    </ModePanel>
   );
 }
 
@@ -132,7 +133,7 @@ export function GridSettings(): ReactElement {
   const spacingPx = useVisibleGuides((guides) => guides.gridSpacingPx);
 
   return (
-    <>
+    <ModePanel>
       <SegmentedControl
         accessibilityLabel="Grid"
         options={GRID_OPTIONS}
@@ -158,7 +159,7 @@ export function GridSettings(): ReactElement {
           style={styles.slider}
         />
       )}
-    </>
+    </ModePanel>
   );
 }
 

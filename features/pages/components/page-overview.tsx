@@ -1,14 +1,13 @@
 import { Image } from "expo-image";
 import { type ReactElement, useCallback } from "react";
-import { FlatList, PixelRatio, StyleSheet, useWindowDimensions, View } from "react-native";
+import { FlatList, PixelRatio, StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { SelectionGradient } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
-import { useFloatingMargins } from "@/components/use-floating-margins";
+import { useControlArea } from "@/components/use-floating-margins";
 import { useJobResult } from "@/components/use-job-result";
-import { useSidePanelInset } from "@/components/use-window-layout";
 import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";
@@ -104,14 +103,13 @@ export function PageOverview({ layout }: Pick<PageCellProps, "layout">): ReactEl
   const scope = useEditorScope();
   const theme = useTheme();
   const { pageCount, pageSize } = layout;
-  const paddingRight = useSidePanelInset();
-  const columnCount = Math.max(
-    2,
-    Math.floor(
-      (useWindowDimensions().width - paddingRight - PAGE_GAP) / (MAX_PAGE_WIDTH + PAGE_GAP),
-    ),
-  );
-  const paddingTop = useFloatingMargins().top + FLOATING_HEADER_HEIGHT + PAGE_GAP;
+  const { top, right, left, width } = useControlArea(true);
+  const columnCount = Math.max(1, Math.floor((width + PAGE_GAP) / (MAX_PAGE_WIDTH + PAGE_GAP)));
+  const padding = {
+    paddingTop: top + FLOATING_HEADER_HEIGHT + PAGE_GAP,
+    paddingRight: right,
+    paddingLeft: left,
+  };
   const scale = Math.min(MAX_PAGE_WIDTH / pageSize.width, MAX_PAGE_HEIGHT / pageSize.height);
   const addCell = (
     <AppPressable
@@ -140,7 +138,7 @@ export function PageOverview({ layout }: Pick<PageCellProps, "layout">): ReactEl
         width: columnCount * (MAX_PAGE_WIDTH + PAGE_GAP) - PAGE_GAP,
         gap: PAGE_GAP,
       }}
-      contentContainerStyle={[styles.content, { paddingTop, paddingRight }]}
+      contentContainerStyle={[styles.content, padding]}
       style={[StyleSheet.absoluteFill, { backgroundColor: theme.workspaceBackground }]}
     />
   );

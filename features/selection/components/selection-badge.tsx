@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
 import { AppText } from "@/components/app-text";
+import { useIsCompactFooter } from "@/components/floating-bars";
 import { SelectionGradient } from "@/components/gradient-fill";
 import { useFloatingMargins } from "@/components/use-floating-margins";
 import { PILL_RADIUS } from "@/constants/layout";
@@ -14,7 +15,8 @@ import { useEditor } from "@/store/editor-store";
 
 const ANCHOR_WIDTH = 240;
 /** Clears the mode panel and the lasso modes above it. */
-const MIN_BOTTOM_DISTANCE = 196;
+const FOOTER_CLEARANCE = 196;
+const COMPACT_FOOTER_CLEARANCE = 140;
 
 interface SelectionBadgeProps {
   readonly text: string;
@@ -33,7 +35,8 @@ function computeAnchor(outline: readonly Point[], viewport: Viewport): Point {
 export function SelectionBadge({ text, outline }: SelectionBadgeProps): ReactElement {
   const editor = useEditor();
   const theme = useTheme();
-  const maxY = useWindowDimensions().height - useFloatingMargins().bottom - MIN_BOTTOM_DISTANCE;
+  const clearance = useIsCompactFooter() ? COMPACT_FOOTER_CLEARANCE : FOOTER_CLEARANCE;
+  const maxY = useWindowDimensions().height - useFloatingMargins().bottom - clearance;
   const anchor = useSharedValue(computeAnchor(outline, editor.getLayerViewport()));
   const anchorStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: anchor.get().x }, { translateY: Math.min(anchor.get().y, maxY) }],

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ActionRow } from "@/components/action-row";
 import { AppText } from "@/components/app-text";
+import { FloatingFooter } from "@/components/floating-bars";
 import { ModePanel } from "@/components/mode-panel";
 import { useIconAction } from "@/features/selection/hooks/use-icon-action";
 import { useClipboard, useSelectionState } from "@/features/selection/store/selection-store";
@@ -20,7 +21,7 @@ function EmptySelectionControls(): ReactElement {
   const method = useSelectionState((state) => state.method);
 
   return (
-    <>
+    <ModePanel>
       <LayerScopeControl />
       <View style={styles.hintRow}>
         <AppText variant="controlLabel" color="labelMuted" style={styles.hint}>
@@ -37,7 +38,7 @@ function EmptySelectionControls(): ReactElement {
           />
         </View>
       </View>
-    </>
+    </ModePanel>
   );
 }
 
@@ -46,7 +47,7 @@ function EditingControls(): ReactElement {
   const togglePanel = useEditorUi((state) => state.togglePanel);
 
   return (
-    <>
+    <ModePanel>
       <RestyleRow />
       <ActionRow
         actions={[
@@ -61,7 +62,7 @@ function EditingControls(): ReactElement {
           },
         ]}
       />
-    </>
+    </ModePanel>
   );
 }
 
@@ -70,9 +71,10 @@ export function SelectionControls(): ReactElement {
   return (
     <>
       <SelectionHeader />
-      <ModePanel accessory={hasSelection && <LassoModeControl />}>
+      <FloatingFooter>
+        {hasSelection && <LassoModeControl />}
         {hasSelection ? <EditingControls /> : <EmptySelectionControls />}
-      </ModePanel>
+      </FloatingFooter>
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { ActionRow } from "@/components/action-row";
+import { FloatingFooter } from "@/components/floating-bars";
 import { formatRadiansAsDegrees } from "@/components/format-text";
 import { DraftModeHeader } from "@/components/mode-header";
 import { ModePanel } from "@/components/mode-panel";
@@ -50,34 +51,36 @@ export function TransformControls({ session }: TransformControlsProps): ReactEle
   return (
     <>
       <TransformHeader session={session} />
-      <ModePanel>
-        <SegmentedControl
-          accessibilityLabel="Transform mode"
-          options={MODE_OPTIONS}
-          value={useStore(session.store, (state) => state.mode)}
-          onChange={(mode) => session.store.setState({ mode })}
-        />
-        <ActionRow
-          actions={[
-            {
-              label: "Flip Across",
-              icon: "material:flip-horizontal",
-              onPress: () => flipHorizontally(session),
-            },
-            {
-              label: "Flip Down",
-              icon: "material:flip-vertical",
-              onPress: () => flipVertically(session),
-            },
-            {
-              label: "Rotate 90°",
-              icon: "material:rotate-right",
-              onPress: () => rotateQuarterTurn(session),
-            },
-            { label: "Reset", icon: "refresh-outline", onPress: () => resetTransform(session) },
-          ]}
-        />
-      </ModePanel>
+      <FloatingFooter>
+        <ModePanel>
+          <SegmentedControl
+            accessibilityLabel="Transform mode"
+            options={MODE_OPTIONS}
+            value={useStore(session.store, (state) => state.mode)}
+            onChange={(mode) => session.store.setState({ mode })}
+          />
+          <ActionRow
+            actions={[
+              {
+                label: "Flip Across",
+                icon: "material:flip-horizontal",
+                onPress: () => flipHorizontally(session),
+              },
+              {
+                label: "Flip Down",
+                icon: "material:flip-vertical",
+                onPress: () => flipVertically(session),
+              },
+              {
+                label: "Rotate 90°",
+                icon: "material:rotate-right",
+                onPress: () => rotateQuarterTurn(session),
+              },
+              { label: "Reset", icon: "refresh-outline", onPress: () => resetTransform(session) },
+            ]}
+          />
+        </ModePanel>
+      </FloatingFooter>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from "react-native";
 
-import { useFloatingMargins } from "@/components/use-floating-margins";
+import { useControlArea } from "@/components/use-floating-margins";
 import { useHasFullHeightPanels } from "@/components/use-window-layout";
-import { BOTTOM_CONTROLS_HEIGHT, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { BOTTOM_CONTROLS_HEIGHT } from "@/constants/layout";
 import { useCanvasInArea } from "@/features/canvas";
 import { useDocument } from "@/store/editor-store";
 
@@ -13,14 +13,15 @@ const TIMELINE_HEIGHT = 404;
 export function useCanvasAboveTimeline(): void {
   const isTallCanvas = useDocument(({ drawing }) => drawing.height > drawing.width);
   const { width, height } = useWindowDimensions();
-  const { top, contentTop, right, bottom } = useFloatingMargins();
+  const { top, contentTop, right, bottom, left, isTooNarrow } = useControlArea(true);
+  const footerHeight = isTooNarrow ? 0 : BOTTOM_CONTROLS_HEIGHT;
   const isSidePanel = useHasFullHeightPanels();
   const fitsBetweenHeaderButtons = !isSidePanel && (isTallCanvas || width > height);
 
   useCanvasInArea({
-    minX: 0,
+    minX: isSidePanel ? left : 0,
     minY: fitsBetweenHeaderButtons ? top : contentTop,
-    maxX: isSidePanel ? width - right - SIDE_PANEL_WIDTH : width,
-    maxY: height - bottom - (isSidePanel ? BOTTOM_CONTROLS_HEIGHT : TIMELINE_HEIGHT),
+    maxX: isSidePanel ? width - right : width,
+    maxY: height - bottom - (isSidePanel ? footerHeight : TIMELINE_HEIGHT),
   });
 }

@@ -70,6 +70,6 @@ export function OnionSkinSheet(navigation: PageNavigation): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  label: { width: 82 },
+  label: { width: 68 },
   counts: { flex: 1 },
 });
