@@ -7,6 +7,7 @@ import { Asset } from "expo-asset";
 import {
   applyScrollLocksImmediately,
   forceSrgbDrawingBuffers,
+  preventClippedViewScrolling,
   simulatePhoneInsets,
 } from "./page-overrides";
 import { parsePreviewOptions } from "./preview-options";
@@ -15,6 +16,7 @@ async function startPreview(): Promise<void> {
   const options = parsePreviewOptions(location.search);
   forceSrgbDrawingBuffers();
   applyScrollLocksImmediately();
+  preventClippedViewScrolling();
   if (options.insets) simulatePhoneInsets();
   await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitModuleId).uri });
 

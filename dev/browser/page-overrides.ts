@@ -46,3 +46,19 @@ function isScrollLocked(element: Element | null): boolean {
   if (touchAction === "none") return true;
   return !/auto|scroll/.test(overflow) && isScrollLocked(element.parentElement);
 }
+
+/**
+ * A browser scrolls even an `overflow: hidden` view to reveal a focused control, which displaces a
+ * sheet that is sliding in. A phone never does. A locked ScrollView has `touch-action: none`.
+ */
+export function preventClippedViewScrolling(): void {
+  addEventListener(
+    "scroll",
+    ({ target }) => {
+      if (!(target instanceof HTMLDivElement)) return;
+      const { overflow, touchAction } = getComputedStyle(target);
+      if (overflow === "hidden" && touchAction !== "none") target.scrollTop = 0;
+    },
+    { capture: true },
+  );
+}
