@@ -71,7 +71,7 @@ test.each(["studio-ink", "broad-nib"])("the outline of %s is finite for any inpu
     fc.property(samplesArbitrary, fc.boolean(), (samples, isFinger) => {
       const svgPath = getStrokeSvgPath(buildStroke(createStyle(brushId), samples, { isFinger }));
 
-      expect(svgPath).toMatch(/^M[-\dMLC ]+$/);
+      expect(svgPath).toMatch(/^M[-\dMLC,]+$/);
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -7,7 +7,7 @@ import type { Bounds } from "@/engine/geometry/bounds";
 export interface MarkSegment {
   /** In canvas coordinates. */
   readonly bounds: Bounds;
-  /** Returns the outline, filled by the nonzero rule. Present if the mark has a `vectorColor`. */
+  /** Returns the outline, as `getOutlineSvgPath` does. Present if the mark has a `vectorColor`. */
   getSvgPath?(): string;
   /** Accumulates the segment into a buffer that started transparent, in canvas coordinates. */
   draw(canvas: SkCanvas): void;
