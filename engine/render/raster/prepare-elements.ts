@@ -15,7 +15,7 @@ import { splitIntoTiles } from "./tile-grid";
 /** Fewer paths are not worth the upload of an image. */
 const MIN_SOFTWARE_PATH_COUNT = 24;
 
-function isSolidPath(element: DrawingElement): boolean {
+export function isSolidPath(element: DrawingElement): boolean {
   if (element.kind === "image" || element.preservesAlpha) return false;
   if (element.kind === "stroke" && !isSolidStroke(element)) return false;
   return listErasures(element).every(({ stroke }) => isSolidStroke(stroke));
@@ -46,7 +46,7 @@ export function* prepareElements(
     drawElements(context, canvas, elements),
   );
   const isDenseLineArt = elements.length >= MIN_SOFTWARE_PATH_COUNT && elements.every(isSolidPath);
-  if (!isDenseLineArt || pass.isPrecise) return painter;
+  if (!isDenseLineArt || pass.isPrecise || pass.isSoftware) return painter;
 
   return yield* context.surfaces.runWithSurface(function* (surface) {
     const rasters: Raster[] = [];

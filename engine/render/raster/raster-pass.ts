@@ -34,6 +34,8 @@ export interface RasterTarget<Output extends Raster = Raster> {
   readonly tileCache: ResourceCache | null;
   /** True if captures hold more than 8 bits a channel. */
   readonly isPrecise?: boolean;
+  /** True if captures are drawn by the CPU. */
+  readonly isSoftware?: boolean;
   capturePainter(pixelBounds: Bounds, painter: Painter): Job<Output>;
 }
 
