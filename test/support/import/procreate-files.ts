@@ -14,12 +14,12 @@ function createKeyedArchive(root: object) {
   const objects: unknown[] = ["$null"];
   const indexes = new Map<unknown, number>([[null, 0]]);
 
-  function encodeObject(value) {
+  function encodeObject(value: unknown): unknown {
     if (typeof value === "string") return value;
     if (value instanceof Uint8Array) return Buffer.from(value);
     if (Array.isArray(value)) return { "NS.objects": value.map(encodeValue) };
     return Object.fromEntries(
-      Object.entries(value).map(([key, field]) => [key, encodeValue(field)]),
+      Object.entries(value as object).map(([key, field]) => [key, encodeValue(field)]),
     );
   }
 
