@@ -10,7 +10,7 @@ export interface SvgPathWriter extends PathWriter {
   getSvgPath(): string;
 }
 
-/** Path data holds integers in this unit, which Skia parses five times faster than fractions. */
+/** Path data holds integers in this unit, which are faster to format and parse than fractions. */
 export const SVG_PATH_UNIT_PX = 1 / 1024;
 
 /** Consecutive uses of one SVG command, which need its letter only once. */

@@ -1,15 +1,22 @@
-import type { SkPath } from "@shopify/react-native-skia";
+import type { PathCommand, SkPath } from "@shopify/react-native-skia";
 
 import { createDeformedPathWriter } from "@/engine/brush/deformed-path-writer";
-import { createSvgPathWriter, type PathWriter, SVG_PATH_UNIT_PX } from "@/engine/brush/path-writer";
+import type { PathWriter } from "@/engine/brush/path-writer";
 import type { Modifier } from "@/engine/drawing/element";
 import { applyModifiersToPoint } from "@/engine/drawing/placement";
-import { createScaling } from "@/engine/geometry/matrix";
-import { FillType, type SkiaApi } from "@/engine/render/skia-api";
+import { FillType, PathVerb, type SkiaApi } from "@/engine/render/skia-api";
 
 const PATH_OVERHEAD_BYTE_COUNT = 256;
 const BYTES_PER_PATH_POINT = 9;
-const SVG_PATH_TO_PX_MATRIX = [...createScaling(SVG_PATH_UNIT_PX)];
+
+/** Takes ownership of `path`. */
+function replaceFillType(skia: SkiaApi, path: SkPath, fillType: FillType): SkPath {
+  const builder = skia.PathBuilder.MakeFromPath(path);
+  const result = builder.setFillType(fillType).detach();
+  builder.dispose();
+  path.dispose();
+  return result;
+}
 
 /** Returns the contours that `writeContours` produces, moved by `deformations`. */
 export function createPath(
@@ -18,20 +25,20 @@ export function createPath(
   writeContours: (writer: PathWriter) => void,
   fillType: FillType = FillType.Winding,
 ): SkPath {
-  const svgWriter = createSvgPathWriter();
+  const commands: PathCommand[] = [];
+  const writer: PathWriter = {
+    moveTo: (x, y) => commands.push([PathVerb.Move, x, y]),
+    lineTo: (x, y) => commands.push([PathVerb.Line, x, y]),
+    cubicTo: (x1, y1, x2, y2, x, y) => commands.push([PathVerb.Cubic, x1, y1, x2, y2, x, y]),
+  };
   writeContours(
     deformations.length === 0
-      ? svgWriter
-      : createDeformedPathWriter(svgWriter, (point) => applyModifiersToPoint(deformations, point)),
+      ? writer
+      : createDeformedPathWriter(writer, (point) => applyModifiersToPoint(deformations, point)),
   );
-  const svgPath = svgWriter.getSvgPath();
-  const unscaledPath = skia.Path.MakeFromSVGString(svgPath);
-  if (!unscaledPath) throw new Error(`svgPath failed to parse: ${svgPath.slice(0, 200)}`);
-  const builder = skia.PathBuilder.MakeFromPath(unscaledPath);
-  const path = builder.transform(SVG_PATH_TO_PX_MATRIX).setFillType(fillType).detach();
-  builder.dispose();
-  unscaledPath.dispose();
-  return path;
+  const path = skia.Path.MakeFromCmds(commands);
+  if (!path) throw new Error(`MakeFromCmds returned null for ${commands.length} commands`);
+  return fillType === FillType.Winding ? path : replaceFillType(skia, path, fillType);
 }
 
 export function getPathByteCount(path: SkPath): number {

@@ -65,8 +65,8 @@ export function createCanvasRenderer(
   let navigationTimer: ReturnType<typeof setTimeout> | undefined;
   let frameState: "idle" | "requested" | "disposed" = "idle";
   let tileRevision = 0;
+  let resumeBackgroundJobs: (() => void) | null = scheduler.suspendBackgroundJobs();
 
-  const resumeBackgroundJobs = scheduler.suspendBackgroundJobs();
   const tileRenderer = createTileRenderer(context, {
     drawingProfile: input.drawing.colorProfile,
     screenProfile,
@@ -132,6 +132,11 @@ export function createCanvasRenderer(
       output.presentPicture(frameRecorder.recordFrame(drawing, viewport, tiles, strokes, overlay)),
   );
 
+  function setBackgroundJobsSuspended(isSuspended: boolean): void {
+    resumeBackgroundJobs?.();
+    resumeBackgroundJobs = isSuspended ? scheduler.suspendBackgroundJobs() : null;
+  }
+
   function renderFrame(): void {
     if (frameState === "disposed") return;
     frameState = "idle";
@@ -142,10 +147,9 @@ export function createCanvasRenderer(
     if (canUpdateTiles) scene = getRasterScene(input);
     const request = createTileRequest();
     // No job may delay the first frame, which shows the thumbnail.
-    if (vectorPass.hasPresentedFrame()) {
-      tiles.requestTiles(request);
-      resumeBackgroundJobs();
-    }
+    const hasStarted = vectorPass.hasPresentedFrame();
+    if (hasStarted) tiles.requestTiles(request);
+    setBackgroundJobsSuspended(!hasStarted || request.isNavigating);
     const isRasterSettled = canUpdateTiles && tiles.isSettled();
     vectorPass.requestStrokes({
       drawing,
@@ -199,7 +203,7 @@ export function createCanvasRenderer(
     dispose() {
       frameState = "disposed";
       clearTimeout(navigationTimer);
-      resumeBackgroundJobs();
+      setBackgroundJobsSuspended(false);
       tiles.dispose();
       frameRecorder.dispose();
     },

@@ -1,4 +1,11 @@
-import { type ComponentType, memo, type ReactElement } from "react";
+import {
+  type ComponentType,
+  memo,
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from "react";
 import { type LayoutChangeEvent, PixelRatio, StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
@@ -13,6 +20,9 @@ import { useEditor } from "@/store/editor-store";
 import { DrawingSurface } from "./drawing-surface";
 import { PointerSurface } from "./pointer-surface";
 import { ViewIndicator } from "./view-indicator";
+
+/** The thumbnail beneath the view shows through while the surface starts up. */
+const OPAQUE_DELAY_MS = 400;
 
 interface CanvasViewProps {
   /** Called for a long press or a secondary click. */
@@ -31,6 +41,14 @@ export const CanvasView = memo(function CanvasView({
   const editor = useEditor();
   const theme = useTheme();
   const pointerListeners = usePointerListeners(openMenu, overrideTool);
+  // Starting the GPU surface must not delay the controls and the pointer input.
+  const isSurfaceMounted = useDeferredValue(true, false);
+  const [isOpaque, setIsOpaque] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpaque(true), OPAQUE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
@@ -45,9 +63,9 @@ export const CanvasView = memo(function CanvasView({
   return (
     <View
       onLayout={handleLayout}
-      style={[StyleSheet.absoluteFill, { backgroundColor: theme.workspaceBackground }]}
+      style={[StyleSheet.absoluteFill, isOpaque && { backgroundColor: theme.workspaceBackground }]}
     >
-      {Surface ? <Surface /> : <DrawingSurface editor={editor} />}
+      {isSurfaceMounted && (Surface ? <Surface /> : <DrawingSurface editor={editor} />)}
       <PointerSurface accessibilityLabel="Canvas" {...pointerListeners} />
       <ViewIndicator />
     </View>

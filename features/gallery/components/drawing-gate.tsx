@@ -7,7 +7,7 @@ import { getReferenceKey, type DrawingReference } from "@/services/library/libra
 import { parseDrawingPath, TOP_LEVEL } from "@/services/library/library-path";
 import type { OpenDrawing } from "@/services/library/open-drawing";
 
-import { LoadingScreen } from "./loading-screen";
+import { DrawingPreview } from "./drawing-preview";
 import { LockGate } from "./lock-gate";
 import { OpenFailureScreen } from "./open-failure-screen";
 
@@ -36,8 +36,13 @@ interface DrawingLoaderProps extends DrawingGateProps {
 
 function DrawingLoader({ reference, children }: DrawingLoaderProps): ReactElement {
   const state = useOpenDrawing(reference);
-  if (state.status === "opening") return <LoadingScreen />;
+
   if (state.status === "failed")
     return <OpenFailureScreen reference={reference} reason={state.reason} />;
-  return children(state.drawing);
+  return (
+    <>
+      <DrawingPreview reference={reference} isOpening={state.status === "opening"} />
+      {state.status === "open" && children(state.drawing)}
+    </>
+  );
 }

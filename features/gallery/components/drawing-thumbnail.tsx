@@ -1,12 +1,12 @@
 import { Image } from "expo-image";
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/icon";
 import type { IconName } from "@/constants/icon-name";
 import { useTheme } from "@/context/theme-context";
-import { useLibrary } from "@/features/gallery/hooks/use-library";
-import { isReadable, type DrawingEntry, type FileProblem } from "@/services/library/library-entry";
+import { useThumbnailUri } from "@/features/gallery/hooks/use-thumbnail-uri";
+import type { DrawingEntry, FileProblem } from "@/services/library/library-entry";
 
 const FADE_DURATION_MS = 160;
 
@@ -41,25 +41,6 @@ export function DrawingThumbnail({ entry }: DrawingThumbnailProps): ReactElement
       )}
     </View>
   );
-}
-
-/** Keeps the previous version's image while the next loads, but never another drawing's. */
-function useThumbnailUri(entry: DrawingEntry): string | null {
-  const { thumbnails } = useLibrary();
-  const [loaded, setLoaded] = useState<{ id: string; uri: string } | null>(null);
-
-  useEffect(() => {
-    if (!isReadable(entry)) return;
-    let isCurrent = true;
-    void thumbnails.getThumbnailUri(entry).then((uri) => {
-      if (isCurrent && uri !== null) setLoaded({ id: entry.summary.id, uri });
-    });
-    return () => {
-      isCurrent = false;
-    };
-  }, [thumbnails, entry]);
-
-  return loaded && loaded.id === entry.summary?.id ? loaded.uri : null;
 }
 
 const styles = StyleSheet.create({
