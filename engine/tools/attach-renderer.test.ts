@@ -235,6 +235,25 @@ test("after zooming to 800%, the tiles are redrawn from the points", async () =>
   expect(computeMeanDifference((await captureIdleScreen()).pixels, expected)).toBeLessThan(1);
 });
 
+test("tiles stay on the pixel grid of a panned screen with a pixel ratio of 2", async () => {
+  await showDrawing({ layers: [createPatchLayer(1, BLUE)] });
+  const screenSize = { width: 100, height: 40 };
+
+  await navigateTo({
+    ...editor.getViewport(),
+    screenSize,
+    pixelRatio: 2,
+    zoom: 2,
+    origin: { x: -450.5, y: 0 },
+  });
+
+  const expected = renderExport({
+    scale: 2,
+    bounds: { minX: 450.5, minY: 0, maxX: 550.5, maxY: 40 },
+  });
+  expect(computeMaxDifference((await captureIdleScreen()).pixels, expected)).toBe(0);
+});
+
 test("a Display P3 drawing is converted for an sRGB screen", async () => {
   await showDrawing({ colorProfile: "p3", layers: [createPatchLayer(1, [0.8, 0.4, 0.2, 1])] });
 

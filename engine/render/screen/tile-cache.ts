@@ -1,7 +1,13 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { dequal as isDeepEqual } from "dequal/lite";
 
-import { type Bounds, createSizeBounds, getBoundsSize, hasOverlap } from "@/engine/geometry/bounds";
+import {
+  type Bounds,
+  createSizeBounds,
+  getBoundsSize,
+  hasOverlap,
+  roundBoundsOutward,
+} from "@/engine/geometry/bounds";
 import {
   composeMatrices,
   createScaling,
@@ -18,6 +24,9 @@ import { TILE_SIZE_PX } from "@/engine/render/surface-pool";
 
 import { createTileLevel, type TileLevel } from "./tile-level";
 import type { TileRenderer } from "./tile-renderer";
+
+/** An incomplete level is presented at most this often, so a fast one appears at once, not tile by tile. */
+const PROGRESS_INTERVAL_MS = 300;
 
 export interface TileRequest {
   readonly scene: SceneNode;
@@ -42,16 +51,24 @@ export interface TileCache {
   dispose(): void;
 }
 
-function getLevelMatrix(viewport: Viewport): Matrix {
-  return getCanvasToScreenMatrix({ ...viewport, pixelRatio: 1, origin: { x: 0, y: 0 } });
+/** The grid starts at the visible corner of the canvas, so that the fewest tiles cover the screen. */
+function createViewportLevel({ viewport, canvasBounds }: TileRequest): TileLevel {
+  const canvasToPixel = composeMatrices(
+    getCanvasToScreenMatrix(viewport),
+    createScaling(viewport.pixelRatio),
+  );
+  const { minX, minY } = roundBoundsOutward(transformBounds(canvasToPixel, canvasBounds));
+  return createTileLevel(
+    composeMatrices(canvasToPixel, createTranslation(-Math.max(0, minX), -Math.max(0, minY))),
+  );
 }
 
-function getVisiblePixelBounds({ origin, pixelRatio, screenSize }: Viewport): Bounds {
-  const screenToPixel = composeMatrices(
-    createTranslation(-origin.x, -origin.y),
-    createScaling(pixelRatio),
+function isSameExceptPan(first: Viewport, second: Viewport): boolean {
+  return (
+    first.zoom === second.zoom &&
+    first.rotationRad === second.rotationRad &&
+    first.flipped === second.flipped
   );
-  return transformBounds(screenToPixel, createSizeBounds(screenSize));
 }
 
 function getOverviewMatrix(canvasBounds: Bounds): Matrix {
@@ -63,10 +80,11 @@ export function createTileCache(
   renderer: TileRenderer,
   scheduler: Scheduler,
   initialRequest: TileRequest,
-  onTileRendered: () => void,
+  onTilesRendered: () => void,
 ): TileCache {
   let request = initialRequest;
-  let currentLevel = createTileLevel(getLevelMatrix(request.viewport));
+  let currentLevel = createViewportLevel(request);
+  let currentLevelViewport = request.viewport;
   /** Shows through until `currentLevel` is complete. */
   let previousLevel: TileLevel | null = null;
   /** One tile of the whole canvas, which fills the areas that a pinch uncovers. */
@@ -80,10 +98,10 @@ export function createTileCache(
     level.coversViewport(request.viewport, request.canvasBounds);
   const listLevels = (): TileLevel[] =>
     [overviewLevel, previousLevel, currentLevel].filter((level) => level !== null);
-  const isLevelCurrent = (): boolean =>
-    isDeepEqual(currentLevel.canvasToPixel, getLevelMatrix(request.viewport));
+  const isLevelCurrent = (): boolean => isSameExceptPan(currentLevelViewport, request.viewport);
 
   function* renderLevel(level: TileLevel): Job {
+    let reportTimeMs = performance.now();
     for (;;) {
       const { scene, priorityBounds } = request;
       const staleTiles = level.listStaleTiles(scene);
@@ -92,7 +110,10 @@ export function createTileCache(
         staleTiles.at(0);
       if (!tile) break;
       level.setTileImage(tile, scene, yield* renderer.renderTile(scene, tile.region));
-      onTileRendered();
+      const isUrgent = level.isComplete() || hasOverlap(tile.region.canvasBounds, priorityBounds);
+      if (!isUrgent && performance.now() - reportTimeMs < PROGRESS_INTERVAL_MS) continue;
+      reportTimeMs = performance.now();
+      onTilesRendered();
     }
     renderingLevel = null;
   }
@@ -115,7 +136,8 @@ export function createTileCache(
   function replaceCurrentLevel(): void {
     if (previousLevel) currentLevel.dispose();
     else previousLevel = currentLevel;
-    currentLevel = createTileLevel(getLevelMatrix(request.viewport));
+    currentLevel = createViewportLevel(request);
+    currentLevelViewport = request.viewport;
   }
 
   function updateOverviewCoverage(canvasBounds: Bounds): void {
@@ -135,7 +157,10 @@ export function createTileCache(
       request = nextRequest;
       if (!isLevelCurrent() && !request.isNavigating) replaceCurrentLevel();
       if (isLevelCurrent())
-        currentLevel.setCoverage(getVisiblePixelBounds(request.viewport), request.canvasBounds);
+        currentLevel.setCoverage(
+          currentLevel.getScreenPixelBounds(request.viewport),
+          request.canvasBounds,
+        );
       if (currentLevel.isComplete()) {
         previousLevel?.dispose();
         previousLevel = null;

@@ -36,6 +36,7 @@ export interface Tile {
 /** The tiles for one zoom, rotation and flip. Panning moves over the same grid. */
 export interface TileLevel {
   readonly canvasToPixel: Matrix;
+  getScreenPixelBounds(viewport: Viewport): Bounds;
   /** Keeps only the tiles that overlap both bounds, and adds the missing ones, central ones first. */
   setCoverage(pixelBounds: Bounds, canvasBounds: Bounds): void;
   /** Returns the tiles that do not show `scene`, least recently rendered first. */
@@ -56,6 +57,15 @@ export function createTileLevel(canvasToPixel: Matrix): TileLevel {
 
   const isComplete = (): boolean => tiles.every((tile) => tile.content !== null);
 
+  function getScreenPixelBounds(viewport: Viewport): Bounds {
+    const screenToPixel = composeMatrices(
+      invertMatrix(getCanvasToScreenMatrix(viewport)),
+      canvasToPixel,
+    );
+    const bounds = transformBounds(screenToPixel, createSizeBounds(viewport.screenSize));
+    return expandBounds(bounds, -ROUNDING_TOLERANCE_PX);
+  }
+
   function replaceTiles(nextTiles: Tile[]): void {
     for (const tile of tiles) {
       if (!nextTiles.includes(tile)) tile.content?.image.dispose();
@@ -65,9 +75,10 @@ export function createTileLevel(canvasToPixel: Matrix): TileLevel {
 
   return {
     canvasToPixel,
+    getScreenPixelBounds,
 
     setCoverage(pixelBounds, canvasBounds) {
-      coveredPixelBounds = expandBounds(pixelBounds, ROUNDING_TOLERANCE_PX);
+      coveredPixelBounds = pixelBounds;
       const center = getBoundsCenter(pixelBounds);
       const getCenterDistance = (bounds: Bounds): number =>
         computeDistance(getBoundsCenter(bounds), center);
@@ -104,12 +115,8 @@ export function createTileLevel(canvasToPixel: Matrix): TileLevel {
     isComplete,
 
     coversViewport(viewport, canvasBounds) {
-      const screenToPixel = composeMatrices(
-        invertMatrix(getCanvasToScreenMatrix(viewport)),
-        canvasToPixel,
-      );
       const visibleBounds = intersectBounds(
-        transformBounds(screenToPixel, createSizeBounds(viewport.screenSize)),
+        getScreenPixelBounds(viewport),
         transformBounds(canvasToPixel, canvasBounds),
       );
       return isComplete() && containsBounds(coveredPixelBounds, visibleBounds);

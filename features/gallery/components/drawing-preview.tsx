@@ -2,9 +2,10 @@ import { Image } from "expo-image";
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { FLOATING_HEADER_HEIGHT, useFloatingMargins } from "@/components/floating-bars";
 import { IconButton } from "@/components/icon-button";
 import { navigateBack } from "@/components/navigate-back";
+import { useFloatingMargins } from "@/components/use-floating-margins";
+import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import { useLibrary } from "@/features/gallery/hooks/use-library";
 import { useThumbnailUri } from "@/features/gallery/hooks/use-thumbnail-uri";
