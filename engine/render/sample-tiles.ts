@@ -1,7 +1,14 @@
 import type { ColorSampler, PackedColor } from "@/engine/brush/color-sampling";
 import { createDataView } from "@/engine/bytes";
 import type { Drawing } from "@/engine/drawing/drawing";
-import { type Bounds, expandBounds, getBoundsCenter, hasOverlap } from "@/engine/geometry/bounds";
+import {
+  type Bounds,
+  createSizeBounds,
+  expandBounds,
+  getBoundsCenter,
+  hasOverlap,
+  intersectBounds,
+} from "@/engine/geometry/bounds";
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { type Job, runJobSync } from "@/engine/jobs/job";
 import { memoizeByIdentity } from "@/engine/memoize";
@@ -12,12 +19,14 @@ import type { RenderContext } from "./render-context";
 import { type RenderedDrawing, updateRegion } from "./render-region";
 import type { NativeResource } from "./resource-cache";
 import { buildScene } from "./scene/build-scene";
+import { getSceneBounds } from "./scene/scene-bounds";
 import { diffScenes } from "./scene/scene-diff";
 
 const TILE_TEXEL_COUNT = 128;
 const MIN_TEXELS_PER_DIAMETER = 10;
 /** More than the columns of any canvas, so that each tile has its own key. */
 const TILE_KEY_STRIDE = 2 ** 16;
+const TRANSPARENT_PIXELS = new Uint8Array(TILE_TEXEL_COUNT ** 2 * CHANNEL_COUNT);
 
 interface CachedTile extends NativeResource {
   rendered: RenderedDrawing | null;
@@ -50,13 +59,16 @@ function* loadTilePixels(
   drawing: Drawing,
   bounds: Bounds,
 ): Job<Uint8Array> {
+  const scale = TILE_TEXEL_COUNT / (bounds.maxX - bounds.minX);
+  const paddedBounds = expandBounds(bounds, ANTIALIAS_MARGIN_PX / scale);
+  const paintBounds = intersectBounds(getSceneBounds(getScene(drawing)), createSizeBounds(drawing));
+  if (!hasOverlap(paintBounds, paddedBounds)) return TRANSPARENT_PIXELS;
+
   const entry = context.resources.getResource<CachedTile>(
     ["sampleTile", drawing.colorProfile, bounds.minX, bounds.minY, bounds.maxX].join(),
     () => ({ rendered: null, dispose: () => undefined }),
-    () => TILE_TEXEL_COUNT ** 2 * CHANNEL_COUNT,
+    () => TRANSPARENT_PIXELS.length,
   );
-  const scale = TILE_TEXEL_COUNT / (bounds.maxX - bounds.minX);
-  const paddedBounds = expandBounds(bounds, ANTIALIAS_MARGIN_PX / scale);
   if (entry.rendered && hasEqualPixels(entry.rendered.drawing, drawing, paddedBounds)) {
     entry.rendered = { ...entry.rendered, drawing };
   } else {

@@ -1,3 +1,4 @@
+import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import { getPresetBrush, listPresetBrushes } from "@/engine/brush/presets";
 import type { Color } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
@@ -161,5 +162,36 @@ describe("the Blend tool", () => {
     const editor = await blendAcross(twoLayerDrawing, true);
 
     expect(readPixel(editor, 125)[3]).toBeGreaterThan(100);
+  });
+});
+
+describe("with no sample tile loaded", () => {
+  async function startWetStroke(drawing: Drawing, isGeometric = false): Promise<Editor> {
+    const editor = await openHeadlessEditor(drawing);
+    editor.renderContext.resources.trim(0);
+    const tool = createBrushTool(editor, () => ({ ...getSettings("wet-round"), isGeometric }));
+    startPenDrag(tool, [[80, 100]]);
+    return editor;
+  }
+
+  const hasLiveMark = (editor: Editor) => editor.viewStore.getState().liveMark !== null;
+
+  test("a wet stroke over paint shows only after a job has loaded that paint", async () => {
+    const editor = await startWetStroke(createDrawingWithElements([BLUE_BAND]));
+    expect(hasLiveMark(editor)).toBe(false);
+
+    await waitForInteractiveJobs(editor);
+
+    expect(hasLiveMark(editor)).toBe(true);
+  });
+
+  test("a wet stroke on an empty layer shows at once", async () => {
+    expect(hasLiveMark(await startWetStroke(createTestDrawing()))).toBe(true);
+  });
+
+  test("a wet shape shows at once", async () => {
+    const editor = await startWetStroke(createDrawingWithElements([BLUE_BAND]), true);
+
+    expect(hasLiveMark(editor)).toBe(true);
   });
 });

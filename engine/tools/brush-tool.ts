@@ -69,7 +69,8 @@ export function createBrushTool(
 
       const startGesture = (): ToolGesture =>
         startStrokeGesture(host, { builder, liveMark, onLazyStringChange, commitStroke });
-      if (!sampleTiles) return startGesture();
+      // A shape is drawn anew for each sample, which would cancel a sliced load before it ends.
+      if (!sampleTiles || style.isGeometric) return startGesture();
       return startDeferredGesture(host.scheduler, {
         firstSample: sample,
         prepareSample: (point) =>

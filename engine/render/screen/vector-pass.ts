@@ -13,7 +13,7 @@ export interface VectorFrame {
   readonly viewport: Viewport;
 }
 
-/** SVG path strings in canvas coordinates. `finishedPath` changes only once every few samples. */
+/** Path data in `SVG_PATH_UNIT_PX`. `finishedPath` changes only once every few samples. */
 export interface LivePath {
   readonly color: Color;
   readonly finishedPath: string;
