@@ -120,7 +120,7 @@ export function moveBoxCorner(
   return { ...transform, matrix: computeQuadMatrix(getBoxBounds(transform), corners) };
 }
 
-export function moveControlPoint(
+export function moveWarpPoint(
   transform: BoxTransform,
   pointIndex: number,
   canvasPoint: Point,

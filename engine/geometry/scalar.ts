@@ -13,3 +13,9 @@ export function interpolateLinear(startValue: number, endValue: number, fraction
 export function normalizeAngle(angleRad: number): number {
   return angleRad - 2 * Math.PI * Math.round(angleRad / (2 * Math.PI));
 }
+
+/** Returns the nearest multiple of `stepRad` if it is within `toleranceRad`, or else `angleRad`. */
+export function snapAngle(angleRad: number, stepRad: number, toleranceRad: number): number {
+  const snappedRad = Math.round(angleRad / stepRad) * stepRad;
+  return Math.abs(snappedRad - angleRad) <= toleranceRad ? snappedRad : angleRad;
+}

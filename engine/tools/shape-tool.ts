@@ -10,7 +10,7 @@ import {
   transformPoint,
 } from "@/engine/geometry/matrix";
 import { computeDirectionRad, computeDistance, type Point } from "@/engine/geometry/point";
-import { snapAngle } from "@/engine/geometry/polar";
+import { snapAngle } from "@/engine/geometry/scalar";
 import { computePolylineLength } from "@/engine/geometry/polyline";
 import { interpolatePoints } from "@/engine/geometry/segment";
 import { recognizeShape } from "@/engine/geometry/shapes/recognize-shape";

@@ -8,9 +8,9 @@ import {
   computeDirectionRad,
   computeDistance,
   computeMidpoint,
+  offsetPoint,
   type Point,
 } from "@/engine/geometry/point";
-import { movePoint } from "@/engine/geometry/polar";
 import { computeSignedArea } from "@/engine/geometry/polyline";
 import { normalizeAngle } from "@/engine/geometry/scalar";
 
@@ -39,7 +39,7 @@ export function fitArc(points: readonly Point[]): Shape {
       normalizeAngle(computeDirectionRad(point, end) - computeDirectionRad(start, point)),
     );
   const halfSweepRad = turnsRad.reduce((total, turnRad) => total + turnRad) / turnsRad.length;
-  const center = movePoint(
+  const center = offsetPoint(
     computeMidpoint(start, end),
     computeDirectionRad(start, end) + Math.PI / 2,
     computeDistance(start, end) / 2 / Math.tan(halfSweepRad),
@@ -49,7 +49,7 @@ export function fitArc(points: readonly Point[]): Shape {
   return {
     kind: "arc",
     points: CURVE_FRACTIONS.map((fraction) =>
-      movePoint(center, startRad + 2 * halfSweepRad * fraction, radius),
+      offsetPoint(center, startRad + 2 * halfSweepRad * fraction, radius),
     ),
   };
 }

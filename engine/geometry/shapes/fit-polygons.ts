@@ -4,9 +4,9 @@ import {
   computeDirectionRad,
   computeDistance,
   computeMidpoint,
+  offsetPoint,
   type Point,
 } from "@/engine/geometry/point";
-import { movePoint } from "@/engine/geometry/polar";
 import { computeDistanceToPolyline } from "@/engine/geometry/polyline";
 
 import { EQUAL_SIDES_RATIO, type Shape, snapToAxis } from "./shape";
@@ -58,8 +58,8 @@ function fitRectangle(corners: readonly Point[]): Shape {
     [1, 1],
     [-1, 1],
   ].map(([signX, signY]) =>
-    movePoint(
-      movePoint(center, directionRad, (signX * width) / 2),
+    offsetPoint(
+      offsetPoint(center, directionRad, (signX * width) / 2),
       directionRad + Math.PI / 2,
       (signY * height) / 2,
     ),

@@ -1,5 +1,5 @@
 import type { Point } from "@/engine/geometry/point";
-import { snapAngle } from "@/engine/geometry/polar";
+import { snapAngle } from "@/engine/geometry/scalar";
 
 export const CURVE_SEGMENT_COUNT = 96;
 /** An ellipse or a rectangle whose sides differ by less than this ratio becomes a circle or a square. */

@@ -10,7 +10,7 @@ import {
   getPointInBounds,
   listWarpedGridPoints,
   moveBoxCorner,
-  moveControlPoint,
+  moveWarpPoint,
 } from "@/engine/geometry/box-transform";
 import {
   composeMatrices,
@@ -19,8 +19,8 @@ import {
   invertMatrix,
   transformPoint,
 } from "@/engine/geometry/matrix";
-import { computeDirectionRad, type Point } from "@/engine/geometry/point";
-import { movePoint, snapAngle } from "@/engine/geometry/polar";
+import { computeDirectionRad, offsetPoint, type Point } from "@/engine/geometry/point";
+import { snapAngle } from "@/engine/geometry/scalar";
 import { WARP_GRID_SIZE } from "@/engine/geometry/warp-mesh";
 
 const ROTATION_HANDLE_OFFSET_PT = 40;
@@ -102,7 +102,7 @@ function createRotationHandle(transform: BoxTransform, screenScale: number): Tra
   const startRad = computeDirectionRad(center, topPoint);
   return {
     kind: "rotate",
-    position: movePoint(topPoint, startRad, ROTATION_HANDLE_OFFSET_PT / screenScale),
+    position: offsetPoint(topPoint, startRad, ROTATION_HANDLE_OFFSET_PT / screenScale),
     dragTo(canvasPoint) {
       const endRad = snapAngle(
         computeDirectionRad(center, canvasPoint),
@@ -143,7 +143,7 @@ export function listTransformHandles(
       return listWarpedGridPoints(transform, WARP_GRID_SIZE).map((point, index) => ({
         kind: "point",
         position: transformPoint(transform.matrix, point),
-        dragTo: (canvasPoint) => moveControlPoint(transform, index, canvasPoint),
+        dragTo: (canvasPoint) => moveWarpPoint(transform, index, canvasPoint),
       }));
   }
 }
