@@ -167,3 +167,19 @@ test("closing the drawing deletes its cached media", async () => {
 
   expect(await fileSystem.listFiles(MEDIA_CACHE_DIRECTORY)).toEqual([]);
 });
+
+test("playback uses the frames that were prepared while the timeline was idle", async () => {
+  const { filePicker, mediaCodec } = await launchTimeline();
+  const bytes = encodeFakeMedia({ durationMs: 250, videoSize: { width: 16, height: 9 } });
+  filePicker.setPickedFiles([{ name: "Dance.mp4", bytes }]);
+  await pressControl("Video");
+  await screen.findByRole("button", { name: "Dance options" });
+  await advanceTime(1000);
+  const decodeVideoFrame = jest.spyOn(mediaCodec, "decodeVideoFrame");
+
+  await pressControl("Play");
+  await advanceTime(500);
+
+  expect(screen.getByText("Playing")).toBeOnTheScreen();
+  expect(decodeVideoFrame).not.toHaveBeenCalled();
+});
