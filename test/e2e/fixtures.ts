@@ -1,17 +1,21 @@
 import { test as baseTest, expect, type Locator, type Page } from "@playwright/test";
 
 const STATIONARY_FRAME_COUNT = 8;
+/** Chromium logs this for any WebGL canvas on a machine without a GPU. */
+const EMULATED_GPU_WARNING = "GPU stall due to ReadPixels";
 
 type Role = Parameters<Page["getByRole"]>[0];
 
-/** Fails a test whose page logs an error or throws. */
+/** Fails a test whose page logs an error or a warning, or throws. */
 export const test = baseTest.extend<{ consoleErrorCheck: void }>({
   consoleErrorCheck: [
     async ({ page }, runTest) => {
       const errors: string[] = [];
       page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
       page.on("console", (message) => {
-        if (message.type() === "error") errors.push(message.text());
+        const isProblem = ["error", "warning"].includes(message.type());
+        if (isProblem && !message.text().includes(EMULATED_GPU_WARNING))
+          errors.push(message.text());
       });
       await runTest();
       expect(errors).toEqual([]);
