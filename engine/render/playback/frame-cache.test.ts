@@ -96,3 +96,17 @@ test("a compressed frame shows its picture", async () => {
   expect(computeMaxDifference(getPixel(image, 50, 10), [255, 0, 0, 255])).toBeLessThan(12);
   expect(getPixel(image, 150, 150)).toEqual([255, 255, 255, 255]);
 });
+
+test("compressed frames are decoded before playback starts", async () => {
+  const { screen, cache, loadFrames } = createTestCache();
+  await loadFrames(FRAMES);
+  const player = screen.createPlayer(cache);
+  player.play();
+  await screen.advanceTime(50);
+  const decodeImage = jest.spyOn(context.skia.Image, "MakeImageFromEncoded");
+
+  await screen.advanceTime(500);
+
+  expect(player.getFrameIndex()).toBeGreaterThan(4);
+  expect(decodeImage).not.toHaveBeenCalled();
+});

@@ -17,6 +17,7 @@ export interface FrameRecorder {
   recordFrame(frame: CachedFrame): SkPicture;
   /** Creates the images of the compressed tiles of `frames` in slices, and releases all others. */
   preloadFrames(frames: readonly CachedFrame[]): void;
+  isPreloading(): boolean;
   dispose(): void;
 }
 
@@ -31,6 +32,8 @@ export function createFrameRecorder(
   tilePaint.setAntiAlias(false);
   const preloadJob = createRestartableJob(scheduler);
   const imagesByBytes = new Map<Uint8Array, SkImage>();
+  let pendingTiles: Uint8Array[] = [];
+  let isPreloading = false;
 
   function getTileImage(content: SkImage | Uint8Array): SkImage {
     if (!(content instanceof Uint8Array)) return content;
@@ -40,12 +43,12 @@ export function createFrameRecorder(
     return image;
   }
 
-  function* loadTileImages(tiles: ReadonlySet<Uint8Array>): Job {
-    for (const bytes of tiles) {
-      if (imagesByBytes.has(bytes)) continue;
+  function* loadPendingTiles(): Job {
+    for (let bytes = pendingTiles.shift(); bytes; bytes = pendingTiles.shift()) {
       getTileImage(bytes);
       yield;
     }
+    isPreloading = false;
   }
 
   function releaseImagesOutside(tiles: ReadonlySet<Uint8Array>): void {
@@ -75,8 +78,12 @@ export function createFrameRecorder(
       const contents = frames.flat().map((tile) => tile.content);
       const tiles = new Set(contents.filter((content) => content instanceof Uint8Array));
       releaseImagesOutside(tiles);
-      if (tiles.size > 0) preloadJob.start(loadTileImages(tiles), "interactive");
+      pendingTiles = [...tiles].filter((bytes) => !imagesByBytes.has(bytes));
+      if (isPreloading || pendingTiles.length === 0) return;
+      isPreloading = true;
+      preloadJob.start(loadPendingTiles(), "interactive");
     },
+    isPreloading: () => isPreloading,
     dispose() {
       preloadJob.cancel();
       releaseImagesOutside(new Set());

@@ -104,7 +104,10 @@ export function createPlayer(options: PlayerOptions): Player {
 
   function updatePreroll({ getProgress }: Preroll, nowMs: number): void {
     const remainingCount = cache.countFramesToPrepare();
-    if (remainingCount === 0) preroll = null;
+    if (remainingCount === 0) {
+      recorder.preloadFrames(cache.listNextFrames());
+      if (!recorder.isPreloading()) preroll = null;
+    }
     options.onPrerollProgress?.(preroll && getProgress(nowMs, remainingCount));
   }
 

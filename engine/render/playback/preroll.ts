@@ -35,7 +35,10 @@ export function startPreroll(startMs: number): Preroll {
   return {
     countRenderedFrame: () => void renderedCount++,
     getProgress(nowMs, remainingCount) {
-      fraction = Math.max(fraction, renderedCount / (renderedCount + remainingCount));
+      fraction =
+        remainingCount === 0
+          ? 1
+          : Math.max(fraction, renderedCount / (renderedCount + remainingCount));
       return nowMs - startMs < PROGRESS_DELAY_MS ? null : fraction;
     },
   };
