@@ -7,8 +7,6 @@ const TRANSFORMED_PACKAGES = [
   "culori",
   "expo",
   "potpack",
-  "quickselect",
-  "rbush",
   "react-native",
   "standard-navigation",
   "three",
