@@ -15,6 +15,7 @@ import {
   type PixelImage,
   readImagePixels,
 } from "./pixel-image";
+import type { RenderedScene } from "./raster/cached-tile";
 import { capturePreciseRaster, type PreciseRaster } from "./raster/precise-raster";
 import {
   captureRaster,
@@ -24,7 +25,7 @@ import {
   type Raster,
 } from "./raster/raster";
 import { createRegion, type RasterTarget } from "./raster/raster-pass";
-import { rasterizeScene, type RenderedScene } from "./raster/rasterize-scene";
+import { rasterizeScene } from "./raster/rasterize-scene";
 import { splitIntoTiles } from "./raster/tile-grid";
 import type { RenderContext } from "./render-context";
 import { buildScene } from "./scene/build-scene";

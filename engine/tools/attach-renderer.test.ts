@@ -187,6 +187,21 @@ test("undo restores the tiles exactly", async () => {
   expect(computeMaxDifference((await captureIdleScreen()).pixels, expected.pixels)).toBe(0);
 });
 
+test("the tiles match the drawing after each of a series of strokes, undos and redos", async () => {
+  await showDrawing({ layers: [createPatchLayer(1, BLUE)] });
+  const { undo, redo } = editor.session;
+  const draw = () =>
+    dragPen(createInkTool([Math.random(), 0, 0, 0.5]), [400, 40 * Math.random()], [550, 20]);
+  const differences: number[] = [];
+
+  for (const runAction of [draw, draw, draw, undo, undo, redo, draw, undo, undo, undo, redo]) {
+    runAction();
+    differences.push(computeMaxDifference((await captureIdleScreen()).pixels, renderExport()));
+  }
+
+  expect(Math.max(...differences)).toBeLessThanOrEqual(3);
+});
+
 test("every frame shows a stroke while it is committed and moves between the passes", async () => {
   const levels: number[] = [];
   await showDrawing({}, () => levels.push(getPixel(screen.capturePixels(), 450, 20)[0]));

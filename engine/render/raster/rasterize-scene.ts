@@ -18,8 +18,8 @@ import { diffScenes } from "@/engine/render/scene/scene-diff";
 import type { SceneNode, SceneNodeOfKind } from "@/engine/render/scene/scene-node";
 import { createProgramShader } from "@/engine/render/shaders/shader-program";
 import { ClipOp, FilterMode } from "@/engine/render/skia-api";
-import { TILE_BYTE_COUNT } from "@/engine/render/surface-pool";
 
+import { type RenderedScene, updateCachedTile } from "./cached-tile";
 import { createBlurredPainter, createNodePainter, createTransformedPainter } from "./node-painters";
 import { prepareElements } from "./prepare-elements";
 import {
@@ -43,17 +43,6 @@ import { listGridTiles, splitIntoTiles } from "./tile-grid";
 
 /** A larger blur is computed at a lower resolution, which bounds its padding at any zoom. */
 const MAX_BLUR_SIGMA_PX = 16;
-
-/** A raster and the scene that it shows. */
-export interface RenderedScene {
-  readonly scene: SceneNode;
-  readonly raster: Raster;
-}
-
-interface CacheEntry {
-  rendered: RenderedScene | null;
-  dispose(): void;
-}
 
 const paintNothing: Painter = function* () {};
 
@@ -174,11 +163,6 @@ function* prepareShared(pass: RasterPass, node: SceneNode, region: Region): Job<
   return createRasterPainter(rasters);
 }
 
-/** True if `previous` differs from `scene` inside `region`. */
-export function isStale(previous: SceneNode, scene: SceneNode, region: Region): boolean {
-  return hasOverlap(diffScenes(previous, scene).dirtyBounds, region.canvasBounds);
-}
-
 /** Prepares `scene` by drawing only its difference from `previous`. */
 function* prepareUpdate(
   pass: RasterPass,
@@ -213,15 +197,6 @@ function* prepareUpdate(
   };
 }
 
-function createCacheEntry(): CacheEntry {
-  return {
-    rendered: null,
-    dispose() {
-      this.rendered?.raster.dispose();
-    },
-  };
-}
-
 function* prepareCache(
   pass: RasterPass,
   node: SceneNodeOfKind<"cache">,
@@ -234,17 +209,10 @@ function* prepareCache(
   for (const tileBounds of listGridTiles(region.pixelBounds)) {
     const tile = createRegion(region.canvasToPixel, tileBounds);
     if (!isVisible(scene, tile)) continue;
-    const key = [node.cacheKey, tileBounds.minX, tileBounds.minY, ...region.canvasToPixel].join();
-    const entry = pass.tileCache.getResource(key, createCacheEntry, () => TILE_BYTE_COUNT);
-    let { rendered } = entry;
-    if (!rendered || isStale(rendered.scene, scene, tile)) {
-      const raster = yield* capturePrepared(pass, tile, (innerPass) =>
-        prepareUpdate(innerPass, scene, tile, entry.rendered),
-      );
-      entry.dispose();
-      entry.rendered = rendered = { scene, raster };
-    }
-    rasters.push(rendered.raster);
+    const raster = yield* updateCachedTile(pass.tileCache, node, tile, (base) =>
+      capturePrepared(pass, tile, (innerPass) => prepareUpdate(innerPass, scene, tile, base)),
+    );
+    rasters.push(raster);
   }
   return createRasterPainter(rasters);
 }

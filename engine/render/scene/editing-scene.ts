@@ -91,7 +91,9 @@ export function createEditingSceneBuilder(
 
   const cachedTemplate = insertStaticCaches(template);
   const elements = activeLayer && isElementLayer(activeLayer) ? activeLayer.elements : [];
-  const elementsNode = createCacheNode(createElementsNode(elements), "activeLayer");
+  const elementsNode = createCacheNode(createElementsNode(elements), "activeLayer", {
+    keepsCheckpoint: true,
+  });
   return (liveMark) => {
     const nodes = liveMark ? [elementsNode, buildLiveMark(liveMark)] : [elementsNode];
     return replacePlaceholder(cachedTemplate, createIsolateNode(createSequenceNode(nodes)));

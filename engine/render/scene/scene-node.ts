@@ -40,7 +40,7 @@ type SceneOperation =
   /** Has several parents, and is rasterized once for all of them. */
   | { readonly kind: "shared" }
   /** Keeps its child rasterized between renders, and updates only what changed. */
-  | { readonly kind: "cache"; readonly cacheKey: string };
+  | { readonly kind: "cache"; readonly cacheKey: string; readonly keepsCheckpoint: boolean };
 
 /**
  * A node of the immutable graph that describes how to composite a drawing, in canvas coordinates.
@@ -82,8 +82,12 @@ export function createShaderNode(program: ShaderProgram, inputs: readonly SceneN
   return { kind: "shader", program, children: inputs };
 }
 
-export function createCacheNode(child: SceneNode, cacheKey: string): SceneNode {
-  return { kind: "cache", cacheKey, children: [child] };
+export function createCacheNode(
+  child: SceneNode,
+  cacheKey: string,
+  { keepsCheckpoint = false }: { keepsCheckpoint?: boolean } = {},
+): SceneNode {
+  return { kind: "cache", cacheKey, keepsCheckpoint, children: [child] };
 }
 
 /** True if `node` can be merged with adjacent source-over nodes before it meets its backdrop. */

@@ -19,8 +19,8 @@ import {
 } from "@/engine/geometry/matrix";
 import { computeDistance } from "@/engine/geometry/point";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
+import { isStale } from "@/engine/render/raster/cached-tile";
 import { createRegion, type Region } from "@/engine/render/raster/raster-pass";
-import { isStale } from "@/engine/render/raster/rasterize-scene";
 import { listGridTiles } from "@/engine/render/raster/tile-grid";
 import type { SceneNode } from "@/engine/render/scene/scene-node";
 import { FilterMode, MipmapMode } from "@/engine/render/skia-api";
