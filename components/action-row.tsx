@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { IconName } from "@/constants/icon-name";
 import { MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { DISABLED_OPACITY } from "@/constants/motion";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 
 import { AppPressable } from "./app-pressable";
 import { AppText } from "./app-text";
@@ -55,7 +56,13 @@ function CaptionedAction({
     >
       {isSelected && <SelectionGradient radius={14} />}
       <Icon name={icon} size={22} color={color} />
-      <AppText variant="iconCaption" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="iconCaption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        adjustsFontSizeToFit
+      >
         {label}
       </AppText>
     </AppPressable>

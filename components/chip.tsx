@@ -8,6 +8,7 @@ import {
 } from "react-native";
 
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS, SCREEN_MARGIN } from "@/constants/layout";
+import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 
 import { AppPressable, computeHitSlop } from "./app-pressable";
@@ -24,10 +25,19 @@ interface ChipProps {
   readonly isSelected: boolean;
   readonly onPress: () => void;
   readonly isDisabled?: boolean;
+  /** Limits the text scale, for a chip in a row that cannot scroll. */
+  readonly isDense?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, isSelected, onPress, isDisabled, style }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  isDisabled,
+  isDense,
+  style,
+}: ChipProps): ReactElement {
   const theme = useTheme();
   const restingColor = isDisabled ? "labelMuted" : "labelStrong";
 
@@ -45,6 +55,7 @@ export function Chip({ label, isSelected, onPress, isDisabled, style }: ChipProp
         variant={isSelected ? "itemName" : "controlLabel"}
         color={isSelected ? "labelOnSelection" : restingColor}
         numberOfLines={1}
+        maxFontSizeMultiplier={isDense ? MAX_DENSE_FONT_SCALE : MAX_FONT_SCALE}
         adjustsFontSizeToFit
       >
         {label}

@@ -5,6 +5,7 @@ import Animated from "react-native-reanimated";
 
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 
 import { AppText } from "./app-text";
@@ -14,7 +15,6 @@ import { useSlider, type SliderProps } from "./use-slider";
 const THUMB_SIZE = 14;
 /** The full range takes a drag that extends this far past each side, for finer control. */
 const DRAG_EXTENSION = 50;
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface CompactSliderProps extends SliderProps {
   /** Shown in an 80-point card above the slider during a drag. */
@@ -32,7 +32,7 @@ export function CompactSlider({
   const slider = useSlider(sliderProps, { isRelative: true, trackInset: -DRAG_EXTENSION });
   const surfaceStyle = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
   const thumbColors = { backgroundColor: theme.labelStrong, borderColor: theme.surfaceBackground };
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_LABEL_FONT_SCALE };
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE };
 
   return (
     <GestureDetector gesture={slider.gesture}>

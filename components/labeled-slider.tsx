@@ -1,22 +1,16 @@
 import type { ReactElement } from "react";
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
 import { LIGHT_THEME } from "@/constants/theme";
-import { MAX_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 
 import { AppText } from "./app-text";
 import { GradientFill } from "./gradient-fill";
 import { ProgressTrack } from "./progress-track";
 import { useSlider, type SliderProps } from "./use-slider";
+import { useFontScale } from "./use-window-layout";
 
 const THUMB_SIZE = 24;
 const LABEL_WIDTH = 92;
@@ -38,7 +32,7 @@ export function LabeledSlider({
 }: LabeledSliderProps): ReactElement {
   const theme = useTheme();
   const slider = useSlider(sliderProps, { isRelative: false, trackInset: THUMB_SIZE / 2 });
-  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const labelWidth = LABEL_WIDTH * useFontScale();
   const thumbStyle = { left: slider.thumbPosition, backgroundColor: thumbColor };
 
   return (

@@ -32,6 +32,7 @@ export function SegmentedControl<Value extends string | number>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          isDense
           style={styles.segment}
         />
       ))}

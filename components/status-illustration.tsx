@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import bristleStroke from "@/assets/artwork/bristle-stroke.webp";
 import spatterStroke from "@/assets/artwork/spatter-stroke.webp";
 import washStroke from "@/assets/artwork/wash-stroke.webp";
 import type { IconName } from "@/constants/icon-name";
-import { SHORT_WINDOW_MAX_HEIGHT } from "@/constants/layout";
 
 import { CardFan } from "./card-fan";
 import { CoverImage } from "./cover-image";
 import { SelectionGradient } from "./gradient-fill";
 import { Icon } from "./icon";
+import { useIsShortWindow } from "./use-window-layout";
 
 const SHORT_WINDOW_SCALE = 0.6;
 
@@ -19,7 +19,7 @@ interface StatusIllustrationProps {
 }
 
 export function StatusIllustration({ icon }: StatusIllustrationProps): ReactElement {
-  const scale = useWindowDimensions().height > SHORT_WINDOW_MAX_HEIGHT ? 1 : SHORT_WINDOW_SCALE;
+  const scale = useIsShortWindow() ? SHORT_WINDOW_SCALE : 1;
   const front = icon ? (
     <View style={styles.iconCard}>
       <SelectionGradient />

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SCREEN_MARGIN } from "@/constants/layout";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 
 import { AppText } from "./app-text";
 
@@ -20,11 +21,23 @@ export function TitleBar({ title, subtitle, leading, trailing }: TitleBarProps):
     <View style={styles.bar}>
       <View style={styles.side}>{leading ?? <View style={styles.spacer} />}</View>
       <View style={styles.titles}>
-        <AppText role="heading" variant="panelTitle" align="center" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="panelTitle"
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          align="center"
+          numberOfLines={1}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="detailLabel" color="labelMuted" align="center" numberOfLines={1}>
+          <AppText
+            variant="detailLabel"
+            maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+            color="labelMuted"
+            align="center"
+            numberOfLines={1}
+          >
             {subtitle}
           </AppText>
         )}

@@ -4,9 +4,20 @@ import {
   COMPACT_WINDOW_MAX_HEIGHT,
   COMPACT_WINDOW_WIDE_LAYOUT_MIN_WIDTH,
   SCREEN_MARGIN,
+  SHORT_WINDOW_MAX_HEIGHT,
   SIDE_PANEL_WIDTH,
   WIDE_LAYOUT_MIN_WIDTH,
 } from "@/constants/layout";
+import { MAX_FONT_SCALE } from "@/constants/typography";
+
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
+/** Large text leaves as little room for illustrations as a short window does. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height / useFontScale() <= SHORT_WINDOW_MAX_HEIGHT;
+}
 
 export function useIsCompactHeight(): boolean {
   return useWindowDimensions().height <= COMPACT_WINDOW_MAX_HEIGHT;

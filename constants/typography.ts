@@ -22,3 +22,5 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Caps the system's text scale at the largest value that fixed-height controls can contain. */
 export const MAX_FONT_SCALE = 1.4;
+/** The cap for labels that share a row with no room to wrap or scroll. */
+export const MAX_DENSE_FONT_SCALE = 1.15;

@@ -6,6 +6,7 @@ import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
 import { SelectionGradient } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import type { Point } from "@/engine/geometry/point";
 import { getSlotCenter, MENU_RADIUS, SLOT_SIZE } from "@/features/controls/services/radial-layout";
@@ -49,7 +50,7 @@ function RadialSlot({ action, center, isTargeted, onPress }: RadialSlotProps): R
           color={color}
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
         >
           {action.label}
         </AppText>

@@ -9,6 +9,7 @@ import { Icon } from "@/components/icon";
 import { SwitchRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import { PanelSheet } from "@/components/panel-sheet";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import { SHEET_ACTION_IDS } from "@/features/editor/services/editor-actions";
 import { ExportSheet } from "@/features/export";
@@ -79,7 +80,11 @@ export function ActionsSheet({ onClose }: PanelProps): ReactElement {
               style={[styles.button, { backgroundColor: theme.controlBackground }]}
             >
               <Icon name={action.icon} size={24} />
-              <AppText variant="valueLabel" align="center">
+              <AppText
+                variant="iconCaption"
+                align="center"
+                maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+              >
                 {action.label}
               </AppText>
             </AppPressable>
@@ -101,6 +106,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingTop: 16,
     paddingBottom: 8,
+    paddingHorizontal: 3,
     borderRadius: 18,
   },
   section: { marginTop: 8 },

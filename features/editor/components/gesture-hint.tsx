@@ -7,11 +7,11 @@ import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { useFloatingMargins } from "@/components/use-floating-margins";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import { useEditor } from "@/store/editor-store";
 import { useSettingsStore } from "@/store/settings-store";
 
-const MAX_HINT_FONT_SCALE = 1.2;
 const GESTURES = [
   { icon: "material:gesture-spread", effect: "Zoom and turn", input: "Pinch" },
   { icon: "material:gesture-tap-hold", effect: "Quick Menu", input: "Touch and hold" },
@@ -52,13 +52,13 @@ export function GestureHint(): ReactElement {
             <View key={effect} accessible style={styles.gesture}>
               <Icon name={icon} size={22} />
               <View style={styles.texts}>
-                <AppText variant="valueLabel" maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}>
+                <AppText variant="valueLabel" maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}>
                   {input}
                 </AppText>
                 <AppText
                   variant="detailLabel"
                   color="labelMuted"
-                  maxFontSizeMultiplier={MAX_HINT_FONT_SCALE}
+                  maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
                 >
                   {effect}
                 </AppText>

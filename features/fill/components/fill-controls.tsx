@@ -6,11 +6,12 @@ import { AppText } from "@/components/app-text";
 import { CompactSlider } from "@/components/compact-slider";
 import { formatPixels } from "@/components/format-text";
 import { Icon } from "@/components/icon";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import { MAX_GAP_PX } from "@/engine/tools/fill/find-fill-region";
 import { useFillOptions, useFillOptionsStore } from "@/features/fill/store/fill-store";
 
-const LABEL_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const LABEL_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_DENSE_FONT_SCALE };
 
 export function FillControls(): ReactElement {
   const theme = useTheme();

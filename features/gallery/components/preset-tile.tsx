@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text";
 import { CoverImage } from "@/components/cover-image";
 import { SelectionGradient } from "@/components/gradient-fill";
 import { LIGHT_THEME } from "@/constants/theme";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import type { CanvasPreset } from "@/features/gallery/services/canvas-presets";
 
@@ -45,6 +46,7 @@ export function PresetTile({ preset, isSelected, onPress }: PresetTileProps): Re
         variant="detailLabel"
         color={isSelected ? "labelOnSelection" : "labelMuted"}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
         adjustsFontSizeToFit
       >
         {width} × {height}

@@ -48,6 +48,7 @@ export function GuideControls(): ReactElement {
           label={tab.title}
           isSelected={tab === selectedTab}
           onPress={() => setSelectedTab(tab)}
+          isDense
           style={[styles.tab, { boxShadow: theme.overlayShadow }]}
         />
       ))}

@@ -6,6 +6,7 @@ import { formatPercent } from "@/components/format-text";
 import { Icon } from "@/components/icon";
 import { PILL_RADIUS } from "@/constants/layout";
 import type { LabelColor } from "@/constants/theme";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import type { Layer } from "@/engine/drawing/layer";
 import {
@@ -24,7 +25,12 @@ export function LayerIndicators({ layer, color }: LayerIndicatorsProps): ReactEl
   const backgroundColor = `${useTheme()[color]}1A`;
   const renderBadge = (text: string): ReactElement => (
     <View style={[styles.badge, { backgroundColor }]}>
-      <AppText variant="iconCaption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <AppText
+        variant="iconCaption"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+      >
         {text}
       </AppText>
     </View>

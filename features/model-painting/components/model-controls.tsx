@@ -11,7 +11,7 @@ import { ThemeProvider, useTheme } from "@/context/theme-context";
 import { formatHexColor } from "@/engine/color/color-conversion";
 import { selectLight } from "@/features/model-painting/services/light-commands";
 import { getModelViewStore, useModelView } from "@/features/model-painting/store/model-view-store";
-import { useDocument, useEditor, useEditorScope } from "@/store/editor-store";
+import { useDocument, useEditor, useEditorScope, useEditorUi } from "@/store/editor-store";
 
 import { LightsSheet } from "./lights-sheet";
 
@@ -41,7 +41,8 @@ export function ModelToolbar(): ReactElement | null {
   const { contentTop, left } = useFloatingMargins();
   const lights = useDocument((state) => state.drawing.model?.lights);
   const showsTexture = useModelView((state) => state.showsTexture);
-  if (!lights) return null;
+  const isEditingLights = useEditorUi((state) => state.Panel === LightsSheet);
+  if (!lights || isEditingLights) return null;
 
   function editLight(lightIndex: number): void {
     selectLight(editor, lightIndex);

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/app-text";
@@ -8,8 +8,8 @@ import { Button } from "@/components/button";
 import { IconButton } from "@/components/icon-button";
 import { navigateBack } from "@/components/navigate-back";
 import { Screen, ScreenScrollView } from "@/components/screen";
-import { useIsCompactHeight } from "@/components/use-window-layout";
-import { SCREEN_MARGIN, SHORT_WINDOW_MAX_HEIGHT } from "@/constants/layout";
+import { useIsCompactHeight, useIsShortWindow } from "@/components/use-window-layout";
+import { SCREEN_MARGIN } from "@/constants/layout";
 import { FREE_DRAWING_COUNT } from "@/features/purchase/services/drawing-limit";
 import { useUnlockState } from "@/features/purchase/store/purchase-store";
 
@@ -24,7 +24,7 @@ export function UnlockScreen(): ReactElement {
   const { reason } = useLocalSearchParams();
   const isUnlocked = useUnlockState((state) => state.isUnlocked);
   const insets = useSafeAreaInsets();
-  const isShortWindow = useWindowDimensions().height <= SHORT_WINDOW_MAX_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const isCompactHeight = useIsCompactHeight();
   const cardWidth = isShortWindow ? 84 : 168;
   const offerText =

@@ -8,6 +8,7 @@ import { ChipRow } from "@/components/chip";
 import { Icon } from "@/components/icon";
 import { PanelSheet } from "@/components/panel-sheet";
 import { useJobResult } from "@/components/use-job-result";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useServices } from "@/context/services-context";
 import { ThemeProvider, useTheme } from "@/context/theme-context";
 import type { Pose } from "@/engine/drawing/poses/pose";
@@ -67,7 +68,13 @@ function PoseCell({ label, isSelected, onPress, children }: PoseCellProps): Reac
     >
       <ThemeProvider colorScheme="light">
         <View style={styles.picture}>{children}</View>
-        <AppText variant="valueLabel" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <AppText
+          variant="valueLabel"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+          adjustsFontSizeToFit
+        >
           {label}
         </AppText>
       </ThemeProvider>

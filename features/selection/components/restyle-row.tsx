@@ -7,6 +7,7 @@ import { CompactSlider } from "@/components/compact-slider";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
+import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import { ColorSwatch } from "@/features/color";
 import { useOpacitySlider } from "@/features/selection/hooks/use-opacity-slider";
@@ -30,7 +31,12 @@ function BrushButton({ brushName }: { readonly brushName: string }): ReactElemen
       style={[styles.field, styles.brushButton, { backgroundColor: theme.controlBackground }]}
     >
       <Icon name="material:brush" size={18} />
-      <AppText variant="itemName" numberOfLines={1} style={styles.brushName}>
+      <AppText
+        variant="itemName"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
+        style={styles.brushName}
+      >
         {brushName}
       </AppText>
       <Icon name="chevron-down" size={14} />
@@ -93,10 +99,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 8 },
   field: { flex: 1, boxShadow: "none" },
   brushButton: {
+    flex: 1.2,
     flexDirection: "row",
     alignItems: "center",
     gap: 4,
-    paddingHorizontal: 12,
+    paddingHorizontal: 10,
     borderRadius: 15,
   },
   brushName: { flex: 1 },

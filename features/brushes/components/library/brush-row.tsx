@@ -70,6 +70,6 @@ export function BrushRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: 2 },
   choice: { flex: 1, minHeight: 66, flexDirection: "row", alignItems: "center", paddingLeft: 14 },
-  labels: { flex: 1, minWidth: 112 },
+  labels: { flex: 1, minWidth: 112, paddingVertical: 5 },
   divider: { position: "absolute", left: 14, right: 14, top: 0, height: 1 },
 });

@@ -7,6 +7,7 @@ import { LabeledSlider } from "@/components/labeled-slider";
 import { SegmentedControl } from "@/components/segmented-control";
 import type { SelectOption } from "@/components/select-option";
 import { useJobResult } from "@/components/use-job-result";
+import { useIsShortWindow } from "@/components/use-window-layout";
 import { useTheme } from "@/context/theme-context";
 import type { LayerId } from "@/engine/drawing/layer";
 import type { CurvesParams, Levels, LevelsParams } from "@/engine/drawing/layer-effect";
@@ -19,7 +20,9 @@ import { useEditor } from "@/store/editor-store";
 
 import { bindControl, type EffectControlsProps } from "./effect-controls-props";
 
-const SHEET_HEIGHT = 480;
+const SHEET_HEIGHTS_WITHOUT_PLOT = { curves: 280, levels: 500 };
+const PLOT_HEIGHTS = { curves: 200, levels: 64 };
+const SHORT_WINDOW_PLOT_HEIGHTS = { curves: 130, levels: 40 };
 const CHANNEL_OPTIONS: readonly SelectOption<ToneChannel>[] = [
   { value: "composite", label: "All" },
   { value: "red", label: "Red" },
@@ -71,7 +74,8 @@ export function ToneControls({
     ),
   );
   const histogram = histograms?.[channel];
-  useCanvasClearOfSheet(SHEET_HEIGHT);
+  const plotHeight = (useIsShortWindow() ? SHORT_WINDOW_PLOT_HEIGHTS : PLOT_HEIGHTS)[params.kind];
+  useCanvasClearOfSheet(SHEET_HEIGHTS_WITHOUT_PLOT[params.kind] + plotHeight);
 
   return (
     <>
@@ -90,7 +94,7 @@ export function ToneControls({
         {params.kind === "curves" ? (
           <CurveEditor
             accessibilityLabel="Tone curve"
-            height={200}
+            height={plotHeight}
             histogram={histogram}
             points={params.channels[channel]}
             createCurve={createCubicSpline}
@@ -101,7 +105,7 @@ export function ToneControls({
           />
         ) : (
           <CurvePlot
-            height={84}
+            height={plotHeight}
             histogram={histogram}
             evaluateCurve={createToneFunction(params, channel)}
           />
