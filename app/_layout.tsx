@@ -3,14 +3,15 @@ import { useFonts } from "expo-font";
 import { Stack } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
-import { StyleSheet, useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
 import { SystemBars } from "react-native-edge-to-edge";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { AppThemeProvider } from "@/components/app-theme-provider";
 import { SnackbarHost } from "@/components/snackbar-host";
 import { FONT_SOURCES } from "@/constants/fonts";
 import { useServices } from "@/context/services-context";
-import { ThemeProvider, useTheme } from "@/context/theme-context";
+import { useTheme } from "@/context/theme-context";
 import { ExportProgress } from "@/features/export";
 import { PrivacyCover } from "@/features/gallery";
 import { ImportDialog } from "@/features/import";
@@ -18,7 +19,6 @@ import { watchEntitlement } from "@/features/purchase";
 import { ToolUpdatePrompt, useApplySettings } from "@/features/settings";
 import { getLibrary } from "@/services/library/library";
 import { startLibrary } from "@/services/library/start-library";
-import { useSettings } from "@/store/settings-store";
 
 export { CrashScreen as ErrorBoundary } from "@/components/crash-screen";
 
@@ -27,8 +27,6 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout(): ReactElement | null {
   const services = useServices();
-  const appearance = useSettings((settings) => settings.appearance);
-  const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isReady = areFontsLoaded || fontError !== null;
 
@@ -41,9 +39,9 @@ export default function RootLayout(): ReactElement | null {
 
   if (!isReady) return null;
   return (
-    <ThemeProvider colorScheme={appearance === "system" ? systemColorScheme : appearance}>
+    <AppThemeProvider>
       <RootNavigator />
-    </ThemeProvider>
+    </AppThemeProvider>
   );
 }
 

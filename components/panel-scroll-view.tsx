@@ -2,16 +2,23 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from "react-native";
 
 import { SCREEN_MARGIN } from "@/constants/layout";
+import { useTheme } from "@/context/theme-context";
 
 interface PanelScrollViewProps {
   readonly children: ReactNode;
 }
 
-/** Scrolls the content of a panel, and keeps the focused text field above the keyboard. */
+/**
+ * Scrolls the content of a panel, and keeps the focused text field above the keyboard. A divider
+ * marks the bottom edge if the content overflows.
+ */
 export function PanelScrollView({ children }: PanelScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const { dividerColor } = useTheme();
+  const isOverflowing = viewportHeight > 0 && contentHeight > viewportHeight + 1;
 
   useEffect(() => {
     function centerFocusedInput(): void {
@@ -33,7 +40,8 @@ export function PanelScrollView({ children }: PanelScrollViewProps): ReactElemen
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      style={styles.scrollView}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      style={[styles.scrollView, { borderColor: isOverflowing ? dividerColor : "transparent" }]}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
@@ -43,6 +51,6 @@ export function PanelScrollView({ children }: PanelScrollViewProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -SCREEN_MARGIN },
+  scrollView: { marginHorizontal: -SCREEN_MARGIN, borderBottomWidth: 1 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
 });

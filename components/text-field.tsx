@@ -11,7 +11,7 @@ import {
 
 import type { IconName } from "@/constants/icon-name";
 import { MIN_TOUCH_TARGET_SIZE, PILL_RADIUS } from "@/constants/layout";
-import { MAX_FONT_SCALE, TYPOGRAPHY } from "@/constants/typography";
+import { MAX_DENSE_FONT_SCALE, MAX_FONT_SCALE, TYPOGRAPHY } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 
 import { AppText } from "./app-text";
@@ -97,6 +97,7 @@ function Caption({ text }: { readonly text: string }): ReactElement {
       variant="detailLabel"
       color="labelMuted"
       numberOfLines={1}
+      maxFontSizeMultiplier={MAX_DENSE_FONT_SCALE}
       style={styles.caption}
     >
       {text}

@@ -23,6 +23,7 @@ import {
 import { createBrowserFileExchange } from "./browser-file-exchange";
 import { createBrowserHardwareInput } from "./browser-hardware-input";
 import { createBrowserMediaCodec } from "./browser-media-codec";
+import { createBrowserSoundPlayer } from "./browser-sound-player";
 import { adaptVideoToBrowser } from "./browser-video";
 import type { PreviewOptions } from "./preview-options";
 
@@ -38,7 +39,7 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
     mediaCodec,
-    audio: createAudio(URI_ACCESS),
+    audio: { ...createAudio(URI_ACCESS), createPlayer: createBrowserSoundPlayer },
     video: adaptVideoToBrowser(createVideo(fakes.fileSystem, URI_ACCESS), mediaCodec),
     filePicker: createFilePicker(URI_ACCESS),
     haptics: { playFeedback: () => undefined },

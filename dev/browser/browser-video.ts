@@ -1,22 +1,7 @@
-import type { SoundPlayer } from "@/engine/animation/playback-clock";
-import { MS_PER_SECOND } from "@/engine/animation/timeline";
 import type { MediaCodec } from "@/services/media-codec";
 import { type Video, VIDEO_THUMBNAIL_SIDE_PX } from "@/services/video";
 
-async function createPlayer(uri: string): Promise<SoundPlayer> {
-  const element = new Audio(uri);
-  return {
-    play(positionMs, volume) {
-      element.volume = volume;
-      element.currentTime = positionMs / MS_PER_SECOND;
-      // A pause before the sound has started rejects the promise.
-      element.play().catch(() => undefined);
-    },
-    pause: () => element.pause(),
-    getPositionMs: () => element.currentTime * MS_PER_SECOND,
-    dispose: () => element.pause(),
-  };
-}
+import { createBrowserSoundPlayer } from "./browser-sound-player";
 
 /** Supplies what expo-video lacks in a browser: thumbnails, and sound without a view. */
 export function adaptVideoToBrowser(video: Video, mediaCodec: MediaCodec): Video {
@@ -27,7 +12,7 @@ export function adaptVideoToBrowser(video: Video, mediaCodec: MediaCodec): Video
 
   return {
     ...video,
-    createPlayer,
+    createPlayer: createBrowserSoundPlayer,
     createThumbnails: (path, timesMs) =>
       Promise.all(timesMs.map((timeMs) => createThumbnail(path, timeMs))),
   };

@@ -1,3 +1,5 @@
+import { formatCount } from "@/engine/format-count";
+
 import type { Drawing } from "./drawing";
 import type { DrawingElement } from "./element";
 import { findElement, listElements } from "./element-list";
@@ -92,7 +94,7 @@ export function describeElements(elements: readonly DrawingElement[]): string {
     ? elements[0]?.kind
     : undefined;
   const count = new Set(elements.map(getTileSetKey)).size;
-  return `${count.toLocaleString("en-US")} ${noun ?? "item"}${count === 1 ? "" : "s"}`;
+  return formatCount(count, noun ?? "item");
 }
 
 /** `verb` is user-facing text, such as "Recolor". */

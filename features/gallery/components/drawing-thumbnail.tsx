@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/icon";
@@ -24,6 +24,7 @@ interface DrawingThumbnailProps {
 export function DrawingThumbnail({ entry }: DrawingThumbnailProps): ReactElement {
   const theme = useTheme();
   const uri = useThumbnailUri(entry);
+  const [initialUri] = useState(uri);
   const backgroundColor = uri ? theme.previewBackground : theme.controlBackground;
 
   return (
@@ -35,7 +36,7 @@ export function DrawingThumbnail({ entry }: DrawingThumbnailProps): ReactElement
           source={{ uri }}
           contentFit="cover"
           cachePolicy="memory"
-          transition={FADE_DURATION_MS}
+          transition={uri === initialUri ? null : FADE_DURATION_MS}
           style={StyleSheet.absoluteFill}
         />
       )}

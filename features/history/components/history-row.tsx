@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
+    paddingVertical: 5,
     paddingLeft: 8,
     paddingRight: 12,
   },

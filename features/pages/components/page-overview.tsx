@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
-import { type ReactElement, useCallback } from "react";
-import { FlatList, PixelRatio, StyleSheet, View } from "react-native";
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from "react";
+import { FlatList, PixelRatio, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
@@ -8,6 +8,7 @@ import { SelectionGradient } from "@/components/gradient-fill";
 import { Icon } from "@/components/icon";
 import { useControlArea } from "@/components/use-floating-margins";
 import { useJobResult } from "@/components/use-job-result";
+import { useIsWideLayout } from "@/components/use-window-layout";
 import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { LIGHT_THEME } from "@/constants/theme";
 import { useTheme } from "@/context/theme-context";
@@ -22,10 +23,12 @@ import { useSelectedPageIndex } from "@/features/pages/store/selected-page-store
 import { useDocument, useEditorScope } from "@/store/editor-store";
 
 const MAX_PAGE_WIDTH = 150;
-const MAX_PAGE_HEIGHT = 204;
+const MAX_PAGE_HEIGHT = 178;
+const LABEL_HEIGHT = 20;
+const ROW_GAP = 8;
 const PAGE_GAP = 16;
-/** Lets the last row scroll above the sheet. */
-const SHEET_CLEARANCE = 380;
+/** The height of the Pages sheet above the bottom margin. */
+const SHEET_HEIGHT = 274;
 
 function* renderPage(
   context: RenderContext,
@@ -103,14 +106,29 @@ export function PageOverview({ layout }: Pick<PageCellProps, "layout">): ReactEl
   const scope = useEditorScope();
   const theme = useTheme();
   const { pageCount, pageSize } = layout;
-  const { top, right, left, width } = useControlArea(true);
+  const { top, right, bottom, left, width } = useControlArea(true);
   const columnCount = Math.max(1, Math.floor((width + PAGE_GAP) / (MAX_PAGE_WIDTH + PAGE_GAP)));
   const padding = {
     paddingTop: top + FLOATING_HEADER_HEIGHT + PAGE_GAP,
     paddingRight: right,
+    paddingBottom: bottom + SHEET_HEIGHT + PAGE_GAP,
     paddingLeft: left,
   };
   const scale = Math.min(MAX_PAGE_WIDTH / pageSize.width, MAX_PAGE_HEIGHT / pageSize.height);
+  const listRef = useRef<FlatList<number>>(null);
+  const rowHeight = pageSize.height * scale + LABEL_HEIGHT + 2 * ROW_GAP;
+  const selectedRowBottom =
+    padding.paddingTop + (Math.floor(useSelectedPageIndex() / columnCount) + 1) * rowHeight;
+  const visibleHeight =
+    useWindowDimensions().height - bottom - (useIsWideLayout() ? 0 : SHEET_HEIGHT);
+
+  function revealSelectedPage(): void {
+    listRef.current?.scrollToOffset({ offset: Math.max(0, selectedRowBottom - visibleHeight) });
+  }
+  // A tap on a page does not scroll, because a second tap in the same spot opens that page.
+  const handlePageCountChange = useEffectEvent(revealSelectedPage);
+  useEffect(() => handlePageCountChange(), [pageCount]);
+
   const addCell = (
     <AppPressable
       aria-label="Add Page"
@@ -129,6 +147,8 @@ export function PageOverview({ layout }: Pick<PageCellProps, "layout">): ReactEl
   return (
     <FlatList
       key={columnCount}
+      ref={listRef}
+      onLayout={revealSelectedPage}
       numColumns={columnCount}
       data={[...Array(pageCount + 1).keys()]}
       renderItem={({ item }) =>
@@ -145,8 +165,8 @@ export function PageOverview({ layout }: Pick<PageCellProps, "layout">): ReactEl
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: "center", gap: 8, paddingBottom: SHEET_CLEARANCE },
-  cell: { width: MAX_PAGE_WIDTH, alignItems: "center", gap: 8 },
+  content: { alignItems: "center", gap: ROW_GAP },
+  cell: { width: MAX_PAGE_WIDTH, alignItems: "center", gap: ROW_GAP },
   page: { borderRadius: 3, backgroundColor: LIGHT_THEME.surfaceBackground },
   margin: {
     flex: 1,
@@ -154,7 +174,7 @@ const styles = StyleSheet.create({
     borderStyle: "dashed",
     borderColor: LIGHT_THEME.controlBorder,
   },
-  label: { paddingHorizontal: 8, paddingVertical: 3 },
+  label: { height: LABEL_HEIGHT, justifyContent: "center", paddingHorizontal: 8 },
   addCell: {
     minHeight: 88,
     justifyContent: "center",

@@ -3,10 +3,13 @@ import type { ReactElement } from "react";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { convertHsbToColor, formatHexColor } from "@/engine/color/color-conversion";
 import type { HueSaturationParams } from "@/engine/drawing/layer-effect";
+import { useCanvasClearOfSheet } from "@/features/canvas";
 
 import { bindControl, type EffectControlsProps } from "./effect-controls-props";
 
 const HUE_STOPS_DEG = [-180, -120, -60, 0, 60, 120, 180];
+
+const SHEET_HEIGHT = 384;
 
 function formatSigned(value: number): string {
   const rounded = Math.round(value);
@@ -29,6 +32,7 @@ export function HueSaturationControls({
   params,
   ...listeners
 }: EffectControlsProps<HueSaturationParams>): ReactElement {
+  useCanvasClearOfSheet(SHEET_HEIGHT);
   const { hueDeg, saturation, lightness } = params;
   return (
     <>

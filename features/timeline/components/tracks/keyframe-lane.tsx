@@ -77,7 +77,7 @@ export function KeyframeLane({ trackLayer, timeline }: KeyframeLaneProps): React
           testID="keyframe-marker"
           requiresHold={false}
           onDrop={(translationX) => moveKeyframes(frameIndex, translationX)}
-          style={[styles.marker, { left: x - ROW_HEIGHT / 2 }]}
+          style={[styles.marker, { left: Math.max(x, DIAMOND_SIZE / Math.SQRT2) - ROW_HEIGHT / 2 }]}
         >
           <View
             style={[
