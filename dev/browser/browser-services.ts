@@ -65,7 +65,7 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
   };
 }
 
-/** A browser delays a nested `setTimeout` by 4 ms, which React Native does not. */
+/** A browser would delay a nested `setTimeout` by 4 ms. */
 function postTask(runTask: () => void): void {
   const { port1, port2 } = new MessageChannel();
   port1.onmessage = () => {

@@ -1,6 +1,6 @@
 import type { Job } from "./job";
 
-export const SLICE_DURATION_MS = 8;
+export const SLICE_DURATION_MS = 6;
 
 export class JobCancelledError extends Error {
   override name = "JobCancelledError";
@@ -25,7 +25,7 @@ export interface Scheduler {
   suspendBackgroundJobs(): () => void;
 }
 
-/** `requestSlice` must let the host handle input and present a frame before it calls back. */
+/** `requestSlice` must let the host handle input before it calls back, and must not starve its frames. */
 export function createScheduler(requestSlice: (runSlice: () => void) => void): Scheduler {
   const queues = { interactive: [] as (() => void)[], background: [] as (() => void)[] };
   const suspensions = new Set<symbol>();

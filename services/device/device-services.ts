@@ -1,6 +1,8 @@
+import { Skia } from "@shopify/react-native-skia";
 import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
 
+import { createRenderContext } from "@/engine/render/render-context";
 import { createAudio } from "@/services/audio";
 import { createFilePicker, type UriAccess } from "@/services/file-picker";
 import { createImagePicker } from "@/services/image-picker";
@@ -23,6 +25,7 @@ import { createDeviceMemoryWarnings } from "./device-memory-warnings";
 import { createDevicePhotoLibrary } from "./device-photo-library";
 import { createDevicePrinter } from "./device-printer";
 import { createCloudLocation, createFolderLocation } from "./device-remote-locations";
+import { createDeviceScheduler } from "./device-scheduler";
 import { createDeviceSettingsStorage } from "./device-settings-storage";
 import { createDeviceSystemUi } from "./device-system-ui";
 
@@ -35,6 +38,8 @@ export function createDeviceServices(): Services {
   const fileSystem = createDeviceFileSystem();
   return {
     ...createRuntimeServices(),
+    renderContext: createRenderContext(Skia),
+    scheduler: createDeviceScheduler(),
     assets: { readAssetBytes },
     imagePicker: createImagePicker((uri) => new File(uri).bytes()),
     mediaCodec: createDeviceMediaCodec(fileSystem),
