@@ -52,8 +52,9 @@ const PATH_STYLES: readonly [keyof OverlayPaths, PathProps][] = [
 ];
 
 function formatCircle({ x, y }: Point, radius: number): string {
+  if (radius === 0) return "";
   const arc = `a${radius} ${radius} 0 1 0`;
-  return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+  return `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
 function formatPaths(graphic: OverlayGraphic, viewport: Viewport): OverlayPaths {

@@ -73,6 +73,7 @@ export function createCanvasRenderer(
   });
   const vectorPass = createVectorPass(output, input.viewport, scheduleFrame);
   const frameRecorder = createFrameRecorder(context, input.drawing, thumbnail);
+  const getCanvasBounds = memoizeOne(createSizeBounds);
   const getPartition = memoizeOne(partitionPasses);
   const getSceneBuilder = memoizeOne(createEditingSceneBuilder);
   const isVectorLayer = memoizeOne(isTopmostVectorLayer);
@@ -114,7 +115,7 @@ export function createCanvasRenderer(
   function createTileRequest(): TileRequest {
     return {
       scene,
-      canvasBounds: createSizeBounds(input.drawing),
+      canvasBounds: getCanvasBounds(input.drawing),
       viewport: input.viewport,
       isNavigating: navigationTimer !== undefined,
       priorityBounds: getRasterMark()?.getTailSegment()?.bounds ?? EMPTY_BOUNDS,

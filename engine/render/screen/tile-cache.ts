@@ -1,5 +1,6 @@
 import type { SkCanvas } from "@shopify/react-native-skia";
 import { dequal as isDeepEqual } from "dequal/lite";
+import memoizeOne from "memoize-one";
 
 import {
   type Bounds,
@@ -152,20 +153,22 @@ export function createTileCache(
     );
   }
 
+  const updateCoverage = memoizeOne(
+    (level: TileLevel, viewport: Viewport, canvasBounds: Bounds): void => {
+      if (isLevelCurrent()) level.setCoverage(level.getScreenPixelBounds(viewport), canvasBounds);
+      updateOverviewCoverage(canvasBounds);
+    },
+  );
+
   return {
     requestTiles(nextRequest) {
       request = nextRequest;
       if (!isLevelCurrent() && !request.isNavigating) replaceCurrentLevel();
-      if (isLevelCurrent())
-        currentLevel.setCoverage(
-          currentLevel.getScreenPixelBounds(request.viewport),
-          request.canvasBounds,
-        );
+      updateCoverage(currentLevel, request.viewport, request.canvasBounds);
       if (currentLevel.isComplete()) {
         previousLevel?.dispose();
         previousLevel = null;
       }
-      updateOverviewCoverage(request.canvasBounds);
       setRenderingLevel(selectLevelToRender());
     },
 
