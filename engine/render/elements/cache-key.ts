@@ -1,6 +1,8 @@
+import type { ResourceCache } from "@/engine/render/resource-cache";
+
 const MAX_KEYS_PER_OWNER = 4;
 
-const keysByOwner = new WeakMap<object, (readonly unknown[])[]>();
+let keysByOwner = new WeakMap<object, (readonly unknown[])[]>();
 
 /** Returns the same object for the same `owner` and `parts`, for a cache that compares identity. */
 export function getCacheKey(owner: object, parts: readonly unknown[]): object {
@@ -12,4 +14,10 @@ export function getCacheKey(owner: object, parts: readonly unknown[]): object {
   const key = [...parts];
   keysByOwner.set(owner, [key, ...keys].slice(0, MAX_KEYS_PER_OWNER));
   return key;
+}
+
+/** Empties `resources`, and drops all keys: each one lengthens the pauses of the garbage collector. */
+export function clearKeyedResources(resources: ResourceCache): void {
+  resources.trim(0);
+  keysByOwner = new WeakMap();
 }

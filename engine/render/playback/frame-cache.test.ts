@@ -110,3 +110,25 @@ test("compressed frames are decoded before playback starts", async () => {
   expect(player.getFrameIndex()).toBeGreaterThan(4);
   expect(decodeImage).not.toHaveBeenCalled();
 });
+
+test.each([
+  [8, 0],
+  [60, 1],
+])(
+  "preparing %d frames clears the shared resources %d times",
+  async (frameCount, expectedCount) => {
+    const { loadFrames } = createTestCache();
+    const dispose = jest.fn();
+    context.resources.getResource(
+      {},
+      () => ({ dispose }),
+      () => 1,
+    );
+
+    await loadFrames(
+      Array.from({ length: frameCount }, (_, index) => createSquareFrame(index + 100, 0, RED)),
+    );
+
+    expect(dispose).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -5,6 +5,7 @@ import type { Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 import { createRestartableJob } from "@/engine/jobs/restartable-job";
 import type { JobOptions, Scheduler } from "@/engine/jobs/scheduler";
+import { clearKeyedResources } from "@/engine/render/elements/cache-key";
 import type { RenderContext } from "@/engine/render/render-context";
 
 import { type CachedFrame, compressFrame, renderFrame } from "./cached-frame";
@@ -17,6 +18,9 @@ import {
   PLAYBACK_BUDGET_BYTE_COUNT,
 } from "./playback-budget";
 import { countPrerollFrames } from "./preroll";
+
+/** After this many frames, the shared resources are mostly geometry that is not drawn again. */
+const LONG_FILL_FRAME_COUNT = 60;
 
 export interface FrameCacheOptions {
   readonly context: RenderContext;
@@ -67,6 +71,7 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
   let isSourceIndexed = false;
   let fillPriority: JobOptions["priority"] | null = null;
   let renderDurationMs: number | null = null;
+  let renderedCount = 0;
   let playheadIndex = 0;
   let playedCount = 0;
   /** How far the playhead moved while the last frame was rendered. */
@@ -136,6 +141,11 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
     const entry = { key, frameIndex, frame: yield* renderFrame(renderer, drawing) };
     store.setEntry(entry);
     yield* compressEntry(entry);
+    renderedCount++;
+    if (renderedCount >= LONG_FILL_FRAME_COUNT && isComplete()) {
+      clearKeyedResources(options.context.resources);
+      renderedCount = 0;
+    }
     leadCount = Math.min(playedCount, getReadAheadCount() - 1);
     const durationMs = getTimeMs() - startMs;
     renderDurationMs = (durationMs + (renderDurationMs ?? durationMs)) / 2;
