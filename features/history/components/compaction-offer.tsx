@@ -38,7 +38,7 @@ export function CompactionOffer(): ReactElement | null {
   }
 
   const isCompacting = status === "compacting";
-  const cancel = (): void => setStatus(isCompacting ? status : "offered");
+  const closeDialog = (): void => setStatus(isCompacting ? status : "offered");
 
   return (
     <>
@@ -53,9 +53,9 @@ export function CompactionOffer(): ReactElement | null {
         <Dialog
           title="Compact the history?"
           message={`The oldest ${formatInteger(removedStepCount)} steps will be removed for good. The picture, your snapshots and the last ${formatInteger(RETAINED_STEP_COUNT)} steps are kept.`}
-          onCancel={cancel}
+          onCancel={closeDialog}
         >
-          <Button label="Keep Everything" isDisabled={isCompacting} onPress={cancel} />
+          <Button label="Keep Everything" isDisabled={isCompacting} onPress={closeDialog} />
           <Button
             label={isCompacting ? "Compacting…" : "Remove Old Steps"}
             variant="destructive"
