@@ -7,6 +7,7 @@ import { useHasPanel } from "@/store/editor-store";
 
 import { FloatingLabel } from "./floating-bars";
 import { useControlArea } from "./use-floating-margins";
+import { useHasFullHeightPanels } from "./use-window-layout";
 
 interface CanvasHintProps {
   readonly text: string;
@@ -15,7 +16,7 @@ interface CanvasHintProps {
 /** A small label under the editor's header, which fades in when it mounts and out when it unmounts. */
 export function CanvasHint({ text }: CanvasHintProps): ReactElement {
   const hasPanel = useHasPanel();
-  const { contentTop, left, right } = useControlArea(hasPanel);
+  const { contentTop, left, right } = useControlArea(useHasFullHeightPanels() && hasPanel);
   return (
     <Animated.View
       entering={CONTROL_FADE_IN}

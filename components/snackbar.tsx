@@ -19,6 +19,7 @@ export function Snackbar({ notice }: SnackbarProps): ReactElement {
   const { title, message, isError, action } = notice;
   const theme = useTheme();
   const dismissNotice = useNotices((state) => state.dismissNotice);
+  const hasButtons = isError || action !== undefined;
   const colors = {
     backgroundColor: theme.surfaceBackground,
     // A shadow alone does not separate the card from a dark sheet.
@@ -31,7 +32,7 @@ export function Snackbar({ notice }: SnackbarProps): ReactElement {
       role="alert"
       entering={CONTROL_FADE_IN}
       exiting={CONTROL_FADE_OUT}
-      style={[styles.card, colors]}
+      style={[styles.card, hasButtons && styles.cardWithButtons, colors]}
     >
       {isError && <Icon name="alert-circle" size={24} color="labelDestructive" />}
       <View style={styles.texts}>
@@ -77,16 +78,15 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   card: {
-    width: "100%",
     maxWidth: 480,
     minHeight: 52,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
-    paddingLeft: 16,
-    paddingRight: 8,
+    paddingHorizontal: 16,
     borderWidth: 1,
     borderRadius: 18,
   },
-  texts: { flex: 1, paddingVertical: 12 },
+  cardWithButtons: { width: "100%", paddingRight: 8 },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 12 },
 });

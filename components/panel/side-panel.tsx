@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { TITLE_BAR_HEIGHT } from "@/components/title-bar";
 import { useControlArea } from "@/components/use-floating-margins";
 import { useIsCompactHeight } from "@/components/use-window-layout";
-import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
+import { FLOATING_HEADER_HEIGHT, SCREEN_MARGIN, SIDE_PANEL_WIDTH } from "@/constants/layout";
 import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { useTheme } from "@/context/theme-context";
 
@@ -22,10 +21,10 @@ export function SidePanel(props: PanelSheetProps): ReactElement {
   const { size = "fit", hasScrim = false } = props;
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const { isTooNarrow } = useControlArea(true);
+  const { top, isTooNarrow } = useControlArea(true);
   const clearsHeader = !useIsCompactHeight() && !hasScrim;
   const insetStyle = {
-    paddingTop: insets.top + (clearsHeader ? TITLE_BAR_HEIGHT : TOP_MARGIN),
+    paddingTop: clearsHeader ? top + FLOATING_HEADER_HEIGHT + TOP_MARGIN : insets.top + TOP_MARGIN,
     paddingRight: insets.right + SCREEN_MARGIN,
     paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN),
     paddingLeft: insets.left + SCREEN_MARGIN,

@@ -101,7 +101,7 @@ export function ColorPickerSheet({
       />
       {!isCompactHeight && wheel}
       <View style={styles.valueRow}>
-        <View style={[styles.comparison, { borderColor: theme.dividerColor }]}>
+        <View style={[styles.comparison, { borderColor: theme.controlBorder }]}>
           <AppPressable
             aria-label="Previous color"
             onPress={() => selectColor(initialColor)}

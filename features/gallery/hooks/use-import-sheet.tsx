@@ -19,7 +19,7 @@ export function useImportSheet(): ImportSheetController {
     showOverlay(
       <ImportSourceSheet
         title="Import"
-        subtitle="Photoshop, Procreate, images and brushes"
+        subtitle="PSD, Procreate, images, 3D and brushes"
         onPick={(files) => void importToGallery(services, files)}
         onClose={closeOverlay}
       />,

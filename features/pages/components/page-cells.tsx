@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { useCallback, type ReactElement } from "react";
-import { PixelRatio, StyleSheet, View } from "react-native";
+import { ActivityIndicator, PixelRatio, StyleSheet, View } from "react-native";
 
 import { AppPressable } from "@/components/app-pressable";
 import { AppText } from "@/components/app-text";
@@ -19,7 +19,6 @@ import { addPage, showPage } from "@/features/pages/services/page-commands";
 import { useSelectedPageIndex } from "@/features/pages/store/selected-page-store";
 import { useDocument, useEditorScope } from "@/store/editor-store";
 
-export const PAGE_CELL_WIDTH = 150;
 const LABEL_HEIGHT = 20;
 const LABEL_GAP = 8;
 /** The height of a cell below its picture. */
@@ -84,6 +83,9 @@ export function PageCell({
         ]}
       >
         <Image source={uri} alt="" cachePolicy="none" style={StyleSheet.absoluteFill} />
+        {uri === null && (
+          <ActivityIndicator color={LIGHT_THEME.labelMuted} style={StyleSheet.absoluteFill} />
+        )}
         {marginPx > 0 && <View style={[styles.margin, { margin: marginPx * scale }]} />}
       </View>
       <View style={styles.label}>
@@ -112,7 +114,7 @@ export function AddPageCell({ height }: { readonly height: number }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  cell: { width: PAGE_CELL_WIDTH, alignItems: "center", gap: LABEL_GAP },
+  cell: { alignItems: "center", gap: LABEL_GAP },
   page: { borderRadius: 3, backgroundColor: LIGHT_THEME.surfaceBackground },
   margin: {
     flex: 1,

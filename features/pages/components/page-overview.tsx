@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from "react";
-import { FlatList, StyleSheet, useWindowDimensions } from "react-native";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useControlArea } from "@/components/use-floating-margins";
 import { useIsWideLayout } from "@/components/use-window-layout";
@@ -8,9 +8,12 @@ import { useTheme } from "@/context/theme-context";
 import type { PageLayout } from "@/engine/drawing/drawing";
 import { useSelectedPageIndex } from "@/features/pages/store/selected-page-store";
 
-import { AddPageCell, PAGE_CAPTION_HEIGHT, PAGE_CELL_WIDTH, PageCell } from "./page-cells";
+import { AddPageCell, PAGE_CAPTION_HEIGHT, PageCell } from "./page-cells";
 
-const MAX_PAGE_HEIGHT = 178;
+/** Two rows fit above the sheet on a phone. */
+const PHONE_CELL_SIZE = { width: 150, height: 178 };
+const LARGE_CELL_SIZE = { width: 248, height: 300 };
+const LARGE_CELLS_MIN_AREA_WIDTH = 600;
 const ROW_GAP = 8;
 const PAGE_GAP = 16;
 /** The height of the Pages sheet above the bottom margin. */
@@ -25,14 +28,15 @@ export function PageOverview({ layout }: PageOverviewProps): ReactElement {
   const theme = useTheme();
   const { pageCount, pageSize } = layout;
   const { top, right, bottom, left, width } = useControlArea(true);
-  const columnCount = Math.max(1, Math.floor((width + PAGE_GAP) / (PAGE_CELL_WIDTH + PAGE_GAP)));
+  const cellSize = width >= LARGE_CELLS_MIN_AREA_WIDTH ? LARGE_CELL_SIZE : PHONE_CELL_SIZE;
+  const columnCount = Math.max(1, Math.floor((width + PAGE_GAP) / (cellSize.width + PAGE_GAP)));
   const padding = {
     paddingTop: top + FLOATING_HEADER_HEIGHT + PAGE_GAP,
     paddingRight: right,
     paddingBottom: bottom + SHEET_HEIGHT + PAGE_GAP,
     paddingLeft: left,
   };
-  const scale = Math.min(PAGE_CELL_WIDTH / pageSize.width, MAX_PAGE_HEIGHT / pageSize.height);
+  const scale = Math.min(cellSize.width / pageSize.width, cellSize.height / pageSize.height);
   const listRef = useRef<FlatList<number>>(null);
   const rowHeight = pageSize.height * scale + PAGE_CAPTION_HEIGHT + ROW_GAP;
   const selectedRowBottom =
@@ -54,15 +58,17 @@ export function PageOverview({ layout }: PageOverviewProps): ReactElement {
       onLayout={revealSelectedPage}
       numColumns={columnCount}
       data={[...Array(pageCount + 1).keys()]}
-      renderItem={({ item }) =>
-        item < pageCount ? (
-          <PageCell layout={layout} pageIndex={item} scale={scale} />
-        ) : (
-          <AddPageCell height={pageSize.height * scale} />
-        )
-      }
+      renderItem={({ item }) => (
+        <View style={{ width: cellSize.width }}>
+          {item < pageCount ? (
+            <PageCell layout={layout} pageIndex={item} scale={scale} />
+          ) : (
+            <AddPageCell height={pageSize.height * scale} />
+          )}
+        </View>
+      )}
       columnWrapperStyle={{
-        width: columnCount * (PAGE_CELL_WIDTH + PAGE_GAP) - PAGE_GAP,
+        width: columnCount * (cellSize.width + PAGE_GAP) - PAGE_GAP,
         gap: PAGE_GAP,
       }}
       contentContainerStyle={[styles.content, padding]}
