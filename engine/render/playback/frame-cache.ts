@@ -140,12 +140,12 @@ export function createFrameCache(options: FrameCacheOptions): FrameCache {
     const drawing = yield* source.getFrame(frameIndex, Math.max(frameSize.width, frameSize.height));
     const entry = { key, frameIndex, frame: yield* renderFrame(renderer, drawing) };
     store.setEntry(entry);
-    yield* compressEntry(entry);
     renderedCount++;
     if (renderedCount >= LONG_FILL_FRAME_COUNT && isComplete()) {
       clearKeyedResources(options.context.resources);
       renderedCount = 0;
     }
+    yield* compressEntry(entry);
     leadCount = Math.min(playedCount, getReadAheadCount() - 1);
     const durationMs = getTimeMs() - startMs;
     renderDurationMs = (durationMs + (renderDurationMs ?? durationMs)) / 2;
