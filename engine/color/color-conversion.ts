@@ -6,7 +6,6 @@ import {
   convertXyz65ToP3,
   convertXyz65ToRgb,
   parseHex,
-  serializeHex,
 } from "culori/fn";
 
 import { clamp } from "@/engine/geometry/scalar";
@@ -27,9 +26,10 @@ export function parseHexColor(text: string): Color | null {
   return parsed ? [parsed.r, parsed.g, parsed.b, parsed.alpha ?? 1] : null;
 }
 
-/** Returns "#RRGGBB". Alpha is omitted. */
-export function formatHexColor([r, g, b]: Color): string {
-  return serializeHex({ mode: "rgb", r, g, b }).toUpperCase();
+/** Returns "#RRGGBB" without alpha. It avoids culori, all of which would load as a drawing opens. */
+export function formatHexColor(color: Color): string {
+  const levels = color.slice(0, 3).map((channel) => Math.round(clamp(channel, 0, 1) * 255));
+  return `#${levels.map((level) => level.toString(16).padStart(2, "0")).join("")}`.toUpperCase();
 }
 
 /** A gray has no hue, so it takes `fallbackHueDeg`. */

@@ -65,7 +65,7 @@ export function createCanvasRenderer(
   let navigationTimer: ReturnType<typeof setTimeout> | undefined;
   let frameState: "idle" | "requested" | "disposed" = "idle";
   let tileRevision = 0;
-  let resumeBackgroundJobs: (() => void) | null = scheduler.suspendBackgroundJobs();
+  let resumeBackgroundJobs: (() => void) | null = null;
 
   const tileRenderer = createTileRenderer(context, {
     drawingProfile: input.drawing.colorProfile,
@@ -147,10 +147,9 @@ export function createCanvasRenderer(
     const canUpdateTiles = vectorPass.hasPresented(vectorStrokes);
     if (canUpdateTiles) scene = getRasterScene(input);
     const request = createTileRequest();
-    // No job may delay the first frame, which shows the thumbnail.
-    const hasStarted = vectorPass.hasPresentedFrame();
-    if (hasStarted) tiles.requestTiles(request);
-    setBackgroundJobsSuspended(!hasStarted || request.isNavigating);
+    // Rendering tiles must not delay the first frame, which shows the thumbnail.
+    if (vectorPass.hasPresentedFrame()) tiles.requestTiles(request);
+    setBackgroundJobsSuspended(request.isNavigating);
     const isRasterSettled = canUpdateTiles && tiles.isSettled();
     vectorPass.requestStrokes({
       drawing,

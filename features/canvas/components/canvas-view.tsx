@@ -21,8 +21,8 @@ import { DrawingSurface } from "./drawing-surface";
 import { PointerSurface } from "./pointer-surface";
 import { ViewIndicator } from "./view-indicator";
 
-/** The thumbnail beneath the view shows through while the surface starts up. */
-const OPAQUE_DELAY_MS = 400;
+/** For this long, the thumbnail beneath the view shows through, and background jobs wait. */
+const STARTUP_DURATION_MS = 400;
 
 interface CanvasViewProps {
   /** Called for a long press or a secondary click. */
@@ -43,12 +43,16 @@ export const CanvasView = memo(function CanvasView({
   const pointerListeners = usePointerListeners(openMenu, overrideTool);
   // Starting the GPU surface must not delay the controls and the pointer input.
   const isSurfaceMounted = useDeferredValue(true, false);
-  const [isOpaque, setIsOpaque] = useState(false);
+  const [isStarting, setIsStarting] = useState(true);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsOpaque(true), OPAQUE_DELAY_MS);
+    const timer = setTimeout(() => setIsStarting(false), STARTUP_DURATION_MS);
     return () => clearTimeout(timer);
   }, []);
+  useEffect(
+    () => (isStarting ? editor.scheduler.suspendBackgroundJobs() : undefined),
+    [editor, isStarting],
+  );
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
@@ -63,7 +67,10 @@ export const CanvasView = memo(function CanvasView({
   return (
     <View
       onLayout={handleLayout}
-      style={[StyleSheet.absoluteFill, isOpaque && { backgroundColor: theme.workspaceBackground }]}
+      style={[
+        StyleSheet.absoluteFill,
+        !isStarting && { backgroundColor: theme.workspaceBackground },
+      ]}
     >
       {isSurfaceMounted && (Surface ? <Surface /> : <DrawingSurface editor={editor} />)}
       <PointerSurface accessibilityLabel="Canvas" {...pointerListeners} />
