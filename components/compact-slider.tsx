@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: 2,
     paddingTop: 3,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     borderRadius: 15,
   },
   labelRow: { flexDirection: "row", gap: 2 },

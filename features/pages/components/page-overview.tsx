@@ -6,16 +6,12 @@ import { useIsWideLayout } from "@/components/use-window-layout";
 import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
 import type { PageLayout } from "@/engine/drawing/drawing";
+import { computePageGrid, PAGE_GAP } from "@/features/pages/services/page-grid";
 import { useSelectedPageIndex } from "@/features/pages/store/selected-page-store";
 
 import { AddPageCell, PAGE_CAPTION_HEIGHT, PageCell } from "./page-cells";
 
-/** Two rows fit above the sheet on a phone. */
-const PHONE_CELL_SIZE = { width: 150, height: 178 };
-const LARGE_CELL_SIZE = { width: 248, height: 300 };
-const LARGE_CELLS_MIN_AREA_WIDTH = 600;
 const ROW_GAP = 8;
-const PAGE_GAP = 16;
 /** The height of the Pages sheet above the bottom margin. */
 const SHEET_HEIGHT = 274;
 
@@ -28,8 +24,7 @@ export function PageOverview({ layout }: PageOverviewProps): ReactElement {
   const theme = useTheme();
   const { pageCount, pageSize } = layout;
   const { top, right, bottom, left, width } = useControlArea(true);
-  const cellSize = width >= LARGE_CELLS_MIN_AREA_WIDTH ? LARGE_CELL_SIZE : PHONE_CELL_SIZE;
-  const columnCount = Math.max(1, Math.floor((width + PAGE_GAP) / (cellSize.width + PAGE_GAP)));
+  const { cellSize, columnCount } = computePageGrid(width);
   const padding = {
     paddingTop: top + FLOATING_HEADER_HEIGHT + PAGE_GAP,
     paddingRight: right,
