@@ -28,6 +28,8 @@ async function openActionsOfBlankDrawing() {
     createTestFile(createTestDrawing()).getBytes(),
   );
   await launchApp(services, "/drawing?location=device&path=Untitled.filbert");
+  // Background jobs wait while the canvas starts.
+  await advanceTime(1000);
   await pressControl("Actions");
   return services;
 }

@@ -9,7 +9,7 @@ const MAX_INK_LEVEL = 120;
 const MAX_BACKDROP_LEVEL = 215;
 
 async function waitForModel(page) {
-  await page.getByRole("button", { name: "Orbit" }).waitFor();
+  await page.getByTestId("model-surface").waitFor();
   await page.getByLabel("Loading the model").waitFor({ state: "detached" });
 }
 
