@@ -1,11 +1,4 @@
-import {
-  type ComponentType,
-  memo,
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useState,
-} from "react";
+import { type ComponentType, memo, type ReactElement } from "react";
 import { type LayoutChangeEvent, PixelRatio, StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/theme-context";
@@ -15,14 +8,12 @@ import {
   type ToolOverride,
   usePointerListeners,
 } from "@/features/canvas/hooks/use-pointer-listeners";
+import { useStartupPhase } from "@/features/canvas/hooks/use-startup-phase";
 import { useEditor } from "@/store/editor-store";
 
 import { DrawingSurface } from "./drawing-surface";
 import { PointerSurface } from "./pointer-surface";
 import { ViewIndicator } from "./view-indicator";
-
-/** For this long, the thumbnail beneath the view shows through, and background jobs wait. */
-const STARTUP_DURATION_MS = 400;
 
 interface CanvasViewProps {
   /** Called for a long press or a secondary click. */
@@ -41,18 +32,7 @@ export const CanvasView = memo(function CanvasView({
   const editor = useEditor();
   const theme = useTheme();
   const pointerListeners = usePointerListeners(openMenu, overrideTool);
-  // Starting the GPU surface must not delay the controls and the pointer input.
-  const isSurfaceMounted = useDeferredValue(true, false);
-  const [isStarting, setIsStarting] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsStarting(false), STARTUP_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  useEffect(
-    () => (isStarting ? editor.scheduler.suspendBackgroundJobs() : undefined),
-    [editor, isStarting],
-  );
+  const startupPhase = useStartupPhase();
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;
@@ -69,10 +49,10 @@ export const CanvasView = memo(function CanvasView({
       onLayout={handleLayout}
       style={[
         StyleSheet.absoluteFill,
-        !isStarting && { backgroundColor: theme.workspaceBackground },
+        startupPhase === "started" && { backgroundColor: theme.workspaceBackground },
       ]}
     >
-      {isSurfaceMounted && (Surface ? <Surface /> : <DrawingSurface editor={editor} />)}
+      {startupPhase !== "controls" && (Surface ? <Surface /> : <DrawingSurface editor={editor} />)}
       <PointerSurface accessibilityLabel="Canvas" {...pointerListeners} />
       <ViewIndicator />
     </View>
