@@ -3,7 +3,7 @@ import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
 import { BLACK, type Color } from "@/engine/color/color";
 import { selectAll } from "@/engine/drawing/selection-queries";
 import { flipViewport } from "@/engine/geometry/viewport-navigation";
-import { createColorSampler } from "@/engine/render/color-sampler";
+import { createLayerSampleTiles } from "@/engine/render/color-sampler";
 import { createTestAnimation } from "@/test/support/animation";
 import { getLayerElements, GREEN } from "@/test/support/drawing-builders";
 import { renderPixel } from "@/test/support/drawing-pixels";
@@ -15,7 +15,6 @@ import {
   openWithSelection,
   type Position,
 } from "@/test/support/editing";
-import { createStyle } from "@/test/support/strokes";
 
 import { createBrushTool } from "./brush-tool";
 import type { Editor } from "./editor";
@@ -126,15 +125,12 @@ test("the eyedropper sees the current frame and no onion skin", async () => {
 
 test("wet paint does not pick up an earlier frame", async () => {
   const editor = await openAtSecondFrame();
-  const style = createStyle(DEFAULT_INK_BRUSH.id, {
-    brushSnapshot: { ...DEFAULT_INK_BRUSH, sampleBelow: true },
-  });
 
-  const sampleColor = createColorSampler(
+  const { sampleColor } = createLayerSampleTiles(
     editor.renderContext,
     editor.getVisibleDrawing(),
     2,
-    style,
+    { diameterPx: 20, sampleBelow: true },
   );
 
   expect(sampleColor({ x: 10, y: 10 })).toBe(0);

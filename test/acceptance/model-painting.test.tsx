@@ -13,6 +13,15 @@ async function launchIntoSphere() {
   return services;
 }
 
+test("a marker around the model selects its light", async () => {
+  await launchIntoSphere();
+  await pressControl("Key light");
+
+  await pressControl("Fill light");
+
+  expect(screen.getByText("Remove Fill Light")).toBeOnTheScreen();
+});
+
 test("check 10: a fifth light is refused with a message", async () => {
   const services = await launchIntoSphere();
   await pressControl("Key light");

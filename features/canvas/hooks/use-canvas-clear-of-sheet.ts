@@ -30,17 +30,22 @@ export function useCanvasInArea({ minX, minY, maxX, maxY }: Bounds): void {
   }, [editor, minX, minY, maxX, maxY]);
 }
 
-/** Fits the canvas above a sheet, or beside its side panel. `sheetHeight` excludes the bottom margin. */
-export function useCanvasClearOfSheet(sheetHeight: number): void {
+/**
+ * Fits the canvas above a sheet, or beside its side panel, and returns that area of the screen.
+ * `sheetHeight` excludes the bottom margin.
+ */
+export function useCanvasClearOfSheet(sheetHeight: number): Bounds {
   const isWideLayout = useIsWideLayout();
   const { width, height } = useWindowDimensions();
   const { contentTop, right, bottom, left, isTooNarrow } = useControlArea(true);
   const footerHeight = isTooNarrow ? 0 : BOTTOM_CONTROLS_HEIGHT;
 
-  useCanvasInArea({
+  const area = {
     minX: isWideLayout ? left : 0,
     minY: contentTop,
     maxX: isWideLayout ? width - right : width,
     maxY: height - bottom - (isWideLayout ? footerHeight : sheetHeight),
-  });
+  };
+  useCanvasInArea(area);
+  return area;
 }

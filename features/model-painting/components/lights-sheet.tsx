@@ -24,6 +24,8 @@ import {
 import { useModelView } from "@/features/model-painting/store/model-view-store";
 import { type PanelProps, useDocument, useEditorScope } from "@/store/editor-store";
 
+import { LightMarkers } from "./light-markers";
+
 const SHEET_HEIGHT = 388;
 
 export function LightsSheet({ onClose }: PanelProps): ReactElement | null {
@@ -31,7 +33,7 @@ export function LightsSheet({ onClose }: PanelProps): ReactElement | null {
   const { editor } = scope;
   const lights = useDocument((state) => state.drawing.model?.lights);
   const storedIndex = useModelView((state) => state.selectedLightIndex);
-  useCanvasClearOfSheet(SHEET_HEIGHT);
+  const modelArea = useCanvasClearOfSheet(SHEET_HEIGHT);
   if (!lights) return null;
 
   const light = lights[Math.min(storedIndex, lights.length - 1)];
@@ -51,80 +53,83 @@ export function LightsSheet({ onClose }: PanelProps): ReactElement | null {
   });
 
   return (
-    <PanelSheet
-      title="Lights"
-      subtitle={`${lights.length} of ${MAX_LIGHT_COUNT}`}
-      onClose={onClose}
-      headerAction={{
-        icon: "add",
-        accessibilityLabel: "Add light",
-        onPress: () => addLight(scope, lights),
-      }}
-    >
-      <ChipRow
-        accessibilityLabel="Light"
-        options={lights.map(({ name }, index) => ({ value: index, label: name }))}
-        value={lights.indexOf(light)}
-        onChange={(index) => selectLight(editor, index)}
-      />
-      <LabeledSlider
-        label="Color"
-        min={0}
-        max={359}
-        value={hsbColor.hueDeg}
-        formatValue={formatDegrees}
-        trackColors={HUE_TRACK_COLORS}
-        thumbColor={thumbColor}
-        {...bindSlider((hueDeg) => changeColor({ hueDeg }))}
-      />
-      <LabeledSlider
-        label="Saturation"
-        min={0.01}
-        max={1}
-        value={hsbColor.saturation}
-        trackColors={["#F4F4F4", formatHexColor(changeColor({ saturation: 1 }).color)]}
-        thumbColor={thumbColor}
-        {...bindSlider((saturation) => changeColor({ saturation }))}
-      />
-      <LabeledSlider
-        label="Intensity"
-        min={0}
-        max={1.5}
-        step={0.01}
-        value={light.intensity}
-        {...bindSlider((intensity) => ({ intensity }))}
-      />
-      <LabeledSlider
-        label="Direction"
-        min={0}
-        max={360}
-        step={1}
-        value={light.directionDeg}
-        formatValue={formatDegrees}
-        {...bindSlider((directionDeg) => ({ directionDeg }))}
-      />
-      <LabeledSlider
-        label="Height"
-        min={-45}
-        max={90}
-        step={1}
-        value={light.heightDeg}
-        formatValue={formatDegrees}
-        {...bindSlider((heightDeg) => ({ heightDeg }))}
-      />
-      <Button
-        label={`Remove ${light.name} Light`}
-        variant="secondary"
-        size="small"
-        isDisabled={lights.length === 1}
-        onPress={() =>
-          commitLights(
-            editor,
-            lights.filter((other) => other !== light),
-            "Remove light",
-          )
-        }
-      />
-    </PanelSheet>
+    <>
+      <LightMarkers area={modelArea} selectedIndex={lights.indexOf(light)} />
+      <PanelSheet
+        title="Lights"
+        subtitle={`${lights.length} of ${MAX_LIGHT_COUNT}`}
+        onClose={onClose}
+        headerAction={{
+          icon: "add",
+          accessibilityLabel: "Add light",
+          onPress: () => addLight(scope, lights),
+        }}
+      >
+        <ChipRow
+          accessibilityLabel="Light"
+          options={lights.map(({ name }, index) => ({ value: index, label: name }))}
+          value={lights.indexOf(light)}
+          onChange={(index) => selectLight(editor, index)}
+        />
+        <LabeledSlider
+          label="Color"
+          min={0}
+          max={359}
+          value={hsbColor.hueDeg}
+          formatValue={formatDegrees}
+          trackColors={HUE_TRACK_COLORS}
+          thumbColor={thumbColor}
+          {...bindSlider((hueDeg) => changeColor({ hueDeg }))}
+        />
+        <LabeledSlider
+          label="Saturation"
+          min={0.01}
+          max={1}
+          value={hsbColor.saturation}
+          trackColors={["#F4F4F4", formatHexColor(changeColor({ saturation: 1 }).color)]}
+          thumbColor={thumbColor}
+          {...bindSlider((saturation) => changeColor({ saturation }))}
+        />
+        <LabeledSlider
+          label="Intensity"
+          min={0}
+          max={1.5}
+          step={0.01}
+          value={light.intensity}
+          {...bindSlider((intensity) => ({ intensity }))}
+        />
+        <LabeledSlider
+          label="Direction"
+          min={0}
+          max={360}
+          step={1}
+          value={light.directionDeg}
+          formatValue={formatDegrees}
+          {...bindSlider((directionDeg) => ({ directionDeg }))}
+        />
+        <LabeledSlider
+          label="Height"
+          min={-45}
+          max={90}
+          step={1}
+          value={light.heightDeg}
+          formatValue={formatDegrees}
+          {...bindSlider((heightDeg) => ({ heightDeg }))}
+        />
+        <Button
+          label={`Remove ${light.name} Light`}
+          variant="secondary"
+          size="small"
+          isDisabled={lights.length === 1}
+          onPress={() =>
+            commitLights(
+              editor,
+              lights.filter((other) => other !== light),
+              "Remove light",
+            )
+          }
+        />
+      </PanelSheet>
+    </>
   );
 }

@@ -2,17 +2,15 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
-import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
-
 import { useFloatingMargins } from "@/components/use-floating-margins";
-import { FLOATING_CONTROL_GAP, FLOATING_HEADER_HEIGHT, PILL_RADIUS } from "@/constants/layout";
-import { ThemeProvider, useTheme } from "@/context/theme-context";
-import { formatHexColor } from "@/engine/color/color-conversion";
+import { FLOATING_CONTROL_GAP, FLOATING_HEADER_HEIGHT } from "@/constants/layout";
+import { useTheme } from "@/context/theme-context";
 import { selectLight } from "@/features/model-painting/services/light-commands";
 import { getModelViewStore, useModelView } from "@/features/model-painting/store/model-view-store";
 import { useDocument, useEditor, useEditorScope, useEditorUi } from "@/store/editor-store";
 
+import { LightButton } from "./light-button";
 import { LightsSheet } from "./lights-sheet";
 
 export function OrbitToggle(): ReactElement {
@@ -57,21 +55,8 @@ export function ModelToolbar(): ReactElement | null {
         accessibilityLabel={showsTexture ? "Show model" : "Show flat texture"}
         onPress={() => getModelViewStore(editor).setState({ showsTexture: !showsTexture })}
       />
-      {(showsTexture ? [] : lights).map(({ name, color }, lightIndex) => (
-        <IconButton
-          key={name}
-          variant="floating"
-          radius={PILL_RADIUS}
-          accessibilityLabel={`${name} light`}
-          onPress={() => editLight(lightIndex)}
-          icon={
-            <View style={[styles.lightSwatch, { backgroundColor: formatHexColor(color) }]}>
-              <ThemeProvider colorScheme="light">
-                <Icon name="sunny" size={18} />
-              </ThemeProvider>
-            </View>
-          }
-        />
+      {(showsTexture ? [] : lights).map((light, lightIndex) => (
+        <LightButton key={light.name} light={light} onPress={() => editLight(lightIndex)} />
       ))}
     </View>
   );
@@ -80,11 +65,4 @@ export function ModelToolbar(): ReactElement | null {
 const styles = StyleSheet.create({
   orbitToggle: { minHeight: FLOATING_HEADER_HEIGHT, paddingHorizontal: 10 },
   toolbar: { position: "absolute", gap: FLOATING_CONTROL_GAP, pointerEvents: "box-none" },
-  lightSwatch: {
-    width: 30,
-    height: 30,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: PILL_RADIUS,
-  },
 });
