@@ -26,7 +26,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export:preview && sirv dev/browser/dist --single --quiet --port ${STATIC_SERVER_PORT}`,
+        command: `npm run export:preview -- --no-minify && sirv dev/browser/dist --single --quiet --port ${STATIC_SERVER_PORT}`,
         port: STATIC_SERVER_PORT,
         timeout: 600_000,
       },
