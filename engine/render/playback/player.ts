@@ -7,7 +7,7 @@ import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { SkiaApi } from "@/engine/render/skia-api";
 
 import type { FrameCache } from "./frame-cache";
-import { createFrameRecorder } from "./frame-recorder";
+import { createPlaybackRecorder } from "./playback-recorder";
 import { type Preroll, startPreroll } from "./preroll";
 
 /** Sound that is off by more than this fraction of a frame is restarted. */
@@ -47,7 +47,7 @@ export function createPlayer(options: PlayerOptions): Player {
   const { fps, frameCount } = cache.getSource();
   const waitsForFrames = options.lateFramePolicy === "wait";
   const clock = createPlaybackClock(clipPlayers, convertIndexToTimeMs(SOUND_TOLERANCE_FRAMES, fps));
-  const recorder = createFrameRecorder(skia, scheduler, cache.frameSize);
+  const recorder = createPlaybackRecorder(skia, scheduler, cache.frameSize);
   let frameIndex = 0;
   let presentedIndex = -1;
   let preroll: Preroll | null = null;

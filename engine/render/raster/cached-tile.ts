@@ -75,7 +75,7 @@ export function* updateCachedTile(
   cache: ResourceCache,
   node: SceneNodeOfKind<"cache">,
   tile: Region,
-  renderOver: (base: RenderedScene | null) => Job<Raster>,
+  renderOverBase: (base: RenderedScene | null) => Job<Raster>,
 ): Job<Raster> {
   const [scene] = node.children;
   const slot = getSlot(cache, node.cacheKey, tile);
@@ -83,14 +83,14 @@ export function* updateCachedTile(
   if (previous && !isStale(previous.scene, scene, tile)) return previous.raster;
 
   if (!previous || !node.keepsCheckpoint) {
-    slot.rendered = { scene, raster: yield* renderOver(previous) };
+    slot.rendered = { scene, raster: yield* renderOverBase(previous) };
     previous?.raster.dispose();
     return slot.rendered.raster;
   }
 
   const checkpoint = getSlot(cache, `${node.cacheKey}Checkpoint`, tile);
   const plan = planUpdate(previous, checkpoint, scene, tile);
-  slot.rendered = { scene, raster: yield* renderOver(plan.base) };
+  slot.rendered = { scene, raster: yield* renderOverBase(plan.base) };
   checkpoint.remainingAppendCount = plan.remainingAppendCount;
   if (plan.replacesCheckpoint) {
     checkpoint.dispose();

@@ -144,7 +144,7 @@ export function createCanvasRenderer(
     const { drawing, viewport } = input;
     const { vectorStrokes } = getCurrentPartition();
     // A stroke leaves the tiles only after the vector pass shows it.
-    const canUpdateTiles = vectorPass.hasPresented(vectorStrokes);
+    const canUpdateTiles = vectorPass.hasPresentedStrokes(vectorStrokes);
     if (canUpdateTiles) scene = getRasterScene(input);
     const request = createTileRequest();
     // Rendering tiles must not delay the first frame, which shows the thumbnail.

@@ -43,7 +43,7 @@ export interface VectorPass {
   /** The path of the last mark stays on screen until the committed strokes are presented. */
   setLiveMark(liveMark: LiveMark | null): void;
   hasPresentedFrame(): boolean;
-  hasPresented(vectorStrokes: readonly VectorStroke[]): boolean;
+  hasPresentedStrokes(vectorStrokes: readonly VectorStroke[]): boolean;
   /** Returns the strokes that Skia must draw, because the SVG is not at the current viewport. */
   getFallbackStrokes(): readonly Stroke[];
   isSettled(): boolean;
@@ -134,7 +134,7 @@ export function createVectorPass(
 
     hasPresentedFrame: () => presentedFrame !== null,
 
-    hasPresented(vectorStrokes) {
+    hasPresentedStrokes(vectorStrokes) {
       const presentedStrokes = new Set(presentedFrame?.strokes);
       return vectorStrokes.every(({ stroke }) => presentedStrokes.has(stroke));
     },

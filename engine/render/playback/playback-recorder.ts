@@ -12,7 +12,7 @@ import { FilterMode, MipmapMode, type SkiaApi } from "@/engine/render/skia-api";
 import type { CachedFrame } from "./cached-frame";
 
 /** Turns cached frames into pictures. */
-export interface FrameRecorder {
+export interface PlaybackRecorder {
   /** The caller owns the picture. */
   recordFrame(frame: CachedFrame): SkPicture;
   /** Creates the images of the compressed tiles of `frames` in slices, and releases all others. */
@@ -21,11 +21,11 @@ export interface FrameRecorder {
   dispose(): void;
 }
 
-export function createFrameRecorder(
+export function createPlaybackRecorder(
   skia: SkiaApi,
   scheduler: Scheduler,
   frameSize: Size,
-): FrameRecorder {
+): PlaybackRecorder {
   const recorder = skia.PictureRecorder();
   const tilePaint = skia.Paint();
   // Antialiased edges would show as seams between the tiles.
