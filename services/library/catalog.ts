@@ -1,3 +1,4 @@
+import { dequal as isDeepEqual } from "dequal/lite";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { DrawingSession } from "@/engine/file/drawing-session";
@@ -6,16 +7,13 @@ import type { FileEntry } from "@/services/file-system";
 import type { Services } from "@/services/services";
 
 import { getCollisionKey } from "./file-name";
+import { encodeJson } from "./json-bytes";
 import { readDrawingEntry, type DrawingEntry, type Stack } from "./library-entry";
 import { findAvailablePath, parseStackMetadataPath, type DrawingPathParts } from "./library-path";
 import { createLocalStore, type LocalStore } from "./local-store";
 import { createMutex } from "./mutex";
-import {
-  DEFAULT_STACK_ORDER,
-  encodeStackMetadata,
-  listStacks,
-  readStackOrder,
-} from "./stack-metadata";
+import { listStacks } from "./stack-list";
+import { createDefaultMetadata, readStackMetadata, type StackMetadata } from "./stack-metadata";
 import type { StorageLocation } from "./storage-location";
 import { createSummaryCache, type SummaryCache } from "./summary-cache";
 
@@ -48,7 +46,7 @@ export class Catalog {
   private readonly summaryCache: SummaryCache;
   private readonly mutex = createMutex();
   private readonly entriesByPath = new Map<string, DrawingEntry>();
-  private readonly ordersByMetadataPath = new Map<string, number>();
+  private readonly stackMetadataByPath = new Map<string, StackMetadata>();
   private loadStatus: CatalogState["loadStatus"] = "loading";
   private hasUnpublishedChanges = false;
   private isSummaryCacheStale = false;
@@ -78,6 +76,11 @@ export class Catalog {
     return this.mutex(() => this.scanFiles().finally(() => this.publishState()));
   }
 
+  /** Like `refresh`, but does nothing once the index is loaded. */
+  async ensureLoaded(): Promise<void> {
+    if (this.stateStore.getState().loadStatus !== "ready") await this.refresh();
+  }
+
   listEntries(): DrawingEntry[] {
     return [...this.entriesByPath.values()];
   }
@@ -87,11 +90,11 @@ export class Catalog {
   }
 
   listStacks(): Stack[] {
-    return listStacks(this.location, this.listEntries(), this.ordersByMetadataPath);
+    return listStacks(this.location, this.listEntries(), this.stackMetadataByPath);
   }
 
-  getStackOrders(): ReadonlyMap<string, number> {
-    return this.ordersByMetadataPath;
+  getStackMetadataByPath(): ReadonlyMap<string, StackMetadata> {
+    return this.stackMetadataByPath;
   }
 
   /** Writes a new file, under a numbered name if `parts` is occupied. */
@@ -143,25 +146,35 @@ export class Catalog {
     return entry;
   }
 
-  /** An undefined `order` deletes the metadata file. */
-  async writeStackOrder(metadataPath: string, order: number | undefined): Promise<void> {
-    if (order === undefined) await this.files.delete(metadataPath);
-    else await this.files.replace(metadataPath, encodeStackMetadata(order));
-    this.putStackOrder(metadataPath, order);
+  async writeStackMetadata(path: string, metadata: StackMetadata): Promise<void> {
+    await this.files.replace(path, encodeJson(metadata));
+    this.putStackMetadata(path, metadata);
+  }
+
+  async deleteStackMetadata(path: string): Promise<void> {
+    await this.files.delete(path);
+    this.removeStackMetadata(path);
   }
 
   private async scanFiles(): Promise<void> {
     try {
       const files = await this.files.list();
       this.removeMissingPaths(new Set(files.map((file) => file.path)));
-      for (const { path } of files.filter((file) => parseStackMetadataPath(file.path))) {
-        this.putStackOrder(path, (await readStackOrder(this.files, path)) ?? DEFAULT_STACK_ORDER);
-      }
+      await this.indexStackMetadata(files);
       await this.indexChangedFiles(files.filter((file) => !this.isIndexed(file)));
       this.loadStatus = "ready";
     } catch (error) {
       this.loadStatus = "failed";
       throw error;
+    }
+  }
+
+  private async indexStackMetadata(files: readonly FileEntry[]): Promise<void> {
+    for (const { path } of files) {
+      const directory = parseStackMetadataPath(path);
+      if (!directory) continue;
+      const metadata = await readStackMetadata(this.files, path);
+      this.putStackMetadata(path, metadata ?? createDefaultMetadata(directory));
     }
   }
 
@@ -196,8 +209,8 @@ export class Catalog {
     for (const path of this.entriesByPath.keys()) {
       if (!existingPaths.has(path)) this.removeEntry(path);
     }
-    for (const path of this.ordersByMetadataPath.keys()) {
-      if (!existingPaths.has(path)) this.putStackOrder(path, undefined);
+    for (const path of this.stackMetadataByPath.keys()) {
+      if (!existingPaths.has(path)) this.removeStackMetadata(path);
     }
   }
 
@@ -212,11 +225,14 @@ export class Catalog {
     this.isSummaryCacheStale = true;
   }
 
-  private putStackOrder(metadataPath: string, order: number | undefined): void {
-    if (this.ordersByMetadataPath.get(metadataPath) === order) return;
-    if (order === undefined) this.ordersByMetadataPath.delete(metadataPath);
-    else this.ordersByMetadataPath.set(metadataPath, order);
+  private putStackMetadata(path: string, metadata: StackMetadata): void {
+    if (isDeepEqual(this.stackMetadataByPath.get(path), metadata)) return;
+    this.stackMetadataByPath.set(path, metadata);
     this.hasUnpublishedChanges = true;
+  }
+
+  private removeStackMetadata(path: string): void {
+    if (this.stackMetadataByPath.delete(path)) this.hasUnpublishedChanges = true;
   }
 
   private computeState(): CatalogState {

@@ -1,9 +1,15 @@
 import type { z } from "zod";
 
+import { createContentBlob } from "@/engine/content-blob";
 import type { FileSystem } from "@/services/file-system";
 
 export function encodeJson(value: unknown): Uint8Array {
   return new TextEncoder().encode(JSON.stringify(value));
+}
+
+/** The result is a safe file name even if `values` are untrusted, and does not reveal them. */
+export function hashStrings(...values: readonly string[]): string {
+  return createContentBlob(encodeJson(values)).hash;
 }
 
 /** Returns null if `bytes` is truncated or does not match `schema`. */

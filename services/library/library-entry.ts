@@ -55,7 +55,13 @@ interface DrawingEntryBase extends DrawingReference, DrawingPathParts, FileEntry
 export type DrawingEntry = DrawingEntryBase & FileInspection;
 export type ReadableEntry = DrawingEntry & { readonly summary: DrawingSummary };
 
-export interface Stack extends LibraryDirectory {
+export interface StackReference {
+  readonly location: StorageLocation;
+  /** Unique within `location`. A rename or a lock keeps it. */
+  readonly id: string;
+}
+
+export interface Stack extends StackReference, LibraryDirectory {
   readonly stackName: string;
   readonly order: number;
 }

@@ -1,7 +1,7 @@
 import type { FileProblem } from "./library-entry";
 
 /** "unsaved" means that the drawing is open, or that its last changes are not written yet. */
-export type LibraryErrorReason = FileProblem | "missing" | "locked" | "unsaved";
+export type LibraryErrorReason = FileProblem | "missing" | "stackMissing" | "locked" | "unsaved";
 
 export class LibraryError extends Error {
   override name = "LibraryError";

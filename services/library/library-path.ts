@@ -17,11 +17,19 @@ export interface ParentDirectory {
   readonly isLocked: boolean;
 }
 
+export interface StackDirectory extends ParentDirectory {
+  readonly stackName: string;
+}
+
 export const TOP_LEVEL: ParentDirectory = { stackName: null, isLocked: false };
 
 export interface DrawingPathParts extends ParentDirectory {
   readonly name: string;
   readonly isDeleted: boolean;
+}
+
+export function isStackDirectory(directory: ParentDirectory): directory is StackDirectory {
+  return directory.stackName !== null;
 }
 
 export function isLockedPath(path: string): boolean {
@@ -49,9 +57,10 @@ export function formatStackMetadataPath(directory: ParentDirectory): string {
 }
 
 /** Returns null if `path` is not the metadata file of a stack. */
-export function parseStackMetadataPath(path: string): ParentDirectory | null {
+export function parseStackMetadataPath(path: string): StackDirectory | null {
   if (!path.endsWith(`/${STACK_METADATA_FILE}`)) return null;
-  return parseDirectory(path.split("/").slice(0, -1));
+  const directory = parseDirectory(path.split("/").slice(0, -1));
+  return directory && isStackDirectory(directory) ? directory : null;
 }
 
 /** Returns the path of `parts`, with a numbered name if one of `existingFiles` occupies it. */

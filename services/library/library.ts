@@ -33,7 +33,7 @@ export const getLibrary = defineAppSingleton((services): Library => {
       cloud: createMirror(services, catalogs, "cloud"),
       folder: createMirror(services, catalogs, "folder"),
     },
-    locks: createStackLocks(services),
+    locks: createStackLocks(services, catalogs),
     thumbnails: createThumbnailCache(services, catalogs),
   };
 });
@@ -51,7 +51,7 @@ export function getAccessibleEntry(library: Library, reference: DrawingReference
 /** Waits until every location has loaded. The result includes locked and deleted drawings. */
 export async function listAllDrawings({ catalogs }: Library): Promise<DrawingEntry[]> {
   const drawingLists = Object.values(catalogs).map(async (catalog) => {
-    if (catalog.stateStore.getState().loadStatus !== "ready") await catalog.refresh();
+    await catalog.ensureLoaded();
     return catalog.listEntries();
   });
   return (await Promise.all(drawingLists)).flat();

@@ -101,3 +101,46 @@ test("unlocking one stack leaves another locked", async () => {
 
   expect(() => device.locks.assertAccessible(travel)).toThrow("locked");
 });
+
+test("a stack keeps its id through a rename, a lock and a relaunch", async () => {
+  const { device, stack } = await createDeviceWithStack();
+  await renameStack(device, stack, "Trips");
+  await addStackLock(device, stack);
+
+  const catalog = relaunchDevice(device).catalogs.device;
+  await catalog.refresh();
+
+  expect(catalog.listStacks()).toEqual([{ ...stack, stackName: "Trips", isLocked: true }]);
+});
+
+test("an unlocked stack stays unlocked through a rename", async () => {
+  const device = await createSimulatedDevice();
+  const stack = await addLockedStack(device);
+  await device.locks.unlockStacks([stack]);
+
+  await renameStack(device, stack, "Diary");
+
+  const [entry] = device.catalogs.device.listEntries();
+  expect(() => device.locks.assertAccessible(entry)).not.toThrow();
+});
+
+test("a lock that is removed and added again needs a new authentication", async () => {
+  const device = await createSimulatedDevice();
+  const stack = await addLockedStack(device);
+  await device.locks.unlockStacks([stack]);
+  await removeStackLock(device, stack);
+
+  await addStackLock(device, stack);
+
+  expect(() => device.locks.assertAccessible(stack)).toThrow("locked");
+});
+
+test("a command for a removed stack does not apply to a new stack of its name", async () => {
+  const { device, stack } = await createDeviceWithStack();
+  await removeStack(device, stack);
+  await createStack(device, "device", "Travel");
+
+  await expect(renameStack(device, stack, "Trips")).rejects.toMatchObject({
+    reason: "stackMissing",
+  });
+});

@@ -7,9 +7,10 @@ import {
   sanitizeFileName,
 } from "./file-name";
 import type { Library } from "./library";
-import { isReadable, isSameDirectory, type Stack } from "./library-entry";
+import { isReadable, type Stack, type StackReference } from "./library-entry";
+import { LibraryError } from "./library-error";
 import { formatStackMetadataPath, TOP_LEVEL } from "./library-path";
-import { listStackEntries, moveStackFiles } from "./stack-files";
+import { listStackEntries, moveStackFiles, saveStack } from "./stack-files";
 import type { StorageLocation } from "./storage-location";
 
 export function createStack(
@@ -20,14 +21,19 @@ export function createStack(
   const catalog = library.catalogs[location];
   return catalog.runExclusively(async () => {
     const order = Math.max(-1, ...catalog.listStacks().map((stack) => stack.order)) + 1;
-    const stack = { location, stackName: findStackName(catalog, name), isLocked: false, order };
-    await catalog.writeStackOrder(formatStackMetadataPath(stack), order);
+    const id = library.services.ids.createUuid();
+    const stack = { id, location, stackName: findStackName(catalog, name), isLocked: false, order };
+    await saveStack(catalog, stack);
     return stack;
   });
 }
 
-export function renameStack(library: Library, stack: Stack, name: string): Promise<void> {
-  return runWithStack(library, stack, async (catalog) => {
+export function renameStack(
+  library: Library,
+  reference: StackReference,
+  name: string,
+): Promise<void> {
+  return runWithStack(library, reference, async (catalog, stack) => {
     const safeName = sanitizeFileName(name);
     if (safeName === stack.stackName) return;
     // On a case-insensitive volume, a change of case needs an intermediate directory.
@@ -40,22 +46,27 @@ export function renameStack(library: Library, stack: Stack, name: string): Promi
 }
 
 /** Moves the stack's drawings to the top level. None is deleted. */
-export function removeStack(library: Library, stack: Stack): Promise<void> {
-  return runWithStack(library, stack, (catalog) => moveStackFiles(catalog, stack, TOP_LEVEL));
+export function removeStack(library: Library, reference: StackReference): Promise<void> {
+  return runWithStack(library, reference, (catalog, stack) =>
+    moveStackFiles(catalog, stack, TOP_LEVEL),
+  );
 }
 
 /** Swaps the stack with its neighbor, if it has one at `indexOffset`. */
-export function reorderStack(library: Library, stack: Stack, indexOffset: 1 | -1): Promise<void> {
-  const catalog = library.catalogs[stack.location];
+export function reorderStack(
+  library: Library,
+  { location, id }: StackReference,
+  indexOffset: 1 | -1,
+): Promise<void> {
+  const catalog = library.catalogs[location];
   return catalog.runExclusively(async () => {
     const stacks = catalog.listStacks();
-    const index = stacks.findIndex((other) => isSameDirectory(other, stack));
+    const index = stacks.findIndex((stack) => stack.id === id);
     const neighborIndex = index + indexOffset;
     if (index < 0 || neighborIndex < 0 || neighborIndex >= stacks.length) return;
     [stacks[index], stacks[neighborIndex]] = [stacks[neighborIndex], stacks[index]];
-    for (const [order, other] of stacks.entries()) {
-      if (other.order !== order)
-        await catalog.writeStackOrder(formatStackMetadataPath(other), order);
+    for (const [order, stack] of stacks.entries()) {
+      if (stack.order !== order) await saveStack(catalog, { ...stack, order });
     }
   });
 }
@@ -66,41 +77,46 @@ export function canLockInLocation({ services }: Library, location: StorageLocati
 }
 
 /** Moves the stack to the device if `canLockInLocation` is false for its location. */
-export async function addStackLock(library: Library, stack: Stack): Promise<Stack> {
-  if (!canLockInLocation(library, stack.location)) return lockOnDevice(library, stack);
-  const lockedStack = { ...stack, isLocked: true };
-  // An earlier authentication for a stack of the same name must not apply to this lock.
+export function addStackLock(library: Library, reference: StackReference): Promise<Stack> {
+  if (!canLockInLocation(library, reference.location)) return lockOnDevice(library, reference);
+  // An authentication for an earlier lock of this stack must not apply to this one.
   library.locks.relockStacks();
-  await runWithStack(library, stack, (catalog) => moveStackFiles(catalog, stack, lockedStack));
-  return lockedStack;
+  return runWithStack(library, reference, async (catalog, stack) => {
+    const lockedStack = { ...stack, isLocked: true };
+    await moveStackFiles(catalog, stack, lockedStack);
+    return lockedStack;
+  });
 }
 
-export function removeStackLock(library: Library, stack: Stack): Promise<void> {
-  return runWithStack(library, stack, (catalog) =>
-    moveStackFiles(catalog, stack, { ...stack, isLocked: false }),
-  );
+export function removeStackLock(library: Library, reference: StackReference): Promise<void> {
+  return runWithStack(library, reference, async (catalog, stack) => {
+    if (stack.isLocked) await moveStackFiles(catalog, stack, { ...stack, isLocked: false });
+  });
 }
 
-async function lockOnDevice(library: Library, stack: Stack): Promise<Stack> {
+async function lockOnDevice(library: Library, reference: StackReference): Promise<Stack> {
+  const catalog = library.catalogs[reference.location];
+  const stack = await runWithStack(library, reference, async (_, currentStack) => currentStack);
   const deviceStack = await createStack(library, "device", stack.stackName);
   const lockedStack = await addStackLock(library, deviceStack);
-  const entries = listStackEntries(library.catalogs[stack.location], stack);
+  const entries = listStackEntries(catalog, stack);
   for (const entry of entries.filter(isReadable)) await moveDrawing(library, entry, lockedStack);
-  await runWithStack(library, stack, (catalog) =>
-    catalog.writeStackOrder(formatStackMetadataPath(stack), undefined),
-  );
+  await catalog.runExclusively(() => catalog.deleteStackMetadata(formatStackMetadataPath(stack)));
   return lockedStack;
 }
 
-function runWithStack(
+/** Finds the stack by its id, because a sync may have renamed or locked it since it was displayed. */
+function runWithStack<Result>(
   library: Library,
-  stack: Stack,
-  task: (catalog: Catalog) => Promise<void>,
-): Promise<void> {
-  const catalog = library.catalogs[stack.location];
+  { location, id }: StackReference,
+  task: (catalog: Catalog, stack: Stack) => Promise<Result>,
+): Promise<Result> {
+  const catalog = library.catalogs[location];
   return catalog.runExclusively(async () => {
+    const stack = catalog.listStacks().find((candidate) => candidate.id === id);
+    if (!stack) throw new LibraryError("stackMissing", `${location}/${id}`);
     library.locks.assertAccessible(stack);
-    await task(catalog);
+    return task(catalog, stack);
   });
 }
 

@@ -8,6 +8,14 @@ export function listStackEntries(catalog: Catalog, stack: Stack): DrawingEntry[]
   return catalog.listEntries().filter((entry) => isSameDirectory(entry, stack));
 }
 
+export function saveStack(
+  catalog: Catalog,
+  { id, stackName, isLocked, order }: Stack,
+): Promise<void> {
+  const metadata = { id, stackName, isLocked, order };
+  return catalog.writeStackMetadata(formatStackMetadataPath(metadata), metadata);
+}
+
 /** Writes the new metadata file first, so that `completeStackLocks` can finish an interrupted lock. */
 export async function moveStackFiles(
   catalog: Catalog,
@@ -19,11 +27,11 @@ export async function moveStackFiles(
   if (openEntry) throw new LibraryError("unsaved", openEntry.path);
 
   const metadataPath = formatStackMetadataPath({ stackName, isLocked });
-  if (stackName !== null && !catalog.getStackOrders().has(metadataPath)) {
-    await catalog.writeStackOrder(metadataPath, stack.order);
+  if (stackName !== null && !catalog.getStackMetadataByPath().has(metadataPath)) {
+    await saveStack(catalog, { ...stack, stackName, isLocked });
   }
   for (const entry of entries) await catalog.moveDrawing(entry, { ...entry, stackName, isLocked });
-  await catalog.writeStackOrder(formatStackMetadataPath(stack), undefined);
+  await catalog.deleteStackMetadata(formatStackMetadataPath(stack));
 }
 
 /**
@@ -34,13 +42,13 @@ export async function completeStackLocks(catalog: Catalog): Promise<void> {
   const isLockIncomplete = (directory: ParentDirectory): boolean =>
     !directory.isLocked &&
     directory.stackName !== null &&
-    catalog.getStackOrders().has(formatStackMetadataPath({ ...directory, isLocked: true }));
+    catalog.getStackMetadataByPath().has(formatStackMetadataPath({ ...directory, isLocked: true }));
 
   for (const entry of catalog.listEntries().filter(isLockIncomplete)) {
     if (catalog.openSessions.has(entry.path)) continue;
     await catalog.moveDrawing(entry, { ...entry, isLocked: true });
   }
   for (const stack of catalog.listStacks().filter(isLockIncomplete)) {
-    await catalog.writeStackOrder(formatStackMetadataPath(stack), undefined);
+    await catalog.deleteStackMetadata(formatStackMetadataPath(stack));
   }
 }

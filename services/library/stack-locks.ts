@@ -3,12 +3,16 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { AuthenticationResult } from "@/services/biometrics";
 import type { Services } from "@/services/services";
 
-import { getDirectoryId, type LibraryDirectory } from "./library-entry";
+import type { Catalog } from "./catalog";
+import { getDirectoryId, type LibraryDirectory, type Stack } from "./library-entry";
 import { LibraryError } from "./library-error";
+import { getStackId } from "./stack-list";
+import type { StorageLocation } from "./storage-location";
 
 const PROMPT_MESSAGE = "Unlock your drawings";
 
 export interface StackLockState {
+  /** Each id is qualified by its location. */
   readonly unlockedStackIds: ReadonlySet<string>;
 }
 
@@ -22,24 +26,40 @@ export interface StackLocks {
   assertAccessible(directory: LibraryDirectory): void;
 }
 
-export function isAccessible(directory: LibraryDirectory, lockState: StackLockState): boolean {
-  return !directory.isLocked || lockState.unlockedStackIds.has(getDirectoryId(directory));
+/** `stacks` must include those of the directory's location. */
+export function isAccessible(
+  directory: LibraryDirectory,
+  stacks: readonly Stack[],
+  { unlockedStackIds }: StackLockState,
+): boolean {
+  return !directory.isLocked || unlockedStackIds.has(getQualifiedStackId(directory, stacks));
 }
 
-export function createStackLocks({ biometrics, systemUi }: Services): StackLocks {
+export function createStackLocks(
+  { biometrics, systemUi }: Services,
+  catalogs: Record<StorageLocation, Catalog>,
+): StackLocks {
   const stateStore = createStore<StackLockState>(() => ({ unlockedStackIds: new Set() }));
+  const getStacks = ({ location }: LibraryDirectory): readonly Stack[] =>
+    catalogs[location].stateStore.getState().stacks;
   const canAccess = (directory: LibraryDirectory): boolean =>
-    isAccessible(directory, stateStore.getState());
+    isAccessible(directory, getStacks(directory), stateStore.getState());
 
   return {
     stateStore,
     async unlockStacks(directories) {
-      if (directories.every(canAccess)) return "granted";
+      const lockedDirectories = directories.filter((directory) => !canAccess(directory));
+      if (lockedDirectories.length === 0) return "granted";
+      // A deep link can ask before the ids are read.
+      for (const { location } of lockedDirectories) await catalogs[location].ensureLoaded();
+      const stackIds = lockedDirectories.map((directory) =>
+        getQualifiedStackId(directory, getStacks(directory)),
+      );
       const result = await biometrics.authenticate(PROMPT_MESSAGE);
       if (result !== "granted") return result;
       await systemUi.setSnapshotProtection(true);
       stateStore.setState(({ unlockedStackIds }) => ({
-        unlockedStackIds: new Set([...unlockedStackIds, ...directories.map(getDirectoryId)]),
+        unlockedStackIds: new Set([...unlockedStackIds, ...stackIds]),
       }));
       return result;
     },
@@ -52,4 +72,8 @@ export function createStackLocks({ biometrics, systemUi }: Services): StackLocks
       if (!canAccess(directory)) throw new LibraryError("locked", getDirectoryId(directory));
     },
   };
+}
+
+function getQualifiedStackId(directory: LibraryDirectory, stacks: readonly Stack[]): string {
+  return `${directory.location}/${getStackId(directory, stacks)}`;
 }

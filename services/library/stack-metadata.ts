@@ -2,43 +2,37 @@ import { z } from "zod";
 
 import type { DrawingStore } from "@/services/drawing-store";
 
-import { decodeJson, encodeJson } from "./json-bytes";
-import { getDirectoryId, type DrawingEntry, type Stack } from "./library-entry";
-import { parseStackMetadataPath, type ParentDirectory } from "./library-path";
-import type { StorageLocation } from "./storage-location";
+import { decodeJson, hashStrings } from "./json-bytes";
+import { formatStackMetadataPath, type StackDirectory } from "./library-path";
 
-/** The order of a directory that was created in a file browser, and so has no metadata file. */
-export const DEFAULT_STACK_ORDER = 0;
+/**
+ * `stackName` and `isLocked` record the directory that the file was written for, which tells an
+ * original from a copy. Only the directory itself decides the stack's name and lock.
+ */
+export const stackMetadataSchema = z.object({
+  id: z.string().min(1),
+  stackName: z.string(),
+  isLocked: z.boolean(),
+  order: z.number(),
+});
 
-const stackMetadataSchema = z.object({ order: z.number() });
-
-export function encodeStackMetadata(order: number): Uint8Array {
-  return encodeJson({ order });
-}
+export type StackMetadata = z.infer<typeof stackMetadataSchema>;
 
 /** Resolves with null if the file is truncated or invalid. */
-export async function readStackOrder(store: DrawingStore, path: string): Promise<number | null> {
-  return decodeJson(await store.read(path), stackMetadataSchema)?.order ?? null;
+export async function readStackMetadata(
+  store: DrawingStore,
+  path: string,
+): Promise<StackMetadata | null> {
+  return decodeJson(await store.read(path), stackMetadataSchema);
 }
 
-/** A stack exists while it has a metadata file or a drawing that is not deleted. */
-export function listStacks(
-  location: StorageLocation,
-  drawings: readonly DrawingEntry[],
-  ordersByMetadataPath: ReadonlyMap<string, number>,
-): Stack[] {
-  const stacksById = new Map<string, Stack>();
+/** For a directory without a valid file. Every device derives the same id, so nothing is written. */
+export function createDefaultMetadata({ stackName, isLocked }: StackDirectory): StackMetadata {
+  const id = hashStrings(formatStackMetadataPath({ stackName, isLocked }));
+  return { id, stackName, isLocked, order: 0 };
+}
 
-  function addStack(directory: ParentDirectory | null, order: number): void {
-    if (!directory?.stackName) return;
-    const stack = { location, stackName: directory.stackName, isLocked: directory.isLocked, order };
-    stacksById.set(getDirectoryId(stack), stack);
-  }
-
-  for (const drawing of drawings) if (!drawing.isDeleted) addStack(drawing, DEFAULT_STACK_ORDER);
-  for (const [path, order] of ordersByMetadataPath) addStack(parseStackMetadataPath(path), order);
-  return [...stacksById.values()].sort(
-    (first, second) =>
-      first.order - second.order || first.stackName.localeCompare(second.stackName),
-  );
+/** False if a file browser copied or moved the file to `path`. */
+export function isOriginalPath(metadata: StackMetadata, path: string): boolean {
+  return formatStackMetadataPath(metadata).normalize() === path.normalize();
 }

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { createStack } from "@/services/library/stack-commands";
+import { getLibrary } from "@/services/library/library";
+import { createStack, renameStack } from "@/services/library/stack-commands";
 import {
   changeLifecycle,
   chooseCardAction,
@@ -92,6 +93,16 @@ test.each([
   await changeLifecycle(services, "background", "active");
 
   expectSecretToBeHidden();
+});
+
+test("an open, unlocked stack stays open through a rename", async () => {
+  const library = getLibrary(await launchAndUnlockStack());
+  const [stack] = library.catalogs.device.listStacks();
+
+  await act(() => renameStack(library, stack, "Diary"));
+
+  expect(screen.getByRole("heading", { name: "Diary" })).toBeOnTheScreen();
+  expect(screen.getByText("Secret")).toBeOnTheScreen();
 });
 
 test("unlocking a stack turns on the system's snapshot protection", async () => {

@@ -20,11 +20,11 @@ import {
   createSimulatedDevice,
   relaunchDevice,
   syncDevices,
+  syncUntilConverged,
   type SimulatedDevice,
 } from "./simulated-device";
 
 const CLOCK_SKEW_DAYS = 3;
-const FINAL_SYNC_ROUND_COUNT = 3;
 const ACTION_WEIGHTS = {
   create: 2,
   edit: 6,
@@ -116,7 +116,7 @@ export async function runSyncSimulation(actions: readonly Action[]) {
 
   for (const action of actions) await runAction(action);
   for (const { services } of devices) services.remoteLocations.cloud.condition = "available";
-  for (let round = 0; round < FINAL_SYNC_ROUND_COUNT; round++) await syncDevices(...devices);
+  await syncUntilConverged(...devices);
 
   const listVersions = (kind: ActionKind) =>
     commandLog.filter((command) => command.kind === kind).map(({ strokeIds }) => strokeIds);

@@ -2,11 +2,10 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode 
 
 import { Screen } from "@/components/screen";
 import { ScreenHeader } from "@/components/screen-header";
-import { useLibrary, useLockState } from "@/features/gallery/hooks/use-library";
+import { useLibrary, useAccessCheck } from "@/features/gallery/hooks/use-library";
 import { useRunCommand } from "@/features/gallery/hooks/use-run-command";
 import { ERROR_TEXTS } from "@/features/gallery/services/gallery-text";
 import type { LibraryDirectory } from "@/services/library/library-entry";
-import { isAccessible } from "@/services/library/stack-locks";
 
 import { GalleryStatus } from "./gallery-status";
 import { LockedFan } from "./locked-fan";
@@ -22,7 +21,7 @@ interface LockGateProps {
 /** Mounts `children` only while `directory` is accessible. It prompts once, when it mounts. */
 export function LockGate({ directory, children }: LockGateProps): ReactElement {
   const { locks, services } = useLibrary();
-  const lockState = useLockState();
+  const isAccessible = useAccessCheck();
   const runCommand = useRunCommand();
   const [isDenied, setIsDenied] = useState(false);
 
@@ -33,7 +32,7 @@ export function LockGate({ directory, children }: LockGateProps): ReactElement {
   const requestInitialUnlock = useEffectEvent(requestUnlock);
   useEffect(() => requestInitialUnlock(), []);
 
-  if (isAccessible(directory, lockState)) return <>{children}</>;
+  if (isAccessible(directory)) return <>{children}</>;
   const settingsAction = { label: "Open Settings", onPress: services.systemUi.openAppSettings };
   return (
     <Screen>

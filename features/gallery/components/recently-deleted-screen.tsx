@@ -16,14 +16,13 @@ import {
   useAllCatalogs,
   useCatalogState,
   useLibrary,
-  useLockState,
+  useAccessCheck,
 } from "@/features/gallery/hooks/use-library";
 import { useOverlay } from "@/features/gallery/hooks/use-overlay";
 import { useRunCommand } from "@/features/gallery/hooks/use-run-command";
 import { restoreDrawing } from "@/services/library/drawing-commands";
 import { getReferenceKey, type DrawingEntry } from "@/services/library/library-entry";
 import { RETENTION_DAY_COUNT } from "@/services/library/recently-deleted";
-import { isAccessible } from "@/services/library/stack-locks";
 import { useShowNotice } from "@/store/notice-store";
 
 import { DeletedDrawingRow } from "./deleted-drawing-row";
@@ -39,15 +38,13 @@ export function RecentlyDeletedScreen(): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const nowMs = useCurrentTimeMs();
-  const lockState = useLockState();
+  const isAccessible = useAccessCheck();
   const runCommand = useRunCommand();
   const showNotice = useShowNotice();
   const { requestAccess } = useBiometrics();
   const { overlay, showOverlay, closeOverlay } = useOverlay();
   const deletedEntries = useAllCatalogs().drawings.filter((entry) => entry.isDeleted);
-  const visibleEntries = deletedEntries
-    .filter((entry) => isAccessible(entry, lockState))
-    .sort(compareByDeletionTime);
+  const visibleEntries = deletedEntries.filter(isAccessible).sort(compareByDeletionTime);
   const hasHiddenEntries = visibleEntries.length < deletedEntries.length;
   const unlockAction: ButtonProps = {
     label: "Show Locked Drawings",

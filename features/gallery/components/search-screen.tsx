@@ -6,9 +6,8 @@ import { navigateBack } from "@/components/navigate-back";
 import { Screen } from "@/components/screen";
 import { TextField } from "@/components/text-field";
 import { SCREEN_MARGIN } from "@/constants/layout";
-import { useAllCatalogs, useLockState } from "@/features/gallery/hooks/use-library";
+import { useAllCatalogs, useAccessCheck } from "@/features/gallery/hooks/use-library";
 import { createNameMatcher, sortDrawings } from "@/features/gallery/services/gallery-query";
-import { isAccessible } from "@/services/library/stack-locks";
 
 import { GalleryStatus } from "./gallery-status";
 import { LibraryGrid } from "./library-grid";
@@ -16,17 +15,17 @@ import { LibraryGrid } from "./library-grid";
 /** Searches every location and stack by name. An empty query lists the most recent drawings. */
 export function SearchScreen(): ReactElement {
   const { drawings, stacks } = useAllCatalogs();
-  const lockState = useLockState();
+  const isAccessible = useAccessCheck();
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
   const isMatch = createNameMatcher(query);
   const searchableDrawings = useMemo(
     () =>
       sortDrawings(
-        drawings.filter((entry) => !entry.isDeleted && isAccessible(entry, lockState)),
+        drawings.filter((entry) => !entry.isDeleted && isAccessible(entry)),
         "modified",
       ),
-    [drawings, lockState],
+    [drawings, isAccessible],
   );
 
   return (

@@ -6,10 +6,9 @@ import { CardFan, type CardFanLayout } from "@/components/card-fan";
 import { useTheme } from "@/context/theme-context";
 import { formatCount } from "@/engine/format-count";
 import { useDirectoryDrawings } from "@/features/gallery/hooks/use-directory-drawings";
-import { useLockState } from "@/features/gallery/hooks/use-library";
+import { useAccessCheck } from "@/features/gallery/hooks/use-library";
 import { getStackHref } from "@/features/gallery/services/gallery-routes";
 import type { Stack } from "@/services/library/library-entry";
-import { isAccessible } from "@/services/library/stack-locks";
 
 import { DrawingThumbnail } from "./drawing-thumbnail";
 import { GridCard, PICTURE_FRAME } from "./grid-card";
@@ -30,7 +29,8 @@ export const StackGridItem = memo(function StackGridItem({
 }: StackGridItemProps): ReactElement {
   const theme = useTheme();
   const drawings = useDirectoryDrawings(stack);
-  const isUnlocked = isAccessible(stack, useLockState());
+  const isAccessible = useAccessCheck();
+  const isUnlocked = isAccessible(stack);
   const lockLabel = isUnlocked ? "Unlocked" : "Locked";
 
   function renderCard(index: number): ReactElement {

@@ -12,6 +12,7 @@ import { useCatalogState, useLibrary } from "@/features/gallery/hooks/use-librar
 import { useNewDrawingSheet } from "@/features/gallery/hooks/use-new-drawing-sheet";
 import { useSelection } from "@/features/gallery/hooks/use-selection";
 import { stackParamsSchema } from "@/features/gallery/services/gallery-routes";
+import { ERROR_TEXTS } from "@/features/gallery/services/gallery-text";
 import type { Stack } from "@/services/library/library-entry";
 
 import { GalleryStatus } from "./gallery-status";
@@ -21,9 +22,12 @@ import { LockGate } from "./lock-gate";
 import { SelectionHeader } from "./selection-header";
 
 export function StackScreen(): ReactElement {
-  const { location, name } = stackParamsSchema.parse(useLocalSearchParams());
+  const { location, id, name } = stackParamsSchema.parse(useLocalSearchParams());
   const { loadStatus, stacks } = useCatalogState(location);
-  const stack = stacks.find(({ stackName }) => stackName === name);
+  // The id changes when a sync merges the stack with one that another device gave the same name.
+  const stack =
+    stacks.find((candidate) => candidate.id === id) ??
+    stacks.find(({ stackName }) => stackName === name);
 
   if (stack) {
     return (
@@ -38,8 +42,7 @@ export function StackScreen(): ReactElement {
       <ScreenHeader title="" />
       <GalleryStatus
         icon="albums-outline"
-        title="This stack isn’t here"
-        message="It may have been renamed or removed."
+        {...ERROR_TEXTS.stackMissing}
         primaryAction={{ label: "Back to Gallery", onPress: navigateBack }}
       />
     </Screen>

@@ -2,17 +2,17 @@ import { useMemo } from "react";
 
 import { sortDrawings } from "@/features/gallery/services/gallery-query";
 import type { DrawingEntry, LibraryDirectory } from "@/services/library/library-entry";
-import { isAccessible } from "@/services/library/stack-locks";
 import { useSettings } from "@/store/settings-store";
 
-import { useCatalogState, useLockState } from "./use-library";
+import { useCatalogState, useAccessCheck } from "./use-library";
 
 /** Returns the drawings of `directory` in the gallery's order, or none while it is locked. */
 export function useDirectoryDrawings(directory: LibraryDirectory): DrawingEntry[] {
   const { location, stackName, isLocked } = directory;
   const { drawings } = useCatalogState(location);
   const sortKey = useSettings((settings) => settings.gallerySortKey);
-  const canAccess = isAccessible(directory, useLockState());
+  const isAccessible = useAccessCheck();
+  const canAccess = isAccessible(directory);
 
   return useMemo(() => {
     if (!canAccess) return [];

@@ -1,10 +1,11 @@
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { createStore, useStore } from "zustand";
 
 import { useServices } from "@/context/services-context";
 import type { CatalogState } from "@/services/library/catalog";
 import { getLibrary, type Library } from "@/services/library/library";
-import type { StackLockState } from "@/services/library/stack-locks";
+import type { LibraryDirectory } from "@/services/library/library-entry";
+import { isAccessible, type StackLockState } from "@/services/library/stack-locks";
 import type { RemoteStorageLocation, StorageLocation } from "@/services/library/storage-location";
 import type { MirrorState } from "@/services/library/sync/mirror";
 
@@ -44,5 +45,15 @@ export function useAllCatalogs(): Pick<CatalogState, "drawings" | "stacks"> {
       stacks: [...device.stacks, ...cloud.stacks, ...folder.stacks],
     }),
     [device, cloud, folder],
+  );
+}
+
+/** Returns a predicate that is false for a locked stack and its drawings until it is unlocked. */
+export function useAccessCheck(): (directory: LibraryDirectory) => boolean {
+  const { stacks } = useAllCatalogs();
+  const lockState = useLockState();
+  return useCallback(
+    (directory) => isAccessible(directory, stacks, lockState),
+    [stacks, lockState],
   );
 }

@@ -10,14 +10,21 @@ export const drawingParamsSchema = z.object({
   location: locationSchema,
   path: z.string().catch(""),
 });
-export const stackParamsSchema = z.object({ location: locationSchema, name: z.string().catch("") });
+export const stackParamsSchema = z.object({
+  location: locationSchema,
+  id: z.string().catch(""),
+  name: z.string().catch(""),
+});
 
 export function getDrawingHref({ location, path }: DrawingReference): Href {
   return { pathname: "/drawing", params: { location, path: escapeParam(path) } };
 }
 
-export function getStackHref({ location, stackName }: Stack): Href {
-  return { pathname: "/stack", params: { location, name: escapeParam(stackName) } };
+export function getStackHref({ location, id, stackName }: Stack): Href {
+  return {
+    pathname: "/stack",
+    params: { location, id: escapeParam(id), name: escapeParam(stackName) },
+  };
 }
 
 /** Routes the URL of a file that the system opens the app with. Other URLs are unchanged. */

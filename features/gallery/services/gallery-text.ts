@@ -19,6 +19,7 @@ export const ERROR_TEXTS: Record<LibraryErrorReason, ErrorText> = {
     title: "This drawing isn’t here",
     message: "It may have been moved, renamed or deleted.",
   },
+  stackMissing: { title: "This stack isn’t here", message: "It may have been moved or removed." },
   locked: { title: "This stack is locked", message: "Unlock it to see the drawings inside." },
   newerVersion: {
     title: "This drawing needs an update",

@@ -1,8 +1,9 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import { hashStrings } from "@/services/library/json-bytes";
 import type { ReadableEntry } from "@/services/library/library-entry";
 
-import { hashFileName, type SyncPass } from "./sync-pass";
+import type { SyncPass } from "./sync-pass";
 
 // A remote move writes the new file and then deletes the old one, so another device can see both.
 // An empty marker, written first, distinguishes the old file from a copy that the user made.
@@ -29,5 +30,5 @@ export async function deleteExpiredMoveMarkers(pass: SyncPass): Promise<void> {
 }
 
 function getMarkerPrefix({ collisionKey, summary }: ReadableEntry): string {
-  return `${MARKER_PREFIX}${hashFileName(collisionKey, summary.version)}_`;
+  return `${MARKER_PREFIX}${hashStrings(collisionKey, summary.version)}_`;
 }

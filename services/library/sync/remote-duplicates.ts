@@ -1,15 +1,10 @@
 import { copyFileWithId } from "@/engine/file/copy-file";
+import { hashStrings } from "@/services/library/json-bytes";
 import { readDrawingEntry, type ReadableEntry } from "@/services/library/library-entry";
 
 import { compareLineages, type LoadedFile } from "./lineage";
 import { listMoveMarkers } from "./move-markers";
-import {
-  deleteRemoteFile,
-  findEntriesById,
-  hashFileName,
-  loadRemoteFile,
-  type SyncPass,
-} from "./sync-pass";
+import { deleteRemoteFile, findEntriesById, loadRemoteFile, type SyncPass } from "./sync-pass";
 
 /** Reduces the remote `copies` of one drawing id to one, without discarding any edit. */
 export async function resolveDuplicates(
@@ -55,7 +50,7 @@ async function resolvePair(
 /** Derives the id from the file, so that two devices that find the same copy agree on it. */
 async function assignNewId(pass: SyncPass, { entry, bytes }: LoadedFile): Promise<void> {
   const { catalog, remoteStore } = pass;
-  const id = hashFileName(entry.path, entry.summary.version);
+  const id = hashStrings(entry.path, entry.summary.version);
   const copiedBytes = copyFileWithId(bytes, id);
   // The local file preserves the content if the remote write is interrupted.
   if (findEntriesById(catalog.listEntries(), id).length === 0) {

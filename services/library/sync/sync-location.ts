@@ -7,15 +7,17 @@ import {
   type DrawingEntry,
   type ReadableEntry,
 } from "@/services/library/library-entry";
-import { completeStackLocks } from "@/services/library/stack-files";
+import { parseStackMetadataPath } from "@/services/library/library-path";
+import { readStackMetadata } from "@/services/library/stack-metadata";
 import type { SummaryCache } from "@/services/library/summary-cache";
 
 import { deleteExpiredMoveMarkers } from "./move-markers";
 import { identifyPartialUploads } from "./partial-uploads";
 import { resolveDuplicates } from "./remote-duplicates";
 import { syncDrawing } from "./sync-drawing";
+import { applyStackLocks } from "./sync-locks";
 import type { SyncPass } from "./sync-pass";
-import { listStackMetadataPaths, syncStackMetadata } from "./sync-stacks";
+import { syncStacks, type RemoteStackMetadata } from "./sync-stacks";
 import { updateSyncState } from "./sync-state";
 import { publishPendingTombstones } from "./tombstones";
 
@@ -48,14 +50,18 @@ export async function syncLocation(
 async function runPass(pass: SyncPass): Promise<SyncResult> {
   const errors: unknown[] = [];
 
-  /** Holds the catalog's mutex for one file at a time, so that the user's commands interleave. */
-  async function runStep(step: () => Promise<void>): Promise<void> {
+  async function catchFileError(task: () => Promise<unknown>): Promise<void> {
     try {
-      await pass.catalog.runExclusively(step);
+      await task();
     } catch (error) {
       if (!(error instanceof DrawingStoreError)) errors.push(error);
       else if (error.reason !== "notDownloaded") throw error;
     }
+  }
+
+  /** Holds the catalog's mutex for one step at a time, so that the user's commands interleave. */
+  function runStep(step: () => Promise<void>): Promise<void> {
+    return catchFileError(() => pass.catalog.runExclusively(step));
   }
 
   await identifyPartialUploads(pass);
@@ -63,12 +69,17 @@ async function runPass(pass: SyncPass): Promise<SyncResult> {
     if (copies.length > 1) await runStep(() => resolveDuplicates(pass, copies));
   }
   await runStep(() => publishPendingTombstones(pass));
-  for (const path of listStackMetadataPaths(pass))
-    await runStep(() => syncStackMetadata(pass, path));
-  // Locks are completed before the uploads, and again for the downloads.
-  await runStep(() => completeStackLocks(pass.catalog));
+  const stackMetadata: RemoteStackMetadata = new Map();
+  for (const path of pass.auxiliaryPaths.filter(parseStackMetadataPath)) {
+    await catchFileError(async () =>
+      stackMetadata.set(path, await readStackMetadata(pass.remoteStore, path)),
+    );
+  }
+  await runStep(() => syncStacks(pass, stackMetadata));
+  // Locks are applied before the uploads, and again for the downloads.
+  await runStep(() => applyStackLocks(pass));
   for (const id of listUnsyncedIds(pass)) await runStep(() => syncDrawing(pass, id));
-  await runStep(() => completeStackLocks(pass.catalog));
+  await runStep(() => applyStackLocks(pass));
   await deleteExpiredMoveMarkers(pass);
 
   return { errors, unreadableEntries: listUnreadableEntries(pass) };

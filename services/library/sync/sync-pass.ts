@@ -1,9 +1,7 @@
-import { createContentBlob } from "@/engine/content-blob";
 import { readFileSummary } from "@/engine/file/file-summary";
 import { createMemoryDrawingFile } from "@/engine/file/memory-drawing-file";
 import { DrawingStoreError, type DrawingStore } from "@/services/drawing-store";
 import type { Catalog } from "@/services/library/catalog";
-import { encodeJson } from "@/services/library/json-bytes";
 import {
   formatVersion,
   type DrawingEntry,
@@ -53,9 +51,4 @@ export async function loadRemoteFile(pass: SyncPass, remote: ReadableEntry): Pro
 /** While true, a drawing that seems to be missing remotely may be in an unread file. */
 export function hasUnavailableFiles({ remoteEntries }: SyncPass): boolean {
   return [...remoteEntries.values()].some((entry) => entry.problem === "unavailable");
-}
-
-/** Returns a safe file name that does not reveal `values`. A drawing id is untrusted input. */
-export function hashFileName(...values: readonly string[]): string {
-  return createContentBlob(encodeJson(values)).hash;
 }

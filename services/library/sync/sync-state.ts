@@ -2,13 +2,14 @@ import { z } from "zod";
 
 import { decodeJson, encodeJson } from "@/services/library/json-bytes";
 import type { LocalStore } from "@/services/library/local-store";
+import { stackMetadataSchema, type StackMetadata } from "@/services/library/stack-metadata";
 
 export const SYNC_STATE_PATH = ".sync-state.json";
 
 const syncedDrawingSchema = z.object({ path: z.string(), version: z.string() });
 const syncStateSchema = z.object({
   drawings: z.array(z.tuple([z.string(), syncedDrawingSchema])),
-  stackOrders: z.array(z.tuple([z.string(), z.number()])),
+  stacks: z.array(z.tuple([z.string(), stackMetadataSchema])),
 });
 
 /** What both sides held after the last sync: the base of each three-way comparison. */
@@ -16,13 +17,13 @@ export interface SyncState {
   /** Keyed by drawing id. */
   readonly drawings: Map<string, z.infer<typeof syncedDrawingSchema>>;
   /** Keyed by the path of the stack's metadata file. */
-  readonly stackOrders: Map<string, number>;
+  readonly stacks: Map<string, StackMetadata>;
 }
 
 export async function loadSyncState(files: LocalStore): Promise<SyncState> {
   const isSaved = (await files.getInfo(SYNC_STATE_PATH)) !== null;
   const saved = isSaved ? decodeJson(await files.read(SYNC_STATE_PATH), syncStateSchema) : null;
-  return { drawings: new Map(saved?.drawings), stackOrders: new Map(saved?.stackOrders) };
+  return { drawings: new Map(saved?.drawings), stacks: new Map(saved?.stacks) };
 }
 
 /** Runs `task` and saves its changes to the state, also if it rejects. */
@@ -42,6 +43,6 @@ export async function updateSyncState<Result>(
   }
 }
 
-function serializeState({ drawings, stackOrders }: SyncState): z.infer<typeof syncStateSchema> {
-  return { drawings: [...drawings], stackOrders: [...stackOrders] };
+function serializeState({ drawings, stacks }: SyncState): z.infer<typeof syncStateSchema> {
+  return { drawings: [...drawings], stacks: [...stacks] };
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { Catalog } from "@/services/library/catalog";
-import { decodeJson, encodeJson } from "@/services/library/json-bytes";
+import { decodeJson, encodeJson, hashStrings } from "@/services/library/json-bytes";
 import type { ReadableEntry } from "@/services/library/library-entry";
 
 import { readLineage, type LoadedFile } from "./lineage";
@@ -9,7 +9,6 @@ import { listPartialUploads } from "./partial-uploads";
 import {
   deleteRemoteFile,
   findEntriesById,
-  hashFileName,
   hasUnavailableFiles,
   loadRemoteFile,
   type SyncPass,
@@ -96,5 +95,5 @@ function listPublishedPaths({ auxiliaryPaths }: SyncPass, id: string): string[] 
 }
 
 function getPathPrefix(id: string): string {
-  return TOMBSTONE_PREFIX + hashFileName(id);
+  return TOMBSTONE_PREFIX + hashStrings(id);
 }
