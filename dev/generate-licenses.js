@@ -9,7 +9,7 @@ const BUILD_TOOLS = [
   /^@expo\/(?!vector-icons|metro-runtime|ui$)/,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)/,
   /^@(types|testing-library)\//,
-  /^(babel-|metro-|hermes-compiler|expo-modules-autolinking|expo-dev-|react-devtools|yargs)/,
+  /^(babel-|metro-|hermes-compiler|expo-(build-|dev-|modules-autolinking)|react-devtools|yargs)/,
 ];
 
 function readManifest(directory) {
