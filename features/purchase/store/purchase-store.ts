@@ -37,12 +37,15 @@ export const { useSelector: usePurchase } = defineAppStore((services) =>
   })),
 );
 
-/** Picks up a purchase made on another device or approved later, now and on each activation. */
+/**
+ * Picks up a purchase made on another device or approved later, now and on each activation. An
+ * unlocked app also queries, because the query retries a failed acknowledgement, without which
+ * Google Play refunds the purchase.
+ */
 export function watchEntitlement(services: Services): () => void {
   const unlockStore = getUnlockStore(services);
 
   async function refreshEntitlement(): Promise<void> {
-    if (unlockStore.getState().isUnlocked) return;
     const isUnlocked = await services.entitlements.isUnlocked().catch(() => false);
     if (isUnlocked) unlockStore.setState({ isUnlocked });
   }
