@@ -13,6 +13,7 @@ export interface StrokeSample {
   readonly tiltRad: number;
   /** The direction in which the pen leans, clockwise from the positive x axis. */
   readonly azimuthRad: number;
+  /** The rotation of the pen about its own axis, clockwise. */
   readonly rollRad: number;
   /** Multiplies the diameter. The default is 1. */
   readonly widthScale?: number;
