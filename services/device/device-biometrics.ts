@@ -20,6 +20,8 @@ export function createDeviceBiometrics(): Biometrics {
         promptMessage,
         cancelLabel: "Cancel",
         disableDeviceFallback: true,
+        // Hides the passcode button of iOS, which would only dismiss the prompt.
+        fallbackLabel: "",
       });
       // After too many failed attempts, the system accepts only the device passcode.
       if (!result.success && result.error === "lockout")

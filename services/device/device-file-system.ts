@@ -26,7 +26,18 @@ function resolveUri(path: string): string {
     throw new Error(`path "${path}" is outside the root directories`);
   }
   // `Paths.join` leaves characters such as "[" unescaped, which a strict URI parser rejects.
-  return [getRootUri().replace(/\/$/, ""), ...segments.map(encodeURIComponent)].join("/");
+  return [getRootUri().replace(/\/$/, ""), ...segments.map(encodePathSegment)].join("/");
+}
+
+/**
+ * Android's `MimeTypeMap` finds no extension in a URI with one of the characters that
+ * `encodeURIComponent` leaves, and Photos then rejects the file.
+ */
+function encodePathSegment(segment: string): string {
+  return encodeURIComponent(segment).replace(
+    /[!'*~]/g,
+    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
 }
 
 export function createDeviceFileSystem(): FileSystem {
