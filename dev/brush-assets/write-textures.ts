@@ -3,6 +3,7 @@ import { writeFileSync } from "node:fs";
 
 import { PNG } from "pngjs";
 
+import { createContentBlob } from "@/engine/content-blob";
 import { clamp } from "@/engine/geometry/scalar";
 
 import { createGrainFields } from "./grain-fields";
@@ -15,7 +16,7 @@ const GRAYSCALE_COLOR_TYPE = 0;
 /** Every drawing embeds the images that it uses, and fewer levels compress better. */
 const GRAY_STEP = 5;
 
-function encodeField({ width, height, values }: HeightField): string {
+function encodeField({ width, height, values }: HeightField): { hash: string; base64: string } {
   const png = new PNG({ width, height });
   png.data = Buffer.from(
     values.map((value) => Math.round((clamp(value, 0, 1) * 255) / GRAY_STEP) * GRAY_STEP),
@@ -24,7 +25,8 @@ function encodeField({ width, height, values }: HeightField): string {
     colorType: GRAYSCALE_COLOR_TYPE,
     inputColorType: GRAYSCALE_COLOR_TYPE,
   } as const;
-  return PNG.sync.write(png, options).toString("base64");
+  const bytes = PNG.sync.write(png, options);
+  return { hash: createContentBlob(bytes).hash, base64: bytes.toString("base64") };
 }
 
 const fields = { ...createGrainFields(), ...createStripFields(), ...createStampFields() };
