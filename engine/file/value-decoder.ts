@@ -12,7 +12,9 @@ export interface ValueDecoder {
   decodeValueInSlices(offset: number): Job<unknown>;
 }
 
-const EMPTY_ARRAY: readonly unknown[] = [];
+/** The values of the tags from `undefined` to `emptyArray`, which have no content. */
+const CONSTANTS: readonly unknown[] = [undefined, null, false, true, []];
+const { undefined: FIRST_CONSTANT_TAG, emptyArray: LAST_CONSTANT_TAG } = VALUE_TAGS;
 const ITEMS_PER_YIELD = 64;
 const TAGGED_FLOAT64_BYTE_COUNT = 9;
 
@@ -65,11 +67,6 @@ export function createValueDecoder(table: ValueTable): ValueDecoder {
     return registerValue(offset, blob);
   }
 
-  function readConstant(value: unknown): unknown {
-    position++;
-    return value;
-  }
-
   function rejectTag(offset: number): never {
     throw new RangeError(`tag ${bytes[offset]} at ${offset} is invalid`);
   }
@@ -85,11 +82,6 @@ export function createValueDecoder(table: ValueTable): ValueDecoder {
 
   /** Each reader is called with `position` at the tag, and moves it past the value. */
   const readersByTag: Record<number, ((offset: number) => unknown) | undefined> = {
-    [VALUE_TAGS.undefined]: () => readConstant(undefined),
-    [VALUE_TAGS.null]: () => readConstant(null),
-    [VALUE_TAGS.false]: () => readConstant(false),
-    [VALUE_TAGS.true]: () => readConstant(true),
-    [VALUE_TAGS.emptyArray]: () => readConstant(EMPTY_ARRAY),
     [VALUE_TAGS.float32]: (offset) => {
       position = offset + TAGGED_WORD_BYTE_COUNT;
       return view.getFloat32(offset + 1, true);
@@ -116,7 +108,12 @@ export function createValueDecoder(table: ValueTable): ValueDecoder {
   };
 
   function readValue(): unknown {
-    return (readersByTag[bytes[position]] ?? rejectTag)(position);
+    const tag = bytes[position];
+    if (tag <= LAST_CONSTANT_TAG && tag >= FIRST_CONSTANT_TAG) {
+      position++;
+      return CONSTANTS[tag - FIRST_CONSTANT_TAG];
+    }
+    return (readersByTag[tag] ?? rejectTag)(position);
   }
 
   function readValueAt(offset: number): unknown {
