@@ -39,6 +39,7 @@ function createTool(editor: Editor, brushId: string) {
 async function paintAcrossBlue(brushId: string): Promise<Editor> {
   const editor = await openHeadlessEditor(createDrawingWithElements([BLUE_BAND]));
   dragPen(createTool(editor, brushId), [10, 100], [190, 100]);
+  await waitForInteractiveJobs(editor);
   return editor;
 }
 
@@ -49,6 +50,7 @@ async function blendAcross(drawing: Drawing, sampleBelow: boolean): Promise<Edit
     [10, 100],
     [190, 100],
   );
+  await waitForInteractiveJobs(editor);
   return editor;
 }
 
@@ -108,6 +110,7 @@ test("a drawing made with every brush is pixel-identical after a reload", async 
   listPresetBrushes().forEach(({ id }, index) => {
     const [x, y] = [(index % 7) * 28, Math.floor(index / 7) * 25];
     dragPen(createTool(editor, id), [x, y], [x + 25, y + 10]);
+    editor.gestureQueue.flush();
   });
 
   const { drawing } = decodeDrawingFile(
@@ -141,6 +144,7 @@ describe("the Blend tool", () => {
     }));
 
     dragPen(tool, [110, 10], [110, 190]);
+    await waitForInteractiveJobs(editor);
 
     const [red] = readPixel(editor, 117);
     expect(red).toBeLessThan(200);

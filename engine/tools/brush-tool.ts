@@ -2,13 +2,13 @@ import { isWetBrush } from "@/engine/brush/brush";
 import { createStrokeBuilder } from "@/engine/brush/stroke-builder";
 import type { StrokeData } from "@/engine/brush/stroke-data";
 import type { Stroke } from "@/engine/drawing/element";
-import { getNextElementId } from "@/engine/drawing/layer-tree";
+import { findLayer, getNextElementId } from "@/engine/drawing/layer-tree";
 import { computePointBounds, expandBounds } from "@/engine/geometry/bounds";
 import { createLayerSampleTiles } from "@/engine/render/color-sampler";
 import { createStrokeMark } from "@/engine/render/elements/stroke-mark";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { startDeferredGesture } from "./deferred-gesture";
+import { startQueuedGesture } from "./queued-gesture";
 import {
   type BrushToolSettings,
   createStrokeStyle,
@@ -54,7 +54,8 @@ export function createBrushTool(
       const liveMark = createStrokeMark(host.renderContext, builder, layerId, blendMode);
 
       function commitStroke(strokeData: StrokeData): void {
-        if (!hasPaint(strokeData)) return;
+        // The layer can be deleted while the stroke is in the gesture queue.
+        if (!hasPaint(strokeData) || !findLayer(host.getDrawing(), layerId)) return;
         const id = getNextElementId(host.getDrawing());
         const stroke: Stroke = { ...strokeData, kind: "stroke", id, modifiers: [], preservesAlpha };
         host.commitOperation(
@@ -71,7 +72,7 @@ export function createBrushTool(
         startStrokeGesture(host, { builder, liveMark, onLazyStringChange, commitStroke });
       // A shape is drawn anew for each sample, which would cancel a sliced load before it ends.
       if (!sampleTiles || style.isGeometric) return startGesture();
-      return startDeferredGesture(host.scheduler, {
+      return startQueuedGesture(host.gestureQueue, {
         firstSample: sample,
         prepareSample: (point) =>
           sampleTiles.loadTiles(expandBounds(computePointBounds([point]), diameterPx / 2)),

@@ -26,6 +26,7 @@ import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { LiveMark } from "@/engine/render/live-mark";
 import type { RenderContext } from "@/engine/render/render-context";
 
+import { createGestureQueue } from "./gesture-queue";
 import type { ToolHost } from "./tool";
 import { createDrawingSelectors } from "./visible-drawing";
 
@@ -120,6 +121,7 @@ export function createEditor({
     liveMark: null,
     onionSkins: null,
   }));
+  const gestureQueue = createGestureQueue(scheduler);
   const { selectVisibleDrawing, selectCanvasDrawing } = createDrawingSelectors();
   const getVisibleDrawing = (): Drawing => selectVisibleDrawing(documentStore.getState());
   const getDrawing = (): Drawing => documentStore.getState().drawing;
@@ -138,10 +140,27 @@ export function createEditor({
     });
   });
 
+  /** Returns `command` changed to follow the strokes that were drawn before it. */
+  function orderAfterGestures<Args extends unknown[], Result>(
+    command: (...args: Args) => Result,
+  ): (...args: Args) => Result {
+    return (...args) => {
+      gestureQueue.flush();
+      return command(...args);
+    };
+  }
+
   return {
-    session,
+    session: {
+      ...session,
+      undo: orderAfterGestures(session.undo),
+      redo: orderAfterGestures(session.redo),
+      jumpToStep: orderAfterGestures(session.jumpToStep),
+      flush: orderAfterGestures(session.flush),
+    },
     renderContext,
     scheduler,
+    gestureQueue,
     documentStore,
     viewStore,
     getDrawing,
@@ -154,10 +173,12 @@ export function createEditor({
       const matrix = findLayerMatrix(getVisibleDrawing(), documentStore.getState().activeLayerId);
       return matrix ? composeViewport(viewport, matrix) : viewport;
     },
-    setActiveLayer: (activeLayerId) =>
+    setActiveLayer: orderAfterGestures((activeLayerId) =>
       documentStore.setState((state) => revealActiveLayer({ ...state, activeLayerId })),
-    setFrameIndex: (frameIndex) =>
+    ),
+    setFrameIndex: orderAfterGestures((frameIndex) =>
       documentStore.setState((state) => activateShownFrame({ ...state, frameIndex })),
+    ),
     setViewport: (nextViewport) =>
       viewStore.setState({ viewport: constrainViewport(nextViewport, getDrawing()) }),
     setPreviewDrawing: (previewDrawing) => viewStore.setState({ previewDrawing }),

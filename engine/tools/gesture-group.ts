@@ -10,8 +10,10 @@ import type { ToolHost } from "./tool";
 export interface GestureGroup {
   /** Returns the host for the tool of one stroke. */
   createMemberHost(): ToolHost;
-  /** Commits what the members have committed. */
+  /** Call after finishing the gesture of every member. */
   commitMembers(): void;
+  /** Call after cancelling the gestures that have not finished. */
+  discardMembers(): void;
 }
 
 function combineLiveMarks(marks: readonly LiveMark[]): LiveMark {
@@ -53,6 +55,14 @@ export function createGestureGroup(host: ToolHost): GestureGroup {
     host.setLiveMark(combinedMark);
   }
 
+  function commitSteps(): void {
+    if (steps.length === 0) return;
+    host.commitOperation(
+      { kind: "batch", operations: steps.map((step) => step.operation) },
+      steps[0].label,
+    );
+  }
+
   return {
     createMemberHost() {
       const memberIndex = memberMarks.push(null) - 1;
@@ -67,12 +77,7 @@ export function createGestureGroup(host: ToolHost): GestureGroup {
         },
       };
     },
-    commitMembers() {
-      if (steps.length === 0) return;
-      host.commitOperation(
-        { kind: "batch", operations: steps.map((step) => step.operation) },
-        steps[0].label,
-      );
-    },
+    commitMembers: () => host.gestureQueue.addAction(commitSteps),
+    discardMembers: () => host.gestureQueue.addAction(() => host.setPreviewDrawing(null)),
   };
 }

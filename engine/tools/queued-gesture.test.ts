@@ -2,7 +2,8 @@ import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
 import { createScheduler } from "@/engine/jobs/scheduler";
 import { createSamples } from "@/test/support/strokes";
 
-import { startDeferredGesture } from "./deferred-gesture";
+import { createGestureQueue } from "./gesture-queue";
+import { startQueuedGesture } from "./queued-gesture";
 
 const scheduler = createScheduler(setImmediate);
 
@@ -10,7 +11,7 @@ const scheduler = createScheduler(setImmediate);
 function startDrag(slowX: number | null) {
   const [firstSample, ...samples] = createSamples(4, (_, index) => ({ x: index, y: 0 }));
   const events: (string | number)[] = [];
-  const gesture = startDeferredGesture(scheduler, {
+  const gesture = startQueuedGesture(createGestureQueue(scheduler), {
     firstSample,
     *prepareSample({ x }) {
       if (x === slowX) yield;
@@ -44,10 +45,19 @@ test("held samples are delivered in order once they are prepared", async () => {
   expect(events).toEqual(["start", 1, 2, 3]);
 });
 
-test("finishing delivers the held samples first", () => {
+test("finishing does not block on the held samples", () => {
   const { gesture, events } = startDrag(0);
 
   gesture.finish();
+
+  expect(events).toEqual([]);
+});
+
+test("finishing delivers the held samples first", async () => {
+  const { gesture, events } = startDrag(0);
+
+  gesture.finish();
+  await waitForInteractiveJobs({ scheduler });
 
   expect(events).toEqual(["start", 1, 2, 3, "finish"]);
 });

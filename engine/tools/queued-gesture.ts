@@ -1,62 +1,42 @@
 import type { StrokeSample } from "@/engine/brush/stroke-data";
-import { type Job, runJobSync } from "@/engine/jobs/job";
-import { createJobQueue } from "@/engine/jobs/job-queue";
-import type { Scheduler } from "@/engine/jobs/scheduler";
-import { memoizeByIdentity } from "@/engine/memoize";
+import type { Job } from "@/engine/jobs/job";
 
+import type { GestureQueue } from "./gesture-queue";
 import type { ToolGesture } from "./tool";
 
-interface DeferredGestureOptions {
+interface QueuedGestureOptions {
   readonly firstSample: StrokeSample;
   /** Does the work that `sample` would otherwise block on. It must not yield if there is none. */
-  prepareSample(sample: StrokeSample): Job;
-  startGesture(): ToolGesture;
+  prepareSample?(sample: StrokeSample): Job;
+  startGesture(): ToolGesture | null;
 }
 
-/** The symmetric copies of a stroke take turns, so that they share one surface. */
-const getJobQueue = memoizeByIdentity(createJobQueue);
-
-/** Holds each sample back until it is prepared in slices. `finish` prepares the rest at once. */
-export function startDeferredGesture(
-  scheduler: Scheduler,
-  { firstSample, prepareSample, startGesture }: DeferredGestureOptions,
+/** Starts, extends and finishes a gesture through `queue`. Cancelling takes effect at once. */
+export function startQueuedGesture(
+  queue: GestureQueue,
+  { firstSample, prepareSample, startGesture }: QueuedGestureOptions,
 ): ToolGesture {
-  const pendingBatches: (readonly StrokeSample[])[] = [];
   let gesture: ToolGesture | null = null;
-  let isDelivering = false;
-  let deliveryJob = startDelivery();
+  let isCancelled = false;
 
-  function* deliverSamples(): Job {
-    isDelivering = true;
-    if (!gesture) {
-      yield* prepareSample(firstSample);
-      gesture = startGesture();
+  function* runWhenPrepared(samples: readonly StrokeSample[], runAction: () => void): Job {
+    if (isCancelled) return;
+    for (const sample of samples) {
+      for (const progress of prepareSample?.(sample) ?? []) {
+        yield progress;
+        if (isCancelled) return;
+      }
     }
-    for (let samples = pendingBatches.shift(); samples; samples = pendingBatches.shift()) {
-      for (const sample of samples) yield* prepareSample(sample);
-      gesture.addSamples(samples);
-    }
-    isDelivering = false;
+    runAction();
   }
 
-  /** The first step runs at once, so samples that need no preparation have no latency. */
-  function startDelivery(): Job {
-    const job = deliverSamples();
-    if (!job.next().done) void getJobQueue(scheduler).runJob(job, { priority: "interactive" });
-    return job;
-  }
-
+  queue.addJob(runWhenPrepared([firstSample], () => (gesture = startGesture())));
   return {
-    addSamples(samples) {
-      pendingBatches.push(samples);
-      if (!isDelivering) deliveryJob = startDelivery();
-    },
-    finish() {
-      runJobSync(deliveryJob);
-      gesture?.finish();
-    },
+    addSamples: (samples) =>
+      queue.addJob(runWhenPrepared(samples, () => gesture?.addSamples(samples))),
+    finish: () => queue.addAction(() => gesture?.finish()),
     cancel() {
-      deliveryJob.return();
+      isCancelled = true;
       gesture?.cancel();
     },
   };

@@ -111,3 +111,17 @@ test("a cancelled shape leaves no mark", async () => {
   expect(getCommittedCenterline(editor)).toEqual([]);
   expect(editor.viewStore.getState().liveMark).toBeNull();
 });
+
+test("a stroke never snaps while its later samples wait in the gesture queue", async () => {
+  const { editor, gesture, onShapeChange } = await startStroke(WOBBLY_LINE);
+  function* moveAfterYield() {
+    yield;
+    gesture?.addSamples(createPathSamples([[190, 160]]));
+  }
+  editor.gestureQueue.addJob(moveAfterYield());
+
+  jest.advanceTimersByTime(SHAPE_HOLD_DURATION_MS);
+  editor.gestureQueue.flush();
+
+  expect(onShapeChange).not.toHaveBeenCalled();
+});

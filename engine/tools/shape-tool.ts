@@ -143,9 +143,12 @@ export function addShapeSnapping(
       const samples = [firstSample];
       let shapeGesture: ToolGesture | null = null;
       let restPoint: Point = firstSample;
+      let hasEnded = false;
       let holdTimer: ReturnType<typeof setTimeout> | undefined;
 
-      const snapToShape = (): void => {
+      const snapToShape = (holdPoint: Point): void => {
+        // Input that arrived before the timeout can have been waiting in the gesture queue.
+        if (hasEnded || restPoint !== holdPoint) return;
         const isLongEnough = computePolylineLength(samples) * screenScale >= MIN_STROKE_LENGTH_PT;
         const shape = isLongEnough ? recognizeShape(samples) : null;
         if (!shape) return;
@@ -155,6 +158,7 @@ export function addShapeSnapping(
       };
 
       const endGesture = (method: "finish" | "cancel"): void => {
+        hasEnded = true;
         clearTimeout(holdTimer);
         if (shapeGesture) options.onShapeChange(null);
         (shapeGesture ?? freehandGesture)[method]();
@@ -169,7 +173,10 @@ export function addShapeSnapping(
           if (computeDistance(pointer, restPoint) * screenScale <= HOLD_TOLERANCE_PT) return;
           restPoint = pointer;
           clearTimeout(holdTimer);
-          holdTimer = setTimeout(snapToShape, SHAPE_HOLD_DURATION_MS);
+          holdTimer = setTimeout(
+            () => host.gestureQueue.addAction(() => snapToShape(pointer)),
+            SHAPE_HOLD_DURATION_MS,
+          );
         },
         finish: () => endGesture("finish"),
         cancel: () => endGesture("cancel"),

@@ -8,11 +8,14 @@ import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { LiveMark } from "@/engine/render/live-mark";
 import type { RenderContext } from "@/engine/render/render-context";
 
+import type { GestureQueue } from "./gesture-queue";
+
 export type PointerType = "pen" | "touch" | "mouse";
 
 /** The state of one pointer gesture. It receives exactly one call to `finish` or `cancel`. */
 export interface ToolGesture {
   addSamples(samples: readonly StrokeSample[]): void;
+  /** The gesture has committed once the work that is then in `gestureQueue` has run. */
   finish(): void;
   /** Discards the gesture and leaves the drawing unchanged. */
   cancel(): void;
@@ -28,6 +31,7 @@ export interface Tool {
 export interface ToolHost {
   readonly renderContext: RenderContext;
   readonly scheduler: Scheduler;
+  readonly gestureQueue: GestureQueue;
   getDrawing(): Drawing;
   /** The still drawing at the playhead, without onion skins. */
   getVisibleDrawing(): Drawing;

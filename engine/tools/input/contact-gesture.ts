@@ -2,6 +2,7 @@ import type { StrokeSample } from "@/engine/brush/stroke-data";
 import { invertMatrix } from "@/engine/geometry/matrix";
 import { computeDistance, type Point } from "@/engine/geometry/point";
 import { getCanvasToScreenMatrix } from "@/engine/geometry/viewport";
+import { startQueuedGesture } from "@/engine/tools/queued-gesture";
 import type { PointerType, Tool, ToolGesture, ToolHost } from "@/engine/tools/tool";
 import { transformSample } from "@/engine/tools/transform-sample";
 
@@ -29,7 +30,12 @@ export function startContactGesture(
   const screenToCanvas = invertMatrix(getCanvasToScreenMatrix(host.getLayerViewport()));
   let convertSample = (sample: StrokeSample): StrokeSample =>
     transformSample(screenToCanvas, sample);
-  let gesture = handlers.getTool(pointerType).startGesture(convertSample(firstSample), pointerType);
+  const tool = handlers.getTool(pointerType);
+  const canvasSample = convertSample(firstSample);
+  let gesture = startQueuedGesture(host.gestureQueue, {
+    firstSample: canvasSample,
+    startGesture: () => tool.startGesture(canvasSample, pointerType),
+  });
   const resumeBackgroundJobs = host.scheduler.suspendBackgroundJobs();
 
   let tickCount = 0;
@@ -41,7 +47,7 @@ export function startContactGesture(
     clearInterval(longPressTimer);
     const longPressGesture = handlers.startLongPress(firstSample);
     if (!longPressGesture) return;
-    gesture?.cancel();
+    gesture.cancel();
     gesture = longPressGesture;
     convertSample = (sample) => sample;
   }
@@ -49,7 +55,7 @@ export function startContactGesture(
   function endGesture(method: "finish" | "cancel"): void {
     clearInterval(longPressTimer);
     resumeBackgroundJobs();
-    gesture?.[method]();
+    gesture[method]();
   }
 
   return {
@@ -57,7 +63,7 @@ export function startContactGesture(
       const tolerance = LONG_PRESS_TOLERANCES[pointerType];
       if (samples.some((sample) => computeDistance(sample, firstSample) > tolerance))
         clearInterval(longPressTimer);
-      gesture?.addSamples(samples.map(convertSample));
+      gesture.addSamples(samples.map(convertSample));
     },
     finish: () => endGesture("finish"),
     cancel: () => endGesture("cancel"),

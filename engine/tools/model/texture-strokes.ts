@@ -101,7 +101,7 @@ export function createTextureStrokes(
     },
     cancel() {
       uncommittedStrokes.forEach(({ gesture }) => gesture?.cancel());
-      host.setPreviewDrawing(null);
+      group.discardMembers();
     },
   };
 }

@@ -91,6 +91,7 @@ test("a wet stroke above a recolored stroke remixes in the same step", async () 
     [30, 100],
     [170, 100],
   );
+  editor.gestureQueue.flush();
 
   await commitStyle({ color: BLUE });
 

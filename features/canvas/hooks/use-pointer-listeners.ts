@@ -74,8 +74,15 @@ export function usePointerListeners(
     return () => {
       unsubscribe();
       router.cancelGestures();
+      scope.editor.gestureQueue.flush();
     };
   }, [scope, router]);
+
+  useEffect(
+    // Timers stop in the background, where a queued stroke would stay unsaved.
+    () => scope.services.lifecycle.subscribe(scope.editor.gestureQueue.flush),
+    [scope],
+  );
 
   return {
     onTouchInput: router.handleTouchInput,

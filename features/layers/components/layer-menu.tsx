@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import { ActionMenuSheet, type MenuAction } from "@/components/action-menu-sheet";
 import { ConfirmDialog } from "@/components/confirm-dialog";
@@ -26,6 +26,11 @@ export function LayerMenu({ isOpen, onClose }: LayerMenuProps): ReactElement | n
   const [dialog, setDialog] = useState<"rename" | EditProposal | null>(null);
   const location = locateLayer(drawing, activeLayerId);
   const { id, name, mask } = location.layer;
+
+  useEffect(() => {
+    // A merge would otherwise remove the layer of a queued stroke.
+    if (isOpen) editor.gestureQueue.flush();
+  }, [editor, isOpen]);
 
   function closeDialog(edit: LayerEdit | null): void {
     setDialog(null);
