@@ -6,7 +6,7 @@ import { createFakeBackButton } from "@/dev/fakes/fake-back-button";
 import { createFakePrinter } from "@/dev/fakes/fake-printer";
 import { SAMPLE_TOOL_UPDATE } from "@/dev/fakes/sample-tool-update";
 import type { SwitchableFakes } from "@/dev/fakes/switchable-fakes";
-import { createScheduler } from "@/engine/jobs/scheduler";
+import { createScheduler, type Scheduler } from "@/engine/jobs/scheduler";
 import { createRenderContext } from "@/engine/render/render-context";
 import { createAudio } from "@/services/audio";
 import type { BackButton } from "@/services/back-button";
@@ -34,7 +34,7 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
   return {
     ...createRuntimeServices(),
     renderContext: createRenderContext(adaptWebSkia(Skia, CanvasKit)),
-    scheduler: createScheduler(postTask),
+    scheduler: createMessageScheduler(),
     ...fakes,
     assets: { readAssetBytes: (moduleId) => fetchBytes(Asset.fromModule(moduleId).uri) },
     imagePicker: createImagePicker(fetchBytes),
@@ -66,13 +66,12 @@ export function createBrowserServices(fakes: SwitchableFakes, options: PreviewOp
 }
 
 /** A browser would delay a nested `setTimeout` by 4 ms. */
-function postTask(runTask: () => void): void {
+function createMessageScheduler(): Scheduler {
   const { port1, port2 } = new MessageChannel();
-  port1.onmessage = () => {
-    port1.close();
-    runTask();
-  };
-  port2.postMessage(null);
+  return createScheduler((runSlice) => {
+    port1.onmessage = runSlice;
+    port2.postMessage(null);
+  });
 }
 
 function createEscapeKeyBackButton(): BackButton {

@@ -3,6 +3,7 @@ import { BLUE, createRectangleFill } from "@/test/support/drawing-builders";
 import {
   addElements,
   createElementList,
+  diffElementLists,
   findElement,
   getElementIds,
   listElements,
@@ -39,4 +40,15 @@ test("a chunk that loses all its elements is removed", () => {
 test("findElement returns null for an absent id", () => {
   expect(findElement(longList, 600)).toBeNull();
   expect(findElement([], 1)).toBeNull();
+});
+
+test("a difference lists a replaced element as both removed and added", () => {
+  const [first, replaced, last, inserted, replacement] = createFills([1, 3, 5, 2, 3]);
+
+  const difference = diffElementLists(
+    [[first, replaced, last]],
+    [[first, inserted], [replacement]],
+  );
+
+  expect(difference).toEqual({ removed: [replaced, last], added: [inserted, replacement] });
 });

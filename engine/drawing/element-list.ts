@@ -137,3 +137,26 @@ export function replaceElements(
     chunk[getElementIndex(chunk, elements[idIndex].id)] = elements[idIndex];
   });
 }
+
+function listUnsharedElements(list: ElementList, otherList: ElementList): DrawingElement[] {
+  const sharedChunks = new Set(otherList);
+  return listElements(list.filter((chunk) => !sharedChunks.has(chunk)));
+}
+
+/** Compares elements by identity, so a replaced element is both removed and added. */
+export function diffElementLists(
+  previous: ElementList,
+  next: ElementList,
+): { removed: DrawingElement[]; added: DrawingElement[] } {
+  const previousElements = listUnsharedElements(previous, next);
+  const nextElements = listUnsharedElements(next, previous);
+  const removed: DrawingElement[] = [];
+  const added: DrawingElement[] = [];
+  let nextIndex = 0;
+  for (const element of previousElements) {
+    while (nextElements[nextIndex]?.id < element.id) added.push(nextElements[nextIndex++]);
+    if (nextElements[nextIndex] === element) nextIndex++;
+    else removed.push(element);
+  }
+  return { removed, added: added.concat(nextElements.slice(nextIndex)) };
+}

@@ -64,7 +64,9 @@ const FORMAT_8_BIT: SampleFormat<ImageRaster, Uint8Array> = {
   createSamples: (length) => new Uint8Array(length),
   captureTile: captureRaster,
   *readTile(raster) {
-    return readImagePixels(raster.image);
+    const image = readImagePixels(raster.image);
+    yield;
+    return image;
   },
 };
 

@@ -69,7 +69,7 @@ async function captureIdleScreen() {
 }
 
 async function navigateTo(viewport) {
-  editor.viewStore.setState({ viewport });
+  editor.viewStore.setState({ viewport, isViewportFinal: false });
   await sleep(NAVIGATION_TIMEOUT_MS);
 }
 
@@ -220,7 +220,10 @@ test("every frame shows a stroke while it is committed and moves between the pas
 test("during a pinch, Skia draws the strokes of the hidden vector pass", async () => {
   await showDrawing({ layers: [createTestLayer(1, [createPathStroke(1, LINE)])] });
 
-  editor.viewStore.setState({ viewport: panViewport(editor.getViewport(), { x: -300, y: 0 }) });
+  editor.viewStore.setState({
+    viewport: panViewport(editor.getViewport(), { x: -300, y: 0 }),
+    isViewportFinal: false,
+  });
   await new Promise(setImmediate);
 
   expect(screen.state.isVectorVisible).toBe(false);
@@ -244,6 +247,29 @@ test("after zooming to 800%, the tiles are redrawn from the points", async () =>
   });
 
   await navigateTo(zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 }));
+
+  const expected = renderExport({ scale: 8, bounds: { minX: 0, minY: 0, maxX: 70, maxY: 5 } });
+  expect(computeMeanDifference((await captureIdleScreen()).pixels, expected)).toBeLessThan(1);
+});
+
+test("when a pinch ends, the tiles are redrawn without waiting for the timeout", async () => {
+  await showDrawing({
+    layers: [
+      createTestLayer(1, [
+        createPathStroke(
+          1,
+          [
+            [0, -10],
+            [60, 15],
+          ],
+          { color: [0, 0, 0, 0.9] },
+        ),
+      ]),
+    ],
+  });
+  editor.setViewport(zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 }));
+
+  editor.endNavigation();
 
   const expected = renderExport({ scale: 8, bounds: { minX: 0, minY: 0, maxX: 70, maxY: 5 } });
   expect(computeMeanDifference((await captureIdleScreen()).pixels, expected)).toBeLessThan(1);

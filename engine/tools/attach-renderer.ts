@@ -8,11 +8,12 @@ import {
 import type { Editor } from "./editor";
 
 export function getCanvasInput(editor: Editor): CanvasInput {
-  const { viewport, liveMark } = editor.viewStore.getState();
+  const { viewport, isViewportFinal, liveMark } = editor.viewStore.getState();
   return {
     drawing: editor.getCanvasDrawing(),
     activeLayerId: editor.getActiveLayerId(),
     viewport,
+    isViewportFinal,
     liveMark,
   };
 }

@@ -42,6 +42,8 @@ export interface DocumentState extends SessionState {
 /** Changes with every pointer sample. */
 export interface ViewState {
   readonly viewport: Viewport;
+  /** True if the gesture or transition that led to `viewport` is known to have ended. */
+  readonly isViewportFinal: boolean;
   readonly previewDrawing: Drawing | null;
   readonly liveMark: LiveMark | null;
   readonly onionSkins: OnionSkinSettings | null;
@@ -57,6 +59,8 @@ export interface Editor extends ToolHost {
   setActiveLayer(layerId: LayerId): void;
   setFrameIndex(frameIndex: number): void;
   setViewport(viewport: Viewport): void;
+  /** Lets the canvas render the current viewport at once, instead of after a timeout. */
+  endNavigation(): void;
 }
 
 export interface EditorOptions {
@@ -117,6 +121,7 @@ export function createEditor({
   }));
   const viewStore = createStore<ViewState>(() => ({
     viewport,
+    isViewportFinal: true,
     previewDrawing: null,
     liveMark: null,
     onionSkins: null,
@@ -180,7 +185,11 @@ export function createEditor({
       documentStore.setState((state) => activateShownFrame({ ...state, frameIndex })),
     ),
     setViewport: (nextViewport) =>
-      viewStore.setState({ viewport: constrainViewport(nextViewport, getDrawing()) }),
+      viewStore.setState({
+        viewport: constrainViewport(nextViewport, getDrawing()),
+        isViewportFinal: false,
+      }),
+    endNavigation: () => viewStore.setState({ isViewportFinal: true }),
     setPreviewDrawing: (previewDrawing) => viewStore.setState({ previewDrawing }),
     setLiveMark: (liveMark) => viewStore.setState({ liveMark }),
     commitOperation: (operation, label) => session.commitOperation(operation, label),

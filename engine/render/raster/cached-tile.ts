@@ -25,7 +25,8 @@ interface TileSlot {
 }
 
 function getSlot(cache: ResourceCache, name: string, tile: Region): TileSlot {
-  const key = [name, tile.pixelBounds.minX, tile.pixelBounds.minY, ...tile.canvasToPixel].join();
+  const { minX, minY, maxX, maxY } = tile.pixelBounds;
+  const key = [name, minX, minY, maxX, maxY, ...tile.canvasToPixel].join();
   const createSlot = (): TileSlot => ({
     rendered: null,
     remainingAppendCount: 0,

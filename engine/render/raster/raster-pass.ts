@@ -1,5 +1,6 @@
 import { type Bounds, expandBounds } from "@/engine/geometry/bounds";
 import { invertMatrix, type Matrix, transformBounds } from "@/engine/geometry/matrix";
+import type { Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 import type { ResourceCache } from "@/engine/render/resource-cache";
@@ -32,6 +33,8 @@ export interface RasterTarget<Output extends Raster = Raster> {
   readonly context: RenderContext;
   /** Holds the tiles of "cache" nodes. Without it, those nodes are drawn directly. */
   readonly tileCache: ResourceCache | null;
+  /** The size of the cached tiles. The default is that of a surface. */
+  readonly tileSize?: Size;
   /** True if captures hold more than 8 bits a channel. */
   readonly isPrecise?: boolean;
   /** True if captures are drawn by the CPU. */

@@ -120,5 +120,6 @@ export function* captureRaster(
     canvas.restoreToCount(saveCount);
   }
   surface.flush();
+  yield;
   return createImageRaster(skia, surface.makeImageSnapshot(surfaceRect), bounds);
 }

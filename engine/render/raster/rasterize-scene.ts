@@ -206,7 +206,7 @@ function* prepareCache(
   if (!pass.tileCache) return yield* prepareNode(pass, scene, region);
 
   const rasters: Raster[] = [];
-  for (const tileBounds of listGridTiles(region.pixelBounds)) {
+  for (const tileBounds of listGridTiles(region.pixelBounds, pass.tileSize)) {
     const tile = createRegion(region.canvasToPixel, tileBounds);
     if (!isVisible(scene, tile)) continue;
     const raster = yield* updateCachedTile(pass.tileCache, node, tile, (base) =>

@@ -2,7 +2,7 @@ import { dequal as isDeepEqual } from "dequal/lite";
 
 import type { DrawingElement } from "@/engine/drawing/element";
 import { getElementBounds } from "@/engine/drawing/element-bounds";
-import type { ElementList } from "@/engine/drawing/element-list";
+import { diffElementLists, type ElementList } from "@/engine/drawing/element-list";
 import { type Bounds, EMPTY_BOUNDS, isEmptyBounds, uniteBounds } from "@/engine/geometry/bounds";
 import { memoizeByIdentity } from "@/engine/memoize";
 import { isFaintElement } from "@/engine/render/elements/draw-elements";
@@ -28,16 +28,8 @@ function createAppendChange(appendedNode: SceneNode): SceneChange {
   return { dirtyBounds: getSceneBounds(appendedNode), appendedNode };
 }
 
-function subtractItems<Item>(items: readonly Item[], excludedItems: readonly Item[]): Item[] {
-  const excludedSet = new Set(excludedItems);
-  return items.filter((item) => !excludedSet.has(item));
-}
-
 function diffElements(previous: ElementList, next: ElementList): SceneChange {
-  const previousElements = subtractItems(previous, next).flat();
-  const nextElements = subtractItems(next, previous).flat();
-  const removed = subtractItems(previousElements, nextElements);
-  const added = subtractItems(nextElements, previousElements);
+  const { removed, added } = diffElementLists(previous, next);
   const lastId = previous.at(-1)?.at(-1)?.id ?? -Infinity;
   // A faint element is redrawn with its neighbors, because a cached tile has only 8 bits.
   const isAppended = (element: DrawingElement): boolean =>

@@ -20,7 +20,7 @@ import { createTileCache, type TileRequest } from "./tile-cache";
 import { createTileRenderer } from "./tile-renderer";
 import { createVectorPass, type VectorOutput } from "./vector-pass";
 
-/** The viewport must rest this long before the drawing is rendered at its new scale. */
+/** A viewport that is not final must rest this long before the drawing is rendered at its new scale. */
 const NAVIGATION_TIMEOUT_MS = 90;
 /** A longer live stroke moves to the raster pass, because SVG parses a changed path whole. */
 const MAX_VECTOR_SEGMENT_COUNT = 32;
@@ -29,6 +29,7 @@ export interface CanvasInput {
   readonly drawing: Drawing;
   readonly activeLayerId: LayerId;
   readonly viewport: Viewport;
+  readonly isViewportFinal: boolean;
   readonly liveMark: LiveMark | null;
 }
 
@@ -117,7 +118,7 @@ export function createCanvasRenderer(
       scene,
       canvasBounds: getCanvasBounds(input.drawing),
       viewport: input.viewport,
-      isNavigating: navigationTimer !== undefined,
+      isNavigating: navigationTimer !== undefined && !input.isViewportFinal,
       priorityBounds: getRasterMark()?.getTailSegment()?.bounds ?? EMPTY_BOUNDS,
     };
   }

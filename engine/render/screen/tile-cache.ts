@@ -20,6 +20,8 @@ import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewpo
 import type { Job } from "@/engine/jobs/job";
 import { createRestartableJob } from "@/engine/jobs/restartable-job";
 import type { Scheduler } from "@/engine/jobs/scheduler";
+import { computeFittedTileSize, MAX_TILE_SIZE } from "@/engine/render/raster/tile-grid";
+import { computeOutputSize } from "@/engine/render/render-region";
 import type { SceneNode } from "@/engine/render/scene/scene-node";
 import { TILE_SIZE_PX } from "@/engine/render/surface-pool";
 
@@ -52,7 +54,7 @@ export interface TileCache {
   dispose(): void;
 }
 
-/** The grid starts at the visible corner of the canvas, so that the fewest tiles cover the screen. */
+/** The grid starts at the visible corner of the canvas and divides the screen, so that few pixels are off screen. */
 function createViewportLevel({ viewport, canvasBounds }: TileRequest): TileLevel {
   const canvasToPixel = composeMatrices(
     getCanvasToScreenMatrix(viewport),
@@ -61,6 +63,7 @@ function createViewportLevel({ viewport, canvasBounds }: TileRequest): TileLevel
   const { minX, minY } = roundBoundsOutward(transformBounds(canvasToPixel, canvasBounds));
   return createTileLevel(
     composeMatrices(canvasToPixel, createTranslation(-Math.max(0, minX), -Math.max(0, minY))),
+    computeFittedTileSize(computeOutputSize(viewport.screenSize, viewport.pixelRatio)),
   );
 }
 
@@ -89,7 +92,7 @@ export function createTileCache(
   /** Shows through until `currentLevel` is complete. */
   let previousLevel: TileLevel | null = null;
   /** One tile of the whole canvas, which fills the areas that a pinch uncovers. */
-  let overviewLevel = createTileLevel(getOverviewMatrix(request.canvasBounds));
+  let overviewLevel = createTileLevel(getOverviewMatrix(request.canvasBounds), MAX_TILE_SIZE);
   let renderingLevel: TileLevel | null = null;
   const renderJob = createRestartableJob(scheduler);
 
@@ -145,12 +148,9 @@ export function createTileCache(
     const matrix = getOverviewMatrix(canvasBounds);
     if (!isDeepEqual(matrix, overviewLevel.canvasToPixel)) {
       overviewLevel.dispose();
-      overviewLevel = createTileLevel(matrix);
+      overviewLevel = createTileLevel(matrix, MAX_TILE_SIZE);
     }
-    overviewLevel.setCoverage(
-      createSizeBounds({ width: TILE_SIZE_PX, height: TILE_SIZE_PX }),
-      canvasBounds,
-    );
+    overviewLevel.setCoverage(createSizeBounds(MAX_TILE_SIZE), canvasBounds);
   }
 
   const updateCoverage = memoizeOne(

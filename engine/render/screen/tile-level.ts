@@ -17,7 +17,7 @@ import {
   type Matrix,
   transformBounds,
 } from "@/engine/geometry/matrix";
-import { computeDistance } from "@/engine/geometry/point";
+import { computeDistance, type Size } from "@/engine/geometry/point";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
 import { isStale } from "@/engine/render/raster/cached-tile";
 import { createRegion, type Region } from "@/engine/render/raster/raster-pass";
@@ -50,7 +50,7 @@ export interface TileLevel {
   dispose(): void;
 }
 
-export function createTileLevel(canvasToPixel: Matrix): TileLevel {
+export function createTileLevel(canvasToPixel: Matrix, tileSize: Size): TileLevel {
   const pixelToCanvas = invertMatrix(canvasToPixel);
   let tiles: Tile[] = [];
   let coveredPixelBounds = EMPTY_BOUNDS;
@@ -82,7 +82,7 @@ export function createTileLevel(canvasToPixel: Matrix): TileLevel {
       const center = getBoundsCenter(pixelBounds);
       const getCenterDistance = (bounds: Bounds): number =>
         computeDistance(getBoundsCenter(bounds), center);
-      const missingTiles = listGridTiles(pixelBounds)
+      const missingTiles = listGridTiles(pixelBounds, tileSize)
         .filter((bounds) => !tiles.some(({ region }) => hasOverlap(region.pixelBounds, bounds)))
         .sort((first, second) => getCenterDistance(first) - getCenterDistance(second))
         .map((bounds): Tile => ({ region: createRegion(canvasToPixel, bounds), content: null }));

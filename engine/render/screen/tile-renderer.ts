@@ -2,6 +2,7 @@ import type { SkImage } from "@shopify/react-native-skia";
 
 import type { ColorProfile } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
+import { getBoundsSize } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import {
   captureRaster,
@@ -111,7 +112,10 @@ export function createTileRenderer(
       );
     },
     *renderTile(displayScene, region) {
-      const image = detachImage(yield* rasterizeScene(target, displayScene, region));
+      const tileSize = getBoundsSize(region.pixelBounds);
+      const image = detachImage(
+        yield* rasterizeScene({ ...target, tileSize }, displayScene, region),
+      );
       return tileProfile === "p3"
         ? yield* tagImageAsP3(context, createImageRaster(context.skia, image, region.pixelBounds))
         : image;

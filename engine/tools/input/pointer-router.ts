@@ -106,6 +106,7 @@ export function createPointerRouter(editor: Editor, handlers: PointerHandlers): 
     if (navigation?.getTouchCount() !== 0) return;
     const tapFingerCount = navigation.getTapFingerCount(touch.timeMs);
     navigation = null;
+    editor.endNavigation();
     if (tapFingerCount === UNDO_FINGER_COUNT) editor.session.undo();
     if (tapFingerCount === REDO_FINGER_COUNT) editor.session.redo();
   }

@@ -18,7 +18,10 @@ export async function animateViewport(editor: Editor, end: Viewport): Promise<vo
   function renderFrame(): void {
     if (editor.getViewport() !== previous) return;
     const fraction = (performance.now() - startTimeMs) / TRANSITION_DURATION_MS;
-    if (fraction >= 1) return editor.setViewport(end);
+    if (fraction >= 1) {
+      editor.setViewport(end);
+      return editor.endNavigation();
+    }
     editor.setViewport(interpolateViewport(start, end, easeOut(fraction)));
     previous = editor.getViewport();
     requestAnimationFrame(renderFrame);

@@ -19,7 +19,6 @@ import { PageOverlay } from "@/features/pages";
 import { ReferenceWindows } from "@/features/reference";
 import { PlaybackOverlay } from "@/features/timeline";
 import { useDocument, useEditor, useEditorUi } from "@/store/editor-store";
-import { useSettings } from "@/store/settings-store";
 
 import { EditorHeader } from "./editor-header";
 import { EditorToolbar } from "./editor-toolbar";
@@ -33,7 +32,7 @@ export function EditorWorkspace(): ReactElement {
   const isQuickMenuOpen = useQuickMenu((state) => state.center !== null);
   const showsModel = useShowsModel();
   const mesh = useDocument((state) => state.drawing.model?.mesh);
-  const hasSeenGestureHint = useSettings((settings) => settings.hasSeenGestureHint);
+
   const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
 
   async function saveAndLeave(): Promise<void> {
@@ -59,7 +58,7 @@ export function EditorWorkspace(): ReactElement {
       ) : (
         <View style={[StyleSheet.absoluteFill, styles.controls, isQuickMenuOpen && styles.hidden]}>
           <EditorHeader onLeave={saveAndLeave} />
-          {!hasSeenGestureHint && !Panel && !mesh && <GestureHint />}
+          {!Panel && !mesh && <GestureHint />}
           <ModelToolbar />
           <EditorToolbar />
         </View>

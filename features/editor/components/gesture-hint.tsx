@@ -10,7 +10,7 @@ import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
 import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import { useEditor } from "@/store/editor-store";
-import { useSettingsStore } from "@/store/settings-store";
+import { useSettings, useSettingsStore } from "@/store/settings-store";
 
 const GESTURES = [
   { icon: "material:gesture-spread", effect: "Zoom and turn", input: "Pinch" },
@@ -23,7 +23,7 @@ const GESTURES = [
  * Lists the canvas gestures. Touches pass through it, except on its close button. That button and
  * the start of a stroke both set `hasSeenGestureHint`.
  */
-export function GestureHint(): ReactElement {
+function GestureCard(): ReactElement {
   const { viewStore } = useEditor();
   const settingsStore = useSettingsStore();
   const theme = useTheme();
@@ -79,6 +79,10 @@ export function GestureHint(): ReactElement {
       </View>
     </Animated.View>
   );
+}
+
+export function GestureHint(): ReactElement | null {
+  return useSettings((settings) => settings.hasSeenGestureHint) ? null : <GestureCard />;
 }
 
 const styles = StyleSheet.create({
