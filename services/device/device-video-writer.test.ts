@@ -1,9 +1,12 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
 
+import { Platform } from "react-native";
+
 import { NativeMediaCodec } from "@/modules/media-codec";
 
 import { openDeviceVideoWriter } from "./device-video-writer";
 
+jest.mock("react-native", () => ({ Platform: {} }));
 jest.mock("@/modules/media-codec", () => ({
   NativeMediaCodec: {
     openVideoWriter: jest.fn(),
@@ -33,3 +36,21 @@ test("dispose closes the native writer only after a pending frame is appended", 
 
   expect(completedCalls).toEqual(["appendVideoFrame", "closeVideoWriter"]);
 });
+
+test.each([
+  { platform: { OS: "android", Version: 29 }, frameCount: 1, expectedAppendCount: 2 },
+  { platform: { OS: "android", Version: 29 }, frameCount: 2, expectedAppendCount: 1 },
+  { platform: { OS: "android", Version: 30 }, frameCount: 1, expectedAppendCount: 1 },
+  { platform: { OS: "ios", Version: "18.0" }, frameCount: 1, expectedAppendCount: 1 },
+])(
+  "only a single frame before Android 11 is repeated: %j",
+  async ({ platform, frameCount, expectedAppendCount }) => {
+    Object.assign(Platform, platform);
+    jest.mocked(NativeMediaCodec.appendVideoFrame).mockReset();
+    const writer = await openDeviceVideoWriter("file:///clip.mp4", { ...FORMAT, frameCount });
+
+    await writer.writeFrame(IMAGE, 0, new Int16Array()).next().value;
+
+    expect(NativeMediaCodec.appendVideoFrame).toHaveBeenCalledTimes(expectedAppendCount);
+  },
+);
