@@ -25,6 +25,7 @@ beforeEach(() => {
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
   FileStorage.getCloudContainer = () => CLOUD_CONTAINER;
   FileStorage.listRemoteFiles = () => nativeDirectory.list();
+  FileStorage.extractConflictVersions = jest.fn().mockResolvedValue(undefined);
   FileStorage.readRemoteFile = (_, path, offset, byteCount) =>
     nativeDirectory.read(path, { offset, byteCount });
   FileStorage.writeRemoteFile = (_, path, bytes) => nativeDirectory.write(path, bytes);
@@ -59,6 +60,34 @@ test("iCloud lists a placeholder under the name of its file", async () => {
   await nativeDirectory.write("Documents/.Sketch.filbert.icloud", new Uint8Array(1));
 
   expect(await openCloudStore().list()).toMatchObject([{ path: "Sketch.filbert" }]);
+});
+
+test("iCloud lists a file once if its metadata and its placeholder both report it", async () => {
+  FileStorage.listRemoteFiles = async () => [
+    { path: "Documents/Sketch.filbert", byteCount: 2, modifiedAtMs: 0 },
+    { path: "Documents/.Sketch.filbert.icloud", byteCount: 1, modifiedAtMs: 0 },
+  ];
+
+  expect(await openCloudStore().list()).toMatchObject([{ path: "Sketch.filbert" }]);
+});
+
+test("listing a folder extracts the conflict versions of its drawings only", async () => {
+  await nativeDirectory.write("Sketch.filbert", new Uint8Array(1));
+  await nativeDirectory.write("Notes.txt", new Uint8Array(1));
+
+  await openFolderStore().list();
+
+  expect(FileStorage.extractConflictVersions).toHaveBeenCalledWith("Sketchbook", [
+    "Sketch.filbert",
+  ]);
+});
+
+test("a failed renewal leaves the directory as it is", async () => {
+  FileStorage.renewDirectory = () => Promise.reject(new Error("bookmarkData failed"));
+
+  const directory = await createFolderLocation().renewDirectory(createFakeDirectory("Sketchbook"));
+
+  expect(directory).toBeNull();
 });
 
 test("the cloud is offline without a network connection", async () => {

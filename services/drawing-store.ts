@@ -43,6 +43,8 @@ export interface RemoteLocation {
   readonly appContainer: RemoteDirectory | null;
   /** Resolves with null if the user cancels. */
   pickDirectory(): Promise<RemoteDirectory | null>;
+  /** Resolves with a replacement if `directory` is stale, as after a rename, and otherwise with null. */
+  renewDirectory(directory: RemoteDirectory): Promise<RemoteDirectory | null>;
   openStore(directory: RemoteDirectory): DrawingStore;
 }
 

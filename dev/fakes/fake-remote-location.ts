@@ -46,6 +46,7 @@ export function createFakeRemoteLocation(
       if (location.condition === "permissionLost") location.condition = "available";
       return createFakeDirectory(name);
     },
+    renewDirectory: async () => null,
     openStore: (directory) => ({
       list: async () => getReachableStore(directory).list(),
       async read(path, range) {

@@ -9,7 +9,8 @@ import {
   type RemoteDirectory,
   type RemoteLocation,
 } from "@/services/drawing-store";
-import type { ByteRange } from "@/services/file-system";
+import type { ByteRange, FileEntry } from "@/services/file-system";
+import { DRAWING_EXTENSION } from "@/services/library/library-path";
 
 /** The greatest length of a Java array. */
 const WHOLE_FILE: ByteRange = { offset: 0, byteCount: 2 ** 31 - 1 };
@@ -26,6 +27,7 @@ export function createFolderLocation(): RemoteLocation {
   return {
     appContainer: null,
     pickDirectory: () => FileStorage.pickDirectory(),
+    renewDirectory,
     openStore: createNativeStore,
   };
 }
@@ -37,6 +39,7 @@ export function createCloudLocation(): RemoteLocation {
   return {
     appContainer,
     pickDirectory: () => FileStorage.pickDirectory(),
+    renewDirectory,
     openStore(directory) {
       const nativeStore = createNativeStore(directory);
       return requireConnection(appContainer ? mapContainerPaths(nativeStore) : nativeStore);
@@ -44,11 +47,21 @@ export function createCloudLocation(): RemoteLocation {
   };
 }
 
+/** After a failure the stale token stays in use, and the store reports any lost permission. */
+function renewDirectory({ accessToken }: RemoteDirectory): Promise<RemoteDirectory | null> {
+  return FileStorage.renewDirectory(accessToken).catch(() => null);
+}
+
 function createNativeStore({ accessToken }: RemoteDirectory): DrawingStore {
   const store: DrawingStore = {
     async list() {
-      const files = await FileStorage.listRemoteFiles(accessToken).catch(rethrowAsStoreError);
-      return files.map((file) => ({ ...file, path: file.path.replace(PLACEHOLDER_NAME, "$1$2") }));
+      const files = await listFiles(accessToken);
+      // A picked directory can also hold the files of other apps, which resolve their own conflicts.
+      const paths = files
+        .map(({ path }) => path)
+        .filter((path) => path.endsWith(DRAWING_EXTENSION));
+      await FileStorage.extractConflictVersions(accessToken, paths).catch(rethrowAsStoreError);
+      return files;
     },
     read: (path, { offset, byteCount } = WHOLE_FILE) =>
       FileStorage.readRemoteFile(accessToken, path, offset, byteCount).catch(rethrowAsStoreError),
@@ -61,6 +74,16 @@ function createNativeStore({ accessToken }: RemoteDirectory): DrawingStore {
     delete: (path) => FileStorage.deleteRemoteFile(accessToken, path).catch(rethrowAsStoreError),
   };
   return store;
+}
+
+/** iCloud can list a file twice, from its metadata and then from the disk. The last entry prevails. */
+async function listFiles(accessToken: string): Promise<FileEntry[]> {
+  const filesByPath = new Map<string, FileEntry>();
+  for (const file of await FileStorage.listRemoteFiles(accessToken).catch(rethrowAsStoreError)) {
+    const path = file.path.replace(PLACEHOLDER_NAME, "$1$2");
+    filesByPath.set(path, { ...file, path });
+  }
+  return [...filesByPath.values()];
 }
 
 /** iCloud Drive shows only the container's Documents directory, so hidden paths stay outside it. */

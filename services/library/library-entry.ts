@@ -128,7 +128,7 @@ export async function readDrawingEntry(
 }
 
 /** Uses ranged reads, and never rejects, so that one bad file cannot hide the others. */
-async function inspectFile(file: ReadableDrawingFile): Promise<FileInspection> {
+export async function inspectFile(file: ReadableDrawingFile): Promise<FileInspection> {
   try {
     const metadata = await readDrawingMetadata(file);
     const version = formatVersion(metadata.checksum);

@@ -64,6 +64,11 @@ export function appendElement(library: Library, reference: DrawingReference, ele
   return editDrawing(library, reference, (session) => commitElement(session, elementId));
 }
 
+export function compactDrawing(library: Library, reference: DrawingReference) {
+  const { scheduler } = library.services;
+  return editDrawing(library, reference, (session) => scheduler.runJob(session.compactHistory()));
+}
+
 export async function readElementIds({ catalogs }: Library, { location, path }: DrawingReference) {
   const { drawing } = decodeDrawingFile(await catalogs[location].files.read(path));
   return getLayerElements(drawing).map((element) => element.id);

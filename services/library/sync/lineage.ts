@@ -21,6 +21,12 @@ export interface LoadedFile {
   readonly bytes: Uint8Array;
 }
 
+/** For each of two files, the versions of an earlier generation that it is known to continue. */
+interface CompactedVersions {
+  readonly local: readonly string[];
+  readonly remote?: readonly string[];
+}
+
 export function readLineage(bytes: Uint8Array): Lineage {
   const { generation, parentChecksum } = decodeHeader(bytes);
   const words = getWords(bytes);
@@ -40,19 +46,19 @@ export function readLineage(bytes: Uint8Array): Lineage {
 
 /**
  * Returns "ahead" if `local` may replace `remote` without losing an edit, and "behind" for the
- * reverse. `syncedVersion` is the version that both had after the last sync. No clock is consulted.
+ * reverse. No clock is consulted.
  */
 export async function compareLineages(
   local: LoadedFile,
   remote: LoadedFile,
-  syncedVersion: string | undefined,
+  compacted: CompactedVersions,
 ): Promise<FileRelation> {
   const chainRelation = await compareDrawingFiles(
     createMemoryDrawingFile(local.bytes),
     createMemoryDrawingFile(remote.bytes),
   );
   const relation =
-    chainRelation === "diverged" ? resolveDivergence(local, remote, syncedVersion) : chainRelation;
+    chainRelation === "diverged" ? resolveDivergence(local, remote, compacted) : chainRelation;
   if (relation === "same" || relation === "diverged") return relation;
   const replacement = relation === "ahead" ? local : remote;
   return readLineage(replacement.bytes).isIntact ? relation : "diverged";
@@ -61,7 +67,7 @@ export async function compareLineages(
 function resolveDivergence(
   local: LoadedFile,
   remote: LoadedFile,
-  syncedVersion: string | undefined,
+  compacted: CompactedVersions,
 ): FileRelation {
   const localLineage = readLineage(local.bytes);
   const remoteLineage = readLineage(remote.bytes);
@@ -74,9 +80,13 @@ function resolveDivergence(
   if (localHasAllEdits) return "ahead";
   if (remoteHasAllEdits) return "behind";
 
-  // Compaction restarts the chain, so a compacted file continues the last synced version.
+  // Compaction restarts the chain.
   const generationOffset = localLineage.generation - remoteLineage.generation;
-  if (generationOffset > 0 && remote.entry.summary.version === syncedVersion) return "ahead";
-  if (generationOffset < 0 && local.entry.summary.version === syncedVersion) return "behind";
+  if (generationOffset > 0 && compacted.local.includes(remote.entry.summary.version)) {
+    return "ahead";
+  }
+  if (generationOffset < 0 && compacted.remote?.includes(localLineage.contentVersion)) {
+    return "behind";
+  }
   return "diverged";
 }

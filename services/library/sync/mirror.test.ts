@@ -27,6 +27,17 @@ test("the chosen folder is remembered after a relaunch", async () => {
   expect(mirrors.folder.stateStore.getState().directory).toEqual(SKETCHBOOK);
 });
 
+test("the renewal of a stale folder is remembered after a relaunch", async () => {
+  const { device } = await createDeviceWithFolder();
+  const renewedDirectory = { ...SKETCHBOOK, name: "Studies", accessToken: "renewed" };
+  device.services.remoteLocations.folder.renewDirectory = async () => renewedDirectory;
+
+  await device.mirrors.folder.syncFiles();
+
+  const { mirrors } = relaunchDevice(device);
+  expect(mirrors.folder.stateStore.getState().directory).toEqual(renewedDirectory);
+});
+
 test("choosing another folder leaves the files of the previous one", async () => {
   const { device } = await createDeviceWithFolder();
 

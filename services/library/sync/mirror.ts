@@ -1,7 +1,11 @@
 import { createJSONStorage, persist } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { DrawingStoreError, type RemoteDirectory } from "@/services/drawing-store";
+import {
+  DrawingStoreError,
+  type DrawingStore,
+  type RemoteDirectory,
+} from "@/services/drawing-store";
 import type { Catalog } from "@/services/library/catalog";
 import type { DrawingEntry } from "@/services/library/library-entry";
 import { createMutex } from "@/services/library/mutex";
@@ -47,7 +51,7 @@ export function createMirror(
     const { directory } = stateStore.getState();
     if (!directory) return;
     try {
-      const remoteStore = services.remoteLocations[location].openStore(directory);
+      const remoteStore = await openRemoteStore(directory);
       const { errors, unreadableEntries } = await syncLocation(
         { ...endpoints, remoteStore },
         summaryCache,
@@ -57,6 +61,13 @@ export function createMirror(
     } catch (error) {
       setSyncStatus(getFailureStatus(error));
     }
+  }
+
+  async function openRemoteStore(directory: RemoteDirectory): Promise<DrawingStore> {
+    const remoteLocation = services.remoteLocations[location];
+    const renewedDirectory = await remoteLocation.renewDirectory(directory);
+    if (renewedDirectory) stateStore.setState({ directory: renewedDirectory });
+    return remoteLocation.openStore(renewedDirectory ?? directory);
   }
 
   function setSyncStatus(syncStatus: SyncStatus): void {

@@ -33,7 +33,7 @@ async function resolvePair(
   if (source) {
     const destination = source === original ? copy : original;
     const { id, version } = source.entry.summary;
-    const relation = await compareLineages(destination, source, version);
+    const relation = await compareLineages(destination, source, { local: [version] });
     if (relation === "same" || relation === "ahead") {
       await deleteRemoteFile(pass, source.entry.path);
       return destination;

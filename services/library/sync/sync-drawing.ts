@@ -1,22 +1,27 @@
 import { copyFileWithId } from "@/engine/file/copy-file";
 import { writeDeletedAt } from "@/engine/file/drawing-metadata";
 import { createMemoryDrawingFile } from "@/engine/file/memory-drawing-file";
-import { appendNameSuffix } from "@/services/library/file-name";
 import { assertReadable, type ReadableEntry } from "@/services/library/library-entry";
 import { formatDrawingPath, type DrawingPathParts } from "@/services/library/library-path";
 
+import { readCompactedVersions, writeCompactionMarker } from "./compaction-markers";
+import { chooseConflictPaths, createConflictCopy, hasConflictCopy } from "./conflict-copy";
 import { compareLineages, readLineage, type LoadedFile } from "./lineage";
 import { listPartialUploads } from "./partial-uploads";
 import { publishDrawing, releaseLocalPath } from "./publish-drawing";
-import { findEntriesById, hasUnavailableFiles, loadRemoteFile, type SyncPass } from "./sync-pass";
+import {
+  findEntriesById,
+  hasUnavailableFiles,
+  loadLocalFile,
+  loadRemoteFile,
+  type SyncPass,
+} from "./sync-pass";
 import {
   deletePublishedTombstones,
   hasPendingTombstone,
   isCoveredByTombstone,
   readPublishedTombstones,
 } from "./tombstones";
-
-const CONFLICT_SUFFIX = "(conflict)";
 
 /** Reconciles one drawing. A change that an open session prevents is left to a later pass. */
 export async function syncDrawing(pass: SyncPass, id: string): Promise<void> {
@@ -37,13 +42,19 @@ export async function syncDrawing(pass: SyncPass, id: string): Promise<void> {
 async function mergeFiles(pass: SyncPass, local: LoadedFile, remote: LoadedFile): Promise<void> {
   const { catalog, state } = pass;
   const synced = state.drawings.get(local.entry.summary.id);
-  const relation = await compareLineages(local, remote, synced?.version);
+  const relation = await compareLineages(local, remote, {
+    local: synced ? [synced.version] : [],
+    remote: await readCompactedVersions(pass, remote, local),
+  });
   const parts = mergePaths(local.entry, remote.entry, synced?.path);
   let merged = local.entry;
 
+  if (relation === "ahead") await writeCompactionMarker(pass, local, remote);
   if (relation === "behind" || relation === "diverged") {
     if (catalog.openSessions.has(local.entry.path)) return;
-    if (relation === "diverged") return keepBothFiles(pass, local, remote, parts);
+    if (relation === "diverged" && !hasConflictCopy(pass, local)) {
+      return keepBothFiles(pass, local, remote, parts);
+    }
     merged = assertReadable(await catalog.replaceDrawing(local.entry.path, remote.bytes));
   }
   await publishDrawing(pass, merged, remote.entry, { ...parts, isDeleted: merged.isDeleted });
@@ -60,10 +71,7 @@ function mergePaths(
   return remote.isLocked && !local.isLocked ? remote : local;
 }
 
-/**
- * The local file always takes the new id, so that other devices see no divergence and make no
- * further copy. The clock only decides which of the two names gets the suffix.
- */
+/** The local file takes the new id, so that other devices see no divergence and make no copy. */
 async function keepBothFiles(
   pass: SyncPass,
   local: LoadedFile,
@@ -71,19 +79,12 @@ async function keepBothFiles(
   parts: DrawingPathParts,
 ): Promise<void> {
   const { catalog, services } = pass;
-  const newer =
-    local.entry.summary.modifiedAtMs >= remote.entry.summary.modifiedAtMs ? local : remote;
-  const getParts = (file: LoadedFile): DrawingPathParts => ({
-    ...parts,
-    name: file === newer ? appendNameSuffix(parts.name, CONFLICT_SUFFIX) : parts.name,
-    isDeleted: file.entry.isDeleted,
-  });
-
-  const forkBytes = copyFileWithId(local.bytes, services.ids.createUuid());
-  const fork = assertReadable(await catalog.replaceDrawing(local.entry.path, forkBytes));
-  await catalog.moveDrawing(fork, getParts(local));
-  await downloadFile(pass, remote, getParts(remote));
-  await syncDrawing(pass, fork.summary.id);
+  const { copyParts, originalParts } = chooseConflictPaths(local.entry, remote.entry, parts);
+  const copyBytes = createConflictCopy(local);
+  const copy = assertReadable(await catalog.replaceDrawing(local.entry.path, copyBytes));
+  await catalog.moveDrawing(copy, copyParts);
+  await downloadFile(pass, remote, originalParts);
+  await syncDrawing(pass, copy.summary.id);
   services.diagnostics.recordEvent({ code: "syncConflict" });
 }
 
@@ -149,11 +150,4 @@ async function copyToRecentlyDeleted(pass: SyncPass, { entry, bytes }: LoadedFil
   await deviceCatalog.runExclusively(() =>
     deviceCatalog.addDrawing({ ...entry, isDeleted: true }, file.getBytes()),
   );
-}
-
-async function loadLocalFile({ catalog }: SyncPass, entry: ReadableEntry): Promise<LoadedFile> {
-  return {
-    entry,
-    bytes: await catalog.files.read(entry.path, { offset: 0, byteCount: entry.byteCount }),
-  };
 }

@@ -6,7 +6,7 @@ import {
   appendElement,
   CLOUD,
   commitElement,
-  editDrawing,
+  compactDrawing,
   listPaths,
   readElementIds,
 } from "@/test/support/library";
@@ -69,9 +69,7 @@ describe("edits", () => {
   test("an edit followed by compaction is not a conflict", async () => {
     const { phone, tablet } = await createSyncedDevices();
     await appendElement(phone, SKETCH, 2);
-    await editDrawing(phone, SKETCH, (session) =>
-      phone.services.scheduler.runJob(session.compactHistory()),
-    );
+    await compactDrawing(phone, SKETCH);
 
     await syncDevices(phone, tablet);
 
@@ -194,6 +192,18 @@ describe("names", () => {
     await addTestDrawing(tablet, "Study", CLOUD);
 
     await syncDevices(phone, tablet, phone);
+
+    expect(listPaths(phone, "cloud")).toEqual([SKETCH.path, "Study 2.filbert", "Study.filbert"]);
+  });
+
+  test("a new drawing that the provider overwrites with another of its name is kept", async () => {
+    const { phone, tablet, remote } = await createSyncedDevices();
+    await addTestDrawing(phone, "Study", CLOUD);
+    await syncDevices(phone);
+    const { path } = await addTestDrawing(tablet, "Study", CLOUD);
+    await remote.write(path, await tablet.catalogs.cloud.files.read(path));
+
+    await syncDevices(phone);
 
     expect(listPaths(phone, "cloud")).toEqual([SKETCH.path, "Study 2.filbert", "Study.filbert"]);
   });

@@ -11,6 +11,7 @@ import { parseStackMetadataPath } from "@/services/library/library-path";
 import { readStackMetadata } from "@/services/library/stack-metadata";
 import type { SummaryCache } from "@/services/library/summary-cache";
 
+import { listConflictVersions, mergeConflictVersion } from "./conflict-versions";
 import { deleteExpiredMoveMarkers } from "./move-markers";
 import { identifyPartialUploads } from "./partial-uploads";
 import { resolveDuplicates } from "./remote-duplicates";
@@ -69,6 +70,9 @@ async function runPass(pass: SyncPass): Promise<SyncResult> {
     if (copies.length > 1) await runStep(() => resolveDuplicates(pass, copies));
   }
   await runStep(() => publishPendingTombstones(pass));
+  for (const path of listConflictVersions(pass)) {
+    await runStep(() => mergeConflictVersion(pass, path));
+  }
   const stackMetadata: RemoteStackMetadata = new Map();
   for (const path of pass.auxiliaryPaths.filter(parseStackMetadataPath)) {
     await catchFileError(async () =>
@@ -111,7 +115,11 @@ function listUnsyncedIds({ catalog, remoteEntries, state }: SyncPass): string[] 
     );
   }
 
-  const ids = new Set([...remoteEntriesById.keys(), ...localEntriesById.keys()]);
+  // A drawing whose remote file was overwritten goes first, while its path still shows that.
+  const missingIds = [...localEntriesById.keys()].filter(
+    (id) => state.drawings.has(id) && !remoteEntriesById.has(id),
+  );
+  const ids = new Set([...missingIds, ...remoteEntriesById.keys(), ...localEntriesById.keys()]);
   return [...ids].filter((id) => !isSynced(id));
 }
 

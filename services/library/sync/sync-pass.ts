@@ -22,7 +22,7 @@ export interface SyncPass {
   readonly state: SyncState;
   /** The remote drawing files, keyed by path. The pass updates it as it writes. */
   readonly remoteEntries: Map<string, DrawingEntry>;
-  /** The other remote files when the pass started: stack metadata, tombstones and move markers. */
+  /** The other remote files when the pass started, such as stack metadata, tombstones and markers. */
   readonly auxiliaryPaths: readonly string[];
   /** Maps the path of each file that an interrupted upload left to its drawing id. */
   readonly partialUploadIds: Map<string, string>;
@@ -36,6 +36,16 @@ export async function deleteRemoteFile(pass: SyncPass, path: string): Promise<vo
   await pass.remoteStore.delete(path);
   pass.remoteEntries.delete(path);
   pass.partialUploadIds.delete(path);
+}
+
+export async function loadLocalFile(
+  { catalog }: SyncPass,
+  entry: ReadableEntry,
+): Promise<LoadedFile> {
+  return {
+    entry,
+    bytes: await catalog.files.read(entry.path, { offset: 0, byteCount: entry.byteCount }),
+  };
 }
 
 /** Rejects like an unfinished download if the file changed after the pass listed it. */

@@ -4,6 +4,7 @@ import type { Catalog } from "@/services/library/catalog";
 import { decodeJson, encodeJson, hashStrings } from "@/services/library/json-bytes";
 import type { ReadableEntry } from "@/services/library/library-entry";
 
+import { listCompactionMarkers } from "./compaction-markers";
 import { readLineage, type LoadedFile } from "./lineage";
 import { listPartialUploads } from "./partial-uploads";
 import {
@@ -85,7 +86,8 @@ async function publishTombstone(pass: SyncPass, pendingTombstone: Tombstone): Pr
   const path = `${getPathPrefix(id)}.${versions.at(-1)}.json`;
   await pass.remoteStore.write(path, encodeJson(tombstone));
   for (const entry of remoteCopies) await deleteRemoteFile(pass, entry.path);
-  for (const partialPath of listPartialUploads(pass, id)) await deleteRemoteFile(pass, partialPath);
+  const obsoletePaths = [...listPartialUploads(pass, id), ...listCompactionMarkers(pass, id)];
+  for (const obsoletePath of obsoletePaths) await deleteRemoteFile(pass, obsoletePath);
   pass.state.drawings.delete(id);
 }
 
