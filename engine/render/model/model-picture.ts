@@ -44,7 +44,8 @@ import {
   VertexMode,
 } from "@/engine/render/skia-api";
 
-import { LIGHT_HEADROOM, type ShadedTriangle, shadeTriangles } from "./shade-triangles";
+import { listDepthCorrections } from "./depth-correction";
+import { LIGHT_HEADROOM, type ShadedVertices, shadeTriangles } from "./shade-triangles";
 
 // Skia draws the picture, so that thumbnails and exports need no GL view. Triangles are drawn from
 // back to front with the same diffuse lighting as the view.
@@ -78,7 +79,7 @@ function createTexturePaint(skia: SkiaApi, texture: SkImage): SkPaint {
 function* drawTriangles(
   skia: SkiaApi,
   canvas: SkCanvas,
-  triangles: readonly ShadedTriangle[],
+  triangles: readonly ShadedVertices[],
   paint: SkPaint,
 ): Job {
   for (let index = 0; index < triangles.length; index += TRIANGLES_PER_BATCH) {
@@ -168,12 +169,11 @@ export function* renderModelPicture(
         function* (canvas) {
           if (!isTransparent)
             canvas.drawColor(Float32Array.from(BACKDROP_COLOR), SkiaBlendMode.SrcOver);
-          yield* drawTriangles(
-            skia,
-            canvas,
-            triangles.filter((_, index) => hasOverlap(triangleBounds[index], tile)),
-            paint,
+          const tileTriangles = triangles.filter((_, index) =>
+            hasOverlap(triangleBounds[index], tile),
           );
+          const corrections = yield* listDepthCorrections(tileTriangles, tile);
+          yield* drawTriangles(skia, canvas, [...tileTriangles, ...corrections], paint);
         },
     );
   } finally {

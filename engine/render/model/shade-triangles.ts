@@ -27,11 +27,17 @@ interface Corner {
   readonly uv: Vector2;
 }
 
-export interface ShadedTriangle {
+/** Every three entries form a triangle. */
+export interface ShadedVertices {
   readonly points: readonly Point[];
   readonly texturePoints: readonly Point[];
   readonly colors: readonly Float32Array[];
-  readonly depth: number;
+}
+
+export interface ShadedTriangle extends ShadedVertices {
+  /** The depth of each corner. */
+  readonly depths: readonly number[];
+  readonly sortDepth: number;
 }
 
 function createShading(
@@ -111,7 +117,8 @@ export function* shadeTriangles(
         y: uv.y * textureSize.height,
       })),
       colors: corners.map(({ normal }) => shadeNormal(normal.clone().setLength(facingSign))),
-      depth: (a.z + b.z + c.z) / 3 + depthBias,
+      depths,
+      sortDepth: (a.z + b.z + c.z) / 3 + depthBias,
     });
   }
 
@@ -121,5 +128,5 @@ export function* shadeTriangles(
       MAX_SPLIT_TRIANGLE_COUNT / triangleCount,
     );
   });
-  return triangles.sort((first, second) => second.depth - first.depth);
+  return triangles.sort((first, second) => second.sortDepth - first.sortDepth);
 }
