@@ -1,4 +1,5 @@
 import JSZip from "jszip";
+import { Triangle, Vector3 } from "three";
 
 import { createBuiltInModelDrawing } from "@/engine/drawing/model/built-in-models";
 import { decodeMesh } from "@/engine/drawing/model/mesh";
@@ -33,6 +34,10 @@ beforeAll(async () => {
 
 const runJob = (job) => createScheduler(setImmediate).runJob(job);
 const createTextFile = (name, text) => ({ name, bytes: new TextEncoder().encode(text) });
+const createUsdzFile = async (text) => ({
+  name: "quad.usdz",
+  bytes: await new JSZip().file("quad.usda", text).generateAsync({ type: "uint8array" }),
+});
 const importContent = (file) =>
   runJob(importFile(file, { renderContext, convertHeicToPng: jest.fn() }));
 const importMesh = async (file) => decodeMesh((await importContent(file)).drawing.model.mesh);
@@ -95,13 +100,24 @@ test.each([
 });
 
 test("a Z-up USDZ file opens upright", async () => {
-  const bytes = await new JSZip()
-    .file("quad.usda", QUAD_USDA)
-    .generateAsync({ type: "uint8array" });
-
-  const { positions } = await importMesh({ name: "quad.usdz", bytes });
+  const { positions } = await importMesh(await createUsdzFile(QUAD_USDA));
 
   expect(Math.max(...positions.filter((_, index) => index % 3 === 1))).toBeGreaterThan(0.9);
+});
+
+test("the triangles of a mirrored mesh face the same way as its normals", async () => {
+  const mirroredUsda = QUAD_USDA.replace(
+    "int[] faceVertexCounts",
+    'float3 xformOp:scale = (-1, 1, 1)\nuniform token[] xformOpOrder = ["xformOp:scale"]\n$&',
+  );
+
+  const { positions, indexes, normals } = await importMesh(await createUsdzFile(mirroredUsda));
+
+  const corners = [0, 1, 2].map((corner) =>
+    new Vector3().fromArray(positions, indexes[corner] * 3),
+  );
+  const windingNormal = new Triangle(...corners).getNormal(new Vector3());
+  expect(windingNormal.dot(new Vector3().fromArray(normals))).toBeGreaterThan(0);
 });
 
 test("an exported model imports with its triangles and texture", async () => {

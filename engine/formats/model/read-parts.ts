@@ -19,6 +19,15 @@ function addCreasedNormals(geometry: BufferGeometry): void {
   );
 }
 
+/** Swaps the first and last corner of each triangle of the unindexed `geometry`. */
+function reverseWinding(geometry: BufferGeometry): BufferGeometry {
+  const indexes = Array.from(
+    { length: geometry.attributes.position.count },
+    (_, corner) => corner + 2 - 2 * (corner % 3),
+  );
+  return geometry.setIndex(indexes).toNonIndexed();
+}
+
 /** Returns the geometry of `mesh` in world coordinates, unindexed, with normals and UVs. */
 function readGeometry(mesh: Mesh): BufferGeometry {
   const geometry = mesh.geometry.index ? mesh.geometry.toNonIndexed() : mesh.geometry.clone();
@@ -29,7 +38,9 @@ function readGeometry(mesh: Mesh): BufferGeometry {
     addCreasedNormals(geometry);
   if (uv?.count !== position.count)
     geometry.setAttribute("uv", new BufferAttribute(new Float32Array(position.count * 2), 2));
-  return geometry.applyMatrix4(mesh.matrixWorld);
+  geometry.applyMatrix4(mesh.matrixWorld);
+  // A mirroring matrix turns front faces into back faces, whose normals the lighting negates.
+  return mesh.matrixWorld.determinant() < 0 ? reverseWinding(geometry) : geometry;
 }
 
 function sliceGeometry(geometry: BufferGeometry, start: number, count: number): BufferGeometry {
