@@ -1,4 +1,5 @@
-import { applyShader, replaceTiles } from "@/engine/formats/export/filter-pixels";
+import { replaceTiles } from "@/engine/formats/export/replace-tiles";
+import { applyShader } from "@/engine/formats/image/paint-pixels";
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import { CHANNEL_COUNT, createImageFromPixels, type PixelImage } from "@/engine/render/pixel-image";

@@ -1,10 +1,11 @@
+import { applyShader } from "@/engine/formats/image/paint-pixels";
 import type { Job } from "@/engine/jobs/job";
 import type { PixelImage } from "@/engine/render/pixel-image";
 import { createProgramShader, type ShaderProgram } from "@/engine/render/shaders/shader-program";
 
 import { type ExportSource, hasOpaqueBackground } from "./export-source";
-import { applyShader, replaceTiles } from "./filter-pixels";
 import { renderPixels } from "./render-strips";
+import { replaceTiles } from "./replace-tiles";
 
 const WHITE_MATTE_PROGRAM: ShaderProgram = {
   skslSource: `

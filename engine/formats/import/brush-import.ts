@@ -1,6 +1,7 @@
 import { brushSchema } from "@/engine/brush/brush";
 import { NEUTRAL_BRUSH_SETTINGS } from "@/engine/brush/default-brush";
 import { type ContentBlob, createContentBlob } from "@/engine/content-blob";
+import { paintPixels } from "@/engine/formats/image/paint-pixels";
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import type { Size } from "@/engine/geometry/point";
 import { clamp } from "@/engine/geometry/scalar";
@@ -11,7 +12,6 @@ import { computeOutputSize } from "@/engine/render/render-region";
 import { FilterMode, MipmapMode } from "@/engine/render/skia-api";
 import { BLACK } from "@/engine/color/color";
 
-import { paintPixels } from "./image-tiles";
 import type { ImportChange, ImportedBrush, ImportedBrushes } from "./importer";
 
 /** Every drawing embeds the images of its brushes, so they stay small. */

@@ -2,22 +2,14 @@
 import { getWords } from "@/engine/bytes";
 import { createContentBlob, type ContentBlob } from "@/engine/content-blob";
 import type { ImageElement } from "@/engine/drawing/element";
+import { applyShader } from "@/engine/formats/image/paint-pixels";
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
-import {
-  CHANNEL_COUNT,
-  createImageFromPixels,
-  cropPixels,
-  encodePng,
-  type PixelImage,
-  readImagePixels,
-} from "@/engine/render/pixel-image";
-import { captureRaster, type Painter } from "@/engine/render/raster/raster";
+import { CHANNEL_COUNT, cropPixels, encodePng, type PixelImage } from "@/engine/render/pixel-image";
 import { splitIntoTiles } from "@/engine/render/raster/tile-grid";
 import type { RenderContext } from "@/engine/render/render-context";
 import { createProgramShader, type ShaderProgram } from "@/engine/render/shaders/shader-program";
-import { FilterMode, MipmapMode, TileMode } from "@/engine/render/skia-api";
 
 export interface ImageTile {
   readonly localBounds: Bounds;
@@ -41,39 +33,6 @@ function isTransparent({ pixels }: PixelImage): boolean {
   return true;
 }
 
-/** `bounds` must fit one surface. */
-export function paintPixels(
-  context: RenderContext,
-  bounds: Bounds,
-  painter: Painter,
-): Job<PixelImage> {
-  return context.surfaces.runWithSurface(function* (surface) {
-    const raster = yield* captureRaster(context, surface, bounds, painter);
-    try {
-      return readImagePixels(raster.image);
-    } finally {
-      raster.dispose();
-    }
-  });
-}
-
-function convertColors(
-  context: RenderContext,
-  tile: PixelImage,
-  conversion: ShaderProgram,
-): Job<PixelImage> {
-  return paintPixels(context, createSizeBounds(tile), function* (canvas) {
-    const image = createImageFromPixels(context.skia, tile);
-    const shader = createProgramShader(context, conversion, [
-      image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None),
-    ]);
-    const paint = context.skia.Paint();
-    paint.setShader(shader);
-    canvas.drawPaint(paint);
-    [paint, shader, image].forEach((resource) => resource.dispose());
-  });
-}
-
 /** Encodes the tiles of `image` that are not transparent. `position` is its corner on the canvas. */
 export function* encodeTiles(
   context: RenderContext,
@@ -87,7 +46,11 @@ export function* encodeTiles(
     yield index / tileBounds.length;
     const cropped = cropPixels(image, bounds);
     if (isTransparent(cropped)) continue;
-    const converted = conversion ? yield* convertColors(context, cropped, conversion) : cropped;
+    const converted = conversion
+      ? yield* applyShader(context, cropped, (input) =>
+          createProgramShader(context, conversion, [input]),
+        )
+      : cropped;
     tiles.push({
       image: createContentBlob(encodePng(context.skia, converted)),
       localBounds: {

@@ -1,10 +1,10 @@
 import type { ImageElement } from "@/engine/drawing/element";
+import { paintPixels } from "@/engine/formats/image/paint-pixels";
 import {
   createTileElements,
   encodeTiles,
   expandGrayLevels,
   type ImageTile,
-  paintPixels,
 } from "@/engine/formats/import/image-tiles";
 import type { ExpansionCounter } from "@/engine/formats/import/import-error";
 import type { ZipArchive } from "@/engine/formats/zip/read-zip";

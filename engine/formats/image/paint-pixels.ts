@@ -1,0 +1,54 @@
+import type { SkShader } from "@shopify/react-native-skia";
+
+import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
+import type { Job } from "@/engine/jobs/job";
+import {
+  createImageFromPixels,
+  type PixelImage,
+  readImagePixels,
+} from "@/engine/render/pixel-image";
+import {
+  captureRaster,
+  createImageRaster,
+  fillWithShader,
+  type Painter,
+} from "@/engine/render/raster/raster";
+import type { RenderContext } from "@/engine/render/render-context";
+
+/** Takes ownership of `input`. */
+type ShaderFactory = (input: SkShader) => SkShader;
+
+/** `bounds` must fit a pooled surface. */
+export function paintPixels(
+  context: RenderContext,
+  bounds: Bounds,
+  painter: Painter,
+): Job<PixelImage> {
+  return context.surfaces.runWithSurface(function* (surface) {
+    const raster = yield* captureRaster(context, surface, bounds, painter);
+    try {
+      return readImagePixels(raster.image);
+    } finally {
+      raster.dispose();
+    }
+  });
+}
+
+/** Returns `tile`, which must fit a pooled surface, as a shader transforms it. */
+export function* applyShader(
+  context: RenderContext,
+  tile: PixelImage,
+  createShader: ShaderFactory,
+): Job<PixelImage> {
+  const { skia } = context;
+  const bounds = createSizeBounds(tile);
+  const input = createImageRaster(skia, createImageFromPixels(skia, tile), bounds);
+  try {
+    return yield* paintPixels(context, bounds, function* (canvas) {
+      fillWithShader(skia, canvas, bounds, createShader(input.createShader()));
+      yield;
+    });
+  } finally {
+    input.dispose();
+  }
+}
