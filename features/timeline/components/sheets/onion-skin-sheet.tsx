@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { LabeledSlider } from "@/components/labeled-slider";
 import { SwitchRow } from "@/components/list-row";
 import { ListSection } from "@/components/list-section";
 import { SegmentedControl } from "@/components/segmented-control";
+import { MIN_TOUCH_TARGET_SIZE } from "@/constants/layout";
 import { MAX_ONION_SKIN_COUNT } from "@/engine/animation/onion-skins";
 import { selectTargetTrack } from "@/features/timeline/services/timeline-commands";
 import type { PageNavigation } from "@/features/timeline/services/timeline-page";
@@ -23,11 +24,16 @@ const COUNT_FIELDS = [
   { field: "beforeCount", label: "Before" },
   { field: "afterCount", label: "After" },
 ] as const;
+const LABEL_WIDTH = 56;
+const TRACK_PADDING = 4;
+/** A row that is too narrow for this width wraps, which puts the counts below their label. */
+const MIN_COUNTS_WIDTH = COUNT_OPTIONS.length * MIN_TOUCH_TARGET_SIZE + 2 * TRACK_PADDING;
 
 export function OnionSkinSheet(navigation: PageNavigation): ReactElement {
   const store = useOnionSkinStore();
   const settings = useOnionSkins((state) => state);
   const trackLayer = useDocument(selectTargetTrack);
+  const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <PageSheet title="Onion Skin" {...navigation}>
@@ -41,7 +47,7 @@ export function OnionSkinSheet(navigation: PageNavigation): ReactElement {
       </ListSection>
       {COUNT_FIELDS.map(({ field, label }) => (
         <View key={field} style={styles.row}>
-          <AppText aria-hidden variant="controlLabel" style={styles.label}>
+          <AppText aria-hidden variant="controlLabel" style={{ width: labelWidth }}>
             {label}
           </AppText>
           <SegmentedControl
@@ -69,7 +75,6 @@ export function OnionSkinSheet(navigation: PageNavigation): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  label: { width: 68 },
-  counts: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", rowGap: 4 },
+  counts: { flexGrow: 1, flexBasis: MIN_COUNTS_WIDTH },
 });

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   ruler: { flex: 1, height: RULER_HEIGHT },
   slot: { position: "absolute", top: 4, width: SLOT_WIDTH, alignItems: "center" },
   number: {
-    minWidth: 30,
+    minWidth: NUMBER_MIN_WIDTH,
     height: 20,
     alignItems: "center",
     justifyContent: "center",
