@@ -1,8 +1,8 @@
-/** Shared, because `toLocaleString` builds an ICU formatter on each call. */
-const integerFormat = new Intl.NumberFormat("en-US", { maximumFractionDigits: 0 });
+const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
 
+/** Avoids `Intl.NumberFormat`, whose construction takes most of a frame. */
 export function formatInteger(value: number): string {
-  return integerFormat.format(value);
+  return String(Math.round(value)).replace(THOUSANDS_BOUNDARY, ",");
 }
 
 export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
