@@ -3,6 +3,7 @@ import { applyPalette, GIFEncoder, type Palette, quantize } from "gifenc";
 import { getWords } from "@/engine/bytes";
 import type { ClipFormat, FrameWriter } from "@/engine/formats/clip/frame-writer";
 import type { ByteSink } from "@/engine/formats/export/byte-sink";
+import { iterateRange } from "@/engine/jobs/iterate-range";
 import type { Job } from "@/engine/jobs/job";
 import { CHANNEL_COUNT, type PixelImage } from "@/engine/render/pixel-image";
 
@@ -14,6 +15,7 @@ const MIN_DELAY_CS = 2;
 const MAX_COLOR_COUNT = 255;
 const MAX_SAMPLE_COUNT = 16_384;
 const BAND_PIXEL_COUNT = 65_536;
+const ALPHA_PIXELS_PER_YIELD = 16_384;
 const MIN_OPAQUE_ALPHA = 128;
 
 interface IndexedImage {
@@ -33,17 +35,18 @@ export function computeFrameDelayCs(frameIndex: number, fps: number): number {
 }
 
 /** Takes one pixel from each stretch, at a varying offset, so that no column of the image is missed. */
-function samplePixels({ pixels }: PixelImage): Uint8Array {
+function* samplePixels({ pixels }: PixelImage): Job<Uint8Array> {
   const words = getWords(pixels);
   const stride = Math.ceil(words.length / MAX_SAMPLE_COUNT);
-  const samples = new Int32Array(Math.floor(words.length / stride)).map(
-    (_, index) => words[Math.floor((index + ((index * Math.SQRT2) % 1)) * stride)],
-  );
+  const samples = new Int32Array(Math.floor(words.length / stride));
+  yield* iterateRange(samples.length, (index) => {
+    samples[index] = words[Math.floor((index + ((index * Math.SQRT2) % 1)) * stride)];
+  });
   return new Uint8Array(samples.buffer);
 }
 
 function* indexColors(source: PixelImage, hasAlpha: boolean): Job<IndexedImage> {
-  const palette = quantize(samplePixels(source), MAX_COLOR_COUNT);
+  const palette = quantize(yield* samplePixels(source), MAX_COLOR_COUNT);
   const indexes = new Uint8Array(source.width * source.height);
   for (let startIndex = 0; startIndex < indexes.length; startIndex += BAND_PIXEL_COUNT) {
     yield;
@@ -54,6 +57,7 @@ function* indexColors(source: PixelImage, hasAlpha: boolean): Job<IndexedImage> 
     const bandIndexes = applyPalette(band, palette);
     for (let index = 0; hasAlpha && index < bandIndexes.length; index++) {
       if (band[index * CHANNEL_COUNT + 3] < MIN_OPAQUE_ALPHA) bandIndexes[index] = palette.length;
+      if (index % ALPHA_PIXELS_PER_YIELD === 0) yield;
     }
     indexes.set(bandIndexes, startIndex);
   }

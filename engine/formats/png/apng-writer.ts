@@ -17,7 +17,7 @@ import {
   uniteBounds,
 } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
-import { CHANNEL_COUNT, encodePng, type PixelImage } from "@/engine/render/pixel-image";
+import { cropPixels, encodePng, type PixelImage } from "@/engine/render/pixel-image";
 import type { SkiaApi } from "@/engine/render/skia-api";
 
 import { encodePngChunk, encodeRgbaHeaderChunk, PNG_SIGNATURE, splitPngChunks } from "./png-chunks";
@@ -45,17 +45,6 @@ function* findChangedBounds(previous: PixelImage | null, image: PixelImage): Job
     yield;
   }
   return isEmptyBounds(bounds) ? createSizeBounds({ width: 1, height: 1 }) : bounds;
-}
-
-function cropImage(image: PixelImage, bounds: Bounds): PixelImage {
-  const { width, height } = getBoundsSize(bounds);
-  const rowLength = width * CHANNEL_COUNT;
-  const pixels = new Uint8Array(rowLength * height);
-  for (let row = 0; row < height; row++) {
-    const offset = ((bounds.minY + row) * image.width + bounds.minX) * CHANNEL_COUNT;
-    pixels.set(image.pixels.subarray(offset, offset + rowLength), row * rowLength);
-  }
-  return { width, height, pixels };
 }
 
 /** upng-js truncates output that outgrows its input, and omits alpha if all is opaque. Padding prevents both. */
@@ -102,7 +91,9 @@ export function createApngWriter(skia: SkiaApi, format: ClipFormat, sink: ByteSi
       const bounds = yield* findChangedBounds(previousImage, image);
       previousImage = image;
       yield* sink.write(encodeFrameControl(bounds));
-      for (const data of compressPixels(skia, cropImage(image, bounds))) {
+      const changedImage = cropPixels(image, bounds);
+      yield;
+      for (const data of compressPixels(skia, changedImage)) {
         yield* sink.write(
           frameIndex === 0
             ? encodePngChunk("IDAT", data)
