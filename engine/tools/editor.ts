@@ -39,9 +39,13 @@ export interface DocumentState extends SessionState {
   readonly videoFrames: VideoFrames;
 }
 
+/** The app moves the view by itself to follow the layout, for example when a sheet opens. */
+export type ViewportInitiator = "user" | "app";
+
 /** Changes with every pointer sample. */
 export interface ViewState {
   readonly viewport: Viewport;
+  readonly viewportInitiator: ViewportInitiator;
   /** True if the gesture or transition that led to `viewport` is known to have ended. */
   readonly isViewportFinal: boolean;
   readonly previewDrawing: Drawing | null;
@@ -58,7 +62,7 @@ export interface Editor extends ToolHost {
   getCanvasDrawing(): Drawing;
   setActiveLayer(layerId: LayerId): void;
   setFrameIndex(frameIndex: number): void;
-  setViewport(viewport: Viewport): void;
+  setViewport(viewport: Viewport, initiator?: ViewportInitiator): void;
   /** Lets the canvas render the current viewport at once, instead of after a timeout. */
   endNavigation(): void;
 }
@@ -121,6 +125,7 @@ export function createEditor({
   }));
   const viewStore = createStore<ViewState>(() => ({
     viewport,
+    viewportInitiator: "app",
     isViewportFinal: true,
     previewDrawing: null,
     liveMark: null,
@@ -184,9 +189,10 @@ export function createEditor({
     setFrameIndex: orderAfterGestures((frameIndex) =>
       documentStore.setState((state) => activateShownFrame({ ...state, frameIndex })),
     ),
-    setViewport: (nextViewport) =>
+    setViewport: (nextViewport, viewportInitiator = "user") =>
       viewStore.setState({
         viewport: constrainViewport(nextViewport, getDrawing()),
+        viewportInitiator,
         isViewportFinal: false,
       }),
     endNavigation: () => viewStore.setState({ isViewportFinal: true }),

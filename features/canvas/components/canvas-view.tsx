@@ -41,7 +41,7 @@ export const CanvasView = memo(function CanvasView({
       width === viewport.screenSize.width && height === viewport.screenSize.height;
     // A screen that another one covers reports an empty layout.
     if (isUnchanged || width * height === 0) return;
-    editor.setViewport(resizeViewport(viewport, { width, height }, PixelRatio.get()));
+    editor.setViewport(resizeViewport(viewport, { width, height }, PixelRatio.get()), "app");
   }
 
   return (

@@ -20,7 +20,7 @@ function formatViewport(viewport: Viewport): string {
   return parts.join(" · ");
 }
 
-/** Briefly shows the zoom, rotation and flip after one of them changes. */
+/** Briefly shows the zoom, rotation and flip after the user changes one of them. */
 export function ViewIndicator(): ReactElement | null {
   const { editor, services } = useEditorScope();
   const [text, setText] = useState<string | null>(null);
@@ -33,7 +33,9 @@ export function ViewIndicator(): ReactElement | null {
       setText(formatViewport(editor.getViewport()));
       timer = setTimeout(() => setText(null), VISIBLE_DURATION_MS);
     }
-    const unsubscribe = editor.viewStore.subscribe(({ viewport }, { viewport: previous }) => {
+    const unsubscribe = editor.viewStore.subscribe((state, { viewport: previous }) => {
+      if (state.viewportInitiator === "app") return;
+      const { viewport } = state;
       const hasRotated = viewport.rotationRad !== previous.rotationRad;
       if (hasRotated && getRotationDeg(viewport) % 90 === 0)
         services.haptics.playFeedback("selection");

@@ -22,10 +22,11 @@ export function useCanvasInArea({ minX, minY, maxX, maxY }: Bounds): void {
     void animateViewport(
       editor,
       fitViewport(initialViewport, canvasBounds, { minX, minY, maxX, maxY }),
+      "app",
     );
     return () => {
       const { screenSize, pixelRatio } = editor.getViewport();
-      void animateViewport(editor, resizeViewport(initialViewport, screenSize, pixelRatio));
+      void animateViewport(editor, resizeViewport(initialViewport, screenSize, pixelRatio), "app");
     };
   }, [editor, minX, minY, maxX, maxY]);
 }

@@ -15,6 +15,7 @@ export function showPage(editor: Editor, pageIndex: number): void {
   selectPage(editor, pageIndex);
   editor.setViewport(
     fitViewport(editor.getViewport(), getPageFrames(editor.getDrawing())[pageIndex]),
+    "app",
   );
 }
 

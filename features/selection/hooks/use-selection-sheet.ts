@@ -36,7 +36,8 @@ export function useSelectionSheet(): void {
     void animateViewport(
       editor,
       panViewport(viewport, { x: 0, y: height * REVEALED_FRACTION - center.y }),
+      "app",
     );
-    return () => void animateViewport(editor, viewport);
+    return () => void animateViewport(editor, viewport, "app");
   }, [editor, getSelection, isWideLayout]);
 }

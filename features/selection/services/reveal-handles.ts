@@ -38,5 +38,5 @@ export function revealHandles({ editor, store }: TransformSession): void {
     x: freeCenter.x - boxCenter.x,
     y: freeCenter.y - boxCenter.y,
   });
-  void animateViewport(editor, zoomViewport(centered, zoomFactor, freeCenter));
+  void animateViewport(editor, zoomViewport(centered, zoomFactor, freeCenter), "app");
 }
