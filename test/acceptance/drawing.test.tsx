@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { expandBounds, getBoundsCenter } from "@/engine/geometry/bounds";
+import { getColorStore } from "@/store/color-store";
 import { drawWithFinger, drawWithPen, pinchCanvas } from "@/test/support/canvas-input";
-import { getLayerElements } from "@/test/support/drawing-builders";
+import { BLUE, getLayerElements } from "@/test/support/drawing-builders";
 import { measureColumn, renderDrawing } from "@/test/support/drawing-pixels";
 import {
   forceQuitAndReopen,
@@ -95,6 +96,15 @@ test("a stroke takes the color typed into the hex field", async () => {
   ]);
 });
 
+test("the open Color panel shows a color that is picked outside it", async () => {
+  const colorStore = getColorStore(await launchIntoNewDrawing());
+  await pressControl("Color");
+
+  act(() => void colorStore.setState({ currentColor: { color: BLUE, colorProfile: "srgb" } }));
+
+  expect(screen.getByLabelText("Hex")).toHaveDisplayValue("#0000FF");
+});
+
 describe("when a write fails", () => {
   let services;
   beforeEach(async () => {
@@ -115,6 +125,13 @@ describe("when a write fails", () => {
     await advanceTime(10_000);
 
     expect(await countSavedStrokes(services)).toBe(1);
+  });
+
+  test("the notice leaves once storage is available", async () => {
+    services.fileSystem.condition = "available";
+
+    await advanceTime(10_000);
+
     expect(screen.queryByText("Not saved")).toBeNull();
   });
 

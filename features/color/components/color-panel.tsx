@@ -1,8 +1,14 @@
 import { type ReactElement, useEffect, useState } from "react";
 
 import { EYEDROPPER_TOOL } from "@/features/color/services/eyedropper-tool";
-import { addRecentColor, getPaintColor, setPaintColor } from "@/store/color-store";
-import { type PanelProps, useEditorScope, useEditorUi } from "@/store/editor-store";
+import {
+  addRecentColor,
+  getPaintColor,
+  resolveColor,
+  setPaintColor,
+  useColorState,
+} from "@/store/color-store";
+import { type PanelProps, useDocument, useEditorScope, useEditorUi } from "@/store/editor-store";
 
 import { ColorPickerSheet } from "./color-picker-sheet";
 
@@ -10,7 +16,10 @@ import { ColorPickerSheet } from "./color-picker-sheet";
 export function ColorPanel({ onClose }: PanelProps): ReactElement {
   const scope = useEditorScope();
   const selectTool = useEditorUi((state) => state.selectTool);
-  const [initialColor] = useState(() => getPaintColor(scope));
+  const colorProfile = useDocument((state) => state.drawing.colorProfile);
+  const profiledColor = useColorState((state) => state.currentColor);
+  const currentColor = resolveColor(profiledColor, colorProfile);
+  const [initialColor] = useState(currentColor);
 
   useEffect(() => {
     const recordColor = (): void => addRecentColor(scope, getPaintColor(scope));
@@ -26,6 +35,7 @@ export function ColorPanel({ onClose }: PanelProps): ReactElement {
   return (
     <ColorPickerSheet
       initialColor={initialColor}
+      currentColor={currentColor}
       onChange={(color) => setPaintColor(scope, color)}
       onConfirm={onClose}
       onCancel={onClose}

@@ -13,6 +13,7 @@ import type { Color } from "@/engine/color/color";
 import {
   convertColorToHsb,
   convertHsbToColor,
+  formatHexColor,
   type HsbColor,
 } from "@/engine/color/color-conversion";
 import { getPaletteStore, usePalettes } from "@/features/color/store/palette-store";
@@ -41,6 +42,8 @@ interface ColorPickerSheetProps {
   /** Set to false to leave more of the canvas visible. */
   readonly hasWheel?: boolean;
   readonly initialColor: Color;
+  /** Pass it if the color can also change outside the sheet. */
+  readonly currentColor?: Color;
   readonly onChange: (color: Color) => void;
   readonly onConfirm: (color: Color) => void;
   readonly onCancel: () => void;
@@ -48,10 +51,17 @@ interface ColorPickerSheetProps {
   readonly onPickFromCanvas?: () => void;
 }
 
+/** Returns `hsbColor` if it represents `color`, and otherwise converts `color`. */
+function matchHsbColor(hsbColor: HsbColor, color: Color): HsbColor {
+  const isEqual = formatHexColor(convertHsbToColor(hsbColor)) === formatHexColor(color);
+  return isEqual ? hsbColor : convertColorToHsb(color, hsbColor.hueDeg);
+}
+
 export function ColorPickerSheet({
   title = "Color",
   hasWheel = true,
   initialColor,
+  currentColor,
   onChange,
   onConfirm,
   onCancel,
@@ -66,12 +76,13 @@ export function ColorPickerSheet({
   const showsWheel = hasWheel && tab === "picker";
   const isCompactHeight = useIsCompactHeight();
   // The state is HSB, because RGB loses the hue of a gray and the saturation of black.
-  const [hsbColor, setHsbColor] = useState(() => convertColorToHsb(initialColor));
+  const [editedHsbColor, setEditedHsbColor] = useState(() => convertColorToHsb(initialColor));
+  const hsbColor = currentColor ? matchHsbColor(editedHsbColor, currentColor) : editedHsbColor;
   const color = convertHsbToColor(hsbColor);
 
   function changeComponents(changes: Partial<HsbColor>): void {
     const nextHsbColor = { ...hsbColor, ...changes };
-    setHsbColor(nextHsbColor);
+    setEditedHsbColor(nextHsbColor);
     onChange(convertHsbToColor(nextHsbColor));
   }
 
