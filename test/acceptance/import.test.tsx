@@ -8,7 +8,7 @@ import {
   createPsdFile,
   createPsdLayer,
 } from "@/test/support/import/photoshop-files";
-import { advanceTime, launchApp, pressControl } from "@/test/support/launch-app";
+import { advanceTime, launchApp, pressControl, pressControls } from "@/test/support/launch-app";
 
 const DISSOLVE_FILE = createPsdFile([
   createPsdLayer({ name: "Sea" }),
@@ -26,7 +26,7 @@ async function importFromGallery(bytes: Uint8Array) {
 async function importFromEditor(name: string, bytes: Uint8Array, controlNames: string[]) {
   const services = await launchEditor();
   services.filePicker.setPickedFiles([{ name, bytes }]);
-  for (const controlName of controlNames) await pressControl(controlName);
+  await pressControls(...controlNames);
   return services;
 }
 
@@ -90,4 +90,13 @@ test("an inserted image becomes the top layer", async () => {
   await advanceTime(500);
 
   expect((await readSavedDrawing(services)).layers.at(-1)?.name).toBe("Leaf");
+});
+
+test("a reference photo that the picker cannot provide is reported", async () => {
+  const { imagePicker } = await launchEditor();
+  jest.spyOn(imagePicker, "pickImage").mockRejectedValue(new Error("the photo is not downloaded"));
+
+  await pressControls("Actions", "Reference", "Image");
+
+  expect(screen.getByText("That file couldn’t be opened")).toBeOnTheScreen();
 });

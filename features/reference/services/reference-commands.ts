@@ -3,7 +3,7 @@ import type { ReferenceContent, ReferenceWindow } from "@/engine/drawing/workspa
 import { MAX_BITMAP_PIXEL_COUNT } from "@/engine/limits";
 import { decodeImage } from "@/engine/render/elements/decoded-image";
 import type { Editor } from "@/engine/tools/editor";
-import { runSystemDialog } from "@/services/system-dialogs";
+import { pickImportPhoto } from "@/features/import";
 import type { EditorScope } from "@/store/editor-store";
 import { getNoticeStore } from "@/store/notice-store";
 
@@ -53,15 +53,16 @@ export function showReference(editor: Editor, content: ReferenceContent): void {
 }
 
 export async function pickReferenceImage({ editor, services }: EditorScope): Promise<void> {
-  const pickedImage = await runSystemDialog(services, () => services.imagePicker.pickImage());
-  if (!pickedImage) return;
-  const image = decodeImage(editor.renderContext.skia, pickedImage.bytes);
+  const photo = (await pickImportPhoto(services)).at(0);
+  if (!photo) return;
+  const bytes = await photo.readBytes();
+  const image = decodeImage(editor.renderContext.skia, bytes);
   const size = image && { width: image.width(), height: image.height() };
   image?.dispose();
   if (size && size.width * size.height <= MAX_BITMAP_PIXEL_COUNT) {
     return showReference(editor, {
       kind: "image",
-      image: createContentBlob(pickedImage.bytes),
+      image: createContentBlob(bytes),
       ...size,
     });
   }
