@@ -3,15 +3,17 @@ import { DeviceEventEmitter } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { createFakeSoundPlayer } from "@/dev/fakes/fake-media";
 import { encodeFakeMedia } from "@/dev/fakes/fake-media-codec";
 import type { FakeServices } from "@/dev/fakes/fake-services";
+import * as timelapseModule from "@/engine/animation/timelapse";
 import { listTracks } from "@/engine/animation/timeline";
 import { MAX_MEDIA_BYTE_COUNT } from "@/engine/limits";
 import { MEDIA_CACHE_DIRECTORY } from "@/services/media-cache";
 import { drawWithFinger } from "@/test/support/canvas-input";
 import { createRectangleFill } from "@/test/support/drawing-builders";
 import { launchEditor, readSavedDrawing } from "@/test/support/editor-screen";
-import { advanceTime, pressControl } from "@/test/support/launch-app";
+import { advanceTime, pressControl, pressControls } from "@/test/support/launch-app";
 
 async function launchTimeline() {
   const services = await launchEditor([createRectangleFill(1)]);
@@ -32,6 +34,14 @@ function sendLiveRecordEvent(eventName: string, fields: object) {
   act(() => void DeviceEventEmitter.emit(eventName, { handlerTag, ...fields }));
 }
 
+test("the frame counter stands for the closed timeline", async () => {
+  await launchTimeline();
+
+  await pressControls("Add Frame", "Close");
+
+  expect(screen.getByText("2 / 2")).toBeOnTheScreen();
+});
+
 test("a stroke goes to the frame that was just added", async () => {
   const services = await launchTimeline();
 
@@ -42,7 +52,6 @@ test("a stroke goes to the frame that was just added", async () => {
     [350, 250],
   ]);
 
-  expect(screen.getByText("2 / 2")).toBeOnTheScreen();
   expect(await readSavedTracks(services)).toMatchObject([
     { children: [{ elements: [[{ kind: "fill" }]] }, { elements: [[{ kind: "stroke" }]] }] },
   ]);
@@ -182,4 +191,34 @@ test("playback uses the frames that were prepared while the timeline was idle", 
 
   expect(screen.getByText("Playing")).toBeOnTheScreen();
   expect(decodeVideoFrame).not.toHaveBeenCalled();
+});
+
+test("a sound that fails to load disposes of the other players", async () => {
+  const { audio, filePicker } = await launchTimeline();
+  for (const name of ["Wind", "Rain"]) {
+    filePicker.setPickedFiles([{ name: `${name}.m4a`, bytes: encodeFakeMedia({}) }]);
+    await pressControls("Add track", "Sound");
+    await screen.findByRole("button", { name: `${name} options` });
+  }
+  const player = { ...createFakeSoundPlayer(Date.now), dispose: jest.fn() };
+  jest
+    .spyOn(audio, "createPlayer")
+    .mockResolvedValueOnce(player)
+    .mockRejectedValueOnce(new Error("no decoder is available"));
+
+  await pressControl("Play");
+
+  expect(player.dispose).toHaveBeenCalledTimes(1);
+});
+
+test("the timelapse reports a history step that cannot be decoded", async () => {
+  await launchEditor();
+  jest.spyOn(timelapseModule, "loadTimelapse").mockImplementationOnce(() => {
+    throw new Error("history step 0 is damaged");
+  });
+
+  await pressControl("Actions");
+  await pressControl("Timelapse");
+
+  expect(await screen.findByText("This timelapse couldn’t be played")).toBeOnTheScreen();
 });

@@ -22,12 +22,18 @@ export async function createClipPlayers(
 ): Promise<ClipPlayer[]> {
   const { audio, video } = scope.services;
   const uris = await Promise.all(clips.map((clip) => getClipUri(scope, clip)));
-  return Promise.all(
-    clips.map(async (clip, index) => ({
-      clip,
-      player: await (clip.source.video ? video : audio).createPlayer(uris[index]),
-    })),
-  );
+  const loads = clips.map(async (clip, index) => ({
+    clip,
+    player: await (clip.source.video ? video : audio).createPlayer(uris[index]),
+  }));
+  try {
+    return await Promise.all(loads);
+  } catch (error) {
+    for (const load of await Promise.allSettled(loads)) {
+      if (load.status === "fulfilled") load.value.player.dispose();
+    }
+    throw error;
+  }
 }
 
 export function reportMediaFailure({ services }: EditorScope): void {
