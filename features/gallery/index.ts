@@ -9,5 +9,4 @@ export { StackScreen } from "./components/stack-screen";
 export { useAddSamples } from "./hooks/use-add-samples";
 export { useChooseDirectory } from "./hooks/use-choose-directory";
 export { useMirrorState } from "./hooks/use-library";
-export { addDrawingToGallery } from "./services/add-drawing";
-export { getDrawingHref, redirectFileUrl } from "./services/gallery-routes";
+export { redirectFileUrl } from "./services/gallery-routes";

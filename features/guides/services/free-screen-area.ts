@@ -1,7 +1,7 @@
+import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import type { Bounds } from "@/engine/geometry/bounds";
 import type { Size } from "@/engine/geometry/point";
 
-const HEADER_HEIGHT = 40;
 /** The mode panel and the row of chips above it. */
 const FOOTER_HEIGHT = 156;
 const HANDLE_CLEARANCE = 14;
@@ -13,7 +13,7 @@ export function computeFreeScreenArea(
 ): Bounds {
   return {
     minX: margins.left + HANDLE_CLEARANCE,
-    minY: margins.top + HEADER_HEIGHT + 2 * HANDLE_CLEARANCE,
+    minY: margins.top + FLOATING_HEADER_HEIGHT + 2 * HANDLE_CLEARANCE,
     maxX: width - margins.right - HANDLE_CLEARANCE,
     maxY: height - margins.bottom - FOOTER_HEIGHT - 2 * HANDLE_CLEARANCE,
   };
