@@ -61,6 +61,9 @@ module.exports = {
     },
     createScreenProject("ios", "**/*.test.tsx"),
     // Screens share their code, so Android repeats only the tests of input and system behavior.
-    createScreenProject("android", "test/acceptance/{controls,drawing,phone-behavior}.test.tsx"),
+    createScreenProject(
+      "android",
+      "test/acceptance/{controls,drawing,editor-screen,locked-stacks}.test.tsx",
+    ),
   ],
 };

@@ -1,8 +1,9 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { PNG } from "pngjs";
+
+import { createTemporaryDirectory } from "@/test/support/directory-drawing-store";
 
 import { runCommand } from "./run-command";
 
@@ -21,8 +22,7 @@ const RECORDING = {
   ],
 };
 
-const directory = mkdtempSync(path.join(tmpdir(), "filbert-cli-"));
-afterAll(() => rmSync(directory, { recursive: true }));
+const directory = createTemporaryDirectory();
 
 function writeInputFile(name: string, content: string): string {
   writeFileSync(path.join(directory, name), content);

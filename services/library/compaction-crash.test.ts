@@ -26,7 +26,7 @@ test.each([
   "a crash at write %i of a compaction leaves a whole file of %i steps",
   async (crashIndex, stepCount) => {
     const source = await createSavedSession(STEP_COUNT);
-    const fileSystem = createMemoryFileSystem({ getTimeMs: () => 0 });
+    const fileSystem = createMemoryFileSystem();
     await createStore(fileSystem).write(PATH, source.file.getBytes());
     const session = await openTestSession(createStore(fileSystem).openFile(PATH));
     const crashInjector = createCrashInjector();

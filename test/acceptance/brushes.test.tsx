@@ -67,19 +67,34 @@ test("check 5: editing a brush changes new strokes and leaves old ones unchanged
   expect(newStroke.brushSnapshot.grainImage?.hash).toBe(getTexture("roughPaper").hash);
 });
 
-test("check 6: a 30 px lazy string smooths a wobbly line, whose points survive a relaunch", async () => {
-  const services = await launchEditor();
-  await drawWithFinger(WOBBLY_LINE);
-  await openBrushEditor("Studio Ink");
-  increaseSlider("Lazy string", 6);
-  await saveBrushAndClose();
+describe("check 6: a wobbly line drawn with a 30 px lazy string", () => {
+  async function drawWithLazyString() {
+    await openBrushEditor("Studio Ink");
+    increaseSlider("Lazy string", 6);
+    await saveBrushAndClose();
+    await drawWithFinger(WOBBLY_LINE);
+  }
 
-  await drawWithFinger(WOBBLY_LINE);
+  test("is smoothed", async () => {
+    const services = await launchEditor();
+    await drawWithFinger(WOBBLY_LINE);
 
-  const [wobblyStroke, smoothStroke] = await readSavedStrokes(services);
-  expect(smoothStroke.brushSnapshot.stabilization.lazyRadiusPx).toBe(30);
-  expect(measureWobblePx(smoothStroke)).toBeLessThan(measureWobblePx(wobblyStroke) / 2);
-  expect(await readSavedStrokes(await forceQuitAndReopen(services))).toContainEqual(smoothStroke);
+    await drawWithLazyString();
+
+    const [wobblyStroke, smoothStroke] = await readSavedStrokes(services);
+    expect(smoothStroke.brushSnapshot.stabilization.lazyRadiusPx).toBe(30);
+    expect(measureWobblePx(smoothStroke)).toBeLessThan(measureWobblePx(wobblyStroke) / 2);
+  });
+
+  test("has the same points after a relaunch", async () => {
+    const services = await launchEditor();
+    await drawWithLazyString();
+    const [stroke] = await readSavedStrokes(services);
+
+    const relaunchedServices = await forceQuitAndReopen(services);
+
+    expect(await readSavedStrokes(relaunchedServices)).toEqual([stroke]);
+  });
 });
 
 test("each tool keeps its own brush and size across launches", async () => {

@@ -112,3 +112,13 @@ test("holding the pen at the end of a stroke names the snapped shape", async () 
 
   expect(screen.getByText("Line · Drag to adjust")).toBeOnTheScreen();
 });
+
+test("a transform plays haptic feedback when its rotation reaches a snap angle", async () => {
+  const services = await launchWithSelectedStroke();
+  await pressControl("Transform");
+  const playFeedback = jest.spyOn(services.haptics, "playFeedback");
+
+  await pressControl("Rotate 90°");
+
+  expect(playFeedback).toHaveBeenCalledTimes(1);
+});

@@ -1,14 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 
-import * as timelapseModule from "@/engine/animation/timelapse";
+import { CanvasHint } from "@/components/canvas-hint";
 import * as snapshotStripModule from "@/features/history/components/snapshot-strip";
-import { SYSTEM_DIALOG_TIMEOUT_MS } from "@/services/library/start-library";
 import { getNoticeStore } from "@/store/notice-store";
-import { drawWithFinger } from "@/test/support/canvas-input";
+import { drawWithFinger, pinchCanvas } from "@/test/support/canvas-input";
 import { forceQuitAndReopen, launchEditor, readSavedElements } from "@/test/support/editor-screen";
-import { changeLifecycle, prepareServices } from "@/test/support/gallery";
-import { advanceTime, launchApp, pressControl } from "@/test/support/launch-app";
-import { addLockedStack } from "@/test/support/library";
+import { changeLifecycle } from "@/test/support/gallery";
+import { advanceTime, pressControl, pressControls } from "@/test/support/launch-app";
 import { createLinePositions } from "@/test/support/line-positions";
 
 const LINE = createLinePositions([200, 600], [500, 640]);
@@ -35,31 +33,23 @@ describe("the gesture hint", () => {
   });
 });
 
-describe("a locked drawing behind a system picker", () => {
-  async function openPicker() {
-    const services = await prepareServices(addLockedStack);
-    jest.spyOn(services.imagePicker, "pickImage").mockReturnValue(new Promise(() => undefined));
-    await launchApp(services, "/drawing?location=device&path=.locked/Journal/Secret.filbert");
-    for (const name of ["Actions", "Reference", "Image"]) await pressControl(name);
-    await changeLifecycle(services, "background");
-    return services;
-  }
+describe("the zoom indicator", () => {
+  const queryIndicator = () => screen.UNSAFE_queryByType(CanvasHint);
 
-  test("stays open", async () => {
-    const services = await openPicker();
-
-    await changeLifecycle(services, "active");
-
-    expect(screen.getByLabelText("Canvas")).toBeOnTheScreen();
+  beforeEach(async () => {
+    await launchEditor();
+    await pressControls("Actions", "Timeline");
+    await advanceTime(500);
   });
 
-  test("relocks after the timeout", async () => {
-    const services = await openPicker();
-    jest.setSystemTime(Date.now() + SYSTEM_DIALOG_TIMEOUT_MS);
+  test("stays hidden when a sheet fits the view", () => {
+    expect(queryIndicator()?.props.text).toBeUndefined();
+  });
 
-    await changeLifecycle(services, "active");
+  test("shows when the user then zooms", async () => {
+    await pinchCanvas([350, 300], 2);
 
-    expect(screen.getByText("This stack is locked")).toBeOnTheScreen();
+    expect(queryIndicator()?.props.text).toMatch(/%$/);
   });
 });
 
@@ -109,29 +99,6 @@ test("a notice shows inside a sheet that leaves no room for it", async () => {
   expect(screen.getByTestId("inline-snackbar-host")).toHaveTextContent("Saved");
 });
 
-test("the timelapse reports a history step that cannot be decoded", async () => {
-  await launchEditor();
-  jest.spyOn(timelapseModule, "loadTimelapse").mockImplementationOnce(() => {
-    throw new Error("history step 0 is damaged");
-  });
-
-  await pressControl("Actions");
-  await pressControl("Timelapse");
-
-  expect(await screen.findByText("This timelapse couldn’t be played")).toBeOnTheScreen();
-});
-
-test("a transform plays haptic feedback when its rotation reaches a snap angle", async () => {
-  const services = await launchEditor();
-  await drawWithFinger(LINE);
-  for (const name of ["Select", "Select All", "Transform"]) await pressControl(name);
-  const playFeedback = jest.spyOn(services.haptics, "playFeedback");
-
-  await pressControl("Rotate 90°");
-
-  expect(playFeedback).toHaveBeenCalledTimes(1);
-});
-
 test("an editor that throws reopens with its strokes", async () => {
   const services = await launchEditor();
   await drawWithFinger(LINE);
@@ -139,7 +106,7 @@ test("an editor that throws reopens with its strokes", async () => {
   const renderStrip = jest.spyOn(snapshotStripModule, "SnapshotStrip").mockImplementation(() => {
     throw new Error("SnapshotStrip failed to render");
   });
-  for (const name of ["Actions", "History"]) await pressControl(name);
+  await pressControls("Actions", "History");
   renderStrip.mockRestore();
   consoleError.mockRestore();
 

@@ -13,13 +13,10 @@ import {
   createTestServices,
   launchApp,
   pressControl,
+  pressControls,
   relaunchApp,
 } from "@/test/support/launch-app";
 import { createLinePositions } from "@/test/support/line-positions";
-
-async function pressControls(...names: string[]) {
-  for (const name of names) await pressControl(name);
-}
 
 async function openActionsOfBlankDrawing() {
   const services = createTestServices();
@@ -46,7 +43,7 @@ async function saveToDirectory(services: FakeServices, fileName: string) {
   return Buffer.from(services.externalDirectories.files.get(fileName) ?? []);
 }
 
-test("acceptance check 7: an imported PSD exports and reopens with its layers", async () => {
+test("check 7: an imported PSD exports and reopens with its layers", async () => {
   const services = await launchApp();
   await importPsd(
     services,
@@ -64,7 +61,7 @@ test("acceptance check 7: an imported PSD exports and reopens with its layers", 
   expect(layers.map(({ name }) => name)).toEqual(["Sea", "Mist"]);
 });
 
-test("acceptance check 9: three page frames become a PDF with three pages", async () => {
+test("check 9: three page frames become a PDF with three pages", async () => {
   const services = await openActionsOfBlankDrawing();
   await pressControls("Pages", "Add Page", "Add Page", "Export PDF");
 

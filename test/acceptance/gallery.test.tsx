@@ -32,17 +32,21 @@ test("a first launch shows the empty state", async () => {
   expect(await screen.findByText("No drawings yet")).toBeOnTheScreen();
 });
 
-test("placeholders appear only once a load is slow", async () => {
-  const services = createTestServices();
-  services.fileSystem.condition = "slow";
-  await launchApp(services);
-  const initialPlaceholders = screen.queryAllByLabelText("Loading");
+test.each([
+  { elapsedMs: 0, hasPlaceholders: false },
+  { elapsedMs: SLOW_LOAD_THRESHOLD_MS, hasPlaceholders: true },
+])(
+  "a load shows placeholders after $elapsedMs ms: $hasPlaceholders",
+  async ({ elapsedMs, hasPlaceholders }) => {
+    const services = createTestServices();
+    services.fileSystem.condition = "slow";
+    await launchApp(services);
 
-  await advanceTime(SLOW_LOAD_THRESHOLD_MS);
+    await advanceTime(elapsedMs);
 
-  expect(initialPlaceholders).toHaveLength(0);
-  expect(screen.getAllByLabelText("Loading")).not.toHaveLength(0);
-});
+    expect(screen.queryAllByLabelText("Loading").length > 0).toBe(hasPlaceholders);
+  },
+);
 
 test("a gallery that failed to load recovers with Try Again", async () => {
   const services = await prepareServices((library) => addTestDrawing(library, "Sketch"));

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { getLibrary } from "@/services/library/library";
 import { createStack, renameStack } from "@/services/library/stack-commands";
+import { SYSTEM_DIALOG_TIMEOUT_MS } from "@/services/library/start-library";
 import {
   changeLifecycle,
   chooseCardAction,
@@ -133,4 +134,32 @@ test("Recently Deleted shows a locked stack's drawing only after authentication"
   await pressControl("Show Locked Drawings");
 
   expect(await screen.findByText("Secret")).toBeOnTheScreen();
+});
+
+describe("a locked drawing behind a system picker", () => {
+  async function openPicker() {
+    const services = await prepareServices(addLockedStack);
+    jest.spyOn(services.imagePicker, "pickImage").mockReturnValue(new Promise(() => undefined));
+    await launchApp(services, SECRET_URL);
+    for (const name of ["Actions", "Reference", "Image"]) await pressControl(name);
+    await changeLifecycle(services, "background");
+    return services;
+  }
+
+  test("stays open", async () => {
+    const services = await openPicker();
+
+    await changeLifecycle(services, "active");
+
+    expect(screen.getByLabelText("Canvas")).toBeOnTheScreen();
+  });
+
+  test("relocks after the timeout", async () => {
+    const services = await openPicker();
+    jest.setSystemTime(Date.now() + SYSTEM_DIALOG_TIMEOUT_MS);
+
+    await changeLifecycle(services, "active");
+
+    expect(screen.getByText("This stack is locked")).toBeOnTheScreen();
+  });
 });

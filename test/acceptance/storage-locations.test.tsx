@@ -44,6 +44,14 @@ test("an offline edit is uploaded when the connection returns", async () => {
 
   const localBytes = await getLibrary(services).catalogs.cloud.files.read(SKETCH.path);
   expect(await cloud.openStore(CLOUD_CONTAINER).read(SKETCH.path)).toEqual(localBytes);
+});
+
+test("the offline badge leaves when the connection returns", async () => {
+  const services = await editCloudDrawingOffline();
+
+  services.remoteLocations.cloud.condition = "available";
+  await advanceTime(POLL_DURATION_MS);
+
   expect(screen.queryByText(OFFLINE_BADGE)).toBeNull();
 });
 

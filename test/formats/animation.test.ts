@@ -144,23 +144,26 @@ function createFlashDrawing() {
   });
 }
 
-test("acceptance check 8: an ease-out opacity keyframe fades in playback, and the GIF plays the same", async () => {
-  const playedFrames = await capturePlayback(TWO_TRACKS);
+describe("check 8: an ease-out opacity keyframe on one of two tracks", () => {
+  test("fades in playback", async () => {
+    const playedFrames = await capturePlayback(TWO_TRACKS);
 
-  const [{ filePath }] = await exportFiles(GIF_ENCODER, TWO_TRACKS);
+    const levels = playedFrames.map((frame) => getPixel(frame, 110, 10)[0]);
+    const expectedLevels = playedFrames.map((_, index) => 255 * (1 - (1 - index / 11) ** 2));
+    expect(computeMaxDifference(levels, expectedLevels)).toBeLessThan(1.5);
+  });
 
-  const expectedLevels = playedFrames.map((_, index) => 255 * (1 - (1 - index / 11) ** 2));
-  expect(
-    computeMaxDifference(
-      playedFrames.map((frame) => getPixel(frame, 110, 10)[0]),
-      expectedLevels,
-    ),
-  ).toBeLessThan(1.5);
-  expect(probeVideo(filePath)).toMatchObject({ frameCount: 12, durationMs: 1000 });
-  const errors = decodeFrames(filePath).map(({ pixels }, index) =>
-    computeMaxDifference(pixels, playedFrames[index].pixels),
-  );
-  expect(Math.max(...errors)).toBeLessThan(GIF_COLOR_STEP);
+  test("plays the same in a GIF", async () => {
+    const playedFrames = await capturePlayback(TWO_TRACKS);
+
+    const [{ filePath }] = await exportFiles(GIF_ENCODER, TWO_TRACKS);
+
+    expect(probeVideo(filePath)).toMatchObject({ frameCount: 12, durationMs: 1000 });
+    const errors = decodeFrames(filePath).map(({ pixels }, index) =>
+      computeMaxDifference(pixels, playedFrames[index].pixels),
+    );
+    expect(Math.max(...errors)).toBeLessThan(GIF_COLOR_STEP);
+  });
 });
 
 describe.each([

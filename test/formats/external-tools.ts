@@ -1,16 +1,15 @@
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { writeFileSync } from "node:fs";
 import path from "node:path";
 
 import type { PixelImage } from "@/engine/render/pixel-image";
+import { createTemporaryDirectory } from "@/test/support/directory-drawing-store";
 
 const MAX_OUTPUT_BYTE_COUNT = 512 * 1024 * 1024;
 const TOOL_TIMEOUT_MS = 60_000;
 
-const temporaryDirectory = mkdtempSync(path.join(tmpdir(), "filbert-formats-"));
-afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
+const temporaryDirectory = createTemporaryDirectory();
 
 export function createTemporaryPath(extension: string): string {
   return path.join(temporaryDirectory, randomUUID() + extension);

@@ -47,3 +47,7 @@ export async function pressControl(name: string | RegExp, role = "button") {
   fireEvent.press(controls[controls.length - 1]);
   await advanceTime(0);
 }
+
+export async function pressControls(...buttonNames: string[]) {
+  for (const name of buttonNames) await pressControl(name);
+}
