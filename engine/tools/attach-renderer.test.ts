@@ -267,7 +267,8 @@ test("when a pinch ends, the tiles are redrawn without waiting for the timeout",
       ]),
     ],
   });
-  editor.setViewport(zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 }));
+  const viewport = zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 });
+  editor.viewStore.setState({ viewport, isViewportFinal: false });
 
   editor.endNavigation();
 
