@@ -9,6 +9,7 @@ import { clamp } from "@/engine/geometry/scalar";
 import { getScreenScale } from "@/engine/geometry/viewport";
 import { usePaintSettings } from "@/features/brushes/hooks/use-paint-settings";
 import { useSamplePreloading } from "@/features/brushes/hooks/use-sample-preloading";
+import { useToolWarmUp } from "@/features/brushes/hooks/use-tool-warm-up";
 import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
 import { formatDisplayColor, useColorState } from "@/store/color-store";
 import { useEditor } from "@/store/editor-store";
@@ -42,6 +43,7 @@ function TipPreview({ toolId }: PaintControlsProps): ReactElement {
 export function PaintControls({ toolId }: PaintControlsProps): ReactElement {
   const { brush, diameterPx, opacity, setDiameter, setOpacity } = usePaintSettings(toolId);
   const sharedProps = { preview: <TipPreview toolId={toolId} />, style: styles.slider };
+  useToolWarmUp(toolId);
   useSamplePreloading(toolId);
 
   return (
