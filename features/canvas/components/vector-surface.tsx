@@ -53,10 +53,25 @@ interface VectorSurfaceProps {
   readonly surfaces: CanvasSurfaces;
 }
 
+interface LiveStrokeProps extends VectorSurfaceProps {
+  readonly viewport: Viewport;
+}
+
+const LiveStroke = memo(function LiveStroke({ surfaces, viewport }: LiveStrokeProps): ReactElement {
+  const liveColor = useStore(surfaces.store, (state) => state.liveColor);
+  return (
+    <CanvasSvg viewport={viewport}>
+      <G fill={liveColor}>
+        <LivePath path={surfaces.liveFinishedPath} />
+        <LivePath path={surfaces.liveTailPath} />
+      </G>
+    </CanvasSvg>
+  );
+});
+
 /** The vector pass. The live stroke has its own root, because any change redraws a whole root. */
 export function VectorSurface({ surfaces }: VectorSurfaceProps): ReactElement | null {
   const frame = useStore(surfaces.store, (state) => state.vectorFrame);
-  const liveColor = useStore(surfaces.store, (state) => state.liveColor);
 
   useEffect(() => {
     if (frame) requestAnimationFrame(() => surfaces.confirmVectorFrame(frame));
@@ -70,12 +85,7 @@ export function VectorSurface({ surfaces }: VectorSurfaceProps): ReactElement | 
           <StrokePath key={stroke.id} stroke={stroke} />
         ))}
       </CanvasSvg>
-      <CanvasSvg viewport={frame.viewport}>
-        <G fill={liveColor}>
-          <LivePath path={surfaces.liveFinishedPath} />
-          <LivePath path={surfaces.liveTailPath} />
-        </G>
-      </CanvasSvg>
+      <LiveStroke surfaces={surfaces} viewport={frame.viewport} />
     </Animated.View>
   );
 }

@@ -1,12 +1,13 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useCallback, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
+import Animated, { useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { useFloatingMargins } from "@/components/use-floating-margins";
-import { CONTROL_FADE_IN, CONTROL_FADE_OUT } from "@/constants/motion";
+import { FADE_OUT_TIMING } from "@/constants/motion";
 import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import { useEditor } from "@/store/editor-store";
@@ -30,22 +31,24 @@ function GestureCard(): ReactElement {
   const { contentTop, left, right } = useFloatingMargins();
   const position = { top: contentTop, left, right };
   const colors = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
+  const opacity = useSharedValue(1);
+
+  // Fading first keeps the React render out of the event that starts the stroke.
+  const dismissHint = useCallback(() => {
+    const markAsSeen = (): void => settingsStore.setState({ hasSeenGestureHint: true });
+    opacity.set(withTiming(0, FADE_OUT_TIMING, () => scheduleOnRN(markAsSeen)));
+  }, [opacity, settingsStore]);
 
   useEffect(
     () =>
       viewStore.subscribe(({ liveMark }, previous) => {
-        if (liveMark && !previous.liveMark) settingsStore.setState({ hasSeenGestureHint: true });
+        if (liveMark && !previous.liveMark) dismissHint();
       }),
-    [viewStore, settingsStore],
+    [viewStore, dismissHint],
   );
 
   return (
-    <Animated.View
-      entering={CONTROL_FADE_IN}
-      exiting={CONTROL_FADE_OUT}
-      pointerEvents="box-none"
-      style={[styles.container, position]}
-    >
+    <Animated.View pointerEvents="box-none" style={[styles.container, position, { opacity }]}>
       <View style={styles.frame}>
         <View style={[styles.card, colors]}>
           {GESTURES.map(({ icon, effect, input }) => (

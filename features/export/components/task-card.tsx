@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
@@ -17,8 +18,45 @@ interface TaskCardProps {
   readonly thumbnail?: ReactNode;
 }
 
+interface TaskProgressProps extends Omit<TaskCardProps, "thumbnail"> {
+  readonly status: keyof typeof STATUS_VERBS;
+}
+
+function TaskProgress({ task, status, isFloating }: TaskProgressProps): ReactElement {
+  const { formatLabel } = task;
+  const progressPercent = useStore(task.progressStore);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={`${formatLabel} export`}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={progressPercent}
+      style={styles.progress}
+    >
+      <View>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="itemName"
+            numberOfLines={1}
+            style={styles.title}
+          >{`${STATUS_VERBS[status]} ${formatLabel}…`}</AppText>
+          {status === "running" && <AppText variant="itemName">{`${progressPercent}%`}</AppText>}
+        </View>
+        {!isFloating && (
+          <AppText variant="detailLabel" color="labelMuted">
+            You can keep drawing.
+          </AppText>
+        )}
+      </View>
+      <ProgressTrack filledWidth={`${progressPercent}%`} />
+    </View>
+  );
+}
+
 export function TaskCard({ task, isFloating = false, thumbnail }: TaskCardProps): ReactElement {
-  const { formatLabel, status, progressPercent } = task;
+  const { formatLabel, status } = task;
   const theme = useTheme();
   const colors = { backgroundColor: theme.surfaceBackground, borderColor: theme.dividerColor };
   const variantStyle = isFloating
@@ -43,34 +81,7 @@ export function TaskCard({ task, isFloating = false, thumbnail }: TaskCardProps)
           />
         </>
       ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={`${formatLabel} export`}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={progressPercent}
-          style={styles.progress}
-        >
-          <View>
-            <View style={styles.titleRow}>
-              <AppText
-                variant="itemName"
-                numberOfLines={1}
-                style={styles.title}
-              >{`${STATUS_VERBS[status]} ${formatLabel}…`}</AppText>
-              {status === "running" && (
-                <AppText variant="itemName">{`${progressPercent}%`}</AppText>
-              )}
-            </View>
-            {!isFloating && (
-              <AppText variant="detailLabel" color="labelMuted">
-                You can keep drawing.
-              </AppText>
-            )}
-          </View>
-          <ProgressTrack filledWidth={`${progressPercent}%`} />
-        </View>
+        <TaskProgress task={task} status={status} isFloating={isFloating} />
       )}
       <IconButton
         icon={status === "ready" ? "close" : "stop"}

@@ -107,7 +107,8 @@ test("low storage aborts with a message and deletes the partial files", async ()
 test("an export pauses in the background", async () => {
   await exportTwoFiles("directory", () => services.lifecycle.setState("background"));
 
-  expect(listTasks()).toMatchObject([{ status: "running", progressPercent: 50 }]);
+  expect(listTasks()).toMatchObject([{ status: "running" }]);
+  expect(listTasks()[0].progressStore.getState()).toBe(50);
 });
 
 test("a paused export resumes on return", async () => {
@@ -122,7 +123,8 @@ test("a paused export resumes on return", async () => {
 test("no step starts while a stroke suspends background jobs", async () => {
   await exportTwoFiles("directory", () => services.scheduler.suspendBackgroundJobs());
 
-  expect(listTasks()).toMatchObject([{ status: "running", progressPercent: 0 }]);
+  expect(listTasks()).toMatchObject([{ status: "running" }]);
+  expect(listTasks()[0].progressStore.getState()).toBe(0);
 });
 
 test("a failed copy removes the files that were already copied", async () => {

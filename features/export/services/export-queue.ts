@@ -1,3 +1,5 @@
+import { createStore } from "zustand";
+
 import type { Job } from "@/engine/jobs/job";
 import { createJobQueue } from "@/engine/jobs/job-queue";
 import { JobCancelledError } from "@/engine/jobs/scheduler";
@@ -53,7 +55,7 @@ async function runExport(
   const outputDirectory = createOutputDirectory(services);
   const controller = new AbortController();
   const confirmAccess = captureStackAccess(services);
-  let progressPercent = 0;
+  const progressStore = createStore(() => 0);
 
   function* writeFiles(): Job<string | void> {
     updateTask(id, { status: "running" });
@@ -64,9 +66,7 @@ async function runExport(
   }
 
   function reportProgress(fraction: number): void {
-    if (Math.floor(fraction * 100) <= progressPercent) return;
-    progressPercent = Math.floor(fraction * 100);
-    updateTask(id, { progressPercent });
+    progressStore.setState((percent) => Math.max(percent, Math.floor(fraction * 100)));
   }
 
   async function discardTask(): Promise<void> {
@@ -96,7 +96,8 @@ async function runExport(
       // A share sheet must not interrupt a user who has gone back to drawing.
       return queueStore.getState().isSheetOpen ? shareFiles() : updateTask(id, { status: "ready" });
     }
-    updateTask(id, { status: "saving", progressPercent: 100 });
+    reportProgress(1);
+    updateTask(id, { status: "saving" });
     await destination.saveFiles(await outputDirectory.listPaths());
     await discardTask();
     showNotice({ title: `${format.label} saved to ${destination.name}`, message });
@@ -107,7 +108,7 @@ async function runExport(
     formatLabel: format.label,
     request,
     status: "queued",
-    progressPercent,
+    progressStore,
     share: () => void shareReadyFiles().catch(failTask),
     cancel() {
       controller.abort();

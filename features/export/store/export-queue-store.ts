@@ -1,4 +1,4 @@
-import { createStore } from "zustand";
+import { createStore, type StoreApi } from "zustand";
 
 import type { ExportRequest } from "@/features/export/services/export-format";
 import { defineAppStore } from "@/store/define-store";
@@ -9,7 +9,8 @@ export interface ExportTask {
   readonly request: ExportRequest;
   /** A "ready" task has written its files and waits for the user to share them. */
   readonly status: "queued" | "running" | "saving" | "ready";
-  readonly progressPercent: number;
+  /** In percent. It has its own store, so that a change renders only the progress bar. */
+  readonly progressStore: StoreApi<number>;
   cancel(): void;
   share(): void;
 }
