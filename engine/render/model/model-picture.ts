@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage, SkPaint } from "@shopify/react-native-skia";
+import type { SkCanvas, SkImage, SkPaint, SkSurface } from "@shopify/react-native-skia";
 
 import type { Drawing } from "@/engine/drawing/drawing";
 import { decodeMesh } from "@/engine/drawing/model/mesh";
@@ -96,35 +96,49 @@ function* drawTriangles(
   }
 }
 
+function* renderReducedTile(
+  context: RenderContext,
+  surface: SkSurface,
+  tile: Bounds,
+  painter: Painter,
+): Job<PixelImage> {
+  const reduction = createScaling(1 / SUPERSAMPLING_FACTOR);
+  const large = yield* captureRaster(context, surface, tile, painter);
+  const paintReduced = createTransformedPainter(reduction, function* (canvas) {
+    fillWithShader(context.skia, canvas, tile, large.createShader(FilterMode.Linear));
+  });
+  try {
+    const reduced = yield* captureRaster(
+      context,
+      surface,
+      transformBounds(reduction, tile),
+      paintReduced,
+    );
+    const pixels = readImagePixels(reduced.image);
+    reduced.dispose();
+    return pixels;
+  } finally {
+    large.dispose();
+  }
+}
+
 /** `createPainter` draws one tile of an image that is `SUPERSAMPLING_FACTOR` times `size`. */
 function renderSupersampled(
   context: RenderContext,
   size: Size,
   createPainter: (tile: Bounds) => Painter,
 ): Job<PixelImage> {
-  const reduction = createScaling(1 / SUPERSAMPLING_FACTOR);
   return context.surfaces.runWithSurface(function* (surface) {
     const output = { ...size, pixels: new Uint8Array(size.width * size.height * CHANNEL_COUNT) };
     const tiles = splitIntoTiles(
       transformBounds(createScaling(SUPERSAMPLING_FACTOR), createSizeBounds(size)),
     );
     for (const [tileIndex, tile] of tiles.entries()) {
-      const large = yield* captureRaster(context, surface, tile, createPainter(tile));
-      const paintReduced = createTransformedPainter(reduction, function* (canvas) {
-        fillWithShader(context.skia, canvas, tile, large.createShader(FilterMode.Linear));
+      const pixels = yield* renderReducedTile(context, surface, tile, createPainter(tile));
+      copyPixels(pixels, output, {
+        x: tile.minX / SUPERSAMPLING_FACTOR,
+        y: tile.minY / SUPERSAMPLING_FACTOR,
       });
-      const reduced = yield* captureRaster(
-        context,
-        surface,
-        transformBounds(reduction, tile),
-        paintReduced,
-      );
-      copyPixels(readImagePixels(reduced.image), output, {
-        x: reduced.bounds.minX,
-        y: reduced.bounds.minY,
-      });
-      large.dispose();
-      reduced.dispose();
       yield (tileIndex + 1) / tiles.length;
     }
     return output;
