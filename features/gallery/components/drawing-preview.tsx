@@ -7,6 +7,7 @@ import { navigateBack } from "@/components/navigate-back";
 import { useFloatingMargins } from "@/components/use-floating-margins";
 import { FLOATING_HEADER_HEIGHT } from "@/constants/layout";
 import { useTheme } from "@/context/theme-context";
+import { useIsSlowLoad } from "@/features/gallery/hooks/use-is-slow-load";
 import { useLibrary } from "@/features/gallery/hooks/use-library";
 import { useThumbnailUri } from "@/features/gallery/hooks/use-thumbnail-uri";
 import type { DrawingReference } from "@/services/library/library-entry";
@@ -23,6 +24,7 @@ export function DrawingPreview({ reference, isOpening }: DrawingPreviewProps): R
   const { catalogs } = useLibrary();
   const [entry] = useState(() => catalogs[reference.location].findEntry(reference.path));
   const uri = useThumbnailUri(entry);
+  const isSlowLoad = useIsSlowLoad(isOpening);
 
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: theme.workspaceBackground }]}>
@@ -36,7 +38,7 @@ export function DrawingPreview({ reference, isOpening }: DrawingPreviewProps): R
           style={StyleSheet.absoluteFill}
         />
       )}
-      {isOpening && (
+      {isSlowLoad && (
         <View style={[styles.header, { top, left, right }]}>
           <IconButton
             icon="chevron-back"
