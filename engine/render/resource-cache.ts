@@ -17,9 +17,19 @@ export interface ResourceCache {
   trim(maxByteCount?: number): void;
 }
 
+interface Entry {
+  readonly resource: NativeResource;
+  readonly byteCount: number;
+  insertionIndex: number;
+}
+
+/** Entries this near the end stay in place, because reinserting one key over and over slows its lookup. */
+const RECENT_FRACTION = 1 / 8;
+
 export function createResourceCache(budgetByteCount: number): ResourceCache {
   // A Map iterates in insertion order, so reinserting an entry marks it most recently used.
-  const entries = new Map<unknown, { resource: NativeResource; byteCount: number }>();
+  const entries = new Map<unknown, Entry>();
+  let insertionCount = 0;
   let totalByteCount = 0;
 
   return {
@@ -29,18 +39,22 @@ export function createResourceCache(budgetByteCount: number): ResourceCache {
       getByteCount: (resource: Resource) => number,
     ): Resource {
       let entry = entries.get(key);
-      if (entry) {
-        entries.delete(key);
-      } else {
+      if (!entry) {
         const resource = createResource();
-        entry = { resource, byteCount: getByteCount(resource) };
+        entry = { resource, byteCount: getByteCount(resource), insertionIndex: -Infinity };
         totalByteCount += entry.byteCount;
       }
-      entries.set(key, entry);
+      if (insertionCount - entry.insertionIndex > entries.size * RECENT_FRACTION) {
+        entry.insertionIndex = ++insertionCount;
+        entries.delete(key);
+        entries.set(key, entry);
+      }
       return entry.resource as Resource;
     },
 
     trim(maxByteCount = budgetByteCount) {
+      // Starting an iteration is slow, because it skips every entry that was reinserted.
+      if (totalByteCount <= maxByteCount) return;
       for (const [key, entry] of entries) {
         if (totalByteCount <= maxByteCount) return;
         entries.delete(key);
