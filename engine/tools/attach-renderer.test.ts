@@ -276,6 +276,21 @@ test("when a pinch ends, the tiles are redrawn without waiting for the timeout",
   expect(computeMeanDifference((await captureIdleScreen()).pixels, expected)).toBeLessThan(1);
 });
 
+test("every frame shows a stroke of the vector pass from a pan until the tiles are redrawn", async () => {
+  const pixels = [];
+  let isRecording = false;
+  await showDrawing({ layers: [createTestLayer(1, [createPathStroke(1, LINE)])] }, () => {
+    if (isRecording) pixels.push(getPixel(screen.capturePixels(), 150, 20)[0]);
+  });
+  const viewport = panViewport(editor.getViewport(), { x: -300, y: 0 });
+  isRecording = true;
+
+  await navigateTo(viewport);
+  await screen.waitUntilIdle();
+
+  expect(new Set(pixels)).toEqual(new Set([0]));
+});
+
 test("tiles stay on the pixel grid of a panned screen with a pixel ratio of 2", async () => {
   await showDrawing({ layers: [createPatchLayer(1, BLUE)] });
   const screenSize = { width: 100, height: 40 };

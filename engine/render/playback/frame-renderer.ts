@@ -2,7 +2,6 @@ import type { SkImage } from "@shopify/react-native-skia";
 
 import { type Color, TRANSPARENT } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
-import type { ElementChunk } from "@/engine/drawing/element-list";
 import {
   type Bounds,
   createSizeBounds,
@@ -18,14 +17,13 @@ import {
 } from "@/engine/geometry/matrix";
 import type { Size } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";
-import { memoizeByIdentity } from "@/engine/memoize";
 import {
   CHANNEL_COUNT,
   copyPixels,
   type PixelImage,
   readImagePixels,
 } from "@/engine/render/pixel-image";
-import { isSolidPath } from "@/engine/render/raster/prepare-elements";
+import { isLineArt } from "@/engine/render/raster/line-art";
 import { captureRaster, type ImageRaster } from "@/engine/render/raster/raster";
 import { createRegion, type RasterTarget } from "@/engine/render/raster/raster-pass";
 import { rasterizeScene } from "@/engine/render/raster/rasterize-scene";
@@ -49,13 +47,6 @@ import { type SurfaceLease, TILE_BYTE_COUNT } from "@/engine/render/surface-pool
 
 export const LAYER_CACHE_BYTE_COUNT = 40 * TILE_BYTE_COUNT;
 const MAX_SIZE_ROUNDING_PX = 2;
-const LINE_ART_NODE_KINDS = new Set<SceneNode["kind"]>([
-  "color",
-  "sequence",
-  "clip",
-  "transform",
-  "cache",
-]);
 
 /** Renders successive drawings in sRGB at one size, and reuses the layers that stay the same. */
 export interface FrameRenderer {
@@ -63,14 +54,6 @@ export interface FrameRenderer {
   renderTiles(drawing: Drawing, readTile: (image: SkImage, bounds: Bounds) => void): Job;
   renderPixels(drawing: Drawing): Job<PixelImage>;
   dispose(): void;
-}
-
-const hasOnlySolidPaths = memoizeByIdentity((chunk: ElementChunk) => chunk.every(isSolidPath));
-
-/** True if drawing `node` takes no shader, image or blending of layers. */
-function isLineArt(node: SceneNode): boolean {
-  if (node.kind === "elements") return node.elements.every(hasOnlySolidPaths);
-  return LINE_ART_NODE_KINDS.has(node.kind) && node.children.every(isLineArt);
 }
 
 /** Caches each run of unchanged nodes, and each changed plain layer, which the cache updates in place. */
@@ -125,7 +108,6 @@ export function createFrameRenderer(
   let lease: SurfaceLease | null = null;
   let wasSoftware = false;
 
-  /** Line art is filled on the CPU, so the GPU would add only an upload and a readback. */
   function chooseTarget(isSoftware: boolean): RasterTarget<ImageRaster> {
     if (isSoftware !== wasSoftware) {
       // A cached raster can be drawn only on the surface that it was captured from.
@@ -168,7 +150,7 @@ export function createFrameRenderer(
 
   function* renderTiles(drawing: Drawing, readTile: (image: SkImage, bounds: Bounds) => void): Job {
     const scene = buildFrameScene(drawing);
-    const target = chooseTarget(isLineArt(scene));
+    const target = chooseTarget(yield* isLineArt(scene));
     const canvasToPixel = computeCanvasToPixel(drawing, size);
     for (const bounds of splitIntoTiles(createSizeBounds(size))) {
       const raster = yield* rasterizeScene(target, scene, createRegion(canvasToPixel, bounds));

@@ -1,12 +1,11 @@
 import type { DrawingElement } from "@/engine/drawing/element";
 import type { ElementList } from "@/engine/drawing/element-list";
-import { listErasures } from "@/engine/drawing/erasures";
 import { queryElements } from "@/engine/drawing/spatial-index";
 import type { Bounds } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import { drawElements } from "@/engine/render/elements/draw-elements";
-import { isSolidStroke } from "@/engine/render/elements/draw-stroke";
 
+import { isSolidPath } from "./line-art";
 import { createTransformedPainter } from "./node-painters";
 import { captureRaster, createRasterPainter, type Painter, type Raster } from "./raster";
 import type { RasterPass, Region } from "./raster-pass";
@@ -14,12 +13,6 @@ import { splitIntoTiles } from "./tile-grid";
 
 /** Fewer paths are not worth the upload of an image. */
 const MIN_SOFTWARE_PATH_COUNT = 24;
-
-export function isSolidPath(element: DrawingElement): boolean {
-  if (element.kind === "image" || element.preservesAlpha) return false;
-  if (element.kind === "stroke" && !isSolidStroke(element)) return false;
-  return listErasures(element).every(({ stroke }) => isSolidStroke(stroke));
-}
 
 /** Queries one chunk at a time, which keeps each step short in a layer with many elements. */
 function* collectElements(list: ElementList, bounds: Bounds): Job<DrawingElement[]> {

@@ -19,7 +19,7 @@ const FLUSH_INTERVAL_MS = 2;
 /** Draws in output pixel coordinates. It may run more than once. */
 export type Painter = (canvas: SkCanvas) => Job;
 
-/** Captured pixels. They can be drawn only on the surface that they were captured from. */
+/** Captured pixels. Those from a GPU surface can be drawn only on that surface. */
 export interface Raster {
   /** In output pixel coordinates. */
   readonly bounds: Bounds;

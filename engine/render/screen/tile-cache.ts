@@ -29,7 +29,7 @@ import { createTileLevel, type TileLevel } from "./tile-level";
 import type { TileRenderer } from "./tile-renderer";
 
 /** An incomplete level is presented at most this often, so a fast one appears at once, not tile by tile. */
-const PROGRESS_INTERVAL_MS = 300;
+const PROGRESS_INTERVAL_MS = 400;
 
 export interface TileRequest {
   readonly scene: SceneNode;

@@ -82,7 +82,11 @@ export function createTileLevel(canvasToPixel: Matrix, tileSize: Size): TileLeve
       const center = getBoundsCenter(pixelBounds);
       const getCenterDistance = (bounds: Bounds): number =>
         computeDistance(getBoundsCenter(bounds), center);
-      const missingTiles = listGridTiles(pixelBounds, tileSize)
+      const visibleBounds = intersectBounds(
+        pixelBounds,
+        expandBounds(transformBounds(canvasToPixel, canvasBounds), -ROUNDING_TOLERANCE_PX),
+      );
+      const missingTiles = listGridTiles(visibleBounds, tileSize)
         .filter((bounds) => !tiles.some(({ region }) => hasOverlap(region.pixelBounds, bounds)))
         .sort((first, second) => getCenterDistance(first) - getCenterDistance(second))
         .map((bounds): Tile => ({ region: createRegion(canvasToPixel, bounds), content: null }));

@@ -1,16 +1,17 @@
-import type { SkImage } from "@shopify/react-native-skia";
+import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 
 import type { ColorProfile } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import { getBoundsSize } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
+import { isLineArt } from "@/engine/render/raster/line-art";
 import {
   captureRaster,
   createImageRaster,
   fillWithShader,
   type ImageRaster,
 } from "@/engine/render/raster/raster";
-import type { RasterTarget, Region } from "@/engine/render/raster/raster-pass";
+import type { Region } from "@/engine/render/raster/raster-pass";
 import { rasterizeScene } from "@/engine/render/raster/rasterize-scene";
 import type { RenderContext } from "@/engine/render/render-context";
 import { createResourceCache } from "@/engine/render/resource-cache";
@@ -87,18 +88,40 @@ export function createTileRenderer(
   context: RenderContext,
   { drawingProfile, screenProfile }: DisplayProfiles,
 ): TileRenderer {
-  /** The cached rasters belong to one surface, so it is held from the first tile until `dispose`. */
+  /** Cached GPU rasters belong to one surface, so it is held from its first use until `dispose`. */
   let lease: SurfaceLease | null = null;
   const tileCache = createResourceCache(CACHE_BUDGET_BYTE_COUNT);
-  const target: RasterTarget<ImageRaster> = {
-    context,
-    tileCache,
-    capturePainter(pixelBounds, painter) {
-      lease ??= context.surfaces.acquireSurface();
-      return captureRaster(context, lease.surface, pixelBounds, painter);
-    },
-  };
+  /** The matrices at which `tileCache` may hold GPU rasters, which the CPU cannot draw. */
+  const gpuMatrixKeys = new Set<string>();
   const tileProfile = drawingProfile === "p3" ? screenProfile : "srgb";
+
+  function* renderImage(scene: SceneNode, region: Region): Job<SkImage> {
+    const rasterizeOn = (surface: SkSurface, isSoftware: boolean): Job<ImageRaster> =>
+      rasterizeScene(
+        {
+          context,
+          tileCache,
+          isSoftware,
+          tileSize: getBoundsSize(region.pixelBounds),
+          capturePainter: (pixelBounds, painter) =>
+            captureRaster(context, surface, pixelBounds, painter),
+        },
+        scene,
+        region,
+      );
+
+    const matrixKey = region.canvasToPixel.join();
+    if (!gpuMatrixKeys.has(matrixKey) && (yield* isLineArt(scene))) {
+      const raster = yield* context.surfaces.runWithSurface(
+        (surface) => rasterizeOn(surface, true),
+        "software",
+      );
+      return raster.image;
+    }
+    gpuMatrixKeys.add(matrixKey);
+    lease ??= context.surfaces.acquireSurface();
+    return detachImage(yield* rasterizeOn(lease.surface, false));
+  }
 
   return {
     buildDisplayScene(scene, drawing) {
@@ -112,10 +135,7 @@ export function createTileRenderer(
       );
     },
     *renderTile(displayScene, region) {
-      const tileSize = getBoundsSize(region.pixelBounds);
-      const image = detachImage(
-        yield* rasterizeScene({ ...target, tileSize }, displayScene, region),
-      );
+      const image = yield* renderImage(displayScene, region);
       return tileProfile === "p3"
         ? yield* tagImageAsP3(context, createImageRaster(context.skia, image, region.pixelBounds))
         : image;

@@ -44,7 +44,7 @@ export interface VectorPass {
   setLiveMark(liveMark: LiveMark | null): void;
   hasPresentedFrame(): boolean;
   hasPresentedStrokes(vectorStrokes: readonly VectorStroke[]): boolean;
-  /** Returns the strokes that Skia must draw, because the SVG is not at the current viewport. */
+  /** Returns the strokes that Skia must draw, because the SVG is hidden. */
   getFallbackStrokes(): readonly Stroke[];
   isSettled(): boolean;
 }
@@ -91,6 +91,14 @@ export function createVectorPass(
   let requestedFrame: VectorFrame | null = null;
   let presentedFrame: VectorFrame | null = null;
   let livePathState: "none" | "live" | "ended" = "none";
+  let isVisible = false;
+
+  /** After navigation, the SVG returns in the frame that presents the new tiles, or for a live path. */
+  function updateVisibility(isRasterSettled: boolean): void {
+    const isNeeded = isVisible || isRasterSettled || livePathState !== "none";
+    isVisible = isNeeded && presentedFrame?.viewport === viewport;
+    output.setVectorVisible(isVisible);
+  }
 
   async function presentFrame(frame: VectorFrame): Promise<void> {
     requestedFrame = frame;
@@ -116,7 +124,7 @@ export function createVectorPass(
       const isRequested =
         requestedFrame?.strokes === strokes && requestedFrame.viewport === viewport;
       if (!isRequested && !request.isNavigating) void presentFrame({ strokes, viewport });
-      output.setVectorVisible(presentedFrame?.viewport === viewport);
+      updateVisibility(request.isRasterSettled);
       if (livePathState === "ended" && presentedFrame?.strokes === strokes) {
         livePathState = "none";
         output.presentLivePath(null);
@@ -139,8 +147,7 @@ export function createVectorPass(
       return vectorStrokes.every(({ stroke }) => presentedStrokes.has(stroke));
     },
 
-    getFallbackStrokes: () =>
-      presentedFrame && presentedFrame.viewport !== viewport ? strokes : NO_STROKES,
+    getFallbackStrokes: () => (presentedFrame && !isVisible ? strokes : NO_STROKES),
 
     isSettled: () => presentedFrame?.strokes === strokes && presentedFrame.viewport === viewport,
   };
