@@ -1,5 +1,14 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+/** An inlined import costs a call at each use. These are Metro's defaults, then the engine's hot math. */
+const NON_INLINED_REQUIRES = [
+  "react",
+  "react/jsx-dev-runtime",
+  "react/jsx-runtime",
+  "react-native",
+  ...["scalar", "point", "segment", "bounds"].map((name) => `@/engine/geometry/${name}`),
+];
+
 /** Returns the Metro configuration that the production and development entry points share. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
@@ -9,7 +18,11 @@ function createMetroConfig(projectRoot) {
   config.maxWorkers = Math.max(2, config.maxWorkers);
   // `inlineRequires` evaluates a module at its first use, so a launch does not evaluate the editor.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: {
+      experimentalImportSupport: true,
+      inlineRequires: true,
+      nonInlinedRequires: NON_INLINED_REQUIRES,
+    },
   });
   return config;
 }
