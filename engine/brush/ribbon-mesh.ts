@@ -18,9 +18,6 @@ import {
   type TriangleMesh,
 } from "./triangle-mesh";
 
-const DRY_COLUMN_COUNT = 5;
-const CAP_ROW_COUNT = 8;
-
 interface RowShape {
   /** The distance ahead of the node, as a fraction of the cap length. */
   readonly advance: number;
@@ -28,11 +25,26 @@ interface RowShape {
 }
 
 const BODY_ROW: RowShape = { advance: 0, widthScale: 1 };
-const END_CAP_ROWS = Array.from({ length: CAP_ROW_COUNT }, (_, index): RowShape => {
-  const angleRad = ((index + 1) / CAP_ROW_COUNT) * (Math.PI / 2);
-  return { advance: Math.sin(angleRad), widthScale: Math.cos(angleRad) };
-});
-const START_CAP_ROWS = END_CAP_ROWS.map((row) => ({ ...row, advance: -row.advance })).reverse();
+
+interface RibbonDetail {
+  /** A wet ribbon has one column for each lane instead. */
+  readonly dryColumnCount: number;
+  readonly startCapRows: readonly RowShape[];
+  readonly endCapRows: readonly RowShape[];
+}
+
+function createDetail(dryColumnCount: number, capRowCount: number): RibbonDetail {
+  const endCapRows = Array.from({ length: capRowCount }, (_, index): RowShape => {
+    const angleRad = ((index + 1) / capRowCount) * (Math.PI / 2);
+    return { advance: Math.sin(angleRad), widthScale: Math.cos(angleRad) };
+  });
+  const startCapRows = endCapRows.map((row) => ({ ...row, advance: -row.advance })).reverse();
+  return { dryColumnCount, startCapRows, endCapRows };
+}
+
+const FULL_DETAIL = createDetail(5, 8);
+/** For a ribbon that is only a few pixels wide. */
+export const COARSE_DETAIL = createDetail(2, 3);
 
 /** The shader fades the sides of a ribbon; this fades its caps by the same profile. */
 function computeCapCoverage({ hardness }: Brush, advance: number): number {
@@ -41,9 +53,13 @@ function computeCapCoverage({ hardness }: Brush, advance: number): number {
   return depth * depth * (3 - 2 * depth);
 }
 
-function computeRowColors({ flow, laneColors }: CenterlineNode, coverage: number): Float32Array[] {
+function computeRowColors(
+  { flow, laneColors }: CenterlineNode,
+  coverage: number,
+  dryColumnCount: number,
+): Float32Array[] {
   const alpha = flow * coverage;
-  if (!laneColors) return new Array(DRY_COLUMN_COUNT).fill(getCoverageColor(alpha));
+  if (!laneColors) return new Array(dryColumnCount).fill(getCoverageColor(alpha));
   return laneColors.map((laneColor) => {
     // Assigning the channels is several times faster than `Float32Array.of`.
     const color = new Float32Array(4);
@@ -60,12 +76,13 @@ function appendRows(
   style: StrokeStyle,
   node: CenterlineNode,
   rows: readonly RowShape[],
+  dryColumnCount: number,
 ): void {
   const { directionX, directionY } = node;
   const brush = style.brushSnapshot;
   const { acrossPx, alongPx } = computeTipExtent(brush, node);
   const textureOffset = hashToFraction(style.randomSeed, 0) * brush.tipStretch;
-  const fullColors = computeRowColors(node, 1);
+  const fullColors = computeRowColors(node, 1, dryColumnCount);
   const lastColumn = fullColors.length - 1;
 
   for (const { advance, widthScale } of rows) {
@@ -81,7 +98,9 @@ function appendRows(
       texturePoints.push({ x: textureX, y: textureY });
     }
     const coverage = computeCapCoverage(brush, advance);
-    colors.push(...(coverage === 1 ? fullColors : computeRowColors(node, coverage)));
+    colors.push(
+      ...(coverage === 1 ? fullColors : computeRowColors(node, coverage, dryColumnCount)),
+    );
   }
 }
 
@@ -122,34 +141,44 @@ function appendRowTriangles(
   }
 }
 
-function appendRibbon(mesh: TriangleMesh, style: StrokeStyle, segment: StrokeSegment): void {
+function appendRibbon(
+  mesh: TriangleMesh,
+  style: StrokeStyle,
+  segment: StrokeSegment,
+  { dryColumnCount, startCapRows, endCapRows }: RibbonDetail,
+): void {
   const { nodes, hasStartCap, hasEndCap } = segment;
   const firstRowStart = mesh.positions.length;
   nodes.forEach((node, index) => {
     const rows = [BODY_ROW];
-    if (hasStartCap && index === 0) rows.unshift(...START_CAP_ROWS);
-    if (hasEndCap && index === nodes.length - 1) rows.push(...END_CAP_ROWS);
-    appendRows(mesh, style, node, rows);
+    if (hasStartCap && index === 0) rows.unshift(...startCapRows);
+    if (hasEndCap && index === nodes.length - 1) rows.push(...endCapRows);
+    appendRows(mesh, style, node, rows, dryColumnCount);
   });
-  const columnCount = nodes[0].laneColors?.length ?? DRY_COLUMN_COUNT;
+  const columnCount = nodes[0].laneColors?.length ?? dryColumnCount;
   const lastRowStart = mesh.positions.length - columnCount;
   for (let rowStart = firstRowStart; rowStart < lastRowStart; rowStart += columnCount)
     appendRowTriangles(mesh, rowStart, columnCount);
 }
 
 /** A corner ends one ribbon and starts another, so that no triangle twists across it. */
-export function buildRibbonMesh(style: StrokeStyle, segment: StrokeSegment): TriangleMesh {
+export function buildRibbonMesh(
+  style: StrokeStyle,
+  segment: StrokeSegment,
+  detail: RibbonDetail = FULL_DETAIL,
+): TriangleMesh {
   const { nodes } = segment;
   const mesh = createTriangleMesh();
   let startIndex = 0;
   for (let index = 1; index <= nodes.length; index++) {
     const isCorner = nodes[index]?.distancePx === nodes[index - 1].distancePx;
     if (!isCorner && index < nodes.length) continue;
-    appendRibbon(mesh, style, {
+    const part = {
       nodes: nodes.slice(startIndex, index),
       hasStartCap: startIndex > 0 || segment.hasStartCap,
       hasEndCap: isCorner || segment.hasEndCap,
-    });
+    };
+    appendRibbon(mesh, style, part, detail);
     startIndex = index;
   }
   return mesh;
