@@ -14,10 +14,9 @@ export const ZERO_CHECKSUM: Checksum = [0, 0];
 export function computeChecksum(words: Int32Array, startIndex: number, endIndex: number): Checksum {
   let firstSum = 0;
   let secondSum = 0;
-  let index = startIndex;
-  while (index < endIndex) {
-    firstSum = (firstSum + words[index++] + secondSum) | 0;
-    secondSum = (secondSum + words[index++] + firstSum) | 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    firstSum = (firstSum + (secondSum + words[index])) | 0;
+    secondSum = (secondSum + (firstSum + words[++index])) | 0;
   }
   return [firstSum, secondSum];
 }
