@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-/** An inlined import costs a call at each use. These are Metro's defaults, then the engine's hot math. */
+/** An inlined import costs a call at each use. These modules are used in hot loops. */
 const NON_INLINED_REQUIRES = [
   "react",
   "react/jsx-dev-runtime",

@@ -1,4 +1,5 @@
 import { computePointBounds } from "@/engine/geometry/bounds";
+import { computeDistance } from "@/engine/geometry/point";
 import { createSamples, createStroke, createStyle } from "@/test/support/strokes";
 
 import { computeCenterline } from "./centerline";
@@ -26,4 +27,16 @@ test("a ribbon one pixel wide keeps its extent within a pixel", () => {
     Math.abs(coarseBounds[edge] - fullBounds[edge]),
   );
   expect(Math.max(...offsetsPx)).toBeLessThan(8);
+});
+
+test("the thin part of a ribbon that is wide elsewhere is still widened", () => {
+  const [firstNode, ...laterNodes] = SEGMENT.nodes;
+  const nodes = [
+    { ...firstNode, radiusPx: 1 },
+    ...laterNodes.map((node) => ({ ...node, radiusPx: 40 })),
+  ];
+
+  const [{ positions }] = buildSegmentMeshes(STROKE, { ...SEGMENT, nodes, hasStartCap: false }, 8);
+
+  expect(computeDistance(positions[0], firstNode)).toBeCloseTo(8);
 });

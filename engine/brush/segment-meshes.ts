@@ -52,7 +52,7 @@ export function buildSegmentMeshes(
   const isWide = segment.nodes.some(
     ({ radiusPx }) => radiusPx >= MAX_COARSE_RADIUS_PIXEL_COUNT * minRadiusPx,
   );
-  if (isWide) return [buildRibbonMesh(style, segment)];
+  if (isWide) return [buildRibbonMesh(style, widenNodes(segment.nodes))];
   return [
     buildRibbonMesh(style, widenNodes(decimateNodes(segment.nodes, minRadiusPx)), COARSE_DETAIL),
   ];

@@ -43,6 +43,16 @@ const LINE = [
 const PATCH_BOUNDS = { minX: 480, minY: 0, maxX: 530, maxY: 40 };
 const NAVIGATION_TIMEOUT_MS = 120;
 
+/** Translucent, so that the raster pass draws it. */
+const CORNER_STROKE = createPathStroke(
+  1,
+  [
+    [0, -10],
+    [60, 15],
+  ],
+  { color: [0, 0, 0, 0.9] },
+);
+
 let editor;
 let screen;
 afterEach(() => screen.dispose());
@@ -231,20 +241,7 @@ test("during a pinch, Skia draws the strokes of the hidden vector pass", async (
 });
 
 test("after zooming to 800%, the tiles are redrawn from the points", async () => {
-  await showDrawing({
-    layers: [
-      createTestLayer(1, [
-        createPathStroke(
-          1,
-          [
-            [0, -10],
-            [60, 15],
-          ],
-          { color: [0, 0, 0, 0.9] },
-        ),
-      ]),
-    ],
-  });
+  await showDrawing({ layers: [createTestLayer(1, [CORNER_STROKE])] });
 
   await navigateTo(zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 }));
 
@@ -253,20 +250,7 @@ test("after zooming to 800%, the tiles are redrawn from the points", async () =>
 });
 
 test("when a pinch ends, the tiles are redrawn without waiting for the timeout", async () => {
-  await showDrawing({
-    layers: [
-      createTestLayer(1, [
-        createPathStroke(
-          1,
-          [
-            [0, -10],
-            [60, 15],
-          ],
-          { color: [0, 0, 0, 0.9] },
-        ),
-      ]),
-    ],
-  });
+  await showDrawing({ layers: [createTestLayer(1, [CORNER_STROKE])] });
   const viewport = zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 });
   editor.viewStore.setState({ viewport, isViewportFinal: false });
 
