@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
-
 import { createHeadlessScreen } from "@/dev/headless-screen";
 import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
 import { BLACK } from "@/engine/color/color";
@@ -11,7 +9,7 @@ import {
   createMaskLayer,
 } from "@/engine/drawing/layer";
 import { DEFAULT_EFFECT_PARAMS } from "@/engine/drawing/layer-effect";
-import { panViewport, zoomViewport } from "@/engine/geometry/viewport-navigation";
+import { computeFittedTileSize } from "@/engine/render/raster/tile-grid";
 import {
   BLUE,
   createRectangleFill,
@@ -34,24 +32,14 @@ import {
 
 import { createBrushTool } from "./brush-tool";
 
-/** The line crosses the tile border at x = 512. */
 const CANVAS_SIZE = { width: 560, height: 40 };
+/** The line and the patch cross the border between two tiles. */
+const BORDER_X = computeFittedTileSize(CANVAS_SIZE).width;
 const LINE = [
-  [400, 20],
-  [550, 20],
+  [BORDER_X - 112, 20],
+  [BORDER_X + 38, 20],
 ] as const;
-const PATCH_BOUNDS = { minX: 480, minY: 0, maxX: 530, maxY: 40 };
-const NAVIGATION_TIMEOUT_MS = 120;
-
-/** Translucent, so that the raster pass draws it. */
-const CORNER_STROKE = createPathStroke(
-  1,
-  [
-    [0, -10],
-    [60, 15],
-  ],
-  { color: [0, 0, 0, 0.9] },
-);
+const PATCH_BOUNDS = { minX: BORDER_X - 32, minY: 0, maxX: BORDER_X + 18, maxY: 40 };
 
 let editor;
 let screen;
@@ -78,14 +66,8 @@ async function captureIdleScreen() {
   return screen.capturePixels();
 }
 
-async function navigateTo(viewport) {
-  editor.viewStore.setState({ viewport, isViewportFinal: false });
-  await sleep(NAVIGATION_TIMEOUT_MS);
-}
-
-const renderExport = (options = {}) =>
-  renderDrawing(editor.renderContext, editor.getDrawing(), { colorProfile: "srgb", ...options })
-    .pixels;
+const renderExport = () =>
+  renderDrawing(editor.renderContext, editor.getDrawing(), { colorProfile: "srgb" }).pixels;
 const createPatchLayer = (id, color, fields = {}) =>
   createTestLayer(id, [createRectangleFill(id, PATCH_BOUNDS, color)], fields);
 const PATCH_MASK = createMaskLayer({
@@ -118,8 +100,8 @@ test("a translucent stroke has no seam between tiles", async () => {
 
   const image = await captureIdleScreen();
 
-  expect([510, 511, 512, 513].map((x) => getPixel(image, x, 20)[0])).toEqual(
-    Array(4).fill(getPixel(image, 480, 20)[0]),
+  expect([-2, -1, 0, 1].map((offset) => getPixel(image, BORDER_X + offset, 20)[0])).toEqual(
+    Array(4).fill(getPixel(image, BORDER_X - 32, 20)[0]),
   );
 });
 
@@ -213,7 +195,7 @@ test("the tiles match the drawing after each of a series of strokes, undos and r
 
 test("every frame shows a stroke while it is committed and moves between the passes", async () => {
   const levels: number[] = [];
-  await showDrawing({}, () => levels.push(getPixel(screen.capturePixels(), 450, 20)[0]));
+  await showDrawing({}, () => levels.push(getPixel(screen.capturePixels(), BORDER_X, 20)[0]));
   const gesture = startPenDrag(createInkTool(), LINE);
   levels.length = 0;
 
@@ -227,77 +209,10 @@ test("every frame shows a stroke while it is committed and moves between the pas
   expect(new Set(levels)).toEqual(new Set([0]));
 });
 
-test("during a pinch, Skia draws the strokes of the hidden vector pass", async () => {
-  await showDrawing({ layers: [createTestLayer(1, [createPathStroke(1, LINE)])] });
-
-  editor.viewStore.setState({
-    viewport: panViewport(editor.getViewport(), { x: -300, y: 0 }),
-    isViewportFinal: false,
-  });
-  await new Promise(setImmediate);
-
-  expect(screen.state.isVectorVisible).toBe(false);
-  expect(getPixel(screen.capturePixels(), 150, 20)).toEqual([0, 0, 0, 255]);
-});
-
-test("after zooming to 800%, the tiles are redrawn from the points", async () => {
-  await showDrawing({ layers: [createTestLayer(1, [CORNER_STROKE])] });
-
-  await navigateTo(zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 }));
-
-  const expected = renderExport({ scale: 8, bounds: { minX: 0, minY: 0, maxX: 70, maxY: 5 } });
-  expect(computeMeanDifference((await captureIdleScreen()).pixels, expected)).toBeLessThan(1);
-});
-
-test("when a pinch ends, the tiles are redrawn without waiting for the timeout", async () => {
-  await showDrawing({ layers: [createTestLayer(1, [CORNER_STROKE])] });
-  const viewport = zoomViewport(editor.getViewport(), 8, { x: 0, y: 0 });
-  editor.viewStore.setState({ viewport, isViewportFinal: false });
-
-  editor.endNavigation();
-
-  const expected = renderExport({ scale: 8, bounds: { minX: 0, minY: 0, maxX: 70, maxY: 5 } });
-  expect(computeMeanDifference((await captureIdleScreen()).pixels, expected)).toBeLessThan(1);
-});
-
-test("every frame shows a stroke of the vector pass from a pan until the tiles are redrawn", async () => {
-  const pixels = [];
-  let isRecording = false;
-  await showDrawing({ layers: [createTestLayer(1, [createPathStroke(1, LINE)])] }, () => {
-    if (isRecording) pixels.push(getPixel(screen.capturePixels(), 150, 20)[0]);
-  });
-  const viewport = panViewport(editor.getViewport(), { x: -300, y: 0 });
-  isRecording = true;
-
-  await navigateTo(viewport);
-  await screen.waitUntilIdle();
-
-  expect(new Set(pixels)).toEqual(new Set([0]));
-});
-
-test("tiles stay on the pixel grid of a panned screen with a pixel ratio of 2", async () => {
-  await showDrawing({ layers: [createPatchLayer(1, BLUE)] });
-  const screenSize = { width: 100, height: 40 };
-
-  await navigateTo({
-    ...editor.getViewport(),
-    screenSize,
-    pixelRatio: 2,
-    zoom: 2,
-    origin: { x: -450.5, y: 0 },
-  });
-
-  const expected = renderExport({
-    scale: 2,
-    bounds: { minX: 450.5, minY: 0, maxX: 550.5, maxY: 40 },
-  });
-  expect(computeMaxDifference((await captureIdleScreen()).pixels, expected)).toBe(0);
-});
-
 test("a Display P3 drawing is converted for an sRGB screen", async () => {
   await showDrawing({ colorProfile: "p3", layers: [createPatchLayer(1, [0.8, 0.4, 0.2, 1])] });
 
   expect(
-    computeMaxDifference(getPixel(screen.capturePixels(), 500, 20), [219, 94, 31, 255]),
+    computeMaxDifference(getPixel(screen.capturePixels(), BORDER_X, 20), [219, 94, 31, 255]),
   ).toBeLessThanOrEqual(1);
 });

@@ -96,7 +96,7 @@ export function createTileRenderer(
   const tileProfile = drawingProfile === "p3" ? screenProfile : "srgb";
 
   function* renderImage(scene: SceneNode, region: Region): Job<SkImage> {
-    const rasterizeOn = (surface: SkSurface, isSoftware: boolean): Job<ImageRaster> =>
+    const rasterizeRegion = (surface: SkSurface, isSoftware: boolean): Job<ImageRaster> =>
       rasterizeScene(
         {
           context,
@@ -113,14 +113,14 @@ export function createTileRenderer(
     const matrixKey = region.canvasToPixel.join();
     if (!gpuMatrixKeys.has(matrixKey) && (yield* isLineArt(scene))) {
       const raster = yield* context.surfaces.runWithSurface(
-        (surface) => rasterizeOn(surface, true),
+        (surface) => rasterizeRegion(surface, true),
         "software",
       );
       return raster.image;
     }
     gpuMatrixKeys.add(matrixKey);
     lease ??= context.surfaces.acquireSurface();
-    return detachImage(yield* rasterizeOn(lease.surface, false));
+    return detachImage(yield* rasterizeRegion(lease.surface, false));
   }
 
   return {
