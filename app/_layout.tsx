@@ -12,6 +12,7 @@ import { SnackbarHost } from "@/components/snackbar-host";
 import { FONT_SOURCES } from "@/constants/fonts";
 import { useServices } from "@/context/services-context";
 import { useTheme } from "@/context/theme-context";
+import { scheduleEditorPreload } from "@/features/editor";
 import { ExportProgress } from "@/features/export";
 import { PrivacyCover } from "@/features/gallery";
 import { ImportDialog } from "@/features/import";
@@ -33,6 +34,7 @@ export default function RootLayout(): ReactElement | null {
   useApplySettings();
   useEffect(() => startLibrary(getLibrary(services)), [services]);
   useEffect(() => watchEntitlement(services), [services]);
+  useEffect(() => scheduleEditorPreload(services), [services]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);

@@ -44,15 +44,15 @@ interface Slider {
 
 export function useSlider(props: SliderProps, { isRelative, trackInset }: SliderBehavior): Slider {
   const { label, value, formatValue = formatPercent, onChange, onCommit } = props;
-  const [trackWidth, setTrackWidth] = useState(1);
   const [dragValue, setDragValue] = useState<number | null>(null);
+  const trackWidth = useSharedValue(1);
   const startFraction = useSharedValue(0);
   const valueText = formatValue(dragValue ?? value);
 
   function computeValue(x: number, translationX: number): number {
     const fraction = isRelative
-      ? startFraction.get() + translationX / trackWidth
-      : (x - trackInset) / trackWidth;
+      ? startFraction.get() + translationX / trackWidth.get()
+      : (x - trackInset) / trackWidth.get();
     return convertFractionToValue(fraction, props);
   }
 
@@ -94,7 +94,7 @@ export function useSlider(props: SliderProps, { isRelative, trackInset }: Slider
       onAccessibilityAction: ({ nativeEvent }) =>
         commitValue(adjustValue(value, nativeEvent.actionName === "increment" ? 1 : -1, props)),
       onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
-        setTrackWidth(Math.max(1, nativeEvent.layout.width - 2 * trackInset)),
+        trackWidth.set(Math.max(1, nativeEvent.layout.width - 2 * trackInset)),
     },
   };
 }

@@ -1,5 +1,5 @@
 /** Makes Skia's WebAssembly build, which the preview and Node use, behave like its native build. */
-import type { CanvasKit, Surface } from "canvaskit-wasm";
+import type { CanvasKit, GrDirectContext, Surface, WebGLContextHandle } from "canvaskit-wasm";
 
 import { CHANNEL_COUNT } from "@/engine/render/pixel-image";
 import type { SkiaApi } from "@/engine/render/skia-api";
@@ -16,6 +16,21 @@ function premultiplySoftwareSurfaces(canvasKit: CanvasKit): void {
       colorSpace: canvasKit.ColorSpace.SRGB,
     }) ?? null;
   canvasKit.MakeSurface = createSurface;
+}
+
+/** A phone has one GPU context for all offscreen surfaces of a thread, and so compiles each shader once. */
+function shareOffscreenContext(canvasKit: CanvasKit): void {
+  const { GetWebGLContext, MakeWebGLContext } = canvasKit;
+  let offscreenHandle: WebGLContextHandle | undefined;
+  let offscreenContext: GrDirectContext | null | undefined;
+  canvasKit.GetWebGLContext = (canvas, options) =>
+    canvas instanceof OffscreenCanvas
+      ? (offscreenHandle ??= GetWebGLContext.call(canvasKit, canvas, options))
+      : GetWebGLContext.call(canvasKit, canvas, options);
+  canvasKit.MakeWebGLContext = (handle) =>
+    handle === offscreenHandle
+      ? (offscreenContext ??= MakeWebGLContext.call(canvasKit, handle))
+      : MakeWebGLContext.call(canvasKit, handle);
 }
 
 /** CanvasKit skips the flush of a surface while a layer is open. Flushing a sibling submits all work. */
@@ -43,6 +58,7 @@ function joinColors(colors: readonly Float32Array[]): Float32Array {
 /** `skia` must be backed by `canvasKit`. */
 export function adaptWebSkia(skia: SkiaApi, canvasKit: CanvasKit): SkiaApi {
   premultiplySoftwareSurfaces(canvasKit);
+  shareOffscreenContext(canvasKit);
   flushOpenLayers(canvasKit);
   return {
     ...skia,

@@ -1,2 +1,3 @@
 export { EditorScreen } from "./components/editor-screen";
 export { EDITOR_ACTIONS } from "./services/editor-actions";
+export { scheduleEditorPreload } from "./services/preload-editor";

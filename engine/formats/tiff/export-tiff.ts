@@ -72,7 +72,10 @@ function removeAlpha(row: Samples): void {
   }
 }
 
-/** 16-bit samples keep the byte order of the processor, which is little-endian on every phone. */
+/**
+ * Overwrites `pixels`, to avoid a copy. 16-bit samples keep the byte order of the processor, which is
+ * little-endian on every phone.
+ */
 export function* writeTiffRows(
   { width, height, pixels }: PixelImage<Samples>,
   samplesPerPixel: number,
@@ -80,10 +83,10 @@ export function* writeTiffRows(
 ): Job {
   const rowLength = width * CHANNEL_COUNT;
   for (let y = 0; y < height; y++) {
-    const row = pixels.slice(y * rowLength, (y + 1) * rowLength);
+    const row = pixels.subarray(y * rowLength, (y + 1) * rowLength);
     if (samplesPerPixel < CHANNEL_COUNT) removeAlpha(row);
     yield* sink.write(
-      new Uint8Array(row.buffer, 0, width * samplesPerPixel * row.BYTES_PER_ELEMENT),
+      new Uint8Array(row.buffer, row.byteOffset, width * samplesPerPixel * row.BYTES_PER_ELEMENT),
     );
     yield y / height;
   }

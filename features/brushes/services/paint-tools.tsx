@@ -9,15 +9,19 @@ import {
 import { LazyStringOverlay } from "@/features/brushes/components/lazy-string-overlay";
 import { PaintToolPanel } from "@/features/brushes/components/paint-tool-panel";
 import { SnappedShapeHint } from "@/features/brushes/components/snapped-shape-hint";
+import { usePaintSettings } from "@/features/brushes/hooks/use-paint-settings";
 import type { ReactElement } from "react";
 import { type EditorScope, type ToolDefinition, useEditor } from "@/store/editor-store";
 
 import { createPaintTool, getStrokeSource } from "./create-paint-tool";
 
-function PaintOverlay(): ReactElement {
+function PaintOverlay({ toolId }: { readonly toolId: PaintToolId }): ReactElement {
+  const editor = useEditor();
+  const { stabilization } = usePaintSettings(toolId).brush;
+
   return (
     <>
-      <LazyStringOverlay editor={useEditor()} />
+      {stabilization.lazyRadiusPx > 0 && <LazyStringOverlay editor={editor} />}
       <SnappedShapeHint />
     </>
   );
@@ -32,7 +36,7 @@ function definePaintTool(toolId: PaintToolId, label: string, icon: IconName): To
     getStrokeSource: (scope) => getStrokeSource(toolId, scope),
     Controls: () => <PaintControls toolId={toolId} />,
     SettingsPanel: ({ onClose }) => <PaintToolPanel toolId={toolId} onClose={onClose} />,
-    Overlay: PaintOverlay,
+    Overlay: () => <PaintOverlay toolId={toolId} />,
   };
 }
 

@@ -1,7 +1,9 @@
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 import { renderRegion } from "@/engine/render/render-region";
+import type { Editor } from "@/engine/tools/editor";
 import { createPointerRouter } from "@/engine/tools/input/pointer-router";
 import type { PaintToolId } from "@/features/brushes/store/paint-tool-store";
+import type { Services } from "@/services/services";
 import type { EditorScope } from "@/store/editor-store";
 
 import { createPaintTool } from "./create-paint-tool";
@@ -10,22 +12,33 @@ import { openTestPad } from "./test-pad";
 const PAD_SIZE = { width: 16, height: 16 };
 const POINTER_PHASES = ["down", "move", "move", "up"] as const;
 
-/** Takes one step, because a pointer that is down suspends the background jobs. */
-function drawStroke(toolId: PaintToolId, scope: EditorScope): void {
+/** Opens an editor that nothing shows. Its gestures do not suspend background jobs, so one may drive them. */
+export function openHiddenPad(services: Services): Promise<Editor> {
+  const scheduler = { ...services.scheduler, suspendBackgroundJobs: () => () => undefined };
+  return openTestPad({ ...services, scheduler }, PAD_SIZE);
+}
+
+function* drawStroke(toolId: PaintToolId, scope: EditorScope): Job {
   const tool = createPaintTool(toolId, scope);
   const router = createPointerRouter(scope.editor, {
     getTool: () => tool,
     isFingerDrawingEnabled: () => true,
     startLongPress: () => null,
   });
-  for (const [index, phase] of POINTER_PHASES.entries()) {
-    const point = { x: 4 * index, y: index ** 2 };
-    router.handleTouchInput(phase, {
-      ...point,
-      pointerId: 0,
-      pointerType: "touch",
-      timeMs: 16 * index,
-    });
+  try {
+    for (const [index, phase] of POINTER_PHASES.entries()) {
+      yield;
+      router.handleTouchInput(phase, {
+        x: 4 * index,
+        y: index ** 2,
+        pointerId: 0,
+        pointerType: "touch",
+        timeMs: 16 * index,
+      });
+    }
+    yield;
+  } finally {
+    router.cancelGestures();
   }
 }
 
@@ -34,11 +47,9 @@ function drawStroke(toolId: PaintToolId, scope: EditorScope): void {
  * shaders, all of which would otherwise delay the user's first stroke.
  */
 export function* warmUpPaintTool(toolId: PaintToolId, scope: EditorScope): Job {
-  const editor = yield* awaitPromise(openTestPad(scope.services, PAD_SIZE));
+  const editor = yield* awaitPromise(openHiddenPad(scope.services));
   // The other tools do nothing without paint beneath them.
-  if (toolId !== "brush") drawStroke("brush", { ...scope, editor });
-  yield;
-  drawStroke(toolId, { ...scope, editor });
-  yield;
+  if (toolId !== "brush") yield* drawStroke("brush", { ...scope, editor });
+  yield* drawStroke(toolId, { ...scope, editor });
   yield* renderRegion(editor.renderContext, editor.getDrawing());
 }

@@ -1,4 +1,11 @@
-import { memo, type ReactElement, type ReactNode, useEffect, useId } from "react";
+import {
+  memo,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useId,
+} from "react";
 import { StyleSheet } from "react-native";
 import Animated, { type SharedValue, useAnimatedProps } from "react-native-reanimated";
 import Svg, { ClipPath, Defs, G, Path, Rect } from "react-native-svg";
@@ -57,14 +64,21 @@ interface LiveStrokeProps extends VectorSurfaceProps {
   readonly viewport: Viewport;
 }
 
+/** A change of color renders only this group, and not the animated paths inside it. */
+function LiveColorGroup({
+  surfaces,
+  children,
+}: PropsWithChildren<VectorSurfaceProps>): ReactElement {
+  return <G fill={useStore(surfaces.store, (state) => state.liveColor)}>{children}</G>;
+}
+
 const LiveStroke = memo(function LiveStroke({ surfaces, viewport }: LiveStrokeProps): ReactElement {
-  const liveColor = useStore(surfaces.store, (state) => state.liveColor);
   return (
     <CanvasSvg viewport={viewport}>
-      <G fill={liveColor}>
+      <LiveColorGroup surfaces={surfaces}>
         <LivePath path={surfaces.liveFinishedPath} />
         <LivePath path={surfaces.liveTailPath} />
-      </G>
+      </LiveColorGroup>
     </CanvasSvg>
   );
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect } from "react";
+import { type ReactElement, startTransition, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -7,9 +7,11 @@ import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { useFloatingMargins } from "@/components/use-floating-margins";
-import { FADE_OUT_TIMING } from "@/constants/motion";
+import { FADE_IN_TIMING, FADE_OUT_TIMING } from "@/constants/motion";
 import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
+import { ignoreCancellation } from "@/engine/jobs/scheduler";
+import { waitUntilIdle } from "@/engine/jobs/wait-until-idle";
 import { useEditor } from "@/store/editor-store";
 import { useSettings, useSettingsStore } from "@/store/settings-store";
 
@@ -25,27 +27,25 @@ const GESTURES = [
  * the start of a stroke both set `hasSeenGestureHint`.
  */
 function GestureCard(): ReactElement {
-  const { viewStore } = useEditor();
+  const { scheduler, viewStore } = useEditor();
   const settingsStore = useSettingsStore();
   const theme = useTheme();
   const { contentTop, left, right } = useFloatingMargins();
   const position = { top: contentTop, left, right };
   const colors = { backgroundColor: theme.surfaceBackground, boxShadow: theme.overlayShadow };
-  const opacity = useSharedValue(1);
+  const opacity = useSharedValue(0);
 
-  // Fading first keeps the React render out of the event that starts the stroke.
-  const dismissHint = useCallback(() => {
-    const markAsSeen = (): void => settingsStore.setState({ hasSeenGestureHint: true });
-    opacity.set(withTiming(0, FADE_OUT_TIMING, () => scheduleOnRN(markAsSeen)));
-  }, [opacity, settingsStore]);
+  useEffect(() => opacity.set(withTiming(1, FADE_IN_TIMING)), [opacity]);
 
-  useEffect(
-    () =>
-      viewStore.subscribe(({ liveMark }, previous) => {
-        if (liveMark && !previous.liveMark) dismissHint();
-      }),
-    [viewStore, dismissHint],
-  );
+  useEffect(() => {
+    // Unmounting the card is a React render, which must not interrupt the stroke.
+    const markAsSeen = (): Promise<void> =>
+      waitUntilIdle(scheduler).then(() => settingsStore.setState({ hasSeenGestureHint: true }));
+    return viewStore.subscribe(({ liveMark }, previous) => {
+      if (liveMark && !previous.liveMark)
+        opacity.set(withTiming(0, FADE_OUT_TIMING, () => scheduleOnRN(markAsSeen)));
+    });
+  }, [opacity, scheduler, settingsStore, viewStore]);
 
   return (
     <Animated.View pointerEvents="box-none" style={[styles.container, position, { opacity }]}>
@@ -84,8 +84,22 @@ function GestureCard(): ReactElement {
   );
 }
 
+/** Appears after the drawing has been rendered, so that it does not delay opening. */
 export function GestureHint(): ReactElement | null {
-  return useSettings((settings) => settings.hasSeenGestureHint) ? null : <GestureCard />;
+  const { scheduler } = useEditor();
+  const hasSeenHint = useSettings((settings) => settings.hasSeenGestureHint);
+  const [isDue, setIsDue] = useState(false);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    waitUntilIdle(scheduler, controller.signal).then(
+      () => startTransition(() => setIsDue(true)),
+      ignoreCancellation,
+    );
+    return () => controller.abort();
+  }, [scheduler]);
+
+  return isDue && !hasSeenHint ? <GestureCard /> : null;
 }
 
 const styles = StyleSheet.create({

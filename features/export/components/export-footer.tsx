@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ExportFormat, ExportRequest } from "@/features/export/services/export-format";
@@ -20,6 +20,8 @@ interface ExportFooterProps {
 
 export function ExportFooter({ format, request, isRefused }: ExportFooterProps): ReactElement {
   const tasks = useExportQueue((state) => state.tasks);
+  // The press disables the buttons at once. React renders the new card afterward, in slices.
+  const shownTasks = useDeferredValue(tasks);
   const isQueued = tasks.some(
     (task) =>
       task.request.settings === request.settings &&
@@ -28,7 +30,7 @@ export function ExportFooter({ format, request, isRefused }: ExportFooterProps):
 
   return (
     <View style={styles.footer}>
-      {tasks.map((task) => (
+      {shownTasks.map((task) => (
         <TaskCard key={task.id} task={task} thumbnail={<TaskThumbnail request={task.request} />} />
       ))}
       <DestinationButtons
