@@ -1,3 +1,5 @@
+import { type Job, runJobSync } from "@/engine/jobs/job";
+
 import { type Brush, isWetBrush } from "./brush";
 import type { CenterlineNode } from "./centerline-node";
 import { createDynamics } from "./dynamics";
@@ -22,6 +24,7 @@ const CORNER_COSINES = { freehand: -0.17, geometric: 0.985 };
 const MIN_STEP_PT = 3;
 const NODES_PER_TAPER = 4;
 const WET_STEP_DIAMETERS = 0.2;
+const POINTS_PER_YIELD = 128;
 
 /** Converts a growing list of points to centerline nodes. It does not apply the taper. */
 export interface CenterlineTracer {
@@ -84,8 +87,22 @@ export function createCenterlineTracer(
 }
 
 /** Returns the tapered centerline of a committed stroke. It has at least one node. */
-export function computeCenterline(stroke: StrokeData): readonly CenterlineNode[] {
+export function* computeCenterlineInSlices(stroke: StrokeData): Job<readonly CenterlineNode[]> {
   const tracer = createCenterlineTracer(stroke, decodePoints(stroke));
-  const nodes = tracer.traceRemainder();
-  return applyTaper(nodes, stroke, tracer.taperLengthPx, nodes[nodes.length - 1].distancePx);
+  const nodes: CenterlineNode[] = [];
+  for (
+    let endIndex = POINTS_PER_YIELD;
+    endIndex < stroke.pointCount;
+    endIndex += POINTS_PER_YIELD
+  ) {
+    for (const node of tracer.advance(endIndex)) nodes.push(node);
+    yield;
+  }
+  const allNodes = nodes.concat(tracer.traceRemainder());
+  const lengthPx = allNodes[allNodes.length - 1].distancePx;
+  return applyTaper(allNodes, stroke, tracer.taperLengthPx, lengthPx);
+}
+
+export function computeCenterline(stroke: StrokeData): readonly CenterlineNode[] {
+  return runJobSync(computeCenterlineInSlices(stroke));
 }

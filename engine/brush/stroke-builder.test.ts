@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import { runJobSync } from "@/engine/jobs/job";
 import {
   createLineSamples,
   createSamples,
@@ -59,7 +60,9 @@ test.each(["studio-ink", "broad-nib", "soft-pencil", "oil-filbert", "fine-spatte
         });
         samples.forEach(builder.addSample);
 
-        expect(listLiveNodes(builder)).toEqual(computeColoredCenterline(builder.finish()));
+        expect(listLiveNodes(builder)).toEqual(
+          runJobSync(computeColoredCenterline(builder.finish())),
+        );
       }),
       { seed: 1, numRuns: 30 },
     );

@@ -1,3 +1,4 @@
+import { type Bounds, EMPTY_BOUNDS, uniteBounds } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 
 import { type Brush, isWetBrush, type Stabilization } from "./brush";
@@ -63,6 +64,7 @@ export function createStrokeBuilder(
   const smoothSample = createSmoothingFilter(stabilization, screenScale);
   const { taperLengthPx } = tracer;
   const finishedSegments: StrokeSegment[] = [];
+  let finishedBounds = EMPTY_BOUNDS;
   let openNodes: CenterlineNode[] = [];
   let tipSample = normalizeSample(firstSample);
   writeSample(points, 0, tipSample);
@@ -87,6 +89,10 @@ export function createStrokeBuilder(
     };
   }
 
+  function computeBoundsWith({ nodes }: StrokeSegment): Bounds {
+    return uniteBounds(finishedBounds, computePaintBounds(style.brushSnapshot, nodes));
+  }
+
   /** Moves the nodes that neither taper can still change into finished segments. */
   function finishSegments(): void {
     const spanCount = SPANS_PER_SEGMENT[style.brushSnapshot.geometry];
@@ -94,7 +100,9 @@ export function createStrokeBuilder(
       const lengthPx = openNodes[openNodes.length - 1].distancePx;
       const segmentEndPx = openNodes[spanCount].distancePx;
       if (lengthPx < Math.max(segmentEndPx, taperLengthPx) + taperLengthPx) return;
-      finishedSegments.push(createSegment(openNodes.slice(0, spanCount + 1), lengthPx, false));
+      const segment = createSegment(openNodes.slice(0, spanCount + 1), lengthPx, false);
+      finishedSegments.push(segment);
+      finishedBounds = computeBoundsWith(segment);
       openNodes = openNodes.slice(spanCount);
     }
   }
@@ -122,13 +130,12 @@ export function createStrokeBuilder(
     getFinishedSegments: () => finishedSegments,
     getTailSegment,
     finish() {
-      const nodes = [...finishedSegments, getTailSegment()].flatMap((segment) => segment.nodes);
       return {
         ...style,
         points: encodePoints(points),
         pointCount: points.x.length,
         sampledColors: wetTracer?.getSampledColors() ?? null,
-        localBounds: computePaintBounds(style.brushSnapshot, nodes),
+        localBounds: computeBoundsWith(getTailSegment()),
       };
     },
   };

@@ -1,7 +1,8 @@
 import type { Color } from "@/engine/color/color";
+import { type Job, runJobSync } from "@/engine/jobs/job";
 
 import { isWetBrush } from "./brush";
-import { type CenterlineTracer, computeCenterline } from "./centerline";
+import { type CenterlineTracer, computeCenterlineInSlices } from "./centerline";
 import type { CenterlineNode } from "./centerline-node";
 import {
   type ColorSampler,
@@ -14,6 +15,8 @@ import {
 } from "./color-sampling";
 import { createReservoirModel, type Reservoir, type ReservoirModel } from "./reservoirs";
 import type { StrokeData, StrokeStyle } from "./stroke-data";
+
+const SAMPLES_PER_YIELD = 64;
 
 /** The paint in the brush at the last sampled node. */
 interface WetState {
@@ -69,16 +72,17 @@ function interpolateLaneColors(
 }
 
 /** Returns `nodes`, which end at a knot, with `laneColors`. `sampledColors` starts with them. */
-function mixLaneColors(
+function* mixLaneColors(
   style: StrokeStyle,
   initialState: WetState,
   nodes: readonly CenterlineNode[],
   sampledColors: readonly PackedColor[],
-): { nodes: CenterlineNode[]; state: WetState } {
+): Job<{ nodes: CenterlineNode[]; state: WetState }> {
   const laneCount = getLaneCount(style);
   const mixedNodes: CenterlineNode[] = [];
   let state = initialState;
-  selectSampledNodes(style, nodes, state.distancePx).forEach((sampledNode, sampleIndex) => {
+  const sampledNodes = selectSampledNodes(style, nodes, state.distancePx);
+  for (const [sampleIndex, sampledNode] of sampledNodes.entries()) {
     const colors = sampledColors.slice(sampleIndex * laneCount, (sampleIndex + 1) * laneCount);
     const nextState = advanceWetState(state, sampledNode.distancePx, colors);
     const endIndex = nodes.indexOf(sampledNode, mixedNodes.length) + 1;
@@ -89,7 +93,8 @@ function mixLaneColors(
       });
     }
     state = nextState;
-  });
+    if ((sampleIndex + 1) % SAMPLES_PER_YIELD === 0) yield;
+  }
   return { nodes: mixedNodes, state };
 }
 
@@ -113,7 +118,7 @@ export function createWetTracer(
     advance(endIndex) {
       const nodes = tracer.advance(endIndex);
       const colors = sampleColors(nodes);
-      const mixed = mixLaneColors(style, state, nodes, colors);
+      const mixed = runJobSync(mixLaneColors(style, state, nodes, colors));
       finalColors.push(colors);
       state = mixed.state;
       return mixed.nodes;
@@ -121,7 +126,7 @@ export function createWetTracer(
 
     traceRemainder() {
       const nodes = tracer.traceRemainder();
-      return mixLaneColors(style, state, nodes, sampleColors(nodes)).nodes;
+      return runJobSync(mixLaneColors(style, state, nodes, sampleColors(nodes))).nodes;
     },
 
     getSampledColors: () =>
@@ -130,9 +135,9 @@ export function createWetTracer(
 }
 
 /** Returns the centerline of a committed stroke, with `laneColors` if its brush is wet. */
-export function computeColoredCenterline(stroke: StrokeData): readonly CenterlineNode[] {
-  const nodes = computeCenterline(stroke);
+export function* computeColoredCenterline(stroke: StrokeData): Job<readonly CenterlineNode[]> {
+  const nodes = yield* computeCenterlineInSlices(stroke);
   if (!isWetBrush(stroke.brushSnapshot)) return nodes;
   const sampledColors = stroke.sampledColors ? decodeSampledColors(stroke.sampledColors) : [];
-  return mixLaneColors(stroke, createWetState(stroke), nodes, sampledColors).nodes;
+  return (yield* mixLaneColors(stroke, createWetState(stroke), nodes, sampledColors)).nodes;
 }

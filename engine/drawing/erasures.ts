@@ -1,17 +1,13 @@
 import type { StrokeData } from "@/engine/brush/stroke-data";
-import {
-  type Bounds,
-  computePointBounds,
-  expandBounds,
-  hasOverlap,
-  uniteBounds,
-} from "@/engine/geometry/bounds";
+import { type Bounds, hasOverlap, uniteBounds } from "@/engine/geometry/bounds";
 import { memoizeByIdentity } from "@/engine/memoize";
 
 import type { DrawingElement, Modifier } from "./element";
+import { getElementBounds } from "./element-bounds";
 import type { ElementList } from "./element-list";
-import { computeStrokeShape, CURVE_TOLERANCE_RADII, type Polyline } from "./element-shape";
+import { computeStrokeShape, type Polyline } from "./element-shape";
 import { isGeometricModifier } from "./placement";
+import { getSections, hasSpanNear } from "./polyline-sections";
 import { queryElements } from "./spatial-index";
 
 /** An erasure where it now appears. Elements that were erased and moved together share one. */
@@ -20,18 +16,15 @@ export interface PlacedErasure {
   /** The transforms and warps that follow the erasure. */
   readonly modifiers: readonly Modifier[];
   readonly shape: Polyline;
-  /** Together they contain all of the erasure, far more tightly than `bounds`. */
-  readonly spanBounds: readonly Bounds[];
   readonly bounds: Bounds;
 }
 
 function createPlacedErasure(stroke: StrokeData, modifiers: readonly Modifier[]): PlacedErasure {
   const [shape] = computeStrokeShape(stroke, [], modifiers);
-  const spanBounds = shape.slice(1).map((end, index) => {
-    const reachPx = Math.max(shape[index].radiusPx, end.radiusPx) * (1 + CURVE_TOLERANCE_RADII);
-    return expandBounds(computePointBounds([shape[index], end]), reachPx);
-  });
-  return { stroke, modifiers, shape, spanBounds, bounds: spanBounds.reduce(uniteBounds) };
+  const bounds = getSections(shape)
+    .map((section) => section.bounds)
+    .reduce(uniteBounds);
+  return { stroke, modifiers, shape, bounds };
 }
 
 const getUnmovedErasure = memoizeByIdentity((stroke: StrokeData) =>
@@ -58,13 +51,20 @@ export function listErasures({ modifiers }: DrawingElement): readonly PlacedEras
 export function isReachedByErasure(bounds: Bounds, erasure: PlacedErasure): boolean {
   return (
     hasOverlap(bounds, erasure.bounds) &&
-    erasure.spanBounds.some((span) => hasOverlap(bounds, span))
+    getSections(erasure.shape).some(
+      (section) => hasOverlap(bounds, section.bounds) && hasSpanNear(section, bounds),
+    )
   );
 }
 
 /** Returns the elements of `list` whose bounds an erasure along `stroke` reaches, bottom first. */
 export function findErasedElements(list: ElementList, stroke: StrokeData): DrawingElement[] {
-  const erasure = getUnmovedErasure(stroke);
-  const elements = new Set(erasure.spanBounds.flatMap((span) => queryElements(list, span)));
+  const elements = new Set<DrawingElement>();
+  for (const section of getSections(getUnmovedErasure(stroke).shape)) {
+    for (const element of queryElements(list, section.bounds)) {
+      if (!elements.has(element) && hasSpanNear(section, getElementBounds(element)))
+        elements.add(element);
+    }
+  }
   return [...elements].sort((first, second) => first.id - second.id);
 }

@@ -1,5 +1,10 @@
 import { isPlainOutlineBrush } from "@/engine/brush/brush";
-import { type Bounds, computePointBounds, expandBounds } from "@/engine/geometry/bounds";
+import {
+  type Bounds,
+  computePointBounds,
+  expandBounds,
+  hasOverlap,
+} from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 import { interpolateLinear } from "@/engine/geometry/scalar";
 import {
@@ -12,6 +17,7 @@ import type { DrawingElement } from "./element";
 import type { ElementList } from "./element-list";
 import { getElementShape, type Polyline, type ShapePoint } from "./element-shape";
 import { listErasures } from "./erasures";
+import { getSections, isSpanNear } from "./polyline-sections";
 import { queryElements } from "./spatial-index";
 
 /** The area that a circle sweeps from `start` to `end`, in canvas coordinates. They are equal for a tap. */
@@ -38,16 +44,6 @@ export interface ElementHit extends Contact {
 
 export function getProbeBounds({ start, end, radiusPx }: Probe): Bounds {
   return expandBounds(computePointBounds([start, end]), radiusPx);
-}
-
-function isSpanNear(start: ShapePoint, end: ShapePoint, bounds: Bounds): boolean {
-  const radiusPx = Math.max(start.radiusPx, end.radiusPx);
-  return (
-    Math.min(start.x, end.x) - radiusPx <= bounds.maxX &&
-    Math.max(start.x, end.x) + radiusPx >= bounds.minX &&
-    Math.min(start.y, end.y) - radiusPx <= bounds.maxY &&
-    Math.max(start.y, end.y) + radiusPx >= bounds.minY
-  );
 }
 
 function findSpanContact(start: ShapePoint, end: ShapePoint, probe: Probe): Contact | null {
@@ -77,10 +73,13 @@ export function findContacts(shape: readonly Polyline[], probe: Probe): Contact[
   const bounds = getProbeBounds(probe);
   const contacts: Contact[] = [];
   for (const polyline of shape) {
-    for (let index = 1; index < polyline.length; index++) {
-      if (!isSpanNear(polyline[index - 1], polyline[index], bounds)) continue;
-      const contact = findSpanContact(polyline[index - 1], polyline[index], probe);
-      if (contact) contacts.push(contact);
+    for (const { points, bounds: sectionBounds } of getSections(polyline)) {
+      if (!hasOverlap(sectionBounds, bounds)) continue;
+      for (let index = 1; index < points.length; index++) {
+        if (!isSpanNear(points[index - 1], points[index], bounds)) continue;
+        const contact = findSpanContact(points[index - 1], points[index], probe);
+        if (contact) contacts.push(contact);
+      }
     }
   }
   return contacts;

@@ -1,3 +1,5 @@
+import type { Job } from "@/engine/jobs/job";
+
 export interface NativeResource {
   dispose(): void;
 }
@@ -13,6 +15,12 @@ export interface ResourceCache {
     createResource: () => Resource,
     getByteCount: (resource: Resource) => number,
   ): Resource;
+  /** Like `getResource`, for a resource that can take more than one slice to create. */
+  loadResource<Resource extends NativeResource>(
+    key: unknown,
+    createResource: () => Job<Resource>,
+    getByteCount: (resource: Resource) => number,
+  ): Job<Resource>;
   /** Evicts down to `maxByteCount`, by default the budget of the cache. */
   trim(maxByteCount?: number): void;
 }
@@ -32,26 +40,41 @@ export function createResourceCache(budgetByteCount: number): ResourceCache {
   let insertionCount = 0;
   let totalByteCount = 0;
 
-  return {
-    getResource<Resource extends NativeResource>(
-      key: unknown,
-      createResource: () => Resource,
-      getByteCount: (resource: Resource) => number,
-    ): Resource {
-      let entry = entries.get(key);
-      if (!entry) {
-        const resource = createResource();
-        entry = { resource, byteCount: getByteCount(resource), insertionIndex: -Infinity };
-        totalByteCount += entry.byteCount;
-      }
-      if (insertionCount - entry.insertionIndex > entries.size * RECENT_FRACTION) {
-        entry.insertionIndex = ++insertionCount;
-        entries.delete(key);
-        entries.set(key, entry);
-      }
-      return entry.resource as Resource;
-    },
+  function getResource<Resource extends NativeResource>(
+    key: unknown,
+    createResource: () => Resource,
+    getByteCount: (resource: Resource) => number,
+  ): Resource {
+    let entry = entries.get(key);
+    if (!entry) {
+      const resource = createResource();
+      entry = { resource, byteCount: getByteCount(resource), insertionIndex: -Infinity };
+      totalByteCount += entry.byteCount;
+    }
+    if (insertionCount - entry.insertionIndex > entries.size * RECENT_FRACTION) {
+      entry.insertionIndex = ++insertionCount;
+      entries.delete(key);
+      entries.set(key, entry);
+    }
+    return entry.resource as Resource;
+  }
 
+  function* loadResource<Resource extends NativeResource>(
+    key: unknown,
+    createResource: () => Job<Resource>,
+    getByteCount: (resource: Resource) => number,
+  ): Job<Resource> {
+    const cached = entries.get(key)?.resource as Resource | undefined;
+    const candidate = cached ?? (yield* createResource());
+    const resource = getResource(key, () => candidate, getByteCount);
+    // Another job can add `key` while this one yields.
+    if (resource !== candidate) candidate.dispose();
+    return resource;
+  }
+
+  return {
+    getResource,
+    loadResource,
     trim(maxByteCount = budgetByteCount) {
       // Starting an iteration is slow, because it skips every entry that was reinserted.
       if (totalByteCount <= maxByteCount) return;

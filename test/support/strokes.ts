@@ -6,6 +6,7 @@ import type { StrokeSample, StrokeStyle } from "@/engine/brush/stroke-data";
 import { BLACK } from "@/engine/color/color";
 import type { DrawingElement, Modifier, Stroke } from "@/engine/drawing/element";
 import type { Point } from "@/engine/geometry/point";
+import { runJobSync } from "@/engine/jobs/job";
 import { drawElement } from "@/engine/render/elements/draw-element";
 import { type PixelImage, readImagePixels } from "@/engine/render/pixel-image";
 import type { RenderContext } from "@/engine/render/render-context";
@@ -90,7 +91,7 @@ export function captureElements(
   return captureCanvas(context, (canvas) => {
     canvas.scale(scale, scale);
     canvas.translate(-origin.x, -origin.y);
-    elements.forEach((element) => drawElement(context, canvas, element));
+    elements.forEach((element) => runJobSync(drawElement(context, canvas, element)));
   });
 }
 

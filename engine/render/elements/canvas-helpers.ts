@@ -66,13 +66,12 @@ export function drawWithMatrix(canvas: SkCanvas, matrix: Matrix, draw: () => voi
   canvas.restore();
 }
 
-/** Runs `draw` on a transparent layer, then composites that with `paint`. Null `bounds` is the clip. */
-export function drawInLayer(
+/** Starts a transparent layer, which `canvas.restore` composites with `paint`. Null `bounds` is the clip. */
+export function beginLayer(
   context: RenderContext,
   canvas: SkCanvas,
   paint: SkPaint,
   bounds: Bounds | null,
-  draw: () => void,
 ): void {
   const rect =
     bounds &&
@@ -84,8 +83,6 @@ export function drawInLayer(
     );
   canvas.saveLayer(paint, rect);
   rect?.dispose();
-  draw();
-  canvas.restore();
 }
 
 /** Returns the mean count of target pixels per unit of the canvas's current coordinates. */

@@ -19,7 +19,7 @@ import { interpolateLinear } from "@/engine/geometry/scalar";
 import type { RenderContext } from "@/engine/render/render-context";
 import type { SkiaApi, SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { drawInLayer, drawWithMatrix } from "./canvas-helpers";
+import { beginLayer, drawWithMatrix } from "./canvas-helpers";
 import { getGrainPaint } from "./grain-paint";
 
 /** The coverage that becomes half opaque at high contrast. */
@@ -44,12 +44,7 @@ export interface CompositeOptions {
   readonly bounds: Bounds | null;
 }
 
-function createAlphaFilter(
-  skia: SkiaApi,
-
-  alphaWeight: number,
-  offset: number,
-): SkColorFilter {
+function createAlphaFilter(skia: SkiaApi, alphaWeight: number, offset: number): SkColorFilter {
   const identityRows = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0];
   return skia.ColorFilter.MakeMatrix([...identityRows, 0, 0, 0, alphaWeight, offset]);
 }
@@ -116,9 +111,9 @@ export function compositeCoverage(
   const paint = skia.Paint();
   paint.setColorFilter(filter);
   paint.setBlendMode(options.blendMode);
-  drawInLayer(context, canvas, paint, options.bounds, () => {
-    drawCoverage();
-    multiplyByGrain(context, canvas, style, options);
-  });
+  beginLayer(context, canvas, paint, options.bounds);
+  drawCoverage();
+  multiplyByGrain(context, canvas, style, options);
+  canvas.restore();
   [paint, filter, tint, threshold].forEach((resource) => resource.dispose());
 }

@@ -73,7 +73,7 @@ function* drawUnerasedElements(
       canvas.saveLayer(paint, null, null, SaveLayerFlag.SaveLayerF16ColorType);
     }
     isInFaintRun = isFaint;
-    drawUnerasedElement(context, canvas, element, SkiaBlendMode.SrcOver);
+    yield* drawUnerasedElement(context, canvas, element, SkiaBlendMode.SrcOver);
     context.resources.trim();
     yield;
   }
@@ -91,7 +91,7 @@ function* drawErasedGroup(
     (first, second) => first[1] - second[1],
   )) {
     yield* drawUnerasedElements(context, canvas, elements.slice(startIndex, lastIndex + 1));
-    drawErasure(context, canvas, erasure);
+    yield* drawErasure(context, canvas, erasure);
     startIndex = lastIndex + 1;
     yield;
   }
@@ -116,7 +116,7 @@ export function* drawElements(
       while (index < elements.length && isPlainElement(elements[index])) index++;
       yield* drawUnerasedElements(context, canvas, elements.slice(startIndex, index));
     } else if (elements[index].preservesAlpha) {
-      drawElement(context, canvas, elements[index++]);
+      yield* drawElement(context, canvas, elements[index++]);
       context.resources.trim();
       yield;
     } else {

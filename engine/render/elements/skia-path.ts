@@ -41,6 +41,19 @@ export function createPath(
   return fillType === FillType.Winding ? path : replaceFillType(skia, path, fillType);
 }
 
+/** Takes ownership of `paths`, and returns one path with all their contours. */
+export function joinPaths(skia: SkiaApi, paths: readonly SkPath[]): SkPath {
+  if (paths.length === 1) return paths[0];
+  const builder = skia.PathBuilder.Make();
+  for (const path of paths) {
+    builder.addPath(path);
+    path.dispose();
+  }
+  const joinedPath = builder.detach();
+  builder.dispose();
+  return joinedPath;
+}
+
 export function getPathByteCount(path: SkPath): number {
   return PATH_OVERHEAD_BYTE_COUNT + path.countPoints() * BYTES_PER_PATH_POINT;
 }

@@ -18,7 +18,7 @@ import { getPixelScale, getSolidPaint } from "./canvas-helpers";
 import { compositeCoverage } from "./composite-coverage";
 import { drawClipped } from "./draw-fill";
 import { createPath } from "./skia-path";
-import { createStrokeVertices } from "./stroke-vertices";
+import { createStrokeVertices, drawStrokeVertices } from "./stroke-vertices";
 
 function drawSegmentCoverage(
   context: RenderContext,
@@ -39,8 +39,8 @@ function drawSegmentCoverage(
       segment,
       computeMinRadiusPx(style, getPixelScale(canvas)),
     );
-    const vertices = createStrokeVertices(context, brush, meshes, []);
-    vertices.draw(canvas);
+    const vertices = createStrokeVertices(context, meshes, []);
+    drawStrokeVertices(context, canvas, brush, vertices);
     vertices.dispose();
   }
 }

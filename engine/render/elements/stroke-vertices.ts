@@ -1,4 +1,4 @@
-import type { SkCanvas } from "@shopify/react-native-skia";
+import type { SkCanvas, SkVertices } from "@shopify/react-native-skia";
 
 import type { Brush } from "@/engine/brush/brush";
 import type { TriangleMesh } from "@/engine/brush/triangle-mesh";
@@ -14,13 +14,15 @@ export const BYTES_PER_VERTEX = 32;
 
 export interface StrokeVertices extends NativeResource {
   readonly vertexCount: number;
-  /** Accumulates coverage, which is white unless the brush is wet. */
-  draw(canvas: SkCanvas): void;
+  readonly batches: readonly SkVertices[];
+}
+
+function wrapBatches(batches: readonly SkVertices[], vertexCount: number): StrokeVertices {
+  return { batches, vertexCount, dispose: () => batches.forEach((batch) => batch.dispose()) };
 }
 
 export function createStrokeVertices(
   context: RenderContext,
-  brush: Brush,
   meshes: readonly TriangleMesh[],
   deformations: readonly Modifier[],
 ): StrokeVertices {
@@ -37,13 +39,27 @@ export function createStrokeVertices(
       indices,
     );
   });
+  return wrapBatches(
+    batches,
+    meshes.reduce((count, mesh) => count + mesh.positions.length, 0),
+  );
+}
 
-  return {
-    vertexCount: meshes.reduce((count, mesh) => count + mesh.positions.length, 0),
-    draw(canvas) {
-      const paint = getTipPaint(context, brush);
-      batches.forEach((batch) => canvas.drawVertices(batch, SkiaBlendMode.Modulate, paint));
-    },
-    dispose: () => batches.forEach((batch) => batch.dispose()),
-  };
+/** Takes ownership of `parts`. */
+export function joinStrokeVertices(parts: readonly StrokeVertices[]): StrokeVertices {
+  return wrapBatches(
+    parts.flatMap((part) => part.batches),
+    parts.reduce((count, part) => count + part.vertexCount, 0),
+  );
+}
+
+/** Accumulates coverage, which is white unless `brush` is wet. */
+export function drawStrokeVertices(
+  context: RenderContext,
+  canvas: SkCanvas,
+  brush: Brush,
+  { batches }: StrokeVertices,
+): void {
+  const paint = getTipPaint(context, brush);
+  batches.forEach((batch) => canvas.drawVertices(batch, SkiaBlendMode.Modulate, paint));
 }

@@ -79,7 +79,9 @@ export function createNodePainter(
     case "segments":
       return createTransformedPainter(region.canvasToPixel, function* (canvas) {
         for (const segment of node.segments.slice(0, node.segmentCount)) {
-          if (hasOverlap(segment.bounds, region.canvasBounds)) segment.draw(canvas);
+          if (!hasOverlap(segment.bounds, region.canvasBounds)) continue;
+          segment.draw(canvas);
+          yield;
         }
       });
     case "sequence":

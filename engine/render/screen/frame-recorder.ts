@@ -7,6 +7,7 @@ import { type Bounds, createSizeBounds, getBoundsSize } from "@/engine/geometry/
 import type { Matrix } from "@/engine/geometry/matrix";
 import { getCanvasToScreenMatrix, type Viewport } from "@/engine/geometry/viewport";
 import { decodeImage } from "@/engine/render/elements/decoded-image";
+import { runJobSync } from "@/engine/jobs/job";
 import { drawElement } from "@/engine/render/elements/draw-element";
 import type { MarkSegment } from "@/engine/render/live-mark";
 import { clipToBounds } from "@/engine/render/raster/node-painters";
@@ -66,7 +67,7 @@ export function createFrameRecorder(
     if (recordedStrokes?.strokes !== strokes) {
       recordedStrokes?.picture.dispose();
       const picture = recordPicture(canvasBounds, (canvas) =>
-        strokes.forEach((stroke) => drawElement(context, canvas, stroke)),
+        strokes.forEach((stroke) => runJobSync(drawElement(context, canvas, stroke))),
       );
       recordedStrokes = { strokes, picture };
     }

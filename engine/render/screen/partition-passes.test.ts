@@ -6,7 +6,11 @@ import {
 } from "@/test/support/drawing-builders";
 import { createPathStroke } from "@/test/support/editing";
 
-import { MAX_VECTOR_POINT_COUNT, partitionPasses } from "./partition-passes";
+import {
+  MAX_VECTOR_POINT_COUNT,
+  MAX_VECTOR_STROKE_POINT_COUNT,
+  partitionPasses,
+} from "./partition-passes";
 
 const createInk = (id, style = {}) =>
   createPathStroke(
@@ -29,6 +33,12 @@ test("only the ink above the last raster element goes to the vector pass", () =>
   ];
 
   expect(getVectorIds({ layers })).toEqual([3, 4]);
+});
+
+test("a very long ink stroke stays in the raster pass", () => {
+  const stroke = { ...createInk(1), pointCount: MAX_VECTOR_STROKE_POINT_COUNT + 1 };
+
+  expect(getVectorIds({ layers: [createTestLayer(1, [stroke])] })).toEqual([]);
 });
 
 test("translucent ink stays in the raster pass", () => {

@@ -9,6 +9,8 @@ import { getElementLayer, replaceLayer } from "@/engine/drawing/layer-tree";
 export const MAX_VECTOR_POINT_COUNT = 6000;
 /** The least cost of a stroke, because each one is a native view however few points it has. */
 const MIN_POINT_COST = 30;
+/** React computes the path of a stroke in one step, whereas the raster pass slices that work. */
+export const MAX_VECTOR_STROKE_POINT_COUNT = 600;
 
 export interface VectorStroke {
   readonly layerId: LayerId;
@@ -24,6 +26,7 @@ export interface PassPartition {
 function isVectorStroke(element: DrawingElement): element is Stroke {
   return (
     element.kind === "stroke" &&
+    element.pointCount <= MAX_VECTOR_STROKE_POINT_COUNT &&
     element.color[3] === 1 &&
     element.modifiers.length === 0 &&
     element.sampledColors === null &&

@@ -228,6 +228,19 @@ describe("the intersection eraser", () => {
     expect(filterPainted([20, 75, 85])).toEqual([85]);
   });
 
+  test("finds crossings that lie far along a stroke with many turns", async () => {
+    const zigzag = Array.from({ length: 91 }, (_, index) => [10 + 2 * index, index % 2 ? 130 : 70]);
+    const { eraser, filterPainted } = await openWithEraser("intersection", [
+      createLine(1, ...zigzag),
+      createLine(2, [40, 20], [40, 90]),
+      createLine(3, [160, 20], [160, 90]),
+    ]);
+
+    dragPen(eraser, [100, 100]);
+
+    expect(filterPainted([35, 45, 100, 155, 165])).toEqual([35, 165]);
+  });
+
   test("removes a stroke that nothing crosses", async () => {
     const { eraser, listElements } = await openWithEraser("intersection", [HORIZONTAL]);
 

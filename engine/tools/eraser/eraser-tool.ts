@@ -1,6 +1,6 @@
 import { type Brush, isWetBrush } from "@/engine/brush/brush";
 import { createStrokeBuilder } from "@/engine/brush/stroke-builder";
-import { splitAtIntersections } from "@/engine/drawing/stroke-crossings";
+import { findPartBetweenIntersections } from "@/engine/drawing/stroke-crossings";
 import { getScreenScale } from "@/engine/geometry/viewport";
 import { memoizeByIdentity } from "@/engine/memoize";
 import {
@@ -56,7 +56,7 @@ export function createEraserTool(
         case "stroke":
           return startStrokeErase(host, layer, sample, {
             radiusPx,
-            splitStroke: ({ pointCount }) => [{ startIndex: 0, endIndex: pointCount - 1 }],
+            findPart: ({ pointCount }) => ({ startIndex: 0, endIndex: pointCount - 1 }),
           });
         case "intersection":
           return startStrokeErase(host, layer, sample, {
@@ -64,7 +64,8 @@ export function createEraserTool(
               radiusPx,
               MAX_INTERSECTION_RADIUS_PT / getScreenScale(host.getLayerViewport()),
             ),
-            splitStroke: (stroke) => splitAtIntersections(layer.elements, stroke),
+            findPart: (stroke, pointIndex) =>
+              findPartBetweenIntersections(layer.elements, stroke, pointIndex),
           });
       }
     },

@@ -1,6 +1,6 @@
 import type { IndexRange } from "@/engine/brush/centerline-cuts";
 import { applyOperation } from "@/engine/drawing/apply-operation";
-import type { Stroke } from "@/engine/drawing/element";
+import type { Modifier, Stroke } from "@/engine/drawing/element";
 import { getElementShape } from "@/engine/drawing/element-shape";
 import { hitTestElements } from "@/engine/drawing/hit-test";
 import type { ElementLayer, LayerId } from "@/engine/drawing/layer";
@@ -8,14 +8,13 @@ import { appendModifier } from "@/engine/drawing/modifiers";
 import type { Operation } from "@/engine/drawing/operation";
 import { formatCount } from "@/engine/format-count";
 import type { Point } from "@/engine/geometry/point";
-import { memoizeByIdentity } from "@/engine/memoize";
 import { getTargetName } from "@/engine/tools/stroke-gesture";
 import type { ToolGesture, ToolHost } from "@/engine/tools/tool";
 
 interface StrokeEraseOptions {
   readonly radiusPx: number;
-  /** Returns the parts of `stroke` that are each erased as a unit. */
-  readonly splitStroke: (stroke: Stroke) => readonly IndexRange[];
+  /** Returns the part of `stroke` that a touch at `pointIndex` erases. */
+  readonly findPart: (stroke: Stroke, pointIndex: number) => IndexRange;
 }
 
 /** Removes the strokes of which nothing remains, and replaces the others. */
@@ -31,31 +30,37 @@ function createCutOperation(layerId: LayerId, cutStrokes: readonly Stroke[]): Op
   };
 }
 
+function isIndexCut(modifiers: readonly Modifier[], pointIndex: number): boolean {
+  return modifiers.some(
+    (modifier) =>
+      modifier.kind === "cut" &&
+      modifier.startIndex <= pointIndex &&
+      pointIndex <= modifier.endIndex,
+  );
+}
+
 /** Cuts out each part of a stroke that the pointer touches. Fills and images are left alone. */
 export function startStrokeErase(
   host: ToolHost,
   layer: ElementLayer,
   firstPoint: Point,
-  { radiusPx, splitStroke }: StrokeEraseOptions,
+  { radiusPx, findPart }: StrokeEraseOptions,
 ): ToolGesture {
-  const getParts = memoizeByIdentity(splitStroke);
-  const erasedParts = new Set<IndexRange>();
   const cutStrokes = new Map<Stroke, Stroke>();
   const getOperation = (): Operation => createCutOperation(layer.id, [...cutStrokes.values()]);
+  let cutCount = 0;
   let previousPoint = firstPoint;
 
   function erasePart(stroke: Stroke, pointIndex: number): void {
-    const part = findPart(getParts(stroke), pointIndex);
-    if (erasedParts.has(part)) return;
-    erasedParts.add(part);
-    cutStrokes.set(
-      stroke,
-      appendModifier(cutStrokes.get(stroke) ?? stroke, { kind: "cut", ...part }),
-    );
+    const cutStroke = cutStrokes.get(stroke) ?? stroke;
+    if (isIndexCut(cutStroke.modifiers.slice(stroke.modifiers.length), pointIndex)) return;
+    const part = findPart(stroke, pointIndex);
+    cutStrokes.set(stroke, appendModifier(cutStroke, { kind: "cut", ...part }));
+    cutCount++;
   }
 
   function addSamples(points: readonly Point[]): void {
-    const previousPartCount = erasedParts.size;
+    const previousCutCount = cutCount;
     for (const point of points) {
       for (const hit of hitTestElements(layer.elements, {
         start: previousPoint,
@@ -66,7 +71,7 @@ export function startStrokeErase(
       }
       previousPoint = point;
     }
-    if (erasedParts.size === previousPartCount) return;
+    if (cutCount === previousCutCount) return;
     host.setPreviewDrawing(applyOperation(host.getDrawing(), getOperation()).drawing);
   }
 
@@ -85,8 +90,4 @@ export function startStrokeErase(
     },
     cancel: () => host.setPreviewDrawing(null),
   };
-}
-
-function findPart(parts: readonly IndexRange[], pointIndex: number): IndexRange {
-  return parts.find(({ endIndex }) => pointIndex <= endIndex) ?? parts[parts.length - 1];
 }
