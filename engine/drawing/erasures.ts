@@ -1,5 +1,6 @@
 import type { StrokeData } from "@/engine/brush/stroke-data";
 import { type Bounds, hasOverlap, uniteBounds } from "@/engine/geometry/bounds";
+import type { Job } from "@/engine/jobs/job";
 import { memoizeByIdentity } from "@/engine/memoize";
 
 import type { DrawingElement, Modifier } from "./element";
@@ -9,6 +10,8 @@ import { computeStrokeShape, type Polyline } from "./element-shape";
 import { isGeometricModifier } from "./placement";
 import { getSections, hasSpanNear } from "./polyline-sections";
 import { queryElements } from "./spatial-index";
+
+const CANDIDATES_PER_YIELD = 64;
 
 /** An erasure where it now appears. Elements that were erased and moved together share one. */
 export interface PlacedErasure {
@@ -58,12 +61,14 @@ export function isReachedByErasure(bounds: Bounds, erasure: PlacedErasure): bool
 }
 
 /** Returns the elements of `list` whose bounds an erasure along `stroke` reaches, bottom first. */
-export function findErasedElements(list: ElementList, stroke: StrokeData): DrawingElement[] {
+export function* findErasedElements(list: ElementList, stroke: StrokeData): Job<DrawingElement[]> {
   const elements = new Set<DrawingElement>();
+  let candidateCount = 0;
   for (const section of getSections(getUnmovedErasure(stroke).shape)) {
     for (const element of queryElements(list, section.bounds)) {
       if (!elements.has(element) && hasSpanNear(section, getElementBounds(element)))
         elements.add(element);
+      if (++candidateCount % CANDIDATES_PER_YIELD === 0) yield;
     }
   }
   return [...elements].sort((first, second) => first.id - second.id);

@@ -1,5 +1,6 @@
 import type { ContentBlob } from "@/engine/content-blob";
 import type { Drawing } from "@/engine/drawing/drawing";
+import type { DrawingElement } from "@/engine/drawing/element";
 import type { HistoryStep, Snapshot, StepLabel } from "@/engine/drawing/history-step";
 import type { Operation } from "@/engine/drawing/operation";
 import type { Workspace } from "@/engine/drawing/workspace";
@@ -42,6 +43,8 @@ export interface DrawingSession {
   updateWorkspace(changes: Partial<Workspace>): void;
   /** Saves `blob` ahead of the step that uses it, so that committing that step stays short. */
   appendBlob(blob: ContentBlob): void;
+  /** Like `appendBlob`, in slices. It does not yield for a few `elements`. */
+  appendElements(elements: readonly DrawingElement[]): Job;
   /** Rewrites the file without its oldest steps. On failure the file and the session are unchanged. */
   compactHistory(): Job;
   /** Writes all pending records now. Resolves with false if the write failed. */

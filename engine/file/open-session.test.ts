@@ -1,5 +1,6 @@
 import { createContentBlob } from "@/engine/content-blob";
 import type { Operation } from "@/engine/drawing/operation";
+import { runJobSync } from "@/engine/jobs/job";
 import {
   createDrawingWithElements,
   createRectangleFill,
@@ -142,4 +143,17 @@ describe("snapshots", () => {
 
     expect(session.getState().snapshots).toEqual([]);
   });
+});
+
+test("a step reopens with the elements that were saved ahead of it", async () => {
+  const file = createTestFile(createDrawingWithElements([]));
+  const session = await openTestSession(file);
+  const elements = Array.from({ length: 300 }, (_, index) => createRectangleFill(index + 1));
+  runJobSync(session.appendElements(elements));
+  session.commitOperation({ kind: "addElements", layerId: 1, elements }, TEST_LABEL);
+  await session.close();
+
+  const reopenedSession = await openTestSession(file);
+
+  expect(getLayerElements(reopenedSession.getState().drawing)).toEqual(elements);
 });

@@ -15,6 +15,8 @@ import { appendStep, readStep, seekHistory } from "./history-log";
 import { appendMetadataRecord, appendRecord, type RecordLog } from "./record-log";
 import { createWriteQueue } from "./write-queue";
 
+const ELEMENTS_PER_RECORD = 128;
+
 export interface SessionOptions {
   /** Returns milliseconds since the Unix epoch. */
   readonly getTimeMs: () => number;
@@ -99,6 +101,11 @@ export async function openDrawingSession(
     saveRecords();
   }
 
+  function appendSharedValue(value: unknown): void {
+    appendRecord(log, { type: RECORD_TYPES.sharedValue }, value);
+    saveRecords();
+  }
+
   /** Switches to `compactedLog`, and adds the changes made during compaction to it as one step. */
   function adoptLog(compactedLog: RecordLog, compactedDrawing: Drawing): void {
     log = compactedLog;
@@ -144,9 +151,17 @@ export async function openDrawingSession(
       appendRecord(log, { type: RECORD_TYPES.workspace }, { ...log.workspace, ...changes });
       saveRecords();
     },
-    appendBlob(blob) {
-      appendRecord(log, { type: RECORD_TYPES.sharedValue }, blob);
-      saveRecords();
+    appendBlob: appendSharedValue,
+    *appendElements(elements) {
+      // The step itself stores the last batch, which spares a small change the extra record.
+      for (
+        let endIndex = ELEMENTS_PER_RECORD;
+        endIndex < elements.length;
+        endIndex += ELEMENTS_PER_RECORD
+      ) {
+        appendSharedValue(elements.slice(endIndex - ELEMENTS_PER_RECORD, endIndex));
+        yield;
+      }
     },
     compactHistory,
     flush: writeQueue.flush,

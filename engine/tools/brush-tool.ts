@@ -5,6 +5,7 @@ import type { Stroke } from "@/engine/drawing/element";
 import { findLayer, getNextElementId } from "@/engine/drawing/layer-tree";
 import { computePointBounds, expandBounds } from "@/engine/geometry/bounds";
 import { createLayerSampleTiles } from "@/engine/render/color-sampler";
+import type { Job } from "@/engine/jobs/job";
 import { createStrokeMark } from "@/engine/render/elements/stroke-mark";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
@@ -53,7 +54,7 @@ export function createBrushTool(
       const blendMode = preservesAlpha ? SkiaBlendMode.SrcATop : SkiaBlendMode.SrcOver;
       const liveMark = createStrokeMark(host.renderContext, builder, layerId, blendMode);
 
-      function commitStroke(strokeData: StrokeData): void {
+      function* commitStroke(strokeData: StrokeData): Job {
         // The layer can be deleted while the stroke is in the gesture queue.
         if (!hasPaint(strokeData) || !findLayer(host.getDrawing(), layerId)) return;
         const id = getNextElementId(host.getDrawing());

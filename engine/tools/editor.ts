@@ -163,8 +163,8 @@ export function createEditor({
   return {
     session: {
       ...session,
-      undo: orderAfterGestures(session.undo),
-      redo: orderAfterGestures(session.redo),
+      undo: () => gestureQueue.addAction(session.undo),
+      redo: () => gestureQueue.addAction(session.redo),
       jumpToStep: orderAfterGestures(session.jumpToStep),
       flush: orderAfterGestures(session.flush),
     },
@@ -199,6 +199,7 @@ export function createEditor({
     setPreviewDrawing: (previewDrawing) => viewStore.setState({ previewDrawing }),
     setLiveMark: (liveMark) => viewStore.setState({ liveMark }),
     commitOperation: (operation, label) => session.commitOperation(operation, label),
+    appendElements: session.appendElements,
     requestPaintTarget() {
       const { drawing, activeLayerId } = documentStore.getState();
       const refusal = findPaintRefusal(drawing, activeLayerId);

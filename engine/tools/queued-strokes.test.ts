@@ -91,6 +91,14 @@ test("undo removes the queued stroke and not the one before it", async () => {
   expect(listBrushIds()).toEqual(["studio-ink"]);
 });
 
+test("undo does not wait for the paint beneath a queued stroke to load", () => {
+  drawStroke(createTool("wet-round"));
+
+  editor.session.undo();
+
+  expect(editor.session.getState().stepCount).toBe(0);
+});
+
 test("saving commits the queued stroke first", () => {
   drawStroke(createTool("wet-round"));
 

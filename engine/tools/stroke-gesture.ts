@@ -7,6 +7,7 @@ import type { LayerId } from "@/engine/drawing/layer";
 import { getLayerPath } from "@/engine/drawing/layer-tree";
 import type { Point } from "@/engine/geometry/point";
 import { getScreenScale } from "@/engine/geometry/viewport";
+import type { Job } from "@/engine/jobs/job";
 import type { LiveMark } from "@/engine/render/live-mark";
 
 import type { PointerType, Tool, ToolGesture, ToolHost } from "./tool";
@@ -46,7 +47,8 @@ interface StrokeGestureParts {
   readonly builder: StrokeBuilder;
   readonly liveMark: LiveMark;
   readonly onLazyStringChange?: LazyStringListener;
-  commitStroke(stroke: StrokeData): void;
+  /** Runs in the gesture queue. The live mark stays until it ends. */
+  commitStroke(stroke: StrokeData): Job;
 }
 
 export function createStrokeStyle(settings: BrushToolSettings): StrokeStyle {
@@ -92,6 +94,14 @@ export function startStrokeGesture(
     onLazyStringChange?.(null);
   }
 
+  function* finishStroke(): Job {
+    try {
+      yield* commitStroke(builder.finish());
+    } finally {
+      clearFeedback();
+    }
+  }
+
   return {
     addSamples(samples) {
       samples.forEach(builder.addSample);
@@ -100,13 +110,7 @@ export function startStrokeGesture(
       if (pointer && radiusPx > 0)
         onLazyStringChange?.({ tip: builder.getTipPoint(), pointer, radiusPx });
     },
-    finish() {
-      try {
-        commitStroke(builder.finish());
-      } finally {
-        clearFeedback();
-      }
-    },
+    finish: () => host.gestureQueue.addJob(finishStroke()),
     cancel: clearFeedback,
   };
 }

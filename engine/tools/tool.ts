@@ -1,9 +1,11 @@
 import type { StrokeSample } from "@/engine/brush/stroke-data";
 import type { Drawing } from "@/engine/drawing/drawing";
 import type { StepLabel } from "@/engine/drawing/history-step";
+import type { DrawingElement } from "@/engine/drawing/element";
 import type { ElementLayer, LayerId } from "@/engine/drawing/layer";
 import type { Operation } from "@/engine/drawing/operation";
 import type { Viewport } from "@/engine/geometry/viewport";
+import type { Job } from "@/engine/jobs/job";
 import type { Scheduler } from "@/engine/jobs/scheduler";
 import type { LiveMark } from "@/engine/render/live-mark";
 import type { RenderContext } from "@/engine/render/render-context";
@@ -43,6 +45,8 @@ export interface ToolHost {
   /** Returns the active layer, or null after telling the user why it cannot be painted on. */
   requestPaintTarget(): ElementLayer | null;
   commitOperation(operation: Operation, label: StepLabel): void;
+  /** Saves many `elements` in slices, ahead of the operation that uses them. */
+  appendElements(elements: readonly DrawingElement[]): Job;
   /** Shows `drawing` instead of the committed one until it is cleared or an operation commits. */
   setPreviewDrawing(drawing: Drawing | null): void;
   /** Call after each change to `liveMark`. Clear it after the commit, so that no frame lacks it. */

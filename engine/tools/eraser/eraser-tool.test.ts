@@ -152,6 +152,33 @@ describe("the area eraser", () => {
   });
 });
 
+describe("the area eraser across hundreds of strokes", () => {
+  const LINES = Array.from({ length: 400 }, (_, index) =>
+    createLine(index + 1, [index / 2, 20], [index / 2, 180]),
+  );
+
+  test("commits one step after the pen lifts", async () => {
+    const { editor, eraser, filterPainted } = await openWithEraser("area", LINES);
+
+    dragPen(eraser, [0, 100], [200, 100]);
+    const stepCountAtLift = editor.session.getState().stepCount;
+    editor.gestureQueue.flush();
+
+    expect([stepCountAtLift, editor.session.getState().stepCount]).toEqual([0, 1]);
+    expect(filterPainted([10, 100, 190])).toEqual([]);
+  });
+
+  test("keeps a change that was made to the layer in the meantime", async () => {
+    const { editor, eraser, listElements } = await openWithEraser("area", LINES);
+    dragPen(eraser, [0, 100], [200, 100]);
+
+    editor.commitOperation({ kind: "removeElements", layerId: 1, elementIds: [1] }, TEST_LABEL);
+    editor.gestureQueue.flush();
+
+    expect(listElements().map(({ modifiers }) => modifiers.length)).toEqual(Array(399).fill(1));
+  });
+});
+
 describe("the whole-stroke eraser", () => {
   test("removes every stroke that it touches", async () => {
     const { eraser, listElements } = await openWithEraser("stroke", [
