@@ -55,5 +55,8 @@ test("a purge deletes the drawing's compaction markers", async () => {
   await purgeDrawing(phone, await deleteDrawing(phone, SKETCH));
   await syncDevices(phone);
 
-  expect(await remote.list()).toMatchObject([{ path: expect.stringMatching(/^\.tombstones\//) }]);
+  expect(await remote.list()).toMatchObject([
+    { path: expect.stringMatching(/^\.moves\//) },
+    { path: expect.stringMatching(/^\.tombstones\//) },
+  ]);
 });

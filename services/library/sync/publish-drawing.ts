@@ -8,7 +8,7 @@ import {
   type DrawingPathParts,
 } from "@/services/library/library-path";
 
-import { listMoveMarkers, writeMoveMarker } from "./move-markers";
+import { listMoveMarkers, listOtherMoveMarkers, writeMoveMarker } from "./move-markers";
 import { listPartialUploads } from "./partial-uploads";
 import { deleteRemoteFile, findEntriesById, type SyncPass } from "./sync-pass";
 
@@ -22,7 +22,7 @@ export async function publishDrawing(
   remote: ReadableEntry | undefined,
   targetParts: DrawingPathParts,
 ): Promise<void> {
-  const { catalog, state } = pass;
+  const { catalog } = pass;
   const { id, version } = local.summary;
   const path = choosePath(pass, local, remote, targetParts);
   if (path !== local.path) {
@@ -32,12 +32,23 @@ export async function publishDrawing(
   if (path !== remote?.path || version !== remote.summary.version) {
     await uploadDrawing(pass, published, remote);
   }
-  state.drawings.set(id, { path, version });
+  markAsSynced(pass, published);
 
   // When two drawings swap names, the numbered path is temporary. The next pass completes the move.
   if (formatDrawingPath(targetParts) === local.path && isPendingRename(pass, local.path)) {
     await catalog.moveDrawingToPath(published, local.path);
   }
+}
+
+export function markAsSynced(
+  pass: SyncPass,
+  { path, summary: { id, version } }: ReadableEntry,
+): void {
+  pass.state.drawings.set(id, {
+    path,
+    version,
+    earlierMarkers: listOtherMoveMarkers(pass, path, id),
+  });
 }
 
 /**

@@ -7,8 +7,9 @@ import { formatDrawingPath, type DrawingPathParts } from "@/services/library/lib
 import { readCompactedVersions, writeCompactionMarker } from "./compaction-markers";
 import { chooseConflictPaths, createConflictCopy, hasConflictCopy } from "./conflict-copy";
 import { compareLineages, readLineage, type LoadedFile } from "./lineage";
+import { listOtherMoveMarkers } from "./move-markers";
 import { listPartialUploads } from "./partial-uploads";
-import { publishDrawing, releaseLocalPath } from "./publish-drawing";
+import { markAsSynced, publishDrawing, releaseLocalPath } from "./publish-drawing";
 import {
   findEntriesById,
   hasUnavailableFiles,
@@ -96,7 +97,7 @@ async function downloadFile(
   await releaseLocalPath(pass, formatDrawingPath(parts), remote.entry.summary.id);
   const local = assertReadable(await pass.catalog.addDrawing(parts, remote.bytes));
   // If an open file occupies `parts`, the numbered name must not count as a rename by the user.
-  pass.state.drawings.set(local.summary.id, { path: local.path, version: local.summary.version });
+  markAsSynced(pass, local);
   await publishDrawing(pass, local, remote.entry, parts);
 }
 
@@ -139,7 +140,11 @@ async function resolveLocalOnlyFile(
     const { generation } = readLineage(local.bytes);
     return tombstones.some((tombstone) => tombstone.generation > generation) ? "retain" : "upload";
   }
-  const isOverwritten = replacement !== undefined || listPartialUploads(pass, id).length > 0;
+  const hasReplacementLeft = listOtherMoveMarkers(pass, synced.path, id).some(
+    (markerPath) => !synced.earlierMarkers.includes(markerPath),
+  );
+  const isOverwritten =
+    replacement !== undefined || hasReplacementLeft || listPartialUploads(pass, id).length > 0;
   return isOverwritten ? "upload" : "retain";
 }
 

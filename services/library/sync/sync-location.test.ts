@@ -208,6 +208,32 @@ describe("names", () => {
     expect(listPaths(phone, "cloud")).toEqual([SKETCH.path, "Study 2.filbert", "Study.filbert"]);
   });
 
+  test.each([
+    { change: "renames", changeDrawing: (device, entry) => renameDrawing(device, entry, "Other") },
+    { change: "deletes", changeDrawing: deleteDrawing },
+    {
+      change: "purges",
+      changeDrawing: async (device, entry) =>
+        purgeDrawing(device, await deleteDrawing(device, entry)),
+    },
+  ])(
+    "an overwritten drawing is kept after the other device $change its replacement",
+    async ({ changeDrawing }) => {
+      const { phone, tablet, remote } = await createDevicePair();
+      const { path } = await addTestDrawing(phone, "Study", CLOUD);
+      await syncDevices(phone);
+      await remote.delete(path);
+      const replacement = await addTestDrawing(tablet, "Study", CLOUD);
+      await syncDevices(tablet);
+      await changeDrawing(tablet, replacement);
+
+      await syncDevices(tablet, phone, tablet);
+
+      expect(listPaths(phone, "device")).toEqual([]);
+      expect(listPaths(tablet, "cloud")).toContain(path);
+    },
+  );
+
   test("a file copied in the file browser gets its own id", async () => {
     const { phone, remote } = await createSyncedDevices();
     await remote.write("Sketch copy.filbert", await remote.read(SKETCH.path));
@@ -247,5 +273,17 @@ describe("deletions", () => {
 
     expect(listPaths(phone, "cloud")).toEqual([]);
     expect(listPaths(phone, "device")).toEqual([".deleted/Sketch.filbert"]);
+  });
+
+  test("a removed file does not return because an earlier drawing had its name", async () => {
+    const { phone, tablet, remote } = await createSyncedDevices();
+    await renameDrawing(phone, SKETCH, "Study");
+    await addTestDrawing(phone, "Sketch", CLOUD);
+    await syncDevices(phone, phone, tablet);
+    await remote.delete(SKETCH.path);
+
+    await syncDevices(phone, tablet);
+
+    expect(listPaths(tablet, "cloud")).toEqual(["Study.filbert"]);
   });
 });

@@ -22,8 +22,8 @@ export interface SyncPass {
   readonly state: SyncState;
   /** The remote drawing files, keyed by path. The pass updates it as it writes. */
   readonly remoteEntries: Map<string, DrawingEntry>;
-  /** The other remote files when the pass started, such as stack metadata, tombstones and markers. */
-  readonly auxiliaryPaths: readonly string[];
+  /** The other remote files when the pass started, and the move markers that it has written. */
+  readonly auxiliaryPaths: string[];
   /** Maps the path of each file that an interrupted upload left to its drawing id. */
   readonly partialUploadIds: Map<string, string>;
 }

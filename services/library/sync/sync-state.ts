@@ -6,7 +6,12 @@ import { stackMetadataSchema, type StackMetadata } from "@/services/library/stac
 
 export const SYNC_STATE_PATH = ".sync-state.json";
 
-const syncedDrawingSchema = z.object({ path: z.string(), version: z.string() });
+const syncedDrawingSchema = z.object({
+  path: z.string(),
+  version: z.string(),
+  /** The move markers that other drawings had left at `path` before this one was synced. */
+  earlierMarkers: z.array(z.string()).default([]),
+});
 const syncStateSchema = z.object({
   drawings: z.array(z.tuple([z.string(), syncedDrawingSchema])),
   stacks: z.array(z.tuple([z.string(), stackMetadataSchema])),

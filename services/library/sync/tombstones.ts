@@ -6,6 +6,7 @@ import type { ReadableEntry } from "@/services/library/library-entry";
 
 import { listCompactionMarkers } from "./compaction-markers";
 import { readLineage, type LoadedFile } from "./lineage";
+import { writeMoveMarker } from "./move-markers";
 import { listPartialUploads } from "./partial-uploads";
 import {
   deleteRemoteFile,
@@ -85,7 +86,10 @@ async function publishTombstone(pass: SyncPass, pendingTombstone: Tombstone): Pr
   }
   const path = `${getPathPrefix(id)}.${versions.at(-1)}.json`;
   await pass.remoteStore.write(path, encodeJson(tombstone));
-  for (const entry of remoteCopies) await deleteRemoteFile(pass, entry.path);
+  for (const entry of remoteCopies) {
+    await writeMoveMarker(pass, entry);
+    await deleteRemoteFile(pass, entry.path);
+  }
   const obsoletePaths = [...listPartialUploads(pass, id), ...listCompactionMarkers(pass, id)];
   for (const obsoletePath of obsoletePaths) await deleteRemoteFile(pass, obsoletePath);
   pass.state.drawings.delete(id);
