@@ -20,6 +20,12 @@ export interface SessionState {
   readonly saveStatus: SaveStatus;
 }
 
+export interface StoredThumbnail {
+  readonly pngBytes: Uint8Array;
+  /** The drawing that `pngBytes` shows. */
+  readonly drawing: Drawing;
+}
+
 /** An open drawing file. Each change applies synchronously and is appended asynchronously. */
 export interface DrawingSession {
   getState(): SessionState;
@@ -39,6 +45,8 @@ export interface DrawingSession {
   removeSnapshot(historyCursor: number): void;
   /** Returns the stored PNG thumbnail, or null if it does not show the current drawing. */
   getThumbnail(): Uint8Array | null;
+  /** The thumbnail that the file had when it was opened, or null if that was stale. */
+  readonly initialThumbnail: StoredThumbnail | null;
   /** Saves `changes` without adding a history step. */
   updateWorkspace(changes: Partial<Workspace>): void;
   /** Saves `blob` ahead of the step that uses it, so that committing that step stays short. */

@@ -49,6 +49,9 @@ export async function openDrawingSession(
     fileByteCount: fileBytes.length,
     onWriteEnd: publishState,
   });
+  const getThumbnail = (): Uint8Array | null =>
+    metadata.isThumbnailStale ? null : metadata.thumbnail;
+  const initialPngBytes = getThumbnail();
   let state = computeState();
 
   function computeState(): SessionState {
@@ -146,7 +149,8 @@ export async function openDrawingSession(
     getDrawingAtStep: (historyCursor) => seekHistory(log, historyCursor, state),
     setSnapshot: (snapshot) => replaceSnapshot(snapshot.historyCursor, [snapshot]),
     removeSnapshot: (historyCursor) => replaceSnapshot(historyCursor, []),
-    getThumbnail: () => (metadata.isThumbnailStale ? null : metadata.thumbnail),
+    getThumbnail,
+    initialThumbnail: initialPngBytes && { pngBytes: initialPngBytes, drawing },
     updateWorkspace(changes) {
       appendRecord(log, { type: RECORD_TYPES.workspace }, { ...log.workspace, ...changes });
       saveRecords();

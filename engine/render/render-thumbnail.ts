@@ -1,13 +1,17 @@
+import { dequal as isDeepEqual } from "dequal/lite";
+
 import type { Drawing } from "@/engine/drawing/drawing";
 import { DEFAULT_ORBIT } from "@/engine/drawing/model/model";
 import { getPageFrames } from "@/engine/drawing/pages";
-import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
+import type { StoredThumbnail } from "@/engine/file/drawing-session";
+import { type Bounds, createSizeBounds, getBoundsSize } from "@/engine/geometry/bounds";
 import { composeMatrices, createScaling, createTranslation } from "@/engine/geometry/matrix";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 
-import { encodePng } from "./pixel-image";
+import { decodeImage } from "./elements/decoded-image";
+import { encodePng, type PixelImage, readImagePixels } from "./pixel-image";
 import type { RenderContext } from "./render-context";
-import { type RenderedDrawing, renderRegion, updateRegion } from "./render-region";
+import { computeOutputSize, type RenderedDrawing, updateRegion } from "./render-region";
 
 /** The longer side of the thumbnail that a drawing file stores. */
 const FILE_THUMBNAIL_SIDE_PX = 512;
@@ -56,14 +60,42 @@ export function getGalleryThumbnailBounds(drawing: Drawing): Bounds {
   return drawing.pageLayout ? getPageFrames(drawing)[0] : createSizeBounds(drawing);
 }
 
+/** Returns null if the pixels of `stored` are not those that `options` gives for its drawing. */
+function decodeThumbnail(
+  { skia }: RenderContext,
+  { pngBytes, drawing }: StoredThumbnail,
+  { bounds, scale }: { bounds: Bounds; scale: number },
+): RenderedDrawing | null {
+  if (drawing.model || !isDeepEqual(getGalleryThumbnailBounds(drawing), bounds)) return null;
+  const decodedImage = decodeImage(skia, pngBytes);
+  if (!decodedImage) return null;
+  const image = readImagePixels(decodedImage);
+  decodedImage.dispose();
+  const { width, height } = computeOutputSize(getBoundsSize(bounds), scale);
+  return image.width === width && image.height === height ? { drawing, image } : null;
+}
+
+/** Renders `getGalleryThumbnailBounds`, drawing only what differs from `stored`. */
+export function* renderFlatThumbnail(
+  context: RenderContext,
+  drawing: Drawing,
+  stored: StoredThumbnail | null,
+): Job<PixelImage> {
+  const bounds = getGalleryThumbnailBounds(drawing);
+  const { width, height } = getBoundsSize(bounds);
+  const scale = FILE_THUMBNAIL_SIDE_PX / Math.max(width, height);
+  const options = { bounds, scale, colorProfile: "srgb" } as const;
+  const previous = stored && decodeThumbnail(context, stored, options);
+  yield;
+  return (yield* updateRegion(context, drawing, options, previous)).image;
+}
+
 /** Returns the PNG that the gallery shows. For a drawing with pages, it is the first page. */
-export function* renderGalleryThumbnail(context: RenderContext, drawing: Drawing): Job<Uint8Array> {
-  if (!drawing.pageLayout) return yield* renderThumbnail(context, drawing);
-  const { width, height } = drawing.pageLayout.pageSize;
-  const image = yield* renderRegion(context, drawing, {
-    bounds: getGalleryThumbnailBounds(drawing),
-    scale: FILE_THUMBNAIL_SIDE_PX / Math.max(width, height),
-    colorProfile: "srgb",
-  });
-  return encodePng(context.skia, image);
+export function* renderGalleryThumbnail(
+  context: RenderContext,
+  drawing: Drawing,
+  stored: StoredThumbnail | null = null,
+): Job<Uint8Array> {
+  if (drawing.model) return yield* renderThumbnail(context, drawing);
+  return encodePng(context.skia, yield* renderFlatThumbnail(context, drawing, stored));
 }

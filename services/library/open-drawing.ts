@@ -112,5 +112,5 @@ async function trySaveCopy(
 function refreshThumbnail(library: Library, entry: DrawingEntry, session: DrawingSession): void {
   if (!isReadable(entry) || !entry.summary.isThumbnailStale) return;
   // After a failure the thumbnail stays stale, and the gallery renders it when it is displayed.
-  library.thumbnails.embedThumbnail(entry, session.getState().drawing).catch(() => undefined);
+  library.thumbnails.embedThumbnail(entry, session).catch(() => undefined);
 }

@@ -1,7 +1,7 @@
 import { getAnimationDurationMs } from "@/engine/animation/timeline";
-import type { Drawing } from "@/engine/drawing/drawing";
 import { decodeDrawingFileInSlices } from "@/engine/file/decode-file";
 import { readDrawingMetadata, writeThumbnail } from "@/engine/file/drawing-metadata";
+import type { DrawingSession } from "@/engine/file/drawing-session";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 import { createJobQueue } from "@/engine/jobs/job-queue";
 import { renderGalleryThumbnail } from "@/engine/render/render-thumbnail";
@@ -18,8 +18,8 @@ const THUMBNAIL_DIRECTORY = `${CACHE_DIRECTORY}/thumbnails`;
 export interface ThumbnailCache {
   /** Resolves with null if the drawing is open or its thumbnail cannot be produced. */
   getThumbnailUri(entry: ReadableEntry): Promise<string | null>;
-  /** Renders `drawing`, and appends the result to the file unless that changed in the meantime. */
-  embedThumbnail(entry: ReadableEntry, drawing: Drawing): Promise<void>;
+  /** Renders the drawing of `session`, and appends the result to the file unless that changed in the meantime. */
+  embedThumbnail(entry: ReadableEntry, session: DrawingSession): Promise<void>;
   deleteUnusedThumbnails(entries: readonly DrawingEntry[]): Promise<void>;
 }
 
@@ -77,8 +77,11 @@ export function createThumbnailCache(
         return null;
       });
     },
-    async embedThumbnail(entry, drawing) {
-      const render = renderQueue.runJob(renderGalleryThumbnail(renderContext, drawing));
+    async embedThumbnail(entry, session) {
+      const { drawing } = session.getState();
+      const render = renderQueue.runJob(
+        renderGalleryThumbnail(renderContext, drawing, session.initialThumbnail),
+      );
       rendersByVersion.set(entry.summary.version, render);
       try {
         await appendToFile(entry, await render, getAnimationDurationMs(drawing));

@@ -7,15 +7,14 @@ import { useJobResult } from "@/components/use-job-result";
 import { useTheme } from "@/context/theme-context";
 import type { Job } from "@/engine/jobs/job";
 import { encodePngDataUri } from "@/engine/render/pixel-image";
-import { updateThumbnail } from "@/engine/render/render-thumbnail";
+import { renderFlatThumbnail } from "@/engine/render/render-thumbnail";
 import type { ExportRequest } from "@/features/export/services/export-format";
 import { useEditorScope } from "@/store/editor-store";
 
-const THUMBNAIL_SIDE_PX = 240;
-
 function* renderThumbnailUri({ scope, stillDrawing }: ExportRequest): Job<string> {
   const context = scope.services.renderContext;
-  const { image } = yield* updateThumbnail(context, stillDrawing, THUMBNAIL_SIDE_PX, null);
+  const { initialThumbnail } = scope.editor.session;
+  const image = yield* renderFlatThumbnail(context, stillDrawing, initialThumbnail);
   return encodePngDataUri(context.skia, image);
 }
 
