@@ -1,6 +1,6 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import { SVG_PATH_UNIT_PX } from "@/engine/brush/path-writer";
 import { getStrokeSvgPath } from "@/engine/brush/stroke-outline";
 import type { Color } from "@/engine/color/color";

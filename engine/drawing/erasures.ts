@@ -1,10 +1,10 @@
 import type { StrokeData } from "@/engine/brush/stroke-data";
-import { type Bounds, hasOverlap, uniteBounds } from "@/engine/geometry/bounds";
+import { type Bounds, hasOverlap } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import { memoizeByIdentity } from "@/engine/memoize";
 
 import type { DrawingElement, Modifier } from "./element";
-import { getElementBounds } from "./element-bounds";
+import { applyModifierToBounds, getElementBounds } from "./element-bounds";
 import type { ElementList } from "./element-list";
 import { computeStrokeShape, type Polyline } from "./element-shape";
 import { isGeometricModifier } from "./placement";
@@ -18,17 +18,17 @@ export interface PlacedErasure {
   readonly stroke: StrokeData;
   /** The transforms and warps that follow the erasure. */
   readonly modifiers: readonly Modifier[];
-  readonly shape: Polyline;
   readonly bounds: Bounds;
 }
 
 function createPlacedErasure(stroke: StrokeData, modifiers: readonly Modifier[]): PlacedErasure {
-  const [shape] = computeStrokeShape(stroke, [], modifiers);
-  const bounds = getSections(shape)
-    .map((section) => section.bounds)
-    .reduce(uniteBounds);
-  return { stroke, modifiers, shape, bounds };
+  const bounds = modifiers.reduce(applyModifierToBounds, stroke.localBounds);
+  return { stroke, modifiers, bounds };
 }
+
+export const getErasureShape = memoizeByIdentity(
+  ({ stroke, modifiers }: PlacedErasure): Polyline => computeStrokeShape(stroke, [], modifiers)[0],
+);
 
 const getUnmovedErasure = memoizeByIdentity((stroke: StrokeData) =>
   createPlacedErasure(stroke, []),
@@ -40,7 +40,7 @@ const getMoveFunction = memoizeByIdentity(({ stroke, modifiers }: PlacedErasure)
 
 const getModifierErasures = memoizeByIdentity((modifiers: readonly Modifier[]) =>
   modifiers.reduce<PlacedErasure[]>((erasures, modifier) => {
-    if (modifier.kind === "erasure") return [...erasures, getUnmovedErasure(modifier.stroke)];
+    if (modifier.kind === "erasure") erasures.push(getUnmovedErasure(modifier.stroke));
     return isGeometricModifier(modifier)
       ? erasures.map((erasure) => getMoveFunction(erasure)(modifier))
       : erasures;
@@ -54,7 +54,7 @@ export function listErasures({ modifiers }: DrawingElement): readonly PlacedEras
 export function isReachedByErasure(bounds: Bounds, erasure: PlacedErasure): boolean {
   return (
     hasOverlap(bounds, erasure.bounds) &&
-    getSections(erasure.shape).some(
+    getSections(getErasureShape(erasure)).some(
       (section) => hasOverlap(bounds, section.bounds) && hasSpanNear(section, bounds),
     )
   );
@@ -64,7 +64,7 @@ export function isReachedByErasure(bounds: Bounds, erasure: PlacedErasure): bool
 export function* findErasedElements(list: ElementList, stroke: StrokeData): Job<DrawingElement[]> {
   const elements = new Set<DrawingElement>();
   let candidateCount = 0;
-  for (const section of getSections(getUnmovedErasure(stroke).shape)) {
+  for (const section of getSections(getErasureShape(getUnmovedErasure(stroke)))) {
     for (const element of queryElements(list, section.bounds)) {
       if (!elements.has(element) && hasSpanNear(section, getElementBounds(element)))
         elements.add(element);

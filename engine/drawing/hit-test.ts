@@ -2,6 +2,7 @@ import { isPlainOutlineBrush } from "@/engine/brush/brush";
 import {
   type Bounds,
   computePointBounds,
+  containsPoint,
   expandBounds,
   hasOverlap,
 } from "@/engine/geometry/bounds";
@@ -16,7 +17,7 @@ import {
 import type { DrawingElement } from "./element";
 import type { ElementList } from "./element-list";
 import { getElementShape, type Polyline, type ShapePoint } from "./element-shape";
-import { listErasures } from "./erasures";
+import { getErasureShape, listErasures } from "./erasures";
 import { getSections, isSpanNear } from "./polyline-sections";
 import { queryElements } from "./spatial-index";
 
@@ -98,8 +99,9 @@ function findElementContacts(element: DrawingElement, probe: Probe): Contact[] {
 /** Soft, textured and translucent erasures leave paint, so only solid ones count. */
 export function isPointErased(element: DrawingElement, point: Point): boolean {
   const solidShapes = listErasures(element)
+    .filter(({ bounds }) => containsPoint(bounds, point))
     .filter(({ stroke }) => stroke.color[3] === 1 && isPlainOutlineBrush(stroke.brushSnapshot))
-    .map(({ shape }) => shape);
+    .map(getErasureShape);
   return findContacts(solidShapes, { start: point, end: point, radiusPx: 0 }).length > 0;
 }
 

@@ -1,4 +1,4 @@
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import { getPresetBrush, listPresetBrushes } from "@/engine/brush/presets";
 import type { Color } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";

@@ -1,4 +1,4 @@
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import { createScheduler } from "@/engine/jobs/scheduler";
 
 import { createGestureQueue } from "./gesture-queue";

@@ -1,4 +1,4 @@
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import { getPresetBrush } from "@/engine/brush/presets";
 import { BLACK } from "@/engine/color/color";
 import {

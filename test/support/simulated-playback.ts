@@ -1,6 +1,6 @@
 import type { SkPicture } from "@shopify/react-native-skia";
 
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import type { FrameSource } from "@/engine/animation/frame-source";
 import type { Size } from "@/engine/geometry/point";
 import { createScheduler, type Scheduler } from "@/engine/jobs/scheduler";

@@ -4,6 +4,7 @@ import { BLACK } from "@/engine/color/color";
 import type { DrawingElement } from "@/engine/drawing/element";
 import { getElementBounds } from "@/engine/drawing/element-bounds";
 import { isReachedByErasure, listErasures, type PlacedErasure } from "@/engine/drawing/erasures";
+import { type Bounds, hasOverlap } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SaveLayerFlag, SkiaBlendMode } from "@/engine/render/skia-api";
@@ -84,12 +85,14 @@ function* drawErasedGroup(
   context: RenderContext,
   canvas: SkCanvas,
   { elements, lastIndexes }: ErasedGroup,
+  visibleBounds: Bounds | undefined,
 ): Job {
+  const entries = [...lastIndexes]
+    .filter(([erasure]) => !visibleBounds || hasOverlap(erasure.bounds, visibleBounds))
+    .sort((first, second) => first[1] - second[1]);
   let startIndex = 0;
   canvas.saveLayer();
-  for (const [erasure, lastIndex] of [...lastIndexes].sort(
-    (first, second) => first[1] - second[1],
-  )) {
+  for (const [erasure, lastIndex] of entries) {
     yield* drawUnerasedElements(context, canvas, elements.slice(startIndex, lastIndex + 1));
     yield* drawErasure(context, canvas, erasure);
     startIndex = lastIndex + 1;
@@ -103,11 +106,15 @@ function isPlainElement(element: DrawingElement): boolean {
   return !element.preservesAlpha && listErasures(element).length === 0;
 }
 
-/** Paints consecutive elements of one layer, bottom first, and trims the resource cache as it goes. */
+/**
+ * Paints consecutive elements of one layer, bottom first, and trims the resource cache as it goes.
+ * It skips the erasures outside `visibleBounds`, of which a large element can have thousands.
+ */
 export function* drawElements(
   context: RenderContext,
   canvas: SkCanvas,
   elements: readonly DrawingElement[],
+  visibleBounds?: Bounds,
 ): Job {
   let index = 0;
   while (index < elements.length) {
@@ -121,7 +128,7 @@ export function* drawElements(
       yield;
     } else {
       const group = yield* collectErasedGroup(elements, index);
-      yield* drawErasedGroup(context, canvas, group);
+      yield* drawErasedGroup(context, canvas, group, visibleBounds);
       index += group.elements.length;
     }
   }

@@ -36,7 +36,7 @@ export function* prepareElements(
   const { context } = pass;
   const elements = yield* collectElements(list, region.canvasBounds);
   const painter = createTransformedPainter(region.canvasToPixel, (canvas) =>
-    drawElements(context, canvas, elements),
+    drawElements(context, canvas, elements, region.canvasBounds),
   );
   const isDenseLineArt = elements.length >= MIN_SOFTWARE_PATH_COUNT && elements.every(isSolidPath);
   if (!isDenseLineArt || pass.isPrecise || pass.isSoftware) return painter;

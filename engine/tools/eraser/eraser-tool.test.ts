@@ -79,6 +79,20 @@ describe("the area eraser", () => {
     expect(filterPainted(xValues)).toEqual([]);
   });
 
+  test("a tile draws none of the erasures that lie outside it", async () => {
+    const fill = createRectangleFill(1, { minX: 0, minY: 0, maxX: 200, maxY: 200 });
+    const { editor, eraser } = await openWithEraser("area", [fill]);
+    dragPen(eraser, [20, 20]);
+    dragPen(eraser, [180, 180]);
+    const loadResource = jest.spyOn(editor.renderContext.resources, "loadResource");
+
+    renderDrawing(editor.renderContext, editor.getDrawing(), {
+      bounds: { minX: 0, minY: 0, maxX: 50, maxY: 50 },
+    });
+
+    expect(loadResource).toHaveBeenCalledTimes(1);
+  });
+
   test("leaves the space between two touches alone", async () => {
     const { eraser, filterPainted } = await openWithEraser("area", [HORIZONTAL]);
 

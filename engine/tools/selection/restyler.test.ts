@@ -1,4 +1,4 @@
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import type { Brush } from "@/engine/brush/brush";
 import { DEFAULT_INK_BRUSH } from "@/engine/brush/default-brush";
 import { WHITE } from "@/engine/color/color";

@@ -1,4 +1,4 @@
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import type { Layer } from "@/engine/drawing/layer";
 import { selectSimilar } from "@/engine/drawing/selection-queries";
 import {

@@ -1,4 +1,4 @@
-import { waitForInteractiveJobs } from "@/dev/wait-for-jobs";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import { createContentBlob } from "@/engine/content-blob";
 import type { DrawingElement } from "@/engine/drawing/element";
 import { appendModifier } from "@/engine/drawing/modifiers";

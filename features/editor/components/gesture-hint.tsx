@@ -11,7 +11,7 @@ import { FADE_IN_TIMING, FADE_OUT_TIMING } from "@/constants/motion";
 import { MAX_DENSE_FONT_SCALE } from "@/constants/typography";
 import { useTheme } from "@/context/theme-context";
 import { ignoreCancellation } from "@/engine/jobs/scheduler";
-import { waitUntilIdle } from "@/engine/jobs/wait-until-idle";
+import { waitForInteractiveJobs } from "@/engine/jobs/wait-for-jobs";
 import { useEditor } from "@/store/editor-store";
 import { useSettings, useSettingsStore } from "@/store/settings-store";
 
@@ -27,7 +27,7 @@ const GESTURES = [
  * the start of a stroke both set `hasSeenGestureHint`.
  */
 function GestureCard(): ReactElement {
-  const { scheduler, viewStore } = useEditor();
+  const editor = useEditor();
   const settingsStore = useSettingsStore();
   const theme = useTheme();
   const { contentTop, left, right } = useFloatingMargins();
@@ -40,12 +40,14 @@ function GestureCard(): ReactElement {
   useEffect(() => {
     // Unmounting the card is a React render, which must not interrupt the stroke.
     const markAsSeen = (): Promise<void> =>
-      waitUntilIdle(scheduler).then(() => settingsStore.setState({ hasSeenGestureHint: true }));
-    return viewStore.subscribe(({ liveMark }, previous) => {
+      waitForInteractiveJobs(editor).then(() =>
+        settingsStore.setState({ hasSeenGestureHint: true }),
+      );
+    return editor.viewStore.subscribe(({ liveMark }, previous) => {
       if (liveMark && !previous.liveMark)
         opacity.set(withTiming(0, FADE_OUT_TIMING, () => scheduleOnRN(markAsSeen)));
     });
-  }, [opacity, scheduler, settingsStore, viewStore]);
+  }, [editor, opacity, settingsStore]);
 
   return (
     <Animated.View pointerEvents="box-none" style={[styles.container, position, { opacity }]}>
@@ -86,18 +88,18 @@ function GestureCard(): ReactElement {
 
 /** Appears after the drawing has been rendered, so that it does not delay opening. */
 export function GestureHint(): ReactElement | null {
-  const { scheduler } = useEditor();
+  const editor = useEditor();
   const hasSeenHint = useSettings((settings) => settings.hasSeenGestureHint);
   const [isDue, setIsDue] = useState(false);
 
   useEffect(() => {
     const controller = new AbortController();
-    waitUntilIdle(scheduler, controller.signal).then(
+    waitForInteractiveJobs(editor, controller.signal).then(
       () => startTransition(() => setIsDue(true)),
       ignoreCancellation,
     );
     return () => controller.abort();
-  }, [scheduler]);
+  }, [editor]);
 
   return isDue && !hasSeenHint ? <GestureCard /> : null;
 }
