@@ -1,17 +1,14 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
 import { type ContentBlob, createContentBlob } from "@/engine/content-blob";
-import { createSizeBounds } from "@/engine/geometry/bounds";
 import type { Size } from "@/engine/geometry/point";
 import { clamp, interpolateLinear } from "@/engine/geometry/scalar";
 import type { Job } from "@/engine/jobs/job";
 
 import { decodeImage } from "./elements/decoded-image";
-import { CHANNEL_COUNT, encodePng, type PixelImage, readImagePixels } from "./pixel-image";
-import { captureRaster } from "./raster/raster";
+import { CHANNEL_COUNT, encodePng, type PixelImage } from "./pixel-image";
 import type { RenderContext } from "./render-context";
-import { computeOutputSize } from "./render-region";
-import { FilterMode, MipmapMode } from "./skia-api";
+import { scaleImage } from "./paint-pixels";
 
 /** Every drawing embeds the images of its brushes, so they stay small. */
 const IMAGE_SIDE_PX = 256;
@@ -37,27 +34,7 @@ function readScaledPixels(
     y: (imageSize.height - crop.height) / 2,
     ...crop,
   };
-  const target = {
-    x: 0,
-    y: 0,
-    ...computeOutputSize(crop, IMAGE_SIDE_PX / Math.max(crop.width, crop.height)),
-  };
-
-  return context.surfaces.runWithSurface(function* (surface) {
-    const raster = yield* captureRaster(
-      context,
-      surface,
-      createSizeBounds(target),
-      function* (canvas) {
-        canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear);
-      },
-    );
-    try {
-      return readImagePixels(raster.image);
-    } finally {
-      raster.dispose();
-    }
-  });
+  return scaleImage(context, image, source, IMAGE_SIDE_PX);
 }
 
 /** Returns the alpha of each pixel if the image has transparent areas, and otherwise its brightness. */

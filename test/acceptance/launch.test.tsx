@@ -1,4 +1,5 @@
 import { launchIntoNewDrawing } from "@/test/support/editor-screen";
+import { advanceTime } from "@/test/support/launch-app";
 
 const mockRecordEvaluation = jest.fn(() => ({}));
 jest.mock("three", () => mockRecordEvaluation("three"));
@@ -10,6 +11,7 @@ jest.mock("mediabunny", () => mockRecordEvaluation("mediabunny"));
 
 test("launching and opening a drawing evaluates no 3D, import or export library", async () => {
   await launchIntoNewDrawing();
+  await advanceTime(2000);
 
   expect(mockRecordEvaluation.mock.calls).toEqual([]);
 });

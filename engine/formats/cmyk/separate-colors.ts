@@ -1,5 +1,5 @@
 import { replaceTiles } from "@/engine/formats/export/replace-tiles";
-import { applyShader } from "@/engine/formats/image/paint-pixels";
+import { applyShader } from "@/engine/render/paint-pixels";
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
 import { CHANNEL_COUNT, createImageFromPixels, type PixelImage } from "@/engine/render/pixel-image";

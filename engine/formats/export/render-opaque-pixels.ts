@@ -1,4 +1,4 @@
-import { applyShader } from "@/engine/formats/image/paint-pixels";
+import { applyShader } from "@/engine/render/paint-pixels";
 import type { Job } from "@/engine/jobs/job";
 import type { PixelImage } from "@/engine/render/pixel-image";
 import { createProgramShader, type ShaderProgram } from "@/engine/render/shaders/shader-program";

@@ -1,7 +1,7 @@
 import { brushSchema } from "@/engine/brush/brush";
 import { NEUTRAL_BRUSH_SETTINGS } from "@/engine/brush/default-brush";
 import { type ContentBlob, createContentBlob } from "@/engine/content-blob";
-import { paintPixels } from "@/engine/formats/image/paint-pixels";
+import { paintPixels } from "@/engine/render/paint-pixels";
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import type { Size } from "@/engine/geometry/point";
 import { clamp } from "@/engine/geometry/scalar";

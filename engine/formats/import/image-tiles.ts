@@ -2,7 +2,7 @@
 import { getWords } from "@/engine/bytes";
 import { createContentBlob, type ContentBlob } from "@/engine/content-blob";
 import type { ImageElement } from "@/engine/drawing/element";
-import { applyShader } from "@/engine/formats/image/paint-pixels";
+import { applyShader } from "@/engine/render/paint-pixels";
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import type { Point } from "@/engine/geometry/point";
 import type { Job } from "@/engine/jobs/job";

@@ -1,5 +1,5 @@
 import type { ImageElement } from "@/engine/drawing/element";
-import { paintPixels } from "@/engine/formats/image/paint-pixels";
+import { paintPixels } from "@/engine/render/paint-pixels";
 import {
   createTileElements,
   encodeTiles,

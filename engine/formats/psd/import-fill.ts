@@ -9,7 +9,7 @@ import type {
 
 import { BLACK, type Color } from "@/engine/color/color";
 import type { DrawingElement } from "@/engine/drawing/element";
-import { paintPixels } from "@/engine/formats/image/paint-pixels";
+import { paintPixels } from "@/engine/render/paint-pixels";
 import { createTileElements, encodeTiles } from "@/engine/formats/import/image-tiles";
 import { createSizeBounds } from "@/engine/geometry/bounds";
 import type { Size } from "@/engine/geometry/point";

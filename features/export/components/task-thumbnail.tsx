@@ -6,16 +6,29 @@ import { Icon } from "@/components/icon";
 import { useJobResult } from "@/components/use-job-result";
 import { useTheme } from "@/context/theme-context";
 import type { Job } from "@/engine/jobs/job";
-import { encodePngDataUri } from "@/engine/render/pixel-image";
+import { createImageFromPixels, encodePngDataUri } from "@/engine/render/pixel-image";
 import { renderFlatThumbnail } from "@/engine/render/render-thumbnail";
+import { scaleImage } from "@/engine/render/paint-pixels";
 import type { ExportRequest } from "@/features/export/services/export-format";
 import { useEditorScope } from "@/store/editor-store";
 
+const THUMBNAIL_SIDE_PX = 192;
+
+/** Starts from the stored thumbnail, so that a large drawing is not rendered twice. */
 function* renderThumbnailUri({ scope, stillDrawing }: ExportRequest): Job<string> {
   const context = scope.services.renderContext;
   const { initialThumbnail } = scope.editor.session;
-  const image = yield* renderFlatThumbnail(context, stillDrawing, initialThumbnail);
-  return encodePngDataUri(context.skia, image);
+  const thumbnail = yield* renderFlatThumbnail(context, stillDrawing, initialThumbnail);
+  const image = createImageFromPixels(context.skia, thumbnail);
+  try {
+    const source = { x: 0, y: 0, width: thumbnail.width, height: thumbnail.height };
+    return encodePngDataUri(
+      context.skia,
+      yield* scaleImage(context, image, source, THUMBNAIL_SIDE_PX),
+    );
+  } finally {
+    image.dispose();
+  }
 }
 
 interface TaskThumbnailProps {

@@ -1,19 +1,13 @@
-import type { SkShader } from "@shopify/react-native-skia";
+import type { SkImage, SkRect, SkShader } from "@shopify/react-native-skia";
 
 import { type Bounds, createSizeBounds } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
-import {
-  createImageFromPixels,
-  type PixelImage,
-  readImagePixels,
-} from "@/engine/render/pixel-image";
-import {
-  captureRaster,
-  createImageRaster,
-  fillWithShader,
-  type Painter,
-} from "@/engine/render/raster/raster";
-import type { RenderContext } from "@/engine/render/render-context";
+
+import { createImageFromPixels, type PixelImage, readImagePixels } from "./pixel-image";
+import { captureRaster, createImageRaster, fillWithShader, type Painter } from "./raster/raster";
+import type { RenderContext } from "./render-context";
+import { computeOutputSize } from "./render-region";
+import { FilterMode, MipmapMode } from "./skia-api";
 
 /** Takes ownership of `input`. */
 type ShaderFactory = (input: SkShader) => SkShader;
@@ -51,4 +45,18 @@ export function* applyShader(
   } finally {
     input.dispose();
   }
+}
+
+/** Returns the `source` rectangle of `image` with a longer side of `sidePx`, which must fit a pooled surface. */
+export function scaleImage(
+  context: RenderContext,
+  image: SkImage,
+  source: SkRect,
+  sidePx: number,
+): Job<PixelImage> {
+  const size = computeOutputSize(source, sidePx / Math.max(source.width, source.height));
+  const target = { x: 0, y: 0, ...size };
+  return paintPixels(context, createSizeBounds(size), function* (canvas) {
+    canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.Linear);
+  });
 }
