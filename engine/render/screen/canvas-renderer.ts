@@ -119,6 +119,7 @@ export function createCanvasRenderer(
       canvasBounds: getCanvasBounds(input.drawing),
       viewport: input.viewport,
       isNavigating: navigationTimer !== undefined && !input.isViewportFinal,
+      hasLiveMark: getRasterMark() !== null,
       priorityBounds: getRasterMark()?.getTailSegment()?.bounds ?? EMPTY_BOUNDS,
     };
   }

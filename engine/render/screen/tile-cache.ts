@@ -37,6 +37,8 @@ export interface TileRequest {
   readonly viewport: Viewport;
   /** While true, a changed zoom or rotation scales the existing tiles instead of rendering. */
   readonly isNavigating: boolean;
+  /** While true, the overview is not rendered, because `scene` is about to be replaced. */
+  readonly hasLiveMark: boolean;
   /** Tiles that overlap these canvas bounds are rendered first. */
   readonly priorityBounds: Bounds;
 }
@@ -134,7 +136,8 @@ export function createTileCache(
   function selectLevelToRender(): TileLevel | null {
     if (!isLevelCurrent()) return null;
     if (hasStaleTiles(currentLevel)) return currentLevel;
-    return !request.isNavigating && hasStaleTiles(overviewLevel) ? overviewLevel : null;
+    if (request.isNavigating || request.hasLiveMark) return null;
+    return hasStaleTiles(overviewLevel) ? overviewLevel : null;
   }
 
   function replaceCurrentLevel(): void {
