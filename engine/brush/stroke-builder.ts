@@ -89,7 +89,7 @@ export function createStrokeBuilder(
     };
   }
 
-  function computeBoundsWith({ nodes }: StrokeSegment): Bounds {
+  function uniteWithFinishedBounds({ nodes }: StrokeSegment): Bounds {
     return uniteBounds(finishedBounds, computePaintBounds(style.brushSnapshot, nodes));
   }
 
@@ -102,7 +102,7 @@ export function createStrokeBuilder(
       if (lengthPx < Math.max(segmentEndPx, taperLengthPx) + taperLengthPx) return;
       const segment = createSegment(openNodes.slice(0, spanCount + 1), lengthPx, false);
       finishedSegments.push(segment);
-      finishedBounds = computeBoundsWith(segment);
+      finishedBounds = uniteWithFinishedBounds(segment);
       openNodes = openNodes.slice(spanCount);
     }
   }
@@ -135,7 +135,7 @@ export function createStrokeBuilder(
         points: encodePoints(points),
         pointCount: points.x.length,
         sampledColors: wetTracer?.getSampledColors() ?? null,
-        localBounds: computeBoundsWith(getTailSegment()),
+        localBounds: uniteWithFinishedBounds(getTailSegment()),
       };
     },
   };

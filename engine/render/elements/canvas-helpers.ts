@@ -67,7 +67,7 @@ export function drawWithMatrix(canvas: SkCanvas, matrix: Matrix, draw: () => voi
 }
 
 /** Starts a transparent layer, which `canvas.restore` composites with `paint`. Null `bounds` is the clip. */
-export function beginLayer(
+export function beginBoundedLayer(
   context: RenderContext,
   canvas: SkCanvas,
   paint: SkPaint,

@@ -19,7 +19,7 @@ import { interpolateLinear } from "@/engine/geometry/scalar";
 import type { RenderContext } from "@/engine/render/render-context";
 import type { SkiaApi, SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { beginLayer, drawWithMatrix } from "./canvas-helpers";
+import { beginBoundedLayer, drawWithMatrix } from "./canvas-helpers";
 import { getGrainPaint } from "./grain-paint";
 
 /** The coverage that becomes half opaque at high contrast. */
@@ -111,7 +111,7 @@ export function compositeCoverage(
   const paint = skia.Paint();
   paint.setColorFilter(filter);
   paint.setBlendMode(options.blendMode);
-  beginLayer(context, canvas, paint, options.bounds);
+  beginBoundedLayer(context, canvas, paint, options.bounds);
   drawCoverage();
   multiplyByGrain(context, canvas, style, options);
   canvas.restore();

@@ -8,7 +8,7 @@ import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { beginLayer, getSolidPaint } from "./canvas-helpers";
+import { beginBoundedLayer, getSolidPaint } from "./canvas-helpers";
 import { drawFill } from "./draw-fill";
 import { drawImage } from "./draw-image";
 import { drawStroke } from "./draw-stroke";
@@ -47,7 +47,7 @@ export function* drawElement(
   }
 
   const layerPaint = getSolidPaint(context, BLACK, blendMode);
-  beginLayer(context, canvas, layerPaint, getElementBounds(element));
+  beginBoundedLayer(context, canvas, layerPaint, getElementBounds(element));
   yield* drawUnerasedElement(context, canvas, element, SkiaBlendMode.SrcOver);
   for (const erasure of erasures) yield* drawErasure(context, canvas, erasure);
   canvas.restore();

@@ -12,7 +12,7 @@ import { scaleImage } from "@/engine/render/paint-pixels";
 import type { ExportRequest } from "@/features/export/services/export-format";
 import { useEditorScope } from "@/store/editor-store";
 
-const THUMBNAIL_SIDE_PX = 192;
+const THUMBNAIL_SIDE_PX = 240;
 
 /** Starts from the stored thumbnail, so that a large drawing is not rendered twice. */
 function* renderThumbnailUri({ scope, stillDrawing }: ExportRequest): Job<string> {
