@@ -35,7 +35,10 @@ export interface FileSystem {
   getFileInfo(path: string): Promise<FileInfo | null>;
   /** A `range` that extends past the end of the file is clamped. */
   readFile(path: string, range?: ByteRange): Promise<Uint8Array>;
-  /** Resolves when the bytes are durable. A failure may leave any prefix of `bytes` in the file. */
+  /**
+   * Resolves when the bytes are durable, after which the caller may reuse `bytes`. A failure may leave
+   * any prefix of them in the file.
+   */
   writeFile(path: string, bytes: Uint8Array, options?: WriteOptions): Promise<void>;
   /** Replaces a range within an existing file. */
   overwriteBytes(path: string, offset: number, bytes: Uint8Array): Promise<void>;

@@ -16,7 +16,7 @@ import { createPaintLayer } from "@/engine/drawing/layer";
 import type { Point } from "@/engine/geometry/point";
 import { runJobSync } from "@/engine/jobs/job";
 import { createLayerSampleTiles } from "@/engine/render/color-sampler";
-import { getSolidPaint } from "@/engine/render/elements/canvas-helpers";
+import { getSolidPaint } from "@/engine/render/elements/shared-paint";
 import { drawElements } from "@/engine/render/elements/draw-elements";
 import { createRenderContext, type RenderContext } from "@/engine/render/render-context";
 import { ClipOp, ImageFormat, SkiaBlendMode } from "@/engine/render/skia-api";

@@ -89,6 +89,16 @@ test("the tail stays short however long the stroke is", () => {
   expect(builder.getTailSegment().nodes.length).toBeLessThan(30);
 });
 
+test("the tail is computed once for each sample", () => {
+  const samples = createLineSamples();
+  const builder = createStrokeBuilder(createStyle("wet-wash"), samples[0]);
+  samples.slice(1).forEach(builder.addSample);
+
+  const tail = builder.getTailSegment();
+
+  expect(builder.getTailSegment()).toBe(tail);
+});
+
 test("a finger ignores the pressure that its samples report", () => {
   const style = createStyle("studio-ink");
 

@@ -39,7 +39,7 @@ export interface StrokeBuilder {
   getTipPoint(): Point;
   /** The list only grows, and its entries never change. */
   getFinishedSegments(): readonly StrokeSegment[];
-  /** Returns the rest of the stroke exactly as `finish` would commit it now. */
+  /** Returns the rest of the stroke exactly as `finish` would commit it now. Only a sample changes it. */
   getTailSegment(): StrokeSegment;
   finish(): StrokeData;
 }
@@ -66,6 +66,7 @@ export function createStrokeBuilder(
   const finishedSegments: StrokeSegment[] = [];
   let finishedBounds = EMPTY_BOUNDS;
   let openNodes: CenterlineNode[] = [];
+  let tailSegment: StrokeSegment | null = null;
   let tipSample = normalizeSample(firstSample);
   writeSample(points, 0, tipSample);
 
@@ -108,8 +109,11 @@ export function createStrokeBuilder(
   }
 
   function getTailSegment(): StrokeSegment {
-    const nodes = openNodes.concat(tracer.traceRemainder());
-    return createSegment(nodes, nodes[nodes.length - 1].distancePx, true);
+    if (!tailSegment) {
+      const nodes = openNodes.concat(tracer.traceRemainder());
+      tailSegment = createSegment(nodes, nodes[nodes.length - 1].distancePx, true);
+    }
+    return tailSegment;
   }
 
   return {
@@ -123,6 +127,7 @@ export function createStrokeBuilder(
       writeSample(points, tipIndex - 1, smoothSample(tipSample));
       writeSample(points, tipIndex, pulledSample);
       tipSample = pulledSample;
+      tailSegment = null;
       openNodes.push(...tracer.advance(tipIndex));
       finishSegments();
     },

@@ -9,7 +9,7 @@ import {
 import { computeMaxDifference, renderDrawing, renderPixel } from "@/test/support/drawing-pixels";
 import { createTestRenderContext } from "@/test/support/render-context";
 
-import { renderRegion16Bit, updateRegion } from "./render-region";
+import { renderRegion, renderRegion16Bit, updateRegion } from "./render-region";
 
 let context;
 beforeAll(async () => {
@@ -40,6 +40,15 @@ test("16-bit samples of a translucent fill are unpremultiplied", () => {
   expect([...pixels].map((sample) => sample / 65_535)).toEqual(
     color.map((channel) => expect.closeTo(channel, 2)),
   );
+});
+
+test("a reused buffer is overwritten whole", () => {
+  const drawing = { ...createTestDrawing(), backgroundVisible: false };
+  const previousPixels = new Uint8Array(drawing.width * drawing.height * 4).fill(255);
+
+  runJobSync(renderRegion(context, drawing, { buffer: previousPixels.buffer }));
+
+  expect(new Set(previousPixels)).toEqual(new Set([0]));
 });
 
 test("updating a region gives the pixels of a full render", () => {

@@ -39,6 +39,8 @@ export interface RegionOptions {
   readonly scale?: number;
   /** The default is the profile of the drawing. */
   readonly colorProfile?: ColorProfile;
+  /** Receives the pixels if it has exactly their size, which saves an allocation. */
+  readonly buffer?: ArrayBufferLike;
 }
 
 export interface RenderedDrawing {
@@ -49,7 +51,8 @@ export interface RenderedDrawing {
 /** The steps of rendering that depend on the bit depth. */
 interface SampleFormat<Output extends Raster, Samples extends Uint8Array | Uint16Array> {
   readonly isPrecise: boolean;
-  createSamples(length: number): Samples;
+  readonly bytesPerSample: number;
+  createSamples(buffer: ArrayBufferLike): Samples;
   captureTile(
     context: RenderContext,
     surface: SkSurface,
@@ -61,7 +64,8 @@ interface SampleFormat<Output extends Raster, Samples extends Uint8Array | Uint1
 
 const FORMAT_8_BIT: SampleFormat<ImageRaster, Uint8Array> = {
   isPrecise: false,
-  createSamples: (length) => new Uint8Array(length),
+  bytesPerSample: 1,
+  createSamples: (buffer) => new Uint8Array(buffer),
   captureTile: captureRaster,
   *readTile(raster) {
     const image = readImagePixels(raster.image);
@@ -72,7 +76,8 @@ const FORMAT_8_BIT: SampleFormat<ImageRaster, Uint8Array> = {
 
 const FORMAT_16_BIT: SampleFormat<PreciseRaster, Uint16Array> = {
   isPrecise: true,
-  createSamples: (length) => new Uint16Array(length),
+  bytesPerSample: 2,
+  createSamples: (buffer) => new Uint16Array(buffer),
   captureTile: capturePreciseRaster,
   readTile: (raster) => raster.readPixels(),
 };
@@ -98,6 +103,7 @@ function renderTiles<Output extends Raster, Samples extends Uint8Array | Uint16A
     bounds = createSizeBounds(drawing),
     scale = 1,
     colorProfile = drawing.colorProfile,
+    buffer,
   }: RegionOptions,
   format: SampleFormat<Output, Samples>,
   previous: RenderedScene | null = null,
@@ -122,7 +128,9 @@ function renderTiles<Output extends Raster, Samples extends Uint8Array | Uint16A
       capturePainter: (pixelBounds, painter) =>
         format.captureTile(context, surface, pixelBounds, painter),
     };
-    const output = { width, height, pixels: format.createSamples(width * height * CHANNEL_COUNT) };
+    const byteCount = width * height * CHANNEL_COUNT * format.bytesPerSample;
+    const outputBuffer = buffer?.byteLength === byteCount ? buffer : new ArrayBuffer(byteCount);
+    const output = { width, height, pixels: format.createSamples(outputBuffer) };
     const tiles = splitIntoTiles(createSizeBounds(output));
     for (const [tileIndex, tile] of tiles.entries()) {
       const raster = yield* rasterizeScene(

@@ -23,6 +23,8 @@ export interface ResourceCache {
   ): Job<Resource>;
   /** Evicts down to `maxByteCount`, by default the budget of the cache. */
   trim(maxByteCount?: number): void;
+  /** Evicts the resources whose key matches. Like `trim`, it invalidates earlier results. */
+  evictResources(matchesKey: (key: unknown) => boolean): void;
 }
 
 interface Entry {
@@ -72,6 +74,12 @@ export function createResourceCache(budgetByteCount: number): ResourceCache {
     return resource;
   }
 
+  function evictEntry(key: unknown, entry: Entry): void {
+    entries.delete(key);
+    totalByteCount -= entry.byteCount;
+    entry.resource.dispose();
+  }
+
   return {
     getResource,
     loadResource,
@@ -80,9 +88,12 @@ export function createResourceCache(budgetByteCount: number): ResourceCache {
       if (totalByteCount <= maxByteCount) return;
       for (const [key, entry] of entries) {
         if (totalByteCount <= maxByteCount) return;
-        entries.delete(key);
-        totalByteCount -= entry.byteCount;
-        entry.resource.dispose();
+        evictEntry(key, entry);
+      }
+    },
+    evictResources(matchesKey) {
+      for (const [key, entry] of entries) {
+        if (matchesKey(key)) evictEntry(key, entry);
       }
     },
   };

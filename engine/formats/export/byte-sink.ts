@@ -3,7 +3,7 @@ import type { Job } from "@/engine/jobs/job";
 
 /** The file to which an exporter appends. */
 export interface ByteSink {
-  /** The sink may keep `bytes`, so the caller must not change them afterwards. */
+  /** The caller may reuse `bytes` once the job has ended. */
   write(bytes: Uint8Array): Job;
 }
 
@@ -17,7 +17,7 @@ export function* collectBytes(writeBytes: (sink: SeekableByteSink) => Job): Job<
   let parts: Uint8Array[] = [];
   yield* writeBytes({
     *write(bytes) {
-      parts.push(bytes);
+      parts.push(bytes.slice());
     },
     *overwrite(offset, bytes) {
       parts = [concatenateBytes(parts)];

@@ -1,9 +1,9 @@
 import type { ColorProfile } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
-import { type Bounds, getBoundsSize } from "@/engine/geometry/bounds";
+import { getBoundsSize } from "@/engine/geometry/bounds";
 import type { Size } from "@/engine/geometry/point";
 import type { RenderContext } from "@/engine/render/render-context";
-import { computeOutputSize } from "@/engine/render/render-region";
+import { computeOutputSize, type RegionOptions } from "@/engine/render/render-region";
 
 /** A native encoder takes a whole bitmap and cannot be sliced, so larger images are streamed. */
 const MAX_NATIVE_PIXEL_COUNT = 4096 * 4096;
@@ -42,11 +42,9 @@ export const DEFAULT_STILL_OPTIONS: StillOptions = {
 };
 
 /** What a still exporter renders. */
-export interface ExportSource extends StillOptions {
+export interface ExportSource extends StillOptions, Pick<RegionOptions, "bounds" | "buffer"> {
   readonly context: RenderContext;
   readonly drawing: Drawing;
-  /** In canvas coordinates. The default is the whole canvas. */
-  readonly bounds?: Bounds;
 }
 
 export function getOutputSize({ drawing, bounds, scale }: ExportSource): Size {

@@ -10,7 +10,8 @@ import { type ExportSource, getOutputSize, getRenderProfile } from "./export-sou
 export const STRIP_HEIGHT_PX = TILE_SIZE_PX;
 
 function getRegionOptions(source: ExportSource): RegionOptions {
-  return { bounds: source.bounds, scale: source.scale, colorProfile: getRenderProfile(source) };
+  const { bounds, scale, buffer } = source;
+  return { bounds, scale, buffer, colorProfile: getRenderProfile(source) };
 }
 
 export function renderPixels(source: ExportSource): Job<PixelImage> {
@@ -21,8 +22,11 @@ export function renderPixels16Bit(source: ExportSource): Job<PixelImage<Uint16Ar
   return renderRegion16Bit(source.context, source.drawing, getRegionOptions(source));
 }
 
-/** Renders and encodes `source` from top to bottom, holding `STRIP_HEIGHT_PX` rows at a time. */
-export function* processStrips<Strip>(
+/**
+ * Renders and encodes `source` from top to bottom, `STRIP_HEIGHT_PX` rows at a time. Each strip
+ * overwrites the one before, so `encodeStrip` must not keep its pixels.
+ */
+export function* processStrips<Strip extends PixelImage<Uint8Array | Uint16Array>>(
   source: ExportSource,
   renderStrip: (stripSource: ExportSource) => Job<Strip>,
   encodeStrip: (strip: Strip) => Job,
@@ -33,6 +37,7 @@ export function* processStrips<Strip>(
   const getCanvasY = (stripIndex: number): number =>
     bounds.minY +
     (Math.min(height, stripIndex * STRIP_HEIGHT_PX) * getBoundsSize(bounds).height) / height;
+  let buffer: ArrayBufferLike | undefined;
 
   function* processStrip(stripIndex: number): Job {
     const stripBounds = {
@@ -40,7 +45,8 @@ export function* processStrips<Strip>(
       minY: getCanvasY(stripIndex),
       maxY: getCanvasY(stripIndex + 1),
     };
-    const strip = yield* runPart(renderStrip({ ...source, bounds: stripBounds }), 0, 2);
+    const strip = yield* runPart(renderStrip({ ...source, bounds: stripBounds, buffer }), 0, 2);
+    buffer = strip.pixels.buffer;
     yield* runPart(encodeStrip(strip), 1, 2);
   }
 

@@ -1,62 +1,8 @@
-import type { SkCanvas, SkPaint, SkShader } from "@shopify/react-native-skia";
+import type { SkCanvas, SkPaint } from "@shopify/react-native-skia";
 
-import type { Color } from "@/engine/color/color";
 import type { Bounds } from "@/engine/geometry/bounds";
 import { IDENTITY_MATRIX, type Matrix } from "@/engine/geometry/matrix";
 import type { RenderContext } from "@/engine/render/render-context";
-import type { NativeResource } from "@/engine/render/resource-cache";
-import type { SkiaBlendMode } from "@/engine/render/skia-api";
-
-/** A nominal size for the cache's budget. */
-const PAINT_BYTE_COUNT = 1024;
-
-interface SolidPaint extends NativeResource {
-  readonly paint: SkPaint;
-  color: Color | null;
-}
-
-function createSolidPaint({ skia }: RenderContext, blendMode: SkiaBlendMode): SolidPaint {
-  const paint = skia.Paint();
-  paint.setBlendMode(blendMode);
-  return { paint, color: null, dispose: () => paint.dispose() };
-}
-
-/** Returns a shared antialiased paint, which is valid until the next call. */
-export function getSolidPaint(
-  context: RenderContext,
-  color: Color,
-  blendMode: SkiaBlendMode,
-): SkPaint {
-  const solidPaint = context.resources.getResource(
-    `solidPaint:${blendMode}`,
-    () => createSolidPaint(context, blendMode),
-    () => PAINT_BYTE_COUNT,
-  );
-  // Consecutive strokes usually share a color, and then cost one call into Skia each.
-  if (!solidPaint.color?.every((channel, index) => channel === color[index])) {
-    solidPaint.paint.setColor(Float32Array.from(color));
-    solidPaint.color = color;
-  }
-  return solidPaint.paint;
-}
-
-export function getShaderPaint(
-  context: RenderContext,
-  cacheKey: object,
-  blendMode: SkiaBlendMode,
-  createShader: () => SkShader,
-): SkPaint {
-  function createPaint(): SkPaint {
-    const paint = context.skia.Paint();
-    const shader = createShader();
-    paint.setShader(shader);
-    paint.setBlendMode(blendMode);
-    shader.dispose();
-    return paint;
-  }
-
-  return context.resources.getResource(cacheKey, createPaint, () => PAINT_BYTE_COUNT);
-}
 
 export function drawWithMatrix(canvas: SkCanvas, matrix: Matrix, draw: () => void): void {
   if (matrix === IDENTITY_MATRIX) return draw();

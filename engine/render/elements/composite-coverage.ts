@@ -2,7 +2,7 @@
  * Turns the accumulated coverage of a stroke into paint: coverage × grain, then a threshold, then
  * color and opacity. The threshold runs per target pixel, so grain has sharp edges at any zoom.
  */
-import type { SkCanvas, SkColorFilter } from "@shopify/react-native-skia";
+import type { SkCanvas } from "@shopify/react-native-skia";
 
 import { isWetBrush } from "@/engine/brush/brush";
 import { hashToFraction } from "@/engine/brush/random";
@@ -17,9 +17,10 @@ import {
 } from "@/engine/geometry/matrix";
 import { interpolateLinear } from "@/engine/geometry/scalar";
 import type { RenderContext } from "@/engine/render/render-context";
-import type { SkiaApi, SkiaBlendMode } from "@/engine/render/skia-api";
+import type { SkiaBlendMode } from "@/engine/render/skia-api";
 
 import { beginBoundedLayer, drawWithMatrix } from "./canvas-helpers";
+import { type AlphaThreshold, getCoveragePaint } from "./coverage-paint";
 import { getGrainPaint } from "./grain-paint";
 
 /** The coverage that becomes half opaque at high contrast. */
@@ -44,16 +45,7 @@ export interface CompositeOptions {
   readonly bounds: Bounds | null;
 }
 
-function createAlphaFilter(skia: SkiaApi, alphaWeight: number, offset: number): SkColorFilter {
-  const identityRows = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0];
-  return skia.ColorFilter.MakeMatrix([...identityRows, 0, 0, 0, alphaWeight, offset]);
-}
-
-function createThresholdFilter(
-  skia: SkiaApi,
-  style: StrokeStyle,
-  pixelScale: number,
-): SkColorFilter {
+function computeThreshold(style: StrokeStyle, pixelScale: number): AlphaThreshold {
   const { brushSnapshot: brush, diameterPx } = style;
   const texelPx = brush.grainImage ? brush.grainScale : diameterPx / TIP_TEXEL_COUNT;
   const contrastGain = 1 / (1 - brush.contrast * (1 - 1 / MAX_GAIN));
@@ -63,20 +55,7 @@ function createThresholdFilter(
   // A hairline covers too little of any pixel to pass a threshold.
   const strength = computeResolvedFraction(style, pixelScale);
   const hairlineGain = Math.min(gain, MAX_HAIRLINE_GAIN);
-  return createAlphaFilter(
-    skia,
-    interpolateLinear(hairlineGain, gain, strength),
-    offset * strength,
-  );
-}
-
-/** A wet stroke keeps the colors of its vertices. */
-function createTintFilter(skia: SkiaApi, { brushSnapshot, color }: StrokeStyle): SkColorFilter {
-  const [red, green, blue, alpha] = color;
-  const opacity = alpha * brushSnapshot.opacity;
-  if (isWetBrush(brushSnapshot)) return createAlphaFilter(skia, opacity, 0);
-  const constantRows = [red, green, blue].flatMap((channel) => [0, 0, 0, 0, channel]);
-  return skia.ColorFilter.MakeMatrix([...constantRows, 0, 0, 0, opacity, 0]);
+  return { gain: interpolateLinear(hairlineGain, gain, strength), offset: offset * strength };
 }
 
 function multiplyByGrain(
@@ -104,16 +83,15 @@ export function compositeCoverage(
   options: CompositeOptions,
   drawCoverage: () => void,
 ): void {
-  const { skia } = context;
-  const threshold = createThresholdFilter(skia, style, options.pixelScale);
-  const tint = createTintFilter(skia, style);
-  const filter = skia.ColorFilter.MakeCompose(tint, threshold);
-  const paint = skia.Paint();
-  paint.setColorFilter(filter);
-  paint.setBlendMode(options.blendMode);
+  const { brushSnapshot: brush, color } = style;
+  const paint = getCoveragePaint(context, options.blendMode, {
+    ...computeThreshold(style, options.pixelScale),
+    // A wet stroke keeps the colors of its vertices.
+    tint: isWetBrush(brush) ? null : color,
+    opacity: color[3] * brush.opacity,
+  });
   beginBoundedLayer(context, canvas, paint, options.bounds);
   drawCoverage();
   multiplyByGrain(context, canvas, style, options);
   canvas.restore();
-  [paint, filter, tint, threshold].forEach((resource) => resource.dispose());
 }

@@ -8,10 +8,11 @@ import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { beginBoundedLayer, getSolidPaint } from "./canvas-helpers";
+import { beginBoundedLayer } from "./canvas-helpers";
 import { drawFill } from "./draw-fill";
 import { drawImage } from "./draw-image";
 import { drawStroke } from "./draw-stroke";
+import { getSolidPaint } from "./shared-paint";
 
 export function* drawUnerasedElement(
   context: RenderContext,

@@ -9,8 +9,8 @@ import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SaveLayerFlag, SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { getSolidPaint } from "./canvas-helpers";
 import { drawElement, drawErasure, drawUnerasedElement } from "./draw-element";
+import { getSolidPaint } from "./shared-paint";
 
 const MAX_FAINT_OPACITY = 0.05;
 

@@ -7,7 +7,8 @@ import type { RenderContext } from "@/engine/render/render-context";
 import { ClipOp, FillType, type SkiaApi, type SkiaBlendMode } from "@/engine/render/skia-api";
 
 import { getCacheKey } from "./cache-key";
-import { drawWithMatrix, getSolidPaint } from "./canvas-helpers";
+import { drawWithMatrix } from "./canvas-helpers";
+import { getSolidPaint } from "./shared-paint";
 import { createPath, getPathByteCount } from "./skia-path";
 
 type Contours = Fill["contours"];

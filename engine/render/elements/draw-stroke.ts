@@ -12,9 +12,10 @@ import type { Job } from "@/engine/jobs/job";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { drawWithMatrix, getPixelScale, getSolidPaint } from "./canvas-helpers";
+import { drawWithMatrix, getPixelScale } from "./canvas-helpers";
 import { compositeCoverage } from "./composite-coverage";
 import { drawClipped } from "./draw-fill";
+import { getSolidPaint } from "./shared-paint";
 import { loadOutlinePath, loadVertices, type StrokeShape } from "./stroke-geometry";
 import { drawStrokeVertices } from "./stroke-vertices";
 

@@ -5,8 +5,8 @@ import type { RenderContext } from "@/engine/render/render-context";
 import { FilterMode, MipmapMode, SkiaBlendMode, TileMode } from "@/engine/render/skia-api";
 
 import { getCacheKey } from "./cache-key";
-import { getShaderPaint } from "./canvas-helpers";
 import { getDecodedImage } from "./decoded-image";
+import { getShaderPaint } from "./shared-paint";
 
 /** From this many target pixels per texel, bilinear filtering would show as facets. */
 const MIN_MAGNIFIED_SCALE = 2;

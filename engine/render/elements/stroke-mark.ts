@@ -1,3 +1,5 @@
+import memoizeOne from "memoize-one";
+
 import type { SkCanvas } from "@shopify/react-native-skia";
 
 import { isPlainOutlineBrush } from "@/engine/brush/brush";
@@ -14,9 +16,10 @@ import type { LiveMark, MarkSegment } from "@/engine/render/live-mark";
 import type { RenderContext } from "@/engine/render/render-context";
 import { SkiaBlendMode } from "@/engine/render/skia-api";
 
-import { getPixelScale, getSolidPaint } from "./canvas-helpers";
+import { getPixelScale } from "./canvas-helpers";
 import { compositeCoverage } from "./composite-coverage";
 import { drawClipped } from "./draw-fill";
+import { getSolidPaint } from "./shared-paint";
 import { createPath } from "./skia-path";
 import { createStrokeVertices, drawStrokeVertices } from "./stroke-vertices";
 
@@ -69,6 +72,8 @@ export function createStrokeMark(
     };
   }
 
+  const getTailMarkSegment = memoizeOne(createMarkSegment);
+
   return {
     layerId,
     vectorColor: isVector ? style.color : null,
@@ -77,7 +82,7 @@ export function createStrokeMark(
       finishedSegments.push(...newSegments.map(createMarkSegment));
       return finishedSegments;
     },
-    getTailSegment: () => createMarkSegment(builder.getTailSegment()),
+    getTailSegment: () => getTailMarkSegment(builder.getTailSegment()),
     composite(canvas, drawBuffer) {
       const pixelScale = getPixelScale(canvas);
       const options = { blendMode, pixelScale, grainMatrix: IDENTITY_MATRIX, bounds: null };

@@ -6,8 +6,8 @@ import type { RenderContext } from "@/engine/render/render-context";
 import { FilterMode, MipmapMode, SkiaBlendMode, TileMode } from "@/engine/render/skia-api";
 
 import { getCacheKey } from "./cache-key";
-import { getShaderPaint } from "./canvas-helpers";
 import { getDecodedImage } from "./decoded-image";
+import { getShaderPaint } from "./shared-paint";
 
 /** Triangles are not antialiased, so the edge of a tip always keeps a short ramp. */
 const MAX_HARDNESS = 0.98;

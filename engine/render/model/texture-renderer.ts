@@ -93,6 +93,7 @@ export function createTextureRenderer(
         output.uploadRegion(readImagePixels(image), { x: bounds.minX, y: bounds.minY });
         image.dispose();
       }
+      if (!liveMark) tileRenderer.releaseLiveMark();
       uploadedScene = scene;
       output.presentTexture();
     }

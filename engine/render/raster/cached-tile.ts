@@ -37,6 +37,11 @@ function getSlot(cache: ResourceCache, name: string, tile: Region): TileSlot {
   return cache.getResource(key, createSlot, () => TILE_BYTE_COUNT);
 }
 
+/** Disposes of every tile of the cache node with `cacheKey`. */
+export function evictCachedTiles(cache: ResourceCache, cacheKey: string): void {
+  cache.evictResources((key) => String(key).startsWith(`${cacheKey},`));
+}
+
 /** True if `previous` differs from `scene` inside `region`. */
 export function isStale(previous: SceneNode, scene: SceneNode, region: Region): boolean {
   return hasOverlap(diffScenes(previous, scene).dirtyBounds, region.canvasBounds);

@@ -18,6 +18,8 @@ import {
 /** Bounds the memory of one tile. Nodes past this count are drawn again for each change. */
 const MAX_STATIC_CACHE_COUNT = 6;
 
+export const LIVE_MARK_CACHE_KEY = "liveMark";
+
 const ACTIVE_CONTENT_PLACEHOLDER = createSequenceNode([]);
 
 const containsPlaceholder = memoizeByIdentity(
@@ -65,10 +67,10 @@ function replacePlaceholder(scene: SceneNode, content: SceneNode): SceneNode {
   return visitNode(scene);
 }
 
-function buildLiveMark(liveMark: LiveMark): SceneNode {
+function buildLiveMark(liveMark: LiveMark, finishedNode: SceneNode): SceneNode {
   const tailSegment = liveMark.getTailSegment();
   const buffer = createSequenceNode([
-    createCacheNode(createSegmentsNode(liveMark.getFinishedSegments()), "liveMark"),
+    createCacheNode(finishedNode, LIVE_MARK_CACHE_KEY),
     createSegmentsNode(tailSegment ? [tailSegment] : []),
   ]);
   return { kind: "liveMark", liveMark, children: [buffer] };
@@ -94,8 +96,10 @@ export function createEditingSceneBuilder(
   const elementsNode = createCacheNode(createElementsNode(elements), "activeLayer", {
     keepsCheckpoint: true,
   });
+  let finishedNode = createSegmentsNode([]);
   return (liveMark) => {
-    const nodes = liveMark ? [elementsNode, buildLiveMark(liveMark)] : [elementsNode];
+    finishedNode = createSegmentsNode(liveMark?.getFinishedSegments() ?? [], finishedNode);
+    const nodes = liveMark ? [elementsNode, buildLiveMark(liveMark, finishedNode)] : [elementsNode];
     return replacePlaceholder(cachedTemplate, createIsolateNode(createSequenceNode(nodes)));
   };
 }

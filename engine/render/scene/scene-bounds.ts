@@ -44,7 +44,7 @@ export const getSceneBounds = memoizeByIdentity((node: SceneNode): Bounds => {
     case "elements":
       return getElementListBounds(node.elements);
     case "segments":
-      return node.segments.map((segment) => segment.bounds).reduce(uniteBounds, EMPTY_BOUNDS);
+      return node.bounds;
     case "mask":
       return getSceneBounds(node.children[0]);
     default:

@@ -1,6 +1,6 @@
 import type { Color } from "@/engine/color/color";
 import type { ElementList } from "@/engine/drawing/element-list";
-import type { Bounds } from "@/engine/geometry/bounds";
+import { type Bounds, EMPTY_BOUNDS, uniteBounds } from "@/engine/geometry/bounds";
 import type { Matrix } from "@/engine/geometry/matrix";
 import type { LiveMark, MarkSegment } from "@/engine/render/live-mark";
 import type { ShaderProgram } from "@/engine/render/shaders/shader-program";
@@ -22,6 +22,7 @@ type SceneOperation =
       readonly kind: "segments";
       readonly segments: readonly MarkSegment[];
       readonly segmentCount: number;
+      readonly bounds: Bounds;
     }
   /** Draws its children in order. Unless all are source-over, its target starts transparent. */
   | { readonly kind: "sequence" }
@@ -58,8 +59,17 @@ export function createElementsNode(elements: ElementList): SceneNode {
   return { kind: "elements", elements, children: [] };
 }
 
-export function createSegmentsNode(segments: readonly MarkSegment[]): SceneNode {
-  return { kind: "segments", segments, segmentCount: segments.length, children: [] };
+/** If `previous` was created from the same list, only the entries added since then are read. */
+export function createSegmentsNode(
+  segments: readonly MarkSegment[],
+  previous?: SceneNodeOfKind<"segments">,
+): SceneNodeOfKind<"segments"> {
+  const base = previous?.segments === segments ? previous : undefined;
+  const bounds = segments
+    .slice(base?.segmentCount ?? 0)
+    .map((segment) => segment.bounds)
+    .reduce(uniteBounds, base?.bounds ?? EMPTY_BOUNDS);
+  return { kind: "segments", segments, segmentCount: segments.length, bounds, children: [] };
 }
 
 export function createSequenceNode(children: readonly SceneNode[]): SceneNode {

@@ -122,6 +122,7 @@ export function createTileCache(
       onTilesRendered();
     }
     renderingLevel = null;
+    if (!request.hasLiveMark) renderer.releaseLiveMark();
   }
 
   /** Only one level renders at a time, because all share the surface of `renderer`. */

@@ -4,6 +4,7 @@ import type { ColorProfile } from "@/engine/color/color";
 import type { Drawing } from "@/engine/drawing/drawing";
 import { getBoundsSize } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
+import { evictCachedTiles } from "@/engine/render/raster/cached-tile";
 import { isLineArt } from "@/engine/render/raster/line-art";
 import {
   captureRaster,
@@ -15,6 +16,7 @@ import type { Region } from "@/engine/render/raster/raster-pass";
 import { rasterizeScene } from "@/engine/render/raster/rasterize-scene";
 import type { RenderContext } from "@/engine/render/render-context";
 import { createResourceCache } from "@/engine/render/resource-cache";
+import { LIVE_MARK_CACHE_KEY } from "@/engine/render/scene/editing-scene";
 import {
   createCacheNode,
   createColorNode,
@@ -50,6 +52,8 @@ export interface TileRenderer {
   /** Returns `scene` as the screen shows it: opaque, and in a profile that the screen supports. */
   buildDisplayScene(scene: SceneNode, drawing: Drawing): SceneNode;
   renderTile(displayScene: SceneNode, region: Region): Job<SkImage>;
+  /** Frees the buffer and the segments of the last live mark. No tile may be rendering. */
+  releaseLiveMark(): void;
   clearCache(): void;
   dispose(): void;
 }
@@ -140,6 +144,7 @@ export function createTileRenderer(
         ? yield* tagImageAsP3(context, createImageRaster(context.skia, image, region.pixelBounds))
         : image;
     },
+    releaseLiveMark: () => evictCachedTiles(tileCache, LIVE_MARK_CACHE_KEY),
     clearCache: () => tileCache.trim(0),
     dispose() {
       tileCache.trim(0);

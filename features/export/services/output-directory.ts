@@ -1,4 +1,3 @@
-import { concatenateBytes } from "@/engine/bytes";
 import type { SeekableByteSink } from "@/engine/formats/export/byte-sink";
 import { awaitPromise, type Job } from "@/engine/jobs/job";
 import { STAGING_DIRECTORY } from "@/services/library/local-store";
@@ -36,7 +35,7 @@ export function createOutputDirectory(services: Services): StagedOutputDirectory
   const { fileSystem, ids } = services;
   const directoryPath = `${STAGING_DIRECTORY}/${ids.createUuid()}`;
   const getPath = (fileName: string): string => `${directoryPath}/${fileName}`;
-  const bufferedParts: Uint8Array[] = [];
+  const buffer = new Uint8Array(WRITE_BUFFER_BYTE_COUNT);
   let bufferedByteCount = 0;
   let currentPath = "";
 
@@ -49,16 +48,19 @@ export function createOutputDirectory(services: Services): StagedOutputDirectory
 
   function* flush(): Job {
     if (bufferedByteCount === 0) return;
+    const bytes = buffer.subarray(0, bufferedByteCount);
     bufferedByteCount = 0;
-    yield* awaitPromise(appendBytes(currentPath, concatenateBytes(bufferedParts.splice(0))));
+    yield* awaitPromise(appendBytes(currentPath, bytes));
   }
 
   function* write(bytes: Uint8Array): Job {
-    for (let offset = 0; offset < bytes.length; offset += WRITE_BUFFER_BYTE_COUNT) {
-      const part = bytes.subarray(offset, offset + WRITE_BUFFER_BYTE_COUNT);
-      bufferedParts.push(part);
+    let offset = 0;
+    while (offset < bytes.length) {
+      const part = bytes.subarray(offset, offset + buffer.length - bufferedByteCount);
+      buffer.set(part, bufferedByteCount);
       bufferedByteCount += part.length;
-      if (bufferedByteCount >= WRITE_BUFFER_BYTE_COUNT) yield* flush();
+      offset += part.length;
+      if (bufferedByteCount === buffer.length) yield* flush();
     }
   }
 

@@ -1,0 +1,24 @@
+import { getSceneBounds } from "./scene-bounds";
+import { createSegmentsNode } from "./scene-node";
+
+function createSegment(minX: number) {
+  return { bounds: { minX, minY: 0, maxX: minX + 10, maxY: 10 }, draw: () => {} };
+}
+
+test("the bounds of a growing segment list include its earlier entries", () => {
+  const segments = [createSegment(0)];
+  const previous = createSegmentsNode(segments);
+  segments.push(createSegment(50));
+
+  const node = createSegmentsNode(segments, previous);
+
+  expect(getSceneBounds(node)).toEqual({ minX: 0, minY: 0, maxX: 60, maxY: 10 });
+});
+
+test("the bounds of another segment list ignore the previous node", () => {
+  const previous = createSegmentsNode([createSegment(0)]);
+
+  const node = createSegmentsNode([createSegment(50)], previous);
+
+  expect(getSceneBounds(node)).toEqual(createSegment(50).bounds);
+});
