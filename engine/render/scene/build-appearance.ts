@@ -1,7 +1,7 @@
 import type { Color } from "@/engine/color/color";
 import type { TrackAppearance } from "@/engine/drawing/track";
 
-import { createIsolateNode, type SceneNode } from "./scene-node";
+import { createIsolateNode, createSceneNode, type SceneNode } from "./scene-node";
 
 /** Mixes each color toward the tint by the tint's alpha, and keeps the alpha of the pixel. */
 function createTintMatrix([red, green, blue, strength]: Color): number[] {
@@ -19,10 +19,12 @@ export function buildAppearance(
   content: SceneNode,
   { matrix, tint, blurSigmaPx }: TrackAppearance,
 ): SceneNode {
-  const transformed: SceneNode = { kind: "transform", matrix, children: [content] };
+  const transformed = createSceneNode({ kind: "transform", matrix }, [content]);
   const tinted =
     tint[3] > 0
       ? createIsolateNode(transformed, { colorMatrix: createTintMatrix(tint) })
       : transformed;
-  return blurSigmaPx > 0 ? { kind: "blur", sigmaPx: blurSigmaPx, children: [tinted] } : tinted;
+  return blurSigmaPx > 0
+    ? createSceneNode({ kind: "blur", sigmaPx: blurSigmaPx }, [tinted])
+    : tinted;
 }

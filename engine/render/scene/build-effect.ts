@@ -9,7 +9,13 @@ import {
 import { createHueSaturationProgram } from "@/engine/render/shaders/hue-saturation-program";
 import { getToneProgram } from "@/engine/render/shaders/tone-program";
 
-import { createClipNode, createColorNode, createShaderNode, type SceneNode } from "./scene-node";
+import {
+  createClipNode,
+  createColorNode,
+  createSceneNode,
+  createShaderNode,
+  type SceneNode,
+} from "./scene-node";
 
 /** Limits `sigmaPx`, because a blur much wider than the canvas would thin its coverage below 8 bits. */
 function limitSigma(sigmaPx: number, canvasBounds: Bounds): number {
@@ -19,11 +25,10 @@ function limitSigma(sigmaPx: number, canvasBounds: Bounds): number {
 
 /** Averages only pixels inside `canvasBounds`, so that the edges of the canvas do not fade. */
 function buildBlur(input: SceneNode, sigmaPx: number, canvasBounds: Bounds): SceneNode {
-  const blurNode = (node: SceneNode): SceneNode => ({
-    kind: "blur",
-    sigmaPx: limitSigma(sigmaPx, canvasBounds),
-    children: [createClipNode(node, canvasBounds)],
-  });
+  const blurNode = (node: SceneNode): SceneNode =>
+    createSceneNode({ kind: "blur", sigmaPx: limitSigma(sigmaPx, canvasBounds) }, [
+      createClipNode(node, canvasBounds),
+    ]);
   return createShaderNode(NORMALIZE_BLUR_PROGRAM, [
     blurNode(input),
     blurNode(createColorNode(WHITE)),

@@ -28,6 +28,7 @@ import {
   createColorNode,
   createElementsNode,
   createIsolateNode,
+  createSceneNode,
   createSequenceNode,
   createShaderNode,
   isSourceOver,
@@ -80,7 +81,7 @@ function buildMaskCoverage(mask: MaskLayer, context: BuildContext): SceneNode {
 
 function applyMask(node: SceneNode, { mask }: Layer, context: BuildContext): SceneNode {
   return mask?.enabled
-    ? { kind: "mask", children: [node, buildMaskCoverage(mask, context)] }
+    ? createSceneNode({ kind: "mask" }, [node, buildMaskCoverage(mask, context)])
     : node;
 }
 
@@ -128,7 +129,7 @@ function replaceBackdrop(
   context: BuildContext,
 ): Backdrop {
   const inputNodes = [...backdrop, ...getPlaceholderNodes(layer.id, context)];
-  const input: SceneNode = { kind: "shared", children: [createSequenceNode(inputNodes)] };
+  const input = createSceneNode({ kind: "shared" }, [createSequenceNode(inputNodes)]);
   const result = buildResult(input);
   const mode = layer.kind === "group" ? "normal" : layer.blendMode;
   if (mode === "normal" && layer.opacity === 1 && !layer.mask?.enabled && !preservesAlpha)

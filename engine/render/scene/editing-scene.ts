@@ -9,9 +9,11 @@ import {
   createCacheNode,
   createElementsNode,
   createIsolateNode,
+  createSceneNode,
   createSegmentsNode,
   createSequenceNode,
   isSourceOver,
+  memoizeByNode,
   type SceneNode,
 } from "./scene-node";
 
@@ -22,7 +24,7 @@ export const LIVE_MARK_CACHE_KEY = "liveMark";
 
 const ACTIVE_CONTENT_PLACEHOLDER = createSequenceNode([]);
 
-const containsPlaceholder = memoizeByIdentity(
+const containsPlaceholder = memoizeByNode(
   (node: SceneNode): boolean =>
     node === ACTIVE_CONTENT_PLACEHOLDER || node.children.some(containsPlaceholder),
 );
@@ -51,7 +53,7 @@ function insertStaticCaches(scene: SceneNode): SceneNode {
     if (node === ACTIVE_CONTENT_PLACEHOLDER) return node;
     if (containsPlaceholder(node) || !isSourceOver(node)) {
       const children = node.kind === "sequence" ? groupStaticNodes(node.children) : node.children;
-      return { ...node, children: children.map(visitNode) };
+      return createSceneNode(node, children.map(visitNode));
     }
     if (isUniformColor(node) || cacheCount === MAX_STATIC_CACHE_COUNT) return node;
     return createCacheNode(node, `static${cacheCount++}`);
@@ -62,7 +64,7 @@ function insertStaticCaches(scene: SceneNode): SceneNode {
 function replacePlaceholder(scene: SceneNode, content: SceneNode): SceneNode {
   const visitNode = memoizeByIdentity((node: SceneNode): SceneNode => {
     if (node === ACTIVE_CONTENT_PLACEHOLDER) return content;
-    return containsPlaceholder(node) ? { ...node, children: node.children.map(visitNode) } : node;
+    return containsPlaceholder(node) ? createSceneNode(node, node.children.map(visitNode)) : node;
   });
   return visitNode(scene);
 }
@@ -73,7 +75,7 @@ function buildLiveMark(liveMark: LiveMark, finishedNode: SceneNode): SceneNode {
     createCacheNode(finishedNode, LIVE_MARK_CACHE_KEY),
     createSegmentsNode(tailSegment ? [tailSegment] : []),
   ]);
-  return { kind: "liveMark", liveMark, children: [buffer] };
+  return createSceneNode({ kind: "liveMark", liveMark }, [buffer]);
 }
 
 /** Returns the scene with `liveMark` in the active layer. Its cost is independent of the layer count. */

@@ -7,9 +7,8 @@ import {
   uniteBounds,
 } from "@/engine/geometry/bounds";
 import { transformBounds } from "@/engine/geometry/matrix";
-import { memoizeByIdentity } from "@/engine/memoize";
 
-import type { SceneNode } from "./scene-node";
+import { memoizeByNode, type SceneNode } from "./scene-node";
 
 /** A Gaussian kernel is negligible beyond this many standard deviations. */
 export const BLUR_EXTENT_SIGMAS = 3;
@@ -37,7 +36,7 @@ export function uniteSceneBounds(nodes: readonly SceneNode[]): Bounds {
 }
 
 /** Returns bounds outside which `node` is transparent. */
-export const getSceneBounds = memoizeByIdentity((node: SceneNode): Bounds => {
+export const getSceneBounds = memoizeByNode((node): Bounds => {
   switch (node.kind) {
     case "color":
       return INFINITE_BOUNDS;

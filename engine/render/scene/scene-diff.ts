@@ -10,7 +10,9 @@ import { isFaintElement } from "@/engine/render/elements/draw-elements";
 import { getSceneBounds, mapChildBounds, uniteSceneBounds } from "./scene-bounds";
 import {
   createElementsNode,
+  createSceneNode,
   createSegmentsNode,
+  memoizeByNode,
   type SceneNode,
   type SceneNodeOfKind,
 } from "./scene-node";
@@ -83,7 +85,7 @@ function findAppendedNode(previous: SceneNode, next: SceneNode): SceneNode | nul
   const changes = next.children.map((child, index) => diffScenes(previous.children[index], child));
   const appendedNode = changes.pop()?.appendedNode;
   return appendedNode && changes.every(({ dirtyBounds }) => isEmptyBounds(dirtyBounds))
-    ? { ...next, children: [appendedNode] }
+    ? createSceneNode(next, [appendedNode])
     : null;
 }
 
@@ -95,8 +97,8 @@ function computeChange(previous: SceneNode, next: SceneNode): SceneChange {
   }
   if (previous.kind === "segments" && next.kind === "segments") return diffSegments(previous, next);
   const hasSameOperation = isDeepEqual(
-    { ...previous, children: null },
-    { ...next, children: null },
+    { ...previous, children: null, memoizedValues: null },
+    { ...next, children: null, memoizedValues: null },
   );
   const dirtyBounds = hasSameOperation
     ? mapChildBounds(next, diffChildren(previous.children, next.children))
@@ -104,7 +106,7 @@ function computeChange(previous: SceneNode, next: SceneNode): SceneChange {
   return { dirtyBounds, appendedNode: hasSameOperation ? findAppendedNode(previous, next) : null };
 }
 
-const getChangeFunction = memoizeByIdentity((next: SceneNode) =>
+const getChangeFunction = memoizeByNode((next) =>
   memoizeByIdentity((previous: SceneNode) => computeChange(previous, next)),
 );
 

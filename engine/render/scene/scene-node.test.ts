@@ -1,5 +1,5 @@
 import { getSceneBounds } from "./scene-bounds";
-import { createSegmentsNode } from "./scene-node";
+import { createSceneNode, createSegmentsNode, createSequenceNode } from "./scene-node";
 
 function createSegment(minX: number) {
   return { bounds: { minX, minY: 0, maxX: minX + 10, maxY: 10 }, draw: () => {} };
@@ -19,6 +19,15 @@ test("the bounds of another segment list ignore the previous node", () => {
   const previous = createSegmentsNode([createSegment(0)]);
 
   const node = createSegmentsNode([createSegment(50)], previous);
+
+  expect(getSceneBounds(node)).toEqual(createSegment(50).bounds);
+});
+
+test("a node with replaced children does not inherit memoized bounds", () => {
+  const original = createSequenceNode([createSegmentsNode([createSegment(0)])]);
+  getSceneBounds(original);
+
+  const node = createSceneNode(original, [createSegmentsNode([createSegment(50)])]);
 
   expect(getSceneBounds(node)).toEqual(createSegment(50).bounds);
 });

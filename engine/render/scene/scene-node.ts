@@ -47,33 +47,56 @@ type SceneOperation =
  * A node of the immutable graph that describes how to composite a drawing, in canvas coordinates.
  * The graph has no Skia objects, so it can be built, compared and culled without rendering.
  */
-export type SceneNode = SceneOperation & { readonly children: readonly SceneNode[] };
+export type SceneNode = SceneOperation & {
+  readonly children: readonly SceneNode[];
+  /** Belongs to `memoizeByNode`. */
+  readonly memoizedValues: Record<symbol, unknown>;
+};
 
 export type SceneNodeOfKind<Kind extends SceneNode["kind"]> = Extract<SceneNode, { kind: Kind }>;
 
+/** `operation` can be another node, whose children the result replaces. */
+export function createSceneNode(
+  operation: SceneOperation,
+  children: readonly SceneNode[] = [],
+): SceneNode {
+  return { ...operation, children, memoizedValues: {} };
+}
+
+/**
+ * Caches the result of `computeValue` on the node. Every frame creates nodes, and the entries of a
+ * long-lived WeakMap would keep them until the next full garbage collection.
+ */
+export function memoizeByNode<Value>(
+  computeValue: (node: SceneNode) => Value,
+): (node: SceneNode) => Value {
+  const key = Symbol("memoizedValue");
+  return (node) => (node.memoizedValues[key] ??= computeValue(node)) as Value;
+}
+
 export function createColorNode(color: Color): SceneNode {
-  return { kind: "color", color, children: [] };
+  return createSceneNode({ kind: "color", color });
 }
 
 export function createElementsNode(elements: ElementList): SceneNode {
-  return { kind: "elements", elements, children: [] };
+  return createSceneNode({ kind: "elements", elements });
 }
 
 /** If `previous` was created from the same list, only the entries added since then are read. */
 export function createSegmentsNode(
   segments: readonly MarkSegment[],
-  previous?: SceneNodeOfKind<"segments">,
-): SceneNodeOfKind<"segments"> {
-  const base = previous?.segments === segments ? previous : undefined;
+  previous?: SceneNode,
+): SceneNode {
+  const base = previous?.kind === "segments" && previous.segments === segments ? previous : null;
   const bounds = segments
     .slice(base?.segmentCount ?? 0)
     .map((segment) => segment.bounds)
     .reduce(uniteBounds, base?.bounds ?? EMPTY_BOUNDS);
-  return { kind: "segments", segments, segmentCount: segments.length, bounds, children: [] };
+  return createSceneNode({ kind: "segments", segments, segmentCount: segments.length, bounds });
 }
 
 export function createSequenceNode(children: readonly SceneNode[]): SceneNode {
-  return { kind: "sequence", children };
+  return createSceneNode({ kind: "sequence" }, children);
 }
 
 export function createIsolateNode(
@@ -81,15 +104,15 @@ export function createIsolateNode(
   options: Partial<IsolationOptions> = {},
 ): SceneNode {
   const { blendMode = SkiaBlendMode.SrcOver, opacity = 1, colorMatrix = null } = options;
-  return { kind: "isolate", blendMode, opacity, colorMatrix, children: [child] };
+  return createSceneNode({ kind: "isolate", blendMode, opacity, colorMatrix }, [child]);
 }
 
 export function createClipNode(child: SceneNode, bounds: Bounds): SceneNode {
-  return { kind: "clip", bounds, children: [child] };
+  return createSceneNode({ kind: "clip", bounds }, [child]);
 }
 
 export function createShaderNode(program: ShaderProgram, inputs: readonly SceneNode[]): SceneNode {
-  return { kind: "shader", program, children: inputs };
+  return createSceneNode({ kind: "shader", program }, inputs);
 }
 
 export function createCacheNode(
@@ -97,7 +120,7 @@ export function createCacheNode(
   cacheKey: string,
   { keepsCheckpoint = false }: { keepsCheckpoint?: boolean } = {},
 ): SceneNode {
-  return { kind: "cache", cacheKey, keepsCheckpoint, children: [child] };
+  return createSceneNode({ kind: "cache", cacheKey, keepsCheckpoint }, [child]);
 }
 
 /** True if `node` can be merged with adjacent source-over nodes before it meets its backdrop. */
