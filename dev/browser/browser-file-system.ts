@@ -61,7 +61,7 @@ export function createBrowserFileSystem(databaseName: string): FileSystem {
     },
     async writeFile(path, bytes, options) {
       const existingFile = options?.append ? await get<StoredFile>(path, store) : undefined;
-      await putContent(path, new Blob([existingFile?.content ?? "", bytes.slice()]));
+      await putContent(path, new Blob([existingFile?.content ?? "", bytes as BlobPart]));
     },
     async overwriteBytes(path, offset, bytes) {
       const { content } = await getExistingFile(path);

@@ -21,10 +21,12 @@ export function createRestartableJob(scheduler: Scheduler): RestartableJob {
     cancel,
     start(job, priority) {
       cancel();
-      running = { job, controller: new AbortController() };
-      scheduler
-        .runJob(job, { priority, signal: running.controller.signal })
-        .catch(ignoreCancellation);
+      const controller = new AbortController();
+      running = { job, controller };
+      scheduler.runJob(job, { priority, signal: controller.signal }).then(() => {
+        // A live stroke starts a job for each frame, and aborting one allocates an error.
+        if (running?.controller === controller) running = null;
+      }, ignoreCancellation);
     },
   };
 }

@@ -8,7 +8,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test("a color filter is created only when the style differs from the last one", async () => {
   const context = await createTestRenderContext();
-  const createFilter = jest.spyOn(context.skia.ColorFilter, "MakeCompose");
+  const createFilter = jest.spyOn(context.skia.ColorFilter, "MakeMatrix");
 
   for (const tint of [BLUE, BLUE, GREEN, GREEN]) {
     getCoveragePaint(context, SkiaBlendMode.SrcOver, { gain: 2, offset: 0, tint, opacity: 1 });

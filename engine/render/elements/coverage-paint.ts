@@ -28,18 +28,14 @@ function createColorFilter(
   const colorRows = tint
     ? [0, 0, 0, 0, tint[0], 0, 0, 0, 0, tint[1], 0, 0, 0, 0, tint[2]]
     : IDENTITY_COLOR_ROWS;
-  const thresholdFilter = skia.ColorFilter.MakeMatrix([
-    ...IDENTITY_COLOR_ROWS,
-    0,
-    0,
-    0,
-    gain,
-    offset,
-  ]);
-  const tintFilter = skia.ColorFilter.MakeMatrix([...colorRows, 0, 0, 0, opacity, 0]);
-  const colorFilter = skia.ColorFilter.MakeCompose(tintFilter, thresholdFilter);
-  thresholdFilter.dispose();
-  tintFilter.dispose();
+  const paintFilter = skia.ColorFilter.MakeMatrix([...colorRows, 0, 0, 0, gain, offset]);
+  if (opacity === 1) return paintFilter;
+
+  // One matrix cannot also apply `opacity`, because the threshold must clamp alpha first.
+  const opacityFilter = skia.ColorFilter.MakeMatrix([...IDENTITY_COLOR_ROWS, 0, 0, 0, opacity, 0]);
+  const colorFilter = skia.ColorFilter.MakeCompose(opacityFilter, paintFilter);
+  paintFilter.dispose();
+  opacityFilter.dispose();
   return colorFilter;
 }
 
