@@ -31,14 +31,15 @@ export function createImageFromPixels(
   return image;
 }
 
-export function readImagePixels(image: SkImage): PixelImage {
+/** `isOpaque` promises that `image` has no transparency, and so saves converting every pixel. */
+export function readImagePixels(image: SkImage, { isOpaque = false } = {}): PixelImage {
   const width = image.width();
   const height = image.height();
   const pixels = image.readPixels(0, 0, {
     width,
     height,
     colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
+    alphaType: isOpaque ? AlphaType.Premul : AlphaType.Unpremul,
   });
   if (!pixels) throw new Error(`readPixels returned null for width ${width}, height ${height}`);
   return { width, height, pixels: pixels as Uint8Array };

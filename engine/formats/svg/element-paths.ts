@@ -8,6 +8,7 @@ import type { DrawingElement, Fill, Modifier, Stroke } from "@/engine/drawing/el
 import { listErasures } from "@/engine/drawing/erasures";
 import { applyModifiersToPoint, isGeometricModifier } from "@/engine/drawing/placement";
 import { writePolygon } from "@/engine/render/elements/draw-fill";
+import { isSolidStroke } from "@/engine/render/elements/draw-stroke";
 
 import { type Attributes, createFillAttributes, formatAttributes, roundNumber } from "./svg-markup";
 
@@ -46,9 +47,8 @@ function describeFill(
   };
 }
 
-function describeStroke(stroke: Stroke, colorProfile: ColorProfile): Attributes | null {
+function describeStroke(stroke: Stroke, colorProfile: ColorProfile): Attributes {
   const { brushSnapshot: brush, color, modifiers } = stroke;
-  if (brush.geometry !== "outline" || brush.grainImage || stroke.clipPath) return null;
   const cuts = modifiers.filter((modifier) => modifier.kind === "cut");
   const parts = cutCenterline(computeCenterline(stroke), cuts);
   return {
@@ -59,15 +59,17 @@ function describeStroke(stroke: Stroke, colorProfile: ColorProfile): Attributes 
   };
 }
 
-/** Returns `element` as a `path`, or null if one filled path cannot show it. */
-export function formatElementPath(
-  element: DrawingElement,
-  colorProfile: ColorProfile,
-): string | null {
-  if (element.kind === "image" || listErasures(element).length > 0) return null;
+/** True if one filled path can show `element`. */
+export function isPathElement(element: DrawingElement): element is Fill | Stroke {
+  if (element.kind === "image" || listErasures(element).length > 0) return false;
+  return element.kind === "fill" || (isSolidStroke(element) && !element.clipPath);
+}
+
+/** `element` must pass `isPathElement`. */
+export function formatElementPath(element: Fill | Stroke, colorProfile: ColorProfile): string {
   const attributes =
     element.kind === "fill"
       ? describeFill(element, colorProfile)
       : describeStroke(element, colorProfile);
-  return attributes && `<path${formatAttributes(attributes)}/>`;
+  return `<path${formatAttributes(attributes)}/>`;
 }

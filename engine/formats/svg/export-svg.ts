@@ -11,6 +11,7 @@ import { type ExportSource, getOutputSize } from "@/engine/formats/export/export
 import { replaceLayers, resetCompositing } from "@/engine/formats/export/layer-source";
 import type { Job } from "@/engine/jobs/job";
 import { mapJob } from "@/engine/jobs/map-job";
+import { hideProgress } from "@/engine/jobs/progress";
 
 import { writeElements, writeImage, writeLine } from "./svg-content";
 import { createFillAttributes, formatAttributes } from "./svg-markup";
@@ -78,9 +79,9 @@ function* writeLayers(source: ExportSource, sink: ByteSink): Job {
   const clippingGroups = listVisibleClippingGroups(layers);
   const flattenedCount = clippingGroups.map(needsFlattening).lastIndexOf(true) + 1;
   if (flattenedCount > 0) {
-    yield* writeImage(
-      replaceLayers(source, clippingGroups.slice(0, flattenedCount).flat(), backgroundVisible),
-      sink,
+    const flattenedLayers = clippingGroups.slice(0, flattenedCount).flat();
+    yield* hideProgress(
+      writeImage(replaceLayers(source, flattenedLayers, backgroundVisible), sink),
     );
   } else if (backgroundVisible) {
     const attributes = { width, height, ...createFillAttributes(backgroundColor, colorProfile) };

@@ -10,9 +10,10 @@ import { cropSource, replaceLayers } from "@/engine/formats/export/layer-source"
 import { exportPng } from "@/engine/formats/png/export-png";
 import { getBoundsSize } from "@/engine/geometry/bounds";
 import type { Job } from "@/engine/jobs/job";
-import { hideProgress } from "@/engine/jobs/progress";
+import { mapJob } from "@/engine/jobs/map-job";
 
-import { formatElementPath } from "./element-paths";
+import { batchElements, type ElementBatch } from "./element-batches";
+import { formatElementPath, isPathElement } from "./element-paths";
 import { formatAttributes } from "./svg-markup";
 
 /** A multiple of 3, so that only the last slice is padded. */
@@ -27,7 +28,7 @@ export function* writeImage(source: ExportSource, sink: ByteSink): Job {
   const croppedSource = cropSource(source);
   if (!croppedSource) return;
   const { bounds } = croppedSource;
-  const png = yield* hideProgress(collectBytes((imageSink) => exportPng(croppedSource, imageSink)));
+  const png = yield* collectBytes((imageSink) => exportPng(croppedSource, imageSink));
   const attributes = {
     x: bounds.minX,
     y: bounds.minY,
@@ -46,38 +47,26 @@ export function* writeImage(source: ExportSource, sink: ByteSink): Job {
   yield* writeLine(sink, '"/>');
 }
 
-/** Writes each element that is a plain shape as a path, and each run of the others as one image. */
+function* writeBatch(
+  source: ExportSource,
+  { isVector, elements }: ElementBatch,
+  sink: ByteSink,
+): Job {
+  if (!isVector) {
+    const layer = createPaintLayer({ id: 1, name: "Paint", elements: createElementList(elements) });
+    return yield* writeImage(replaceLayers(source, [layer]), sink);
+  }
+  yield* mapJob(elements.filter(isPathElement), (element) =>
+    writeLine(sink, formatElementPath(element, source.drawing.colorProfile)),
+  );
+}
+
+/** Writes each element that is a plain shape as a path, and the others as images between them. */
 export function* writeElements(
   source: ExportSource,
   elements: readonly DrawingElement[],
   sink: ByteSink,
 ): Job {
-  // Paint under alpha lock depends on every element below it.
-  const lastAlphaLockedIndex = elements
-    .map(({ preservesAlpha }) => preservesAlpha)
-    .lastIndexOf(true);
-  const pendingElements: DrawingElement[] = [];
-
-  function* writePendingElements(): Job {
-    if (pendingElements.length === 0) return;
-    const layer = createPaintLayer({
-      id: 1,
-      name: "Paint",
-      elements: createElementList(pendingElements.splice(0)),
-    });
-    yield* writeImage(replaceLayers(source, [layer]), sink);
-  }
-
-  for (const [index, element] of elements.entries()) {
-    const path =
-      index > lastAlphaLockedIndex ? formatElementPath(element, source.drawing.colorProfile) : null;
-    if (path === null) {
-      pendingElements.push(element);
-    } else {
-      yield* writePendingElements();
-      yield* writeLine(sink, path);
-    }
-    yield (index + 1 - pendingElements.length) / elements.length;
-  }
-  yield* writePendingElements();
+  const batches = yield* batchElements(elements, source.drawing);
+  yield* mapJob(batches, (batch) => writeBatch(source, batch, sink));
 }

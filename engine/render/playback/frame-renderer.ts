@@ -168,8 +168,9 @@ export function createFrameRenderer(
     *renderPixels(drawing) {
       const { width, height } = size;
       const output = { width, height, pixels: new Uint8Array(width * height * CHANNEL_COUNT) };
+      const isOpaque = matteColor[3] === 1;
       yield* renderTiles(drawing, (image, { minX, minY }) =>
-        copyPixels(readImagePixels(image), output, { x: minX, y: minY }),
+        copyPixels(readImagePixels(image, { isOpaque }), output, { x: minX, y: minY }),
       );
       return output;
     },
