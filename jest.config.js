@@ -13,7 +13,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  setupFiles: ["<rootDir>/test/support/dispose-symbol.js", "<rootDir>/test/support/seed-random.ts"],
+  setupFiles: ["<rootDir>/test/support/seed-random.ts"],
   // Looking up a global in the sandbox is slow, and numeric code calls `Math` for every sample.
   sandboxInjectedGlobals: ["Math"],
   moduleNameMapper: {

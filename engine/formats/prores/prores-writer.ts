@@ -14,8 +14,8 @@ export function createProresWriter(
 ): FrameWriter {
   return createMovieWriter(format, sink, {
     container: "mov",
-    codec: "prores",
-    codecString: FOUR_CHARACTER_CODES[profile],
+    fourCharacterCode: FOUR_CHARACTER_CODES[profile],
+    hasAlphaChannel: profile === "4444",
     encodeFrame: (image) => encodeProresFrame(image, profile),
   });
 }
