@@ -90,7 +90,8 @@ export function createTextureRenderer(
           scene,
           createRegion(getCanvasToTexture(drawing), bounds),
         );
-        output.uploadRegion(readImagePixels(image), { x: bounds.minX, y: bounds.minY });
+        const pixels = readImagePixels(image, { isOpaque: true });
+        output.uploadRegion(pixels, { x: bounds.minX, y: bounds.minY });
         image.dispose();
       }
       if (!liveMark) tileRenderer.releaseLiveMark();
