@@ -27,7 +27,7 @@ const VIDEO_HEADER_FLAGS = 1;
 const LARGE_SIZE_MARKER = 1;
 const MINOR_VERSION = 0x200;
 
-export const MEDIA_HEADER_BYTE_COUNT = 16;
+export const MEDIA_DATA_HEADER_BYTE_COUNT = 16;
 
 /** The position in the file of one frame's picture or sound. */
 export interface MediaChunk {
@@ -67,11 +67,11 @@ export function encodeFileType({ container }: VideoCodec): Uint8Array {
 }
 
 /** Section 8.1.1, with a 64-bit size, because ProRes passes 4 GB within minutes. */
-export function encodeMediaHeader(payloadByteCount: number): Uint8Array {
+export function encodeMediaDataHeader(payloadByteCount: number): Uint8Array {
   return concatenateBytes([
     encodeUint32BigEndian(LARGE_SIZE_MARKER),
     encodeText("mdat"),
-    encodeUint32BigEndian(...splitUint64(MEDIA_HEADER_BYTE_COUNT + payloadByteCount)),
+    encodeUint32BigEndian(...splitUint64(MEDIA_DATA_HEADER_BYTE_COUNT + payloadByteCount)),
   ]);
 }
 

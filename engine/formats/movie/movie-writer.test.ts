@@ -1,7 +1,7 @@
 import { collectBytes } from "@/engine/formats/export/byte-sink";
 import { runJobSync } from "@/engine/jobs/job";
 
-import { encodeMediaHeader, encodeMovieIndex } from "./movie-boxes";
+import { encodeMediaDataHeader, encodeMovieIndex } from "./movie-boxes";
 import { createMovieWriter } from "./movie-writer";
 
 const FORMAT = { width: 1, height: 1, fps: 24, frameCount: 2, hasAlpha: false, hasSound: false };
@@ -25,8 +25,8 @@ test("a frame is written before the next one arrives", () => {
   expect(new TextDecoder().decode(bytes)).toMatch(/first frame$/);
 });
 
-test("the media header holds a size past 32 bits", () => {
-  const header = Buffer.from(encodeMediaHeader(FIVE_GIBIBYTES));
+test("the media data header holds a size past 32 bits", () => {
+  const header = Buffer.from(encodeMediaDataHeader(FIVE_GIBIBYTES));
 
   expect(Number(header.readBigUInt64BE(8))).toBe(FIVE_GIBIBYTES + header.length);
 });

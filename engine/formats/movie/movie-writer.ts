@@ -5,9 +5,9 @@ import type { PixelImage } from "@/engine/render/pixel-image";
 
 import {
   encodeFileType,
-  encodeMediaHeader,
+  encodeMediaDataHeader,
   encodeMovieIndex,
-  MEDIA_HEADER_BYTE_COUNT,
+  MEDIA_DATA_HEADER_BYTE_COUNT,
   type MediaChunk,
 } from "./movie-boxes";
 import type { VideoCodec } from "./sample-entries";
@@ -24,7 +24,7 @@ export function createMovieWriter(
   codec: IntraCodec,
 ): FrameWriter {
   const fileType = encodeFileType(codec);
-  const mediaOffset = fileType.length + MEDIA_HEADER_BYTE_COUNT;
+  const mediaOffset = fileType.length + MEDIA_DATA_HEADER_BYTE_COUNT;
   const videoChunks: MediaChunk[] = [];
   const soundChunks: MediaChunk[] = [];
   let mediaByteCount = 0;
@@ -40,7 +40,7 @@ export function createMovieWriter(
     *writeFrame(image, frameIndex, soundSamples) {
       if (frameIndex === 0) {
         yield* sink.write(fileType);
-        yield* sink.write(encodeMediaHeader(0));
+        yield* sink.write(encodeMediaDataHeader(0));
       }
       if (encodedFrame?.image !== image)
         encodedFrame = { image, bytes: yield* codec.encodeFrame(image) };
@@ -49,7 +49,7 @@ export function createMovieWriter(
     },
     *finish() {
       yield* sink.write(encodeMovieIndex(format, codec, videoChunks, soundChunks));
-      yield* sink.overwrite(fileType.length, encodeMediaHeader(mediaByteCount));
+      yield* sink.overwrite(fileType.length, encodeMediaDataHeader(mediaByteCount));
     },
   };
 }
